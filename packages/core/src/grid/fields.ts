@@ -1,0 +1,38 @@
+import type { Level } from './levels';
+import { getScale, isScaleField } from './scales';
+import type { GridValues } from './values';
+
+export type FieldKey = Exclude<keyof GridValues, 'abvGuess'>;
+
+export const GRID_SECTIONS = ['appearance', 'nose', 'palate', 'conclusions'] as const;
+export type GridSection = (typeof GRID_SECTIONS)[number];
+
+const FIELDS_BY_SECTION: Record<GridSection, readonly FieldKey[]> = {
+  appearance: ['clarity', 'colourIntensity', 'colour'],
+  nose: ['noseIntensity', 'aromaNotes', 'development'],
+  palate: ['sweetness', 'acidity', 'tannin', 'alcohol', 'body', 'flavourIntensity', 'finish'],
+  conclusions: ['quality', 'readiness', 'grapeGuess', 'regionGuess', 'vintageGuess'],
+};
+
+export function hasField(level: Level, field: FieldKey): boolean {
+  if (isScaleField(field)) return getScale(field, level).length > 0;
+  return field !== 'vintageGuess' || level !== 'L2';
+}
+
+export function getSectionFields(section: GridSection, level: Level): FieldKey[] {
+  return FIELDS_BY_SECTION[section].filter((field) => hasField(level, field));
+}
+
+/** The fields of the level's grid, in tasting order. */
+export function getFields(level: Level): FieldKey[] {
+  return GRID_SECTIONS.flatMap((section) => getSectionFields(section, level));
+}
+
+export function isBlankValue(value: GridValues[FieldKey] | null): boolean {
+  if (Array.isArray(value)) return value.length === 0;
+  return value === undefined || value === null || String(value).trim() === '';
+}
+
+export function getBlankFields(grid: GridValues, level: Level): FieldKey[] {
+  return getFields(level).filter((field) => isBlankValue(grid[field]));
+}

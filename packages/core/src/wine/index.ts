@@ -1,0 +1,4 @@
+export * from './aromas';
+export * from './names';
+export * from './reveal';
+export * from './styles';
