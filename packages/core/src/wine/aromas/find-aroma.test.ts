@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+import { AROMA_FAMILIES, AROMA_SYNONYMS, findAroma } from '.';
+
+describe('findAroma', () => {
+  it('returns the name, family and cluster of a descriptor', () => {
+    expect(findAroma('vanilla')).toEqual({ name: 'vanilla', family: 'oak', cluster: 'secondary' });
+  });
+
+  it.each([
+    ['  Green APPLE ', 'green apple'],
+    ['strawberries', 'strawberry'],
+    ['peaches', 'peach'],
+    ['tomato leaves', 'tomato leaf'],
+    ['wet stone', 'wet stones'],
+    ['black-currants', 'blackcurrant'],
+    ['jalapeno', 'jalapeño'],
+    ['Cassis', 'blackcurrant'],
+    ['gasoline', 'petrol'],
+  ])('resolves "%s" to %s', (text, expected) => {
+    expect(findAroma(text)?.name).toBe(expected);
+  });
+
+  it.each(['', 'bicycle', 'constructor'])('returns undefined for "%s"', (text) => {
+    expect(findAroma(text)).toBeUndefined();
+  });
+});
+
+describe('the aroma lexicon', () => {
+  it('resolves every descriptor to itself, in its own family', () => {
+    for (const { name: family, cluster, aromas } of AROMA_FAMILIES) {
+      for (const name of aromas) expect(findAroma(name)).toEqual({ name, family, cluster });
+    }
+  });
+
+  it('resolves every synonym to its descriptor', () => {
+    for (const [name, synonyms] of Object.entries(AROMA_SYNONYMS)) {
+      for (const synonym of synonyms) expect(findAroma(synonym)?.name).toBe(name);
+    }
+  });
+});

@@ -1,0 +1,38 @@
+import { AROMA_FAMILIES, AROMA_SYNONYMS, type AromaCluster } from '../data/aromas';
+import { toSingular } from './singular';
+
+export interface Aroma {
+  name: string;
+  family: string;
+  cluster: AromaCluster;
+}
+
+let aromasByKey: Map<string, Aroma> | undefined;
+
+function createKey(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .split(/[^a-z0-9]+/)
+    .map(toSingular)
+    .join('');
+}
+
+function buildIndex(): Map<string, Aroma> {
+  const index = new Map<string, Aroma>();
+  for (const { name: family, cluster, aromas } of AROMA_FAMILIES) {
+    for (const name of aromas) {
+      for (const spelling of [name, ...(AROMA_SYNONYMS[name] ?? [])]) {
+        index.set(createKey(spelling), { name, family, cluster });
+      }
+    }
+  }
+  return index;
+}
+
+/** Looks a descriptor up by name or synonym, ignoring case, accents, spacing and plurals. */
+export function findAroma(text: string): Aroma | undefined {
+  aromasByKey ??= buildIndex();
+  return aromasByKey.get(createKey(text));
+}

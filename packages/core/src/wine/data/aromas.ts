@@ -1,0 +1,195 @@
+export const AROMA_CLUSTERS = ['primary', 'secondary', 'tertiary'] as const;
+export type AromaCluster = (typeof AROMA_CLUSTERS)[number];
+
+export interface AromaFamily {
+  name: string;
+  cluster: AromaCluster;
+  aromas: readonly string[];
+}
+
+/** Each descriptor is listed once, in the family that most often explains it. */
+// prettier-ignore
+export const AROMA_FAMILIES: readonly AromaFamily[] = [
+  { name: 'floral', cluster: 'primary', aromas: [
+    'floral', 'blossom', 'acacia', 'elderflower', 'honeysuckle', 'jasmine', 'orange blossom',
+    'chamomile', 'geranium', 'rose', 'violet', 'lavender', 'lilac', 'peony', 'hibiscus', 'lily',
+  ] },
+  { name: 'green fruit', cluster: 'primary', aromas: [
+    'green fruit', 'apple', 'green apple', 'red apple', 'yellow apple', 'pear', 'quince',
+    'gooseberry', 'grape', 'greengage',
+  ] },
+  { name: 'citrus fruit', cluster: 'primary', aromas: [
+    'citrus', 'lemon', 'lemon peel', 'lemon curd', 'lime', 'lime peel', 'grapefruit', 'orange',
+    'orange peel', 'blood orange', 'tangerine', 'bergamot',
+  ] },
+  { name: 'stone fruit', cluster: 'primary', aromas: [
+    'stone fruit', 'peach', 'white peach', 'apricot', 'nectarine', 'yellow plum',
+  ] },
+  { name: 'tropical fruit', cluster: 'primary', aromas: [
+    'tropical fruit', 'pineapple', 'mango', 'passion fruit', 'melon', 'lychee', 'banana', 'guava',
+    'papaya', 'kiwi',
+  ] },
+  { name: 'red fruit', cluster: 'primary', aromas: [
+    'red fruit', 'strawberry', 'raspberry', 'cherry', 'red cherry', 'sour cherry', 'red plum',
+    'redcurrant', 'cranberry', 'pomegranate', 'watermelon', 'rhubarb',
+  ] },
+  { name: 'black fruit', cluster: 'primary', aromas: [
+    'black fruit', 'blackberry', 'blackcurrant', 'black cherry', 'plum', 'black plum', 'blueberry',
+    'bramble', 'damson', 'mulberry', 'elderberry', 'boysenberry',
+  ] },
+  { name: 'dried or cooked fruit', cluster: 'primary', aromas: [
+    'cooked fruit', 'jam', 'baked apple', 'cooked plum', 'kirsch', 'raisin', 'sultana', 'prune',
+    'fig', 'date', 'candied fruit',
+  ] },
+  { name: 'herbaceous', cluster: 'primary', aromas: [
+    'herbaceous', 'grass', 'green pepper', 'asparagus', 'tomato leaf', 'blackcurrant leaf',
+    'nettle', 'pea', 'jalapeño',
+  ] },
+  { name: 'herbal', cluster: 'primary', aromas: [
+    'herbal', 'dried herbs', 'mint', 'eucalyptus', 'fennel', 'dill', 'thyme', 'rosemary', 'sage',
+    'oregano', 'bay leaf', 'lemongrass', 'garrigue', 'medicinal',
+  ] },
+  { name: 'spice', cluster: 'primary', aromas: [
+    'spice', 'black pepper', 'white pepper', 'liquorice', 'anise', 'ginger', 'juniper', 'saffron',
+  ] },
+  { name: 'mineral', cluster: 'primary', aromas: [
+    'mineral', 'wet stones', 'flint', 'chalk', 'slate', 'graphite', 'saline', 'oyster shell',
+    'iodine', 'iron',
+  ] },
+  { name: 'savoury', cluster: 'primary', aromas: [
+    'olive', 'black olive', 'green olive', 'tomato', 'beetroot', 'wet wool', 'rubber', 'cola',
+  ] },
+  { name: 'fermentation', cluster: 'primary', aromas: [
+    'pear drop', 'bubblegum', 'candy', 'turkish delight',
+  ] },
+  { name: 'yeast', cluster: 'secondary', aromas: [
+    'yeast', 'biscuit', 'bread', 'bread dough', 'brioche', 'pastry', 'cheese',
+  ] },
+  { name: 'malolactic', cluster: 'secondary', aromas: [
+    'butter', 'cream', 'yoghurt', 'custard', 'popcorn',
+  ] },
+  { name: 'oak', cluster: 'secondary', aromas: [
+    'oak', 'vanilla', 'toast', 'cedar', 'clove', 'nutmeg', 'cinnamon', 'sweet spice', 'coconut',
+    'smoke', 'charred wood', 'chocolate', 'coffee', 'mocha', 'butterscotch', 'sandalwood', 'resin',
+  ] },
+  { name: 'oxidation', cluster: 'tertiary', aromas: [
+    'nut', 'almond', 'hazelnut', 'walnut', 'marzipan', 'caramel', 'toffee', 'treacle',
+    'brown sugar', 'bruised apple', 'balsamic', 'rancio',
+  ] },
+  { name: 'aged fruit', cluster: 'tertiary', aromas: [
+    'dried fruit', 'dried apricot', 'dried apple', 'dried cherry', 'dried cranberry',
+    'dried blackberry', 'marmalade', 'fruitcake', 'dried flowers',
+  ] },
+  { name: 'bottle age', cluster: 'tertiary', aromas: [
+    'honey', 'petrol', 'beeswax', 'hay', 'leather', 'earth', 'forest floor', 'mushroom', 'truffle',
+    'wet leaves', 'tobacco', 'cigar box', 'tea', 'tar', 'game', 'meat', 'bacon', 'farmyard',
+    'soy sauce',
+  ] },
+];
+
+/** Other names for a descriptor. Plurals, case, accents and spacing need no entry. */
+// prettier-ignore
+export const AROMA_SYNONYMS: Readonly<Record<string, readonly string[]>> = {
+  floral: ['flower'],
+  blossom: ['white flower', 'white blossom', 'apple blossom', 'peach blossom', 'cherry blossom', 'hawthorn'],
+  'orange blossom': ['orange flower', 'citrus blossom', 'lemon blossom', 'neroli'],
+  chamomile: ['camomile'],
+  rose: ['rose petal', 'rose water', 'dried rose'],
+  'green fruit': ['orchard fruit', 'pome fruit'],
+  'green apple': ['granny smith', 'granny smith apple'],
+  'yellow apple': ['golden apple', 'golden delicious'],
+  grape: ['grapey'],
+  citrus: ['citrus fruit', 'citrusy', 'citrus peel', 'citrus zest'],
+  lemon: ['lemony', 'lemon juice'],
+  'lemon peel': ['lemon zest', 'lemon rind', 'lemon pith'],
+  lime: ['lime juice', 'lime cordial'],
+  'lime peel': ['lime zest', 'lime rind'],
+  grapefruit: ['pink grapefruit', 'ruby grapefruit', 'pomelo'],
+  'orange peel': ['orange zest', 'orange rind'],
+  tangerine: ['mandarin', 'clementine'],
+  peach: ['peachy', 'yellow peach'],
+  'yellow plum': ['mirabelle'],
+  'tropical fruit': ['tropical', 'exotic fruit'],
+  melon: ['honeydew', 'cantaloupe'],
+  lychee: ['litchi', 'lichee'],
+  'red fruit': ['red berry', 'red berry fruit'],
+  'sour cherry': ['morello cherry', 'morello', 'tart cherry'],
+  'black fruit': ['dark fruit', 'dark berry', 'blue fruit'],
+  blackcurrant: ['cassis', 'crème de cassis'],
+  'black cherry': ['dark cherry'],
+  plum: ['plummy'],
+  'black plum': ['dark plum'],
+  blueberry: ['bilberry'],
+  bramble: ['brambly'],
+  'cooked fruit': ['stewed fruit', 'baked fruit', 'compote'],
+  jam: ['jammy', 'jamminess'],
+  'baked apple': ['cooked apple', 'stewed apple', 'apple pie'],
+  'cooked plum': ['stewed plum', 'baked plum'],
+  raisin: ['raisined', 'raisiny'],
+  sultana: ['golden raisin'],
+  fig: ['dried fig'],
+  'candied fruit': ['candied peel', 'preserved fruit'],
+  herbaceous: ['leafy', 'vegetal'],
+  grass: ['grassy', 'cut grass'],
+  'green pepper': ['green bell pepper', 'bell pepper', 'capsicum', 'green capsicum', 'pyrazine'],
+  pea: ['pea shoot', 'pea pod'],
+  herbal: ['herb', 'herby', 'fresh herb'],
+  'dried herbs': ['dry herb'],
+  mint: ['minty', 'menthol', 'peppermint', 'spearmint'],
+  spice: ['spicy', 'spiciness'],
+  'black pepper': ['pepper', 'peppery', 'peppercorn', 'black peppercorn'],
+  liquorice: ['licorice'],
+  anise: ['aniseed', 'star anise'],
+  mineral: ['minerality', 'minerally'],
+  'wet stones': ['wet rock', 'river stone', 'crushed rock', 'crushed stone', 'stony'],
+  flint: ['flinty', 'gunflint', 'struck match'],
+  slate: ['wet slate'],
+  graphite: ['pencil lead', 'pencil shaving'],
+  saline: ['salinity', 'salt', 'salty', 'sea spray', 'brine', 'briny'],
+  'oyster shell': ['seashell'],
+  iron: ['blood', 'ferrous'],
+  'black olive': ['tapenade'],
+  beetroot: ['beet'],
+  'wet wool': ['lanolin'],
+  candy: ['confected', 'candyfloss', 'cotton candy', 'boiled sweet'],
+  yeast: ['yeasty', 'lees', 'leesy', 'autolytic'],
+  biscuit: ['biscuity', 'shortbread', 'graham cracker'],
+  bread: ['bready', 'brown bread'],
+  'bread dough': ['dough', 'doughy', 'sourdough'],
+  pastry: ['croissant'],
+  cheese: ['cheesy', 'cheese rind'],
+  butter: ['buttery', 'buttered'],
+  yoghurt: ['yogurt'],
+  oak: ['oaky', 'wood', 'woody'],
+  toast: ['toasty', 'toasted bread'],
+  cedar: ['cedarwood', 'cedary'],
+  'sweet spice': ['baking spice', 'brown spice', 'allspice'],
+  smoke: ['smoky', 'smokey', 'smokiness', 'woodsmoke'],
+  'charred wood': ['char', 'charred oak', 'charcoal'],
+  chocolate: ['dark chocolate', 'milk chocolate', 'cocoa', 'cacao'],
+  coffee: ['espresso'],
+  resin: ['resinous', 'pine'],
+  nut: ['nutty', 'nuttiness'],
+  caramel: ['burnt sugar'],
+  treacle: ['molasses'],
+  marmalade: ['orange marmalade'],
+  fruitcake: ['christmas cake'],
+  'dried flowers': ['potpourri'],
+  honey: ['honeyed', 'honeycomb'],
+  petrol: ['gasoline', 'kerosene', 'petroleum', 'diesel'],
+  beeswax: ['wax', 'waxy'],
+  hay: ['straw', 'dry grass', 'dried grass'],
+  leather: ['leathery'],
+  earth: ['earthy', 'earthiness', 'soil', 'dirt'],
+  'forest floor': ['undergrowth', 'sous-bois', 'underbrush'],
+  'wet leaves': ['dead leaf', 'autumn leaf', 'dried leaf', 'dry leaf'],
+  tobacco: ['tobacco leaf'],
+  'cigar box': ['cigar'],
+  tea: ['black tea', 'tea leaf'],
+  tar: ['tarry'],
+  game: ['gamey', 'gamy'],
+  meat: ['meaty', 'cured meat', 'smoked meat', 'charcuterie'],
+  bacon: ['bacon fat'],
+  farmyard: ['barnyard'],
+  'soy sauce': ['soy'],
+};
