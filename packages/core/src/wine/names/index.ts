@@ -1,1 +1,8 @@
-export {};
+export { type BlendComponent, findGrape, parseBlend } from './blend';
+export { findCountry, findPlace } from './find-place';
+export { isGrapeGuessCorrect } from './grape-guess';
+export { type Grape, GRAPES } from './grapes';
+export { normaliseName } from './normalise';
+export { isWithinPlace, type Place, PLACES } from './places';
+export { matchRegionGuess, type RegionMatch } from './region-guess';
+export { suggestCountries, suggestGrapes, suggestPlaces } from './suggest';

@@ -1,0 +1,83 @@
+/**
+ * Labels use each of these `names` for any of the `grapes`. The bare name matches every one of them,
+ * while the grapes stay different from each other.
+ */
+export const GRAPE_FAMILIES: readonly { names: readonly string[]; grapes: readonly string[] }[] = [
+  {
+    names: ['Muscat', 'Moscato', 'Moscatel'],
+    grapes: [
+      'Muscat Blanc à Petits Grains',
+      'Muscat of Alexandria',
+      'Muscat Ottonel',
+      'Moscato Giallo',
+    ],
+  },
+  {
+    names: ['Malvasia'],
+    grapes: [
+      'Malvasia di Candia',
+      'Malvasia di Candia Aromatica',
+      'Malvasia del Lazio',
+      'Malvasia Fina',
+      'Malvasia Istriana',
+      'Malvasía Volcánica',
+    ],
+  },
+  {
+    names: ['Lambrusco'],
+    grapes: [
+      'Lambrusco di Sorbara',
+      'Lambrusco Grasparossa',
+      'Lambrusco Maestri',
+      'Lambrusco Salamino',
+    ],
+  },
+  {
+    names: ['Trebbiano'],
+    grapes: [
+      'Trebbiano Toscano',
+      'Trebbiano Abruzzese',
+      'Trebbiano Romagnolo',
+      'Trebbiano Spoletino',
+    ],
+  },
+];
+
+/** Keys are lower case. */
+export const BLEND_ABBREVIATIONS: ReadonlyMap<string, readonly string[]> = new Map([
+  ['gsm', ['Grenache', 'Syrah', 'Mourvèdre']],
+  ['sgm', ['Syrah', 'Grenache', 'Mourvèdre']],
+  ['sbs', ['Sauvignon Blanc', 'Sémillon']],
+  ['ssb', ['Sémillon', 'Sauvignon Blanc']],
+]);
+
+/** Words that can stand beside a grape's name without making it another grape. */
+export const GRAPE_QUALIFIERS: readonly string[] = [
+  'blend',
+  'blend of',
+  'based',
+  'dominant',
+  'dominated',
+  'led',
+  'mainly',
+  'mostly',
+  'predominantly',
+  'some',
+  'a',
+  'grape',
+  'grapes',
+  'varietal',
+  'old vine',
+  'old vines',
+  'bush vine',
+  'organic',
+  'oaked',
+  'unoaked',
+  'dry',
+  'late harvest',
+  'probably',
+  'possibly',
+  'maybe',
+  'perhaps',
+  'I think',
+];

@@ -1,0 +1,111 @@
+import { BLEND_ABBREVIATIONS, GRAPE_QUALIFIERS } from '../data/grapes';
+import { getGrapeByKey, type Grape } from './grapes';
+import { createLazyGetter } from './lazy';
+import { matchLongestName } from './name-index';
+import { toNameKey } from './normalise';
+
+export interface BlendComponent {
+  /** As typed, without its share. */
+  name: string;
+  /** Absent for a name that is not in the grape list. */
+  grape?: Grape;
+  /** The stated percentage, from 0 to 100. */
+  share?: number;
+}
+
+const DECIMAL_COMMA = /(\d),(\d{1,2}\s*%)/g;
+const CLAUSE_SEPARATOR = /[,;/&+|•\n]|\s(?:and|or|with|plus|et|und|e|y)\s/i;
+/** A number up to 100 that is not part of a longer one. The group makes `split` keep it. */
+const SHARE = /(?<!\d\.?)((?:100|\d{1,2})(?:\.\d+)?)(?!\.?\d)\s*(?:%|per\s?cent)?/i;
+const NAME_SEPARATOR = /[()[\]:]|\s[-–—]\s/;
+const EDGE_PUNCTUATION = /^[\s.?!%"–—-]+|[\s.?!%"–—-]+$/g;
+
+const getQualifierKeys = createLazyGetter(() => new Set(GRAPE_QUALIFIERS.map(toNameKey)));
+
+/** A name, or a share in percent. */
+type Token = string | number;
+
+/** Reads the grapes of a wine, in the order typed. Two names of one grape give one component. */
+export function parseBlend(entries: readonly string[]): BlendComponent[] {
+  const components = new Map<Grape | string, BlendComponent>();
+  for (const component of entries.flatMap((entry) => parseBlendEntry(entry))) {
+    const identity = component.grape ?? toNameKey(component.name);
+    components.set(identity, { ...component, ...components.get(identity) });
+  }
+  return [...components.values()];
+}
+
+/** Finds the one grape that `text` names. An unknown name or a blend gives undefined. */
+export function findGrape(text: string): Grape | undefined {
+  const components = parseBlend([text]);
+  return components.length === 1 ? components[0]?.grape : undefined;
+}
+
+/** `extraKeys` are keys of names outside the grape list that are recognised as whole names too. */
+export function parseBlendEntry(
+  entry: string,
+  extraKeys: readonly string[] = [],
+): BlendComponent[] {
+  const clauses = entry
+    .replace(DECIMAL_COMMA, '$1.$2')
+    .split(CLAUSE_SEPARATOR)
+    .map((clause) => tokeniseClause(clause, extraKeys));
+  const names = clauses.flat().filter((token) => typeof token === 'string');
+  const statedShares = clauses.flat().filter((token) => typeof token === 'number');
+  // Equal counts pair up in order, which also covers "Cabernet/Merlot 60/40".
+  const shares = statedShares.length === names.length ? statedShares : alignShares(clauses);
+  return names.map((name, index) => createComponent(name, shares[index]));
+}
+
+function createComponent(name: string, share: number | undefined): BlendComponent {
+  const grape = getGrapeByKey(toNameKey(name));
+  return { name, ...(grape && { grape }), ...(share !== undefined && { share }) };
+}
+
+/** Returns one element for each name: the share that stands beside it in its clause, if any. */
+function alignShares(clauses: readonly Token[][]): (number | undefined)[] {
+  return clauses.flatMap((tokens) => {
+    const shareOffset = typeof tokens[0] === 'number' ? -1 : 1;
+    return tokens.flatMap((token, index) => {
+      if (typeof token === 'number') return [];
+      const neighbour = tokens[index + shareOffset];
+      return [typeof neighbour === 'number' ? neighbour : undefined];
+    });
+  });
+}
+
+function tokeniseClause(clause: string, extraKeys: readonly string[]): Token[] {
+  return clause.split(SHARE).flatMap((part, index): Token[] => {
+    const isShare = index % 2 === 1;
+    if (isShare) return [Number(part)];
+    return part.split(NAME_SEPARATOR).flatMap((text) => splitNames(text, extraKeys));
+  });
+}
+
+/**
+ * Splits "Grenache-Syrah" or "Cabernet Merlot blend" into names. Text with any unknown word stays
+ * whole, because "Cabernet Volos" is a grape of its own and not Cabernet.
+ */
+function splitNames(text: string, extraKeys: readonly string[]): string[] {
+  const words = text.split(/[\s–—-]+/).filter((word) => /\p{L}/u.test(word));
+  const wordKeys = words.map(toNameKey);
+  const isNameKey = (key: string) => getGrapeByKey(key) !== undefined || extraKeys.includes(key);
+  const isKnownKey = (key: string) =>
+    isNameKey(key) || BLEND_ABBREVIATIONS.has(key) || getQualifierKeys().has(key);
+
+  const names: string[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const match = matchLongestName(wordKeys, index, isKnownKey);
+    if (!match) return [text.replace(EDGE_PUNCTUATION, '')];
+    if (isNameKey(match.key)) {
+      const isWholeText = match.key === toNameKey(text);
+      const name = isWholeText ? text : words.slice(index, match.endIndex).join(' ');
+      names.push(name.replace(EDGE_PUNCTUATION, ''));
+    } else {
+      names.push(...(BLEND_ABBREVIATIONS.get(match.key) ?? []));
+    }
+    index = match.endIndex;
+  }
+  return names;
+}

@@ -1,0 +1,25 @@
+import { BLACK_GRAPES, type GrapeEntry, WHITE_GRAPES } from '../data/grapes';
+import { createLazyGetter } from './lazy';
+import { buildNameIndex } from './name-index';
+
+export interface Grape {
+  readonly name: string;
+  readonly synonyms: readonly string[];
+  readonly colour: 'white' | 'black';
+}
+
+function createGrape([name, ...synonyms]: GrapeEntry, colour: Grape['colour']): Grape {
+  return { name, synonyms, colour };
+}
+
+export const GRAPES: readonly Grape[] = [
+  ...WHITE_GRAPES.map((entry) => createGrape(entry, 'white')),
+  ...BLACK_GRAPES.map((entry) => createGrape(entry, 'black')),
+];
+
+const getGrapeIndex = createLazyGetter(() => buildNameIndex(GRAPES));
+
+/** `key` is a result of `toNameKey`. */
+export function getGrapeByKey(key: string): Grape | undefined {
+  return getGrapeIndex().get(key)?.[0];
+}

@@ -1,0 +1,42 @@
+import { WELL_KNOWN_GRAPES } from '../data/grapes';
+import { WELL_KNOWN_COUNTRIES, WELL_KNOWN_REGIONS } from '../data/places';
+import { GRAPES } from './grapes';
+import { createLazyGetter } from './lazy';
+import { buildSearchEntries, searchNames } from './name-search';
+import { isCountry, type Place, PLACES } from './places';
+
+const getGrapeEntries = createLazyGetter(() => buildSearchEntries(GRAPES, WELL_KNOWN_GRAPES));
+const getPlaceEntries = createLazyGetter(() =>
+  buildSearchEntries(PLACES, [...WELL_KNOWN_REGIONS, ...WELL_KNOWN_COUNTRIES]),
+);
+const getCountryEntries = createLazyGetter(() =>
+  buildSearchEntries(PLACES.filter(isCountry), WELL_KNOWN_COUNTRIES),
+);
+
+/** `name` is the name that matched. For a synonym, `detail` is the grape's main name. */
+export function suggestGrapes(query: string, limit: number): { name: string; detail?: string }[] {
+  return searchNames(getGrapeEntries(), query, limit).map(({ name, item }) =>
+    name === item.name ? { name } : { name, detail: item.name },
+  );
+}
+
+/** `name` is the name that matched, and `detail` says where it lies. Countries are offered too. */
+export function suggestPlaces(
+  query: string,
+  limit: number,
+): { name: string; country: string; detail: string }[] {
+  return searchNames(getPlaceEntries(), query, limit).map(({ name, item }) => ({
+    name,
+    country: item.country,
+    detail: describeLocation(item),
+  }));
+}
+
+export function suggestCountries(query: string, limit: number): { name: string }[] {
+  return searchNames(getCountryEntries(), query, limit).map(({ name }) => ({ name }));
+}
+
+function describeLocation({ parents: [parent], country }: Place): string {
+  if (!parent) return 'Country';
+  return isCountry(parent) ? country : `${parent.name}, ${country}`;
+}
