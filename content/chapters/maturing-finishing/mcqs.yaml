@@ -188,20 +188,34 @@
   distractors: ["The capacity", "The share of new wood", "The forest of origin"]
   explanation: "Coffee and char come from heavy toasting. Larger or fewer new barrels would reduce every effect of the oak, including the tannin."
 - id: maturing-finishing-q28
+  level: L3
+  topic: winemaking
+  stem: "A winemaker wants a white with some creaminess but most of its natural acidity. Which plan fits?"
+  answer: "Put one lot through malolactic conversion, then blend"
+  distractors: ["Put every lot through malolactic conversion, then chill it", "Block the conversion and fine with bentonite", "Block the conversion and filter early"]
+  explanation: "Blending a converted lot with unconverted wine gives some of each quality. Converting every lot removes all the malic acid, and chilling cannot restore it."
+- id: maturing-finishing-q29
+  level: L3
+  topic: winemaking
+  stem: "A newly fermented white has a thick, heavy deposit and is starting to smell foul. What should be done first?"
+  answer: "Rack it off the gross lees"
+  distractors: ["Bottle it under screwcap", "Add oak chips to the tank", "Chill it to precipitate the tartrates"]
+  explanation: "Gross lees can give off foul smells, so the wine is drawn off them promptly. Oak chips might mask the smell but would leave its source."
+- id: maturing-finishing-q30
   level: DIP
   topic: winemaking
   stem: "Why does a barrel-fermented white often taste less oaky than one moved to the same barrels after fermentation?"
   answer: "Yeast alters and binds some of the oak compounds"
   distractors: ["Carbon dioxide seals the pores of the wood", "Grape sugar hides the flavour of the toast", "Cool juice removes the toasted layer"]
   explanation: "Yeast converts vanillin to an almost odourless form, and lees bind other compounds. The sugar has gone by the time the wine is tasted."
-- id: maturing-finishing-q29
+- id: maturing-finishing-q31
   level: DIP
   topic: winemaking
   stem: "A barrique costs €1,200 and is used for two wines, then discarded. What does it add to the cost of each bottle?"
   answer: "€2.00"
   distractors: ["€0.50", "€4.00", "€2.67"]
   explanation: "Two fillings of 300 bottles share the cost, giving €2 each. The figure would be €4 if the barrel were used once."
-- id: maturing-finishing-q30
+- id: maturing-finishing-q32
   level: DIP
   topic: winemaking
   stem: "Why is wine stabilised after the final blend rather than before it?"
