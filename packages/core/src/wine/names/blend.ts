@@ -1,5 +1,5 @@
 import { BLEND_ABBREVIATIONS, GRAPE_QUALIFIERS } from '../data/grapes';
-import { getGrapeByKey, type Grape } from './grapes';
+import { getGrapeByKey, type Grape, isFamilyName } from './grapes';
 import { createLazyGetter } from './lazy';
 import { matchLongestName } from './name-index';
 import { toNameKey } from './normalise';
@@ -54,7 +54,22 @@ export function parseBlendEntry(
   const statedShares = clauses.flat().filter((token) => typeof token === 'number');
   // Equal counts pair up in order, which also covers "Cabernet/Merlot 60/40".
   const shares = statedShares.length === names.length ? statedShares : alignShares(clauses);
-  return names.map((name, index) => createComponent(name, shares[index]));
+  return mergeFamilyNames(names.map((name, index) => createComponent(name, shares[index])));
+}
+
+/** "Muscat/Moscato Giallo" is one grape: the family's name, then the member that it stands for. */
+function mergeFamilyNames(components: readonly BlendComponent[]): BlendComponent[] {
+  const merged: BlendComponent[] = [];
+  for (const component of components) {
+    const previous = merged[merged.length - 1];
+    const followsFamilyName =
+      previous && component.grape && isFamilyName(previous.name, component.grape);
+    const hasTwoShares = previous?.share !== undefined && component.share !== undefined;
+    if (followsFamilyName && !hasTwoShares)
+      merged[merged.length - 1] = { ...previous, ...component };
+    else merged.push(component);
+  }
+  return merged;
 }
 
 function createComponent(name: string, share: number | undefined): BlendComponent {
@@ -83,8 +98,8 @@ function tokeniseClause(clause: string, extraKeys: readonly string[]): Token[] {
 }
 
 /**
- * Splits "Grenache-Syrah" or "Cabernet Merlot blend" into names. Text with any unknown word stays
- * whole, because "Cabernet Volos" is a grape of its own and not Cabernet.
+ * Splits "Grenache-Syrah" or "Cabernet Merlot blend" into names. An unknown word keeps the text
+ * whole, because "Cabernet Volos" is a grape of its own, unless two names before it show a list.
  */
 function splitNames(text: string, extraKeys: readonly string[]): string[] {
   const words = text.split(/[\s–—-]+/).filter((word) => /\p{L}/u.test(word));
@@ -97,7 +112,12 @@ function splitNames(text: string, extraKeys: readonly string[]): string[] {
   let index = 0;
   while (index < words.length) {
     const match = matchLongestName(wordKeys, index, isKnownKey);
-    if (!match) return [text.replace(EDGE_PUNCTUATION, '')];
+    if (!match) {
+      const isList = names.length >= 2;
+      return isList
+        ? [...names, words.slice(index).join(' ')]
+        : [text.replace(EDGE_PUNCTUATION, '')];
+    }
     if (isNameKey(match.key)) {
       const isWholeText = match.key === toNameKey(text);
       const name = isWholeText ? text : words.slice(index, match.endIndex).join(' ');

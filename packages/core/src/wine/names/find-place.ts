@@ -4,8 +4,8 @@ import { isCountry, isWithinPlace, type Place } from './places';
 /** Finds the country that `text` names ("US", "España", "Wine of Chile"). A region is no country. */
 export function findCountry(text: string): Place | undefined {
   const [firstSegment = ''] = splitSegments(text);
-  const place = resolveMentions(readMentions(firstSegment));
-  return place && isCountry(place) ? place : undefined;
+  const mentions = readMentions(firstSegment);
+  return mentions.length === 1 ? mentions[0]?.find(isCountry) : undefined;
 }
 
 /**

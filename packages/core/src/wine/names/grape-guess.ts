@@ -1,5 +1,5 @@
-import { GRAPE_FAMILIES } from '../data/grapes';
 import { type BlendComponent, parseBlend, parseBlendEntry } from './blend';
+import { isFamilyName } from './grapes';
 import { toNameKey } from './normalise';
 
 const MIN_SIGNIFICANT_SHARE = 25;
@@ -32,14 +32,7 @@ function isSameGrape(first: BlendComponent, second: BlendComponent): boolean {
   if (!first.grape || !second.grape) return toNameKey(first.name) === toNameKey(second.name);
   return (
     first.grape === second.grape ||
-    isFamilyName(first.name, second.grape.name) ||
-    isFamilyName(second.name, first.grape.name)
-  );
-}
-
-function isFamilyName(text: string, grapeName: string): boolean {
-  return GRAPE_FAMILIES.some(
-    ({ names, grapes }) =>
-      grapes.includes(grapeName) && names.map(toNameKey).includes(toNameKey(text)),
+    isFamilyName(first.name, second.grape) ||
+    isFamilyName(second.name, first.grape)
   );
 }

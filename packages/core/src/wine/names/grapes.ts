@@ -1,6 +1,7 @@
-import { BLACK_GRAPES, type GrapeEntry, WHITE_GRAPES } from '../data/grapes';
+import { BLACK_GRAPES, GRAPE_FAMILIES, type GrapeEntry, WHITE_GRAPES } from '../data/grapes';
 import { createLazyGetter } from './lazy';
 import { buildNameIndex } from './name-index';
+import { toNameKey } from './normalise';
 
 export interface Grape {
   readonly name: string;
@@ -22,4 +23,12 @@ const getGrapeIndex = createLazyGetter(() => buildNameIndex(GRAPES));
 /** `key` is a result of `toNameKey`. */
 export function getGrapeByKey(key: string): Grape | undefined {
   return getGrapeIndex().get(key)?.[0];
+}
+
+/** True if `name` is the bare name of the family of `grape`, as "Muscat" is of Muscat Ottonel. */
+export function isFamilyName(name: string, grape: Grape): boolean {
+  return GRAPE_FAMILIES.some(
+    ({ names, grapes }) =>
+      grapes.includes(grape.name) && names.map(toNameKey).includes(toNameKey(name)),
+  );
 }

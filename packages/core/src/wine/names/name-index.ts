@@ -6,7 +6,7 @@ export interface Named {
 }
 
 /** An upper bound on the words of one name, which keeps scanning linear. */
-export const MAX_NAME_WORD_COUNT = 9;
+const MAX_NAME_WORD_COUNT = 9;
 
 export function listNames(item: Named): string[] {
   return [item.name, ...item.synonyms];

@@ -75,29 +75,36 @@ function findPrefixMatches<T>(entries: readonly SearchEntry<T>[], query: string)
     .map(({ entry }) => entry);
 }
 
-/** Finds names that sound like `queryKey`, or share its first letter and start within its edit limit. */
+/** Finds names that sound like `queryKey`, or that share its first letter and nearly its spelling. */
 function findFuzzyMatches<T>(
   entries: readonly SearchEntry<T>[],
   queryKey: string,
 ): SearchEntry<T>[] {
   if (queryKey.length < MIN_FUZZY_QUERY_LENGTH) return [];
-  const maxEditCount = queryKey.length < MIN_TWO_EDIT_QUERY_LENGTH ? 1 : 2;
-  const queryCodes = doubleMetaphone(queryKey);
-  const soundsAlike = (entry: SearchEntry<T>) => queryCodes.includes(entry.phoneticCode);
-  return entries
-    .filter((entry) => entry.key[0] === queryKey[0] || soundsAlike(entry))
-    .map((entry) => ({ entry, editCount: countPrefixEdits(queryKey, entry.key) }))
-    .filter(
-      ({ entry, editCount }) =>
-        editCount <= (soundsAlike(entry) ? queryKey.length / 2 : maxEditCount),
-    )
+  const maxTypoEditCount = queryKey.length < MIN_TWO_EDIT_QUERY_LENGTH ? 1 : 2;
+  const minKeyLength = queryKey.length - maxTypoEditCount;
+  const firstLetter = queryKey.charAt(0);
+  const [primaryCode, secondaryCode] = doubleMetaphone(queryKey);
+
+  const matches: { entry: SearchEntry<T>; editCount: number }[] = [];
+  for (const entry of entries) {
+    const { key, phoneticCode } = entry;
+    const soundsAlike = phoneticCode === primaryCode || phoneticCode === secondaryCode;
+    if (!soundsAlike && (key.length < minKeyLength || !key.startsWith(firstLetter))) continue;
+    const maxEditCount = soundsAlike ? queryKey.length / 2 : maxTypoEditCount;
+    const editCount = countPrefixEdits(queryKey, key, maxEditCount);
+    if (editCount <= maxEditCount) matches.push({ entry, editCount });
+  }
+  return matches
     .sort((first, second) => first.editCount - second.editCount)
     .map(({ entry }) => entry);
 }
 
-/** The edit distance from `queryKey` to the nearest prefix of `key` of about the same length. */
-function countPrefixEdits(queryKey: string, key: string): number {
-  return Math.min(
-    ...[-1, 0, 1].map((offset) => distance(queryKey, key.slice(0, queryKey.length + offset))),
-  );
+/** The edit distance from `queryKey` to the nearest prefix of `key`; exact up to `maxEditCount`. */
+function countPrefixEdits(queryKey: string, key: string, maxEditCount: number): number {
+  const countEdits = (offset: number) => distance(queryKey, key.slice(0, queryKey.length + offset));
+  const editCount = countEdits(0);
+  // A prefix one letter shorter or longer saves at most one edit.
+  if (editCount > maxEditCount + 1) return editCount;
+  return Math.min(editCount, countEdits(-1), countEdits(1));
 }

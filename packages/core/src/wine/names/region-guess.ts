@@ -5,36 +5,35 @@ import { isCountry, isUmbrellaZone, isWithinPlace, type Place } from './places';
 
 export type RegionMatch = 'region' | 'country' | 'none';
 
-interface Origin {
-  region: string;
-  country: string;
-}
-
 /**
  * 'region' if `guess` is the revealed place, a wine region that contains it or a place inside it.
  * 'country' if it is any other place of the wine's country, or the country alone. Names outside the
- * place list are compared as text.
+ * place list are compared as text. A `wine.region` that states only the country (Vin de France) is
+ * the revealed place like any other; a blank one leaves only the country to match.
  */
-export function matchRegionGuess(guess: string, wine: Origin): RegionMatch {
-  const revealed = findPlace(wine.region, wine.country);
-  const countryName = revealed?.country ?? findPlace(wine.country)?.country ?? wine.country;
+export function matchRegionGuess(
+  guess: string,
+  wine: { region: string; country: string },
+): RegionMatch {
+  const revealed = findRevealedPlace(wine.region, wine.country);
+  const countryName =
+    (revealed ?? findPlace(wine.country) ?? findPlace(wine.region))?.country ?? wine.country;
+  if (isSameUnlistedName(guess, wine.region, countryName)) return 'region';
+
   // A homonym is read as the place in the wine's country, where it has one.
   const guessed = findPlace(guess, countryName) ?? findPlace(guess);
-
-  if (isSameRegionText(guess, wine.region)) return 'region';
-  if (!guessed) {
-    if (isSameFirstSegment(guess, wine.region)) return 'region';
-    return isSameFirstSegment(guess, countryName) ? 'country' : 'none';
-  }
+  if (!guessed) return hasSegment(guess, countryName) ? 'country' : 'none';
   if (guessed.country !== countryName) return 'none';
+  return revealed && isRegionMatch(guessed, revealed) ? 'region' : 'country';
+}
 
-  const [firstSegment = ''] = splitSegments(guess);
-  const startsWithUnknownName = findPlace(firstSegment, countryName) === undefined;
-  if (startsWithUnknownName && isSameFirstSegment(guess, wine.region)) return 'region';
-
-  // An unlisted region followed by its country resolves to the country, yet is not all of it.
-  const isRegionUnknown = !revealed || (isCountry(revealed) && !namesOnlyCountry(wine.region));
-  return !isRegionUnknown && isRegionMatch(guessed, revealed) ? 'region' : 'country';
+/** As `findPlace`, but an unlisted region followed by its country is not the whole country. */
+function findRevealedPlace(region: string, country: string): Place | undefined {
+  const place = findPlace(region, country);
+  if (!place || !isCountry(place)) return place;
+  return splitSegments(region).every((segment) => findCountry(segment) === place)
+    ? place
+    : undefined;
 }
 
 /** A country or an umbrella zone is no wine region: it matches only as the wine's own origin. */
@@ -43,17 +42,13 @@ function isRegionMatch(guessed: Place, revealed: Place): boolean {
   return isWithinPlace(revealed, guessed) && !isCountry(guessed) && !isUmbrellaZone(guessed);
 }
 
-function namesOnlyCountry(text: string): boolean {
-  return splitSegments(text).every((segment) => findCountry(segment) !== undefined);
+function isSameUnlistedName(guess: string, region: string, countryName: string): boolean {
+  const [guessedName = ''] = splitSegments(guess);
+  const guessedKey = toUnclassifiedKey(guessedName);
+  if (guessedKey === '' || findPlace(guessedName, countryName)) return false;
+  return splitSegments(region).some((segment) => toUnclassifiedKey(segment) === guessedKey);
 }
 
-function isSameRegionText(guess: string, region: string): boolean {
-  return toNameKey(guess) !== '' && toNameKey(guess) === toNameKey(region);
-}
-
-function isSameFirstSegment(firstText: string, secondText: string): boolean {
-  const [firstKey, secondKey] = [firstText, secondText].map((text) =>
-    toUnclassifiedKey(splitSegments(text)[0] ?? ''),
-  );
-  return firstKey !== '' && firstKey === secondKey;
+function hasSegment(text: string, name: string): boolean {
+  return splitSegments(text).some((segment) => toNameKey(segment) === toNameKey(name));
 }

@@ -36,7 +36,14 @@ export function suggestCountries(query: string, limit: number): { name: string }
   return searchNames(getCountryEntries(), query, limit).map(({ name }) => ({ name }));
 }
 
-function describeLocation({ parents: [parent], country }: Place): string {
-  if (!parent) return 'Country';
-  return isCountry(parent) ? country : `${parent.name}, ${country}`;
+function describeLocation(place: Place): string {
+  if (isCountry(place)) return 'Country';
+  const regions = listMainRegions(place);
+  const region = regions.find(({ name }) => WELL_KNOWN_REGIONS.includes(name)) ?? regions[0];
+  return region ? `${region.name}, ${place.country}` : place.country;
+}
+
+/** The chain of main parents below the country, the nearest first. */
+function listMainRegions({ parents: [parent] }: Place): Place[] {
+  return parent && !isCountry(parent) ? [parent, ...listMainRegions(parent)] : [];
 }

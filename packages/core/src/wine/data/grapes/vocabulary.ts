@@ -4,12 +4,13 @@
  */
 export const GRAPE_FAMILIES: readonly { names: readonly string[]; grapes: readonly string[] }[] = [
   {
-    names: ['Muscat', 'Moscato', 'Moscatel'],
+    names: ['Muscat', 'Moscato', 'Moscatel', 'Muscatel'],
     grapes: [
       'Muscat Blanc à Petits Grains',
       'Muscat of Alexandria',
       'Muscat Ottonel',
       'Moscato Giallo',
+      'Moscatel Roxo',
     ],
   },
   {
@@ -29,6 +30,7 @@ export const GRAPE_FAMILIES: readonly { names: readonly string[]; grapes: readon
       'Lambrusco di Sorbara',
       'Lambrusco Grasparossa',
       'Lambrusco Maestri',
+      'Lambrusco Marani',
       'Lambrusco Salamino',
     ],
   },

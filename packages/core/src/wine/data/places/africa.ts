@@ -20,6 +20,7 @@ export const AFRICA: readonly PlaceDetails[] = [
                   'Bottelary',
                   'Polkadraai Hills',
                   'Helderberg',
+                  'Devon Valley',
                 ],
               },
               { name: 'Paarl', places: ['Simonsberg-Paarl', 'Voor-Paardeberg'] },
@@ -51,6 +52,8 @@ export const AFRICA: readonly PlaceDetails[] = [
               'Elgin',
               { name: 'Cape Agulhas', places: ['Elim'] },
               'Overberg',
+              'Plettenberg Bay',
+              'Swellendam',
             ],
           },
           {
@@ -60,7 +63,10 @@ export const AFRICA: readonly PlaceDetails[] = [
           },
           {
             name: 'Olifants River',
-            places: [{ name: 'Citrusdal Mountain', places: ['Piekenierskloof'] }],
+            places: [
+              { name: 'Citrusdal Mountain', places: ['Piekenierskloof'] },
+              'Lutzville Valley',
+            ],
           },
           { name: 'Klein Karoo', places: ['Calitzdorp'] },
           'Cederberg',

@@ -41,7 +41,7 @@ export const EASTERN_EUROPE: readonly PlaceDetails[] = [
   { name: 'Montenegro', synonyms: ['Crna Gora'], places: ['Lake Skadar'] },
   {
     name: 'North Macedonia',
-    synonyms: ['Republic of Macedonia'],
+    synonyms: ['Macedonia', 'Republic of Macedonia'],
     places: [{ name: 'Povardarie', synonyms: ['Vardar Valley'], places: ['Tikveš'] }],
   },
   {
@@ -64,6 +64,7 @@ export const EASTERN_EUROPE: readonly PlaceDetails[] = [
       { name: 'Banat', places: ['Recaș'] },
       { name: 'Dobrogea', places: ['Murfatlar'] },
       { name: 'Moldavian Hills', synonyms: ['Dealurile Moldovei'], places: ['Cotnari'] },
+      { name: 'Crișana', places: ['Miniș'] },
     ],
   },
   {
@@ -87,7 +88,7 @@ export const EASTERN_EUROPE: readonly PlaceDetails[] = [
       {
         name: 'Krasnodar',
         synonyms: ['Kuban'],
-        places: [{ name: 'Taman Peninsula', synonyms: ['Taman'] }],
+        places: [{ name: 'Taman Peninsula', synonyms: ['Taman'] }, 'Anapa', 'Novorossiysk'],
       },
       'Don Valley',
       'Dagestan',

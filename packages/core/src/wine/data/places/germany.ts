@@ -12,7 +12,7 @@ export const GERMANY: PlaceDetails = {
           name: 'Mittelmosel',
           synonyms: ['Middle Mosel'],
           places: [
-            { name: 'Bernkastel', synonyms: ['Bernkasteler'] },
+            { name: 'Bernkastel', synonyms: ['Bernkastel-Kues', 'Bernkasteler'] },
             { name: 'Piesport', synonyms: ['Piesporter'] },
             { name: 'Wehlen', synonyms: ['Wehlener'] },
             { name: 'Graach', synonyms: ['Graacher'] },
@@ -21,6 +21,9 @@ export const GERMANY: PlaceDetails = {
             { name: 'Brauneberg', synonyms: ['Brauneberger'] },
             { name: 'Zeltingen', synonyms: ['Zeltinger'] },
             { name: 'Trittenheim', synonyms: ['Trittenheimer'] },
+            'Leiwen',
+            'Lieser',
+            'Traben-Trarbach',
           ],
         },
         {
@@ -31,10 +34,12 @@ export const GERMANY: PlaceDetails = {
               places: [{ name: 'Scharzhofberg', synonyms: ['Scharzhofberger'] }],
             },
             { name: 'Ockfen', synonyms: ['Ockfener'] },
+            'Saarburg',
+            'Kanzem',
           ],
         },
         'Ruwer',
-        'Terrassenmosel',
+        { name: 'Terrassenmosel', places: ['Winningen', 'Zell'] },
       ],
     },
     {
@@ -49,6 +54,10 @@ export const GERMANY: PlaceDetails = {
         'Oestrich',
         'Rauenthal',
         'Geisenheim',
+        'Hattenheim',
+        'Eltville',
+        'Winkel',
+        'Lorch',
       ],
     },
     {
@@ -75,9 +84,13 @@ export const GERMANY: PlaceDetails = {
           ],
         },
         'Südliche Weinstrasse',
+        'Bad Dürkheim',
       ],
     },
-    { name: 'Nahe', places: ['Schlossböckelheim', 'Niederhausen', 'Bad Kreuznach'] },
+    {
+      name: 'Nahe',
+      places: ['Schlossböckelheim', 'Niederhausen', 'Bad Kreuznach', 'Monzingen', 'Norheim'],
+    },
     {
       name: 'Baden',
       places: ['Kaiserstuhl', 'Ortenau', 'Markgräflerland', 'Breisgau', 'Tuniberg'],

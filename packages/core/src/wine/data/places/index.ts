@@ -18,8 +18,9 @@ export type * from './place-entry';
 export * from './vocabulary';
 export * from './well-known';
 
-/** The order resolves a homonym whose country is not stated: La Rioja is Spain's by default. */
+/** The order resolves a homonym without a country: Orange is Australia's, La Rioja Spain's. */
 export const COUNTRY_TREES: readonly PlaceDetails[] = [
+  ...OCEANIA,
   FRANCE,
   ITALY,
   SPAIN,
@@ -30,7 +31,6 @@ export const COUNTRY_TREES: readonly PlaceDetails[] = [
   ...EASTERN_EUROPE,
   ...EASTERN_MEDITERRANEAN,
   ...AFRICA,
-  ...OCEANIA,
   ...SOUTH_AMERICA,
   ...NORTH_AMERICA,
   ...ASIA,

@@ -42,7 +42,14 @@ export const OCEANIA: readonly PlaceDetails[] = [
           },
           {
             name: 'Limestone Coast',
-            places: ['Coonawarra', 'Padthaway', 'Wrattonbully', 'Mount Benson', 'Mount Gambier'],
+            places: [
+              'Coonawarra',
+              'Padthaway',
+              'Wrattonbully',
+              'Mount Benson',
+              'Mount Gambier',
+              'Robe',
+            ],
           },
           'Riverland',
           'Southern Flinders Ranges',
@@ -70,6 +77,9 @@ export const OCEANIA: readonly PlaceDetails[] = [
           'Tumbarumba',
           'Gundagai',
           'Southern Highlands',
+          'Shoalhaven Coast',
+          'Hastings River',
+          'Perricoota',
         ],
       },
       {
@@ -93,6 +103,7 @@ export const OCEANIA: readonly PlaceDetails[] = [
               'Bendigo',
               { name: 'Goulburn Valley', places: ['Nagambie Lakes'] },
               'Strathbogie Ranges',
+              'Upper Goulburn',
             ],
           },
           {
@@ -113,6 +124,7 @@ export const OCEANIA: readonly PlaceDetails[] = [
           { name: 'Coal River Valley', synonyms: ['Coal River'] },
           'Pipers River',
           'Derwent Valley',
+          'Huon Valley',
         ],
       },
       {
@@ -126,7 +138,7 @@ export const OCEANIA: readonly PlaceDetails[] = [
           {
             name: 'South West Australia',
             places: [
-              'Margaret River',
+              { name: 'Margaret River', places: ['Wilyabrup'] },
               {
                 name: 'Great Southern',
                 places: ['Frankland River', 'Mount Barker', 'Porongurup', 'Albany'],
@@ -186,6 +198,7 @@ export const OCEANIA: readonly PlaceDetails[] = [
         places: [{ name: 'Waiheke Island', synonyms: ['Waiheke'] }, 'Kumeu', 'Matakana'],
       },
       { name: 'Northland', alsoIn: ['North Island'] },
+      { name: 'Waikato', alsoIn: ['North Island'] },
     ],
   },
 ];

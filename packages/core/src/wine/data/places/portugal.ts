@@ -16,11 +16,7 @@ export const PORTUGAL: PlaceDetails = {
     {
       name: 'Minho',
       places: [
-        {
-          name: 'Vinho Verde',
-          synonyms: ['Vinhos Verdes'],
-          places: ['Monção e Melgaço', 'Lima', 'Baião'],
-        },
+        { name: 'Vinho Verde', synonyms: ['Vinhos Verdes'], places: ['Monção e Melgaço', 'Baião'] },
       ],
     },
     { name: 'Trás-os-Montes', synonyms: ['Transmontano'] },
@@ -37,9 +33,18 @@ export const PORTUGAL: PlaceDetails = {
     {
       name: 'Lisboa',
       synonyms: ['Lisbon', 'Estremadura'],
-      places: ['Alenquer', 'Bucelas', 'Colares', 'Carcavelos', 'Óbidos', 'Torres Vedras', 'Arruda'],
+      places: [
+        'Alenquer',
+        'Bucelas',
+        'Colares',
+        'Carcavelos',
+        'Óbidos',
+        'Torres Vedras',
+        'Arruda',
+        "Encostas d'Aire",
+      ],
     },
-    { name: 'Tejo', synonyms: ['Ribatejo', 'Ribatejano'] },
+    { name: 'Tejo', synonyms: ['Ribatejo', 'Ribatejano'], places: ['Almeirim', 'Cartaxo'] },
     {
       name: 'Península de Setúbal',
       synonyms: ['Setúbal Peninsula', 'Terras do Sado'],

@@ -80,6 +80,8 @@ export const SOUTH_AMERICA: readonly PlaceDetails[] = [
           { name: 'Itata Valley', synonyms: ['Itata'] },
           { name: 'Bío Bío Valley', synonyms: ['Bío Bío'] },
           { name: 'Malleco Valley', synonyms: ['Malleco'] },
+          { name: 'Osorno Valley', synonyms: ['Osorno'] },
+          { name: 'Cautín Valley', synonyms: ['Cautín'] },
         ],
       },
       {
@@ -102,7 +104,7 @@ export const SOUTH_AMERICA: readonly PlaceDetails[] = [
           {
             name: 'Luján de Cuyo',
             synonyms: ['Luján'],
-            places: ['Agrelo', 'Vistalba', 'Las Compuertas', 'Perdriel'],
+            places: ['Agrelo', 'Vistalba', 'Las Compuertas', 'Perdriel', 'Ugarteche'],
           },
           { name: 'Maipú', places: ['Lunlunta', 'Barrancas'] },
           {
@@ -128,6 +130,7 @@ export const SOUTH_AMERICA: readonly PlaceDetails[] = [
           { name: 'Pedernal Valley', synonyms: ['Pedernal'] },
           { name: 'Tulum Valley', synonyms: ['Tulum'] },
           { name: 'Calingasta Valley', synonyms: ['Calingasta'] },
+          { name: 'Zonda Valley', synonyms: ['Zonda'] },
         ],
       },
       {
@@ -138,14 +141,13 @@ export const SOUTH_AMERICA: readonly PlaceDetails[] = [
       {
         name: 'Salta',
         places: [
-          { name: 'Cafayate', alsoIn: ['Calchaquí Valley'] },
-          { name: 'Molinos', alsoIn: ['Calchaquí Valley'] },
+          // The valley reaches into Catamarca and Tucumán, but the places below are all in Salta.
+          {
+            name: 'Calchaquí Valley',
+            synonyms: ['Calchaquí', 'Valles Calchaquíes', 'Calchaquí Valleys'],
+            places: ['Cafayate', 'Molinos'],
+          },
         ],
-      },
-      {
-        name: 'Calchaquí Valley',
-        synonyms: ['Calchaquí', 'Valles Calchaquíes', 'Calchaquí Valleys'],
-        alsoIn: ['Salta', 'Catamarca', 'Tucumán'],
       },
       'Catamarca',
       'Tucumán',
@@ -161,6 +163,8 @@ export const SOUTH_AMERICA: readonly PlaceDetails[] = [
       },
       'Buenos Aires',
       { name: 'Cuyo', isUmbrellaZone: true },
+      'Córdoba',
+      'Entre Ríos',
     ],
   },
   {
@@ -174,7 +178,7 @@ export const SOUTH_AMERICA: readonly PlaceDetails[] = [
             name: 'Serra Gaúcha',
             places: [
               'Vale dos Vinhedos',
-              'Pinto Bandeira',
+              { name: 'Pinto Bandeira', synonyms: ['Altos de Pinto Bandeira'] },
               { name: 'Altos Montes', places: ['Flores da Cunha'] },
               { name: 'Monte Belo', synonyms: ['Monte Belo do Sul'] },
               'Farroupilha',
@@ -186,6 +190,7 @@ export const SOUTH_AMERICA: readonly PlaceDetails[] = [
           { name: 'Campanha Gaúcha', synonyms: ['Campanha'] },
           { name: 'Serra do Sudeste', places: ['Encruzilhada do Sul'] },
           'Campos de Cima da Serra',
+          'Alto Uruguai',
         ],
       },
       {
@@ -196,25 +201,39 @@ export const SOUTH_AMERICA: readonly PlaceDetails[] = [
             synonyms: ['Serra Catarinense'],
             places: ['São Joaquim'],
           },
+          'Vales da Uva Goethe',
+          'Vale do Rio do Peixe',
         ],
       },
-      { name: 'Vale do São Francisco', synonyms: ['São Francisco Valley'] },
+      {
+        name: 'Vale do São Francisco',
+        synonyms: ['São Francisco Valley'],
+        alsoIn: ['Bahia', 'Pernambuco'],
+      },
       'Paraná',
       'Minas Gerais',
-      'São Paulo',
+      {
+        name: 'São Paulo',
+        places: ['São Roque', 'Serra Negra', 'Jundiaí', 'Espírito Santo do Pinhal'],
+      },
       { name: 'Serra da Mantiqueira', alsoIn: ['Minas Gerais', 'São Paulo'] },
+      { name: 'Bahia', places: ['Chapada Diamantina'] },
+      'Pernambuco',
+      'Goiás',
     ],
   },
   {
     name: 'Uruguay',
     places: [
-      { name: 'Canelones', places: ['Juanicó', 'Progreso', 'Las Violetas'] },
+      { name: 'Canelones', places: ['Juanicó', 'Progreso', 'Las Violetas', 'Atlántida'] },
       'Montevideo',
       { name: 'Maldonado', places: ['Garzón'] },
       { name: 'Colonia', places: ['Carmelo'] },
       { name: 'Rivera', places: ['Cerro Chapeu'] },
       'San José',
       'Salto',
+      'Durazno',
+      'Paysandú',
     ],
   },
   { name: 'Peru', places: ['Ica'] },

@@ -14,7 +14,10 @@ export const SPAIN: PlaceDetails = {
       ],
     },
     { name: 'Navarra', synonyms: ['Navarre'] },
-    { name: 'Aragón', places: ['Calatayud', 'Campo de Borja', 'Cariñena', 'Somontano'] },
+    {
+      name: 'Aragón',
+      places: ['Calatayud', 'Campo de Borja', 'Cariñena', 'Somontano', 'Bajo Aragón', 'Valdejalón'],
+    },
     {
       name: 'Basque Country',
       synonyms: ['País Vasco', 'Euskadi'],
@@ -64,6 +67,8 @@ export const SPAIN: PlaceDetails = {
         'Sardón de Duero',
         'Cebreros',
         'Sierra de Salamanca',
+        'Tierra del Vino de Zamora',
+        'Valles de Benavente',
       ],
     },
     {
@@ -114,6 +119,7 @@ export const SPAIN: PlaceDetails = {
         { name: 'Málaga', places: ['Sierras de Málaga'] },
         'Condado de Huelva',
         'Cádiz',
+        'Granada',
       ],
     },
     {
@@ -121,6 +127,8 @@ export const SPAIN: PlaceDetails = {
       synonyms: ['Islas Baleares', 'Illes Balears'],
       places: [
         { name: 'Mallorca', synonyms: ['Majorca'], places: ['Binissalem', 'Pla i Llevant'] },
+        'Ibiza',
+        'Menorca',
       ],
     },
     {
@@ -129,12 +137,19 @@ export const SPAIN: PlaceDetails = {
       places: [
         {
           name: 'Tenerife',
-          places: ['Valle de la Orotava', 'Tacoronte-Acentejo', 'Ycoden-Daute-Isora'],
+          places: [
+            'Valle de la Orotava',
+            'Tacoronte-Acentejo',
+            'Ycoden-Daute-Isora',
+            'Abona',
+            'Valle de Güímar',
+          ],
         },
         'Lanzarote',
         'La Palma',
         'Gran Canaria',
       ],
     },
+    { name: 'Asturias', places: ['Cangas'] },
   ],
 };

@@ -33,7 +33,6 @@ export const WELL_KNOWN_REGIONS: readonly string[] = [
   'Sauternes',
   'Graves',
   'Pessac-Léognan',
-  'Haut-Médoc',
   'Saint-Julien',
   'Saint-Estèphe',
   'Left Bank',

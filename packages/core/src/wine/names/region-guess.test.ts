@@ -1,0 +1,123 @@
+import { describe, expect, it } from 'vitest';
+import { matchRegionGuess } from './region-guess';
+
+const PAUILLAC = { region: 'Pauillac AOC', country: 'France' };
+const BAROSSA = { region: 'Barossa Valley', country: 'Australia' };
+
+describe('matchRegionGuess', () => {
+  it.each([
+    'pauillac',
+    'Medoc',
+    'Left Bank',
+    'Bordeaux',
+    'Pauillac, Bordeaux',
+    'Bordeaux, France',
+    'France, Bordeaux',
+  ])('matches the region of a Pauillac for "%s"', (guess) => {
+    expect(matchRegionGuess(guess, PAUILLAC)).toBe('region');
+  });
+
+  it.each(['Margaux', 'Margaux, Bordeaux', 'Right Bank', 'Burgundy', 'France', 'Nowhere, France'])(
+    'matches only the country of a Pauillac for "%s"',
+    (guess) => {
+      expect(matchRegionGuess(guess, PAUILLAC)).toBe('country');
+    },
+  );
+
+  it.each(['Rioja', 'Spain', 'Nowhere', ''])('matches nothing of a Pauillac for "%s"', (guess) => {
+    expect(matchRegionGuess(guess, PAUILLAC)).toBe('none');
+  });
+
+  it('matches a place inside the revealed one', () => {
+    expect(matchRegionGuess('Barolo DOCG', { region: 'Piemonte', country: 'Italia' })).toBe(
+      'region',
+    );
+  });
+
+  it.each([
+    ['Rioja, Bordeaux', 'none'],
+    ['rioja bordeaux napa', 'none'],
+    ['Burgundy / Bordeaux', 'country'],
+    ['France or Pauillac', 'country'],
+    ['Bordeaux or Margaux', 'region'],
+    ['Bordeaux, Rioja', 'region'],
+  ])('counts only the first guess of "%s"', (guess, expected) => {
+    expect(matchRegionGuess(guess, PAUILLAC)).toBe(expected);
+  });
+
+  it('takes a blank country from the region', () => {
+    expect(matchRegionGuess('Chablis', { region: 'Pauillac', country: '' })).toBe('country');
+  });
+
+  it.each([
+    ['La Rioja', 'region'],
+    ['Mendoza', 'country'],
+    ['Rioja', 'none'],
+    ['La Rioja, Spain', 'none'],
+  ])('matches "%s" against La Rioja in Argentina as %s', (guess, expected) => {
+    expect(matchRegionGuess(guess, { region: 'La Rioja', country: 'Argentina' })).toBe(expected);
+  });
+
+  it('counts a state as a wine region', () => {
+    expect(matchRegionGuess('South Australia', BAROSSA)).toBe('region');
+  });
+
+  it('counts an umbrella zone as the country', () => {
+    expect(matchRegionGuess('South Eastern Australia', BAROSSA)).toBe('country');
+  });
+
+  it.each([
+    ['South East Australia', 'region'],
+    ['Riverina', 'region'],
+    ['Margaret River', 'country'],
+  ])('matches "%s" against a revealed umbrella zone as %s', (guess, expected) => {
+    expect(
+      matchRegionGuess(guess, { region: 'South Eastern Australia', country: 'Australia' }),
+    ).toBe(expected);
+  });
+
+  it.each([
+    ['France', 'region'],
+    ['Languedoc', 'region'],
+    ['Rioja', 'none'],
+  ])(
+    'matches "%s" against a wine whose stated origin is all of France as %s',
+    (guess, expected) => {
+      expect(matchRegionGuess(guess, { region: 'Vin de France', country: 'France' })).toBe(
+        expected,
+      );
+    },
+  );
+
+  it.each(['France', 'Languedoc'])(
+    'matches only the country for "%s" when the region is blank',
+    (guess) => {
+      expect(matchRegionGuess(guess, { region: '', country: 'France' })).toBe('country');
+    },
+  );
+
+  it.each([
+    ['colli etruschi', 'region'],
+    ['Colli Etruschi, Italy', 'region'],
+    ['Italy', 'country'],
+    ['Barolo', 'country'],
+    ['Colli', 'none'],
+  ])('matches "%s" against an unlisted region as %s', (guess, expected) => {
+    expect(matchRegionGuess(guess, { region: 'Colli Etruschi DOC, Italy', country: '' })).toBe(
+      expected,
+    );
+  });
+
+  it.each([
+    ['Paro', 'region'],
+    ['bhutan', 'country'],
+    ['Punakha, Bhutan', 'country'],
+    ['France', 'none'],
+  ])('matches "%s" against an unlisted country as %s', (guess, expected) => {
+    expect(matchRegionGuess(guess, { region: 'Paro', country: 'Bhutan' })).toBe(expected);
+  });
+
+  it('matches nothing when guess and reveal are both blank', () => {
+    expect(matchRegionGuess('', { region: '', country: '' })).toBe('none');
+  });
+});
