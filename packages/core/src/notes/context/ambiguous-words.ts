@@ -1,0 +1,70 @@
+import {
+  findNext,
+  findPrevious,
+  getJoinedNext,
+  introducesValue,
+  isKind,
+  isName,
+  listPreceding,
+} from '../terms/navigation';
+import { setMeaning, type Term, type TermKind } from '../terms/term';
+
+const DENIABLE_KINDS: TermKind[] = [
+  'aroma',
+  'subject',
+  'label',
+  'noun',
+  'adjective',
+  'unknown',
+  'trace',
+];
+const CONNECTING_KINDS: TermKind[] = ['contrast', 'with', 'and', 'have', 'copula', 'pronoun'];
+
+/** "no vanilla" is a denial; "high acid no medium plus" is a correction. */
+function classifyNo(term: Term): 'denial' | 'correction' {
+  const next = getJoinedNext(term);
+  if (!next) return 'correction';
+  if (next.kind === 'subject' && introducesValue(next)) return 'correction';
+  if (isKind(next, DENIABLE_KINDS) || next.value === 'potential' || next.value === 'hazy') {
+    return 'denial';
+  }
+  const previous = findPrevious(term, ['hedge', 'correction']);
+  if (next.kind === 'hue' && previous?.kind === 'aroma') return 'denial';
+  if (next.kind === 'development' && next.text.includes('development')) return 'denial';
+  return !previous || isKind(previous, CONNECTING_KINDS) ? 'denial' : 'correction';
+}
+
+/** "Barolo would be paler" compares; "it would improve" predicts; "acid would be high" calls. */
+function classifyWould(term: Term): 'habit' | 'modal' | 'expectation' | 'would' {
+  if (findNext(term, ['hedge', 'denial', 'copula'])?.kind === 'readiness') return 'modal';
+  const preceding = listPreceding(term, 4);
+  if (isKind(preceding[0], ['verdict', 'label']) || preceding[0]?.text === 'i') return 'would';
+  if (preceding.some(isName)) return 'habit';
+  return term.next?.kind === 'have' || preceding[0]?.text === 'it' ? 'expectation' : 'would';
+}
+
+/** In "medium - acidity" the dash is a minus; in "Body: medium - Finish: long" it separates. */
+function hasSpacedMinus({ next }: Term): boolean {
+  if (next?.separator !== 'dash' || next.kind !== 'subject' || introducesValue(next)) return false;
+  return next.next?.separator !== 'dash' && getJoinedNext(next)?.kind !== 'degree';
+}
+
+function resolveDegree(term: Term<'degree'>): void {
+  const next = getJoinedNext(term);
+  if (term.value === 'medium' && term.next && hasSpacedMinus(term)) {
+    term.next.separator = 'none';
+    setMeaning(term, { kind: 'degree', value: 'medium-' });
+  } else if (term.value.startsWith('medium') && next?.text === 'intense') {
+    setMeaning(next, { kind: 'subject', value: 'intensity' });
+  }
+}
+
+/** Settles the words whose meaning depends on their neighbours. */
+export function resolveAmbiguousWords(terms: Term[]): void {
+  for (const term of terms) {
+    if (term.kind === 'no') setMeaning(term, { kind: classifyNo(term), value: undefined });
+    else if (term.kind === 'would')
+      setMeaning(term, { kind: classifyWould(term), value: undefined });
+    else if (term.kind === 'degree') resolveDegree(term);
+  }
+}

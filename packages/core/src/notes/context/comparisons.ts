@@ -1,0 +1,88 @@
+import {
+  findPrevious,
+  getJoinedPrevious,
+  hasOwnSubject,
+  isKind,
+  isName,
+  listFollowing,
+  listPreceding,
+  startsSentence,
+} from '../terms/navigation';
+import type { Term, TermKind } from '../terms/term';
+import { isJoined } from '../text/tokenize';
+import { excludeList, VALUE_KINDS } from './scope';
+
+const MAX_ASIDE_LENGTH = 14;
+const MAX_VALUE_DISTANCE = 7;
+const RETURN_KINDS: TermKind[] = ['contrast', 'deixis', 'verdict', 'correction', 'readiness'];
+
+/** Excludes the first description after `cue` in its clause, and those joined to it. */
+function excludeFirstList(cue: Term): void {
+  for (const term of listFollowing(cue, MAX_VALUE_DISTANCE)) {
+    if (!isJoined(term) || isKind(term, ['contrast', 'verdict', 'readiness'])) return;
+    if (term.kind === 'copula' && hasOwnSubject(term) && term.previous !== cue) return;
+    if (isKind(term, VALUE_KINDS)) {
+      excludeList(term, ['and', 'or', 'with']);
+      return;
+    }
+  }
+}
+
+/**
+ * Excludes talk of another wine up to the word or full stop that ends it. Where nothing marks the
+ * end, as in unpunctuated speech, only the first description is excluded.
+ */
+function excludeAside(cue: Term): void {
+  const following = listFollowing(cue, MAX_ASIDE_LENGTH);
+  if (!isJoined(following[0])) return;
+  const returnIndex = following.findIndex((term) => isKind(term, RETURN_KINDS));
+  const after = following.at(-1)?.next;
+  const isPunctuated = after ? startsSentence(after) : !following.every(isJoined);
+  if (returnIndex === -1 && !isPunctuated) {
+    excludeFirstList(cue);
+    return;
+  }
+  const aside = returnIndex === -1 ? following : following.slice(0, returnIndex);
+  for (const term of aside) term.isExcluded = true;
+}
+
+/** Handles "a Barossa Shiraz would be deeper", where the name is no guess. */
+function excludeHabit(cue: Term): void {
+  const preceding = listPreceding(cue, 4);
+  const name = preceding.find(isName);
+  if (!name) {
+    if (listFollowing(cue, 4).some(isName)) excludeAside(cue);
+    return;
+  }
+  excludeAside(cue);
+  // "Nebbiolo, which usually has…" describes the guess itself.
+  if (name.next?.text.startsWith('which')) return;
+  name.isExcluded = true;
+  const qualifier = getJoinedPrevious(name);
+  if (qualifier && isName(qualifier) && qualifier.previous?.kind !== 'from')
+    qualifier.isExcluded = true;
+}
+
+/** "as expected" and "than I expected" look back, so what follows them is a call. */
+function looksBack(cue: Term): boolean {
+  return listPreceding(cue, 3).some((term) => term.kind === 'as' || term.text === 'than');
+}
+
+function excludeExpectation(cue: Term): void {
+  excludeFirstList(cue);
+  // "to be outstanding it would need…"
+  const goal = findPrevious(cue, ['pronoun', 'article', 'label']);
+  if (goal?.kind === 'quality' && goal.previous?.text === 'be') goal.isExcluded = true;
+}
+
+/** Excludes what the student expected, and what they say of other wines. */
+export function excludeComparisons(terms: Term[]): void {
+  for (const term of terms) {
+    if (term.kind === 'expectation' && !looksBack(term)) excludeExpectation(term);
+    else if (term.kind === 'habit') excludeHabit(term);
+    else if (term.kind === 'comparison') {
+      if (isKind(term.next, ['copula', 'have', 'relative', 'would'])) excludeAside(term);
+      else excludeList(listFollowing(term, 2).find(isName), ['or']);
+    }
+  }
+}

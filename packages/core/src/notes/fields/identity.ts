@@ -1,0 +1,90 @@
+import { MIN_VINTAGE } from '../../grid';
+import { containsPlace } from '../names';
+import {
+  findPrevious,
+  findTopic,
+  isKind,
+  isLabel,
+  listPreceding,
+  startsSentence,
+} from '../terms/navigation';
+import type { Term, TermKind } from '../terms/term';
+import { createCall, type Call } from './call';
+
+const IDENTITY_KINDS: TermKind[] = [
+  'grape',
+  'place',
+  'year',
+  'from',
+  'in',
+  'article',
+  'hedge',
+  'adjective',
+];
+const BLEND_KINDS: TermKind[] = [
+  'and',
+  'or',
+  'with',
+  'article',
+  'trace',
+  'hedge',
+  'percentage',
+  'label',
+  'unknown',
+];
+
+/** Whether `term` is offered as one possibility: "could be a Merlot from Chile". */
+function isPossibility(term: Term): boolean {
+  return findPrevious(term, IDENTITY_KINDS)?.kind === 'possibility';
+}
+
+/** Whether `grape` follows another in a blend. Only the first grape of a call counts. */
+function continuesBlend(grape: Term): boolean {
+  if (startsSentence(grape) || isLabel(findTopic(grape), 'grape')) return false;
+  const previous = listPreceding(grape, 5).find((term) => !isKind(term, BLEND_KINDS));
+  return previous?.kind === 'grape' && !previous.isExcluded;
+}
+
+/** "drink by 2030" and "best from 2026" give no vintage. */
+function isDrinkingDate(year: Term): boolean {
+  const preposition = findPrevious(year, ['hedge']);
+  if (isKind(preposition, ['until', 'to'])) return preposition?.previous?.kind !== 'year';
+  if (year.separator === 'hyphen' && preposition?.kind === 'readiness') return true;
+  const verb = isKind(preposition, ['in', 'from']) ? preposition?.previous : preposition;
+  return /^(?:drink|best|peak|tasted|bottled|bought|opened|disgorged)$/.test(verb?.text ?? '');
+}
+
+function readRegion(terms: Term[]): Call[] {
+  const calls: Call[] = [];
+  let region: string | undefined;
+  for (const term of terms) {
+    if (term.kind !== 'place' || term.isExcluded) continue;
+    const isNarrower = region === undefined || containsPlace(region, term.value);
+    const isWider = region !== undefined && containsPlace(term.value, region);
+    if (!isNarrower && !isWider && isPossibility(term)) continue;
+    if (region === undefined || !isWider) region = term.value;
+    calls.push(createCall('regionGuess', region, term));
+  }
+  return calls;
+}
+
+/** Reads grape, region and vintage. Of nested places, the most specific is the call. */
+export function readIdentity(terms: Term[], currentYear = Infinity): Call[] {
+  const calls = readRegion(terms);
+  for (const term of terms) {
+    if (term.isExcluded) continue;
+    if (term.kind === 'grape' && !continuesBlend(term)) {
+      calls.push(createCall('grapeGuess', term.value, term, { isTentative: isPossibility(term) }));
+    } else if (
+      term.kind === 'year' &&
+      term.value >= MIN_VINTAGE &&
+      term.value <= currentYear &&
+      !isDrinkingDate(term)
+    ) {
+      calls.push(
+        createCall('vintageGuess', term.value, term, { isTentative: isPossibility(term) }),
+      );
+    }
+  }
+  return calls;
+}

@@ -1,0 +1,2 @@
+export type { NoteReading, NoteSpan } from './assemble';
+export * from './read-note';

@@ -1,0 +1,127 @@
+import { WELL_KNOWN_GRAPES } from '../../wine/data/grapes';
+import { WELL_KNOWN_COUNTRIES, WELL_KNOWN_REGIONS } from '../../wine/data/places';
+import { GRAPES, PLACES, type Grape, type Place } from '../../wine/names';
+import type { Meaning } from '../terms/term';
+import type { Match } from '../text/phrase-index';
+import { isJoined, normaliseWord, type Token } from '../text/tokenize';
+import { NAME_ALIASES } from '../vocabulary/names';
+
+/** One way of writing a grape or a place. */
+export interface NameEntry {
+  kind: 'grape' | 'place';
+  /** The name to show. */
+  value: string;
+  spelling: string;
+  item: Grape | Place | undefined;
+  isWellKnown: boolean;
+  /** The result of `getEntryKey`, once it has been needed. */
+  key: string | undefined;
+}
+
+const PREFIX_LENGTH = 3;
+const MAX_CHANCE_LENGTH = 5;
+const PLAIN_PREFIX = /^[A-Za-z]{3}/;
+
+let entries: NameEntry[] | undefined;
+let entriesByPrefix: Map<string, NameEntry[]> | undefined;
+
+/** Lower-case letters only, so that spacing, hyphens and accents do not matter. */
+export function createNameKey(text: string): string {
+  return normaliseWord(text.toLowerCase()).replace(/[^a-z0-9]/g, '');
+}
+
+export function getEntryKey(entry: NameEntry): string {
+  entry.key ??= createNameKey(entry.spelling);
+  return entry.key;
+}
+
+function createEntries(
+  kind: NameEntry['kind'],
+  items: readonly (Grape | Place)[],
+  wellKnownNames: Set<string>,
+): NameEntry[] {
+  const result: NameEntry[] = [];
+  for (const [spelling, value] of Object.entries(NAME_ALIASES[kind])) {
+    result.push({ kind, value, spelling, item: undefined, isWellKnown: false, key: undefined });
+  }
+  for (const item of items) {
+    const names = [item.name].concat(item.synonyms);
+    const isWellKnown = names.some((name) => wellKnownNames.has(name));
+    for (const value of names) {
+      result.push({ kind, value, spelling: value, item, isWellKnown, key: undefined });
+    }
+  }
+  return result;
+}
+
+export function listNameEntries(): NameEntry[] {
+  entries ??= createEntries('grape', GRAPES, new Set(WELL_KNOWN_GRAPES)).concat(
+    createEntries('place', PLACES, new Set([...WELL_KNOWN_REGIONS, ...WELL_KNOWN_COUNTRIES])),
+  );
+  return entries;
+}
+
+/** Only prefixes are normalised here. Normalising thousands of whole names would drop a frame. */
+function buildPrefixIndex(): Map<string, NameEntry[]> {
+  const index = new Map<string, NameEntry[]>();
+  for (const entry of listNameEntries()) {
+    const key = PLAIN_PREFIX.test(entry.spelling) ? entry.spelling : getEntryKey(entry);
+    const prefix = key.slice(0, PREFIX_LENGTH).toLowerCase();
+    const bucket = index.get(prefix);
+    if (bucket) bucket.push(entry);
+    else index.set(prefix, [entry]);
+  }
+  return index;
+}
+
+/** The entries whose key starts with the same three letters as `key`. */
+export function listEntriesByPrefix(key: string): NameEntry[] {
+  entriesByPrefix ??= buildPrefixIndex();
+  return entriesByPrefix.get(key.slice(0, PREFIX_LENGTH)) ?? [];
+}
+
+/** Every entry that is spelled as `name`: several for a homonym. */
+export function findEntries(name: string): NameEntry[] {
+  const key = createNameKey(name);
+  return listEntriesByPrefix(key).filter((entry) => getEntryKey(entry) === key);
+}
+
+function expandWord(token: Token): string {
+  return token.word === 'st' ? 'saint' : token.word;
+}
+
+/** The number of tokens from `start` that spell `key`, or 0. The last may be a plural. */
+function countSpellingTokens(key: string, tokens: Token[], start: number): number {
+  let offset = 0;
+  for (let index = start; ; index += 1) {
+    const token = tokens[index];
+    if (!token || (index > start && !isJoined(token))) return 0;
+    const word = expandWord(token);
+    const rest = key.slice(offset);
+    if (rest === word || (rest.length > 4 && `${rest}s` === word)) return index - start + 1;
+    if (!rest.startsWith(word)) return 0;
+    offset += word.length;
+  }
+}
+
+/** Matches the longest grape or place that is spelled out at `start`. */
+export function matchName(tokens: Token[], start: number): Match<Meaning> | undefined {
+  const first = tokens[start];
+  if (!first) return undefined;
+  const word = expandWord(first);
+  let candidates = listEntriesByPrefix(word);
+  if (word.length < PREFIX_LENGTH) {
+    candidates = candidates.concat(listEntriesByPrefix(word + (tokens[start + 1]?.word ?? '')));
+  }
+
+  let longest: Match<Meaning> | undefined;
+  for (const entry of candidates) {
+    const tokenCount = countSpellingTokens(getEntryKey(entry), tokens, start);
+    // Short everyday words spell short names by chance: "us a", "not o".
+    const isChance =
+      tokenCount > 1 && entry.spelling.length <= MAX_CHANCE_LENGTH && !entry.spelling.includes(' ');
+    if (!isChance && tokenCount > (longest?.tokenCount ?? 0))
+      longest = { value: entry, tokenCount };
+  }
+  return longest;
+}

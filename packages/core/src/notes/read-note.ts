@@ -1,0 +1,32 @@
+import type { Level } from '../grid';
+import { assembleReading, type NoteReading } from './assemble';
+import { applyContext } from './context';
+import { readAromas } from './fields/aromas';
+import { readIdentity } from './fields/identity';
+import { readNamedValues } from './fields/named-values';
+import { readReadiness } from './fields/readiness';
+import { readStructure } from './fields/structure';
+import { resolveNames } from './names';
+import { scanTerms } from './terms/scan';
+import { tokenize } from './text/tokenize';
+
+/** In characters. Screens enforce it; `readNote` itself takes any length, in linear time. */
+export const MAX_NOTE_LENGTH = 20_000;
+
+export interface ReadNoteOptions {
+  /** A year after this one is not read as a vintage. */
+  currentYear?: number;
+}
+
+/** Reads a whole spoken or typed tasting note into the grid of `level`. */
+export function readNote(text: string, level: Level, options: ReadNoteOptions = {}): NoteReading {
+  const terms = applyContext(resolveNames(scanTerms(tokenize(text))));
+  const calls = [
+    ...readStructure(terms),
+    ...readNamedValues(terms),
+    ...readAromas(terms),
+    ...readReadiness(terms),
+    ...readIdentity(terms, options.currentYear),
+  ];
+  return assembleReading(calls, level, text);
+}

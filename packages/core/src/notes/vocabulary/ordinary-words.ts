@@ -1,0 +1,34 @@
+/** Words that set nothing. Knowing them keeps degrees off the wrong subject and names out of prose. */
+// prettier-ignore
+export const ORDINARY_PHRASES = {
+  /** Character, which may stand between a degree and its subject: "high chalky tannins". */
+  adjective: [
+    'ripe|unripe|soft|smooth|silky|velvety|supple|round|rounded|plush|polished|fine|grained|grainy|chalky|dusty|sandy|powdery',
+    'firm|grippy|gripping|chewy|coarse|rough|rustic|harsh|hard|astringent|drying|stalky|bitter|tight|angular|aggressive|muscular',
+    'integrated|resolved|structured|refined|elegant|gentle|mellow|dense|rich|bold|big|lean|thin|thick|broad|sturdy|gritty',
+    'crisp|fresh|refreshing|zesty|zippy|zingy|racy|lively|bright|vibrant|tart|sharp|juicy|bracing|searing|piercing|tangy|sour|steely|linear|natural',
+    'mouthwatering', 'mouth watering|coating|filling|drying|puckering', 'finely|fine grained', 'well integrated|balanced|defined|made',
+    'warm|warming|hot|burning|creamy|oily|savoury|savory|fruity|fruited|lingering|persistent|lasting|complex|simple|balanced|concentrated|layered|driven',
+    'nice|lovely|pleasant|beautiful|great|decent|delicious|gorgeous|attractive|satisfying|pure|generous|noticeable|obvious|real|slight|overt|discernible',
+    'brilliant|vivid|dull|watery|narrow|wide|perfumed|fragrant|lifted|neutral|primary|secondary|tertiary',
+    'dried|baked|cooked|stewed|candied|roasted|toasted|crushed|wild|wet|new|old|young|white|black|blue|cool|much|more|further',
+  ],
+  /** Things that take a degree or praise of their own: "medium legs", "good balance". */
+  noun: [
+    'leg|tear|viscosity|mousse|bubble|bead|effervescence|sediment|brightness|extract|extraction',
+    'price|priced|value|cost|altitude|elevation|climate|temperature|yield|site|slope|vineyard|vine|area|producer|world',
+    'fruit|berry|note|character|characteristic|perfume|ripeness|freshness|purity|concentration|complexity|balance|structure|texture|mouthfeel|grip',
+    'integration|definition|typicity|expression|precision|richness|bitterness|astringency|heat|warmth|phenolics|influence|use|impression',
+    'barrel|barrique|cask|bottle|glass|skin|contact|malo|malolactic|fermentation|maceration|ageing|aging|fault',
+    'time|year|month|day|term|way|side|end|sign|idea|thing|question|chance|deal|bit|range|point|match|pairing|food|dish|meal|lunch|dinner|morning|evening|luck|job',
+    'mid palate|palette|pallet', 'oak|barrel|bottle|lees age|aged', 'my|your mouth|nose|eye',
+  ],
+  /** Idioms that hide a wine word, and common words that sound like a name. */
+  other: [
+    'as long as', 'how long|high|sweet|dry|good|deep|full', 'in short', 'full of', 'in|against|under|to the|this light', 'so far so good',
+    'good|fine with food|fish|steak|lamb|cheese|chicken|seafood', 'good to go|know', 'a good few|while|many|couple', 'okay|ok|right|all|sounds|looks good',
+    'im|am getting|so? tired', 'i m tired', 'clear that|to|from|cut', 'dry|drying out|my', 'slightly sweet', 'a bit|little|touch sweet', 'to date',
+    'what|when|where|why|how|who|do|does|did|been|up|down|out|off|over|into|within|next|first|second|final|another|few|most|many|other',
+    'somewhere|anywhere|anything|everything|sure|certain|classic|typical|serious|tricky|difficult|easy|different|similar|interesting|made|coming|comes|goes|going|done|continue',
+  ],
+} as const;
