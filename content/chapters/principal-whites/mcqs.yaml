@@ -258,20 +258,27 @@
   distractors: ["Its very high acidity needs softening", "Its juice is too weak to ferment fully", "Sugar is needed to hide its tannin"]
   explanation: "The grape builds so much sugar that a dry wine could taste hot. Balancing very high acidity is the reason in Riesling, not in ripe Pinot Gris."
 - id: principal-whites-q38
+  level: L3
+  topic: principal-grapes
+  stem: "A gold, off-dry white is full and oily, with medium acidity, peach and ginger, and no oak. Which grape is likeliest?"
+  answer: "Pinot Gris"
+  distractors: ["Riesling", "Sauvignon Blanc", "Chardonnay"]
+  explanation: "Weight, spice and a little sugar without oak suggest ripe Pinot Gris. Off-dry Riesling would be lighter and much more acidic."
+- id: principal-whites-q39
   level: DIP
   topic: principal-grapes
   stem: "A producer in a sunny region wants to delay petrol aromas in Riesling. Which plan is best?"
   answer: "Shade the fruit and store the wine cool"
   distractors: ["Expose the fruit and store the wine cool", "Shade the fruit and store the wine warm", "Expose the fruit and use screwcaps"]
   explanation: "Sunlight increases the precursors of TDN, and warm storage speeds their conversion. Screwcaps keep more TDN in the wine than corks do."
-- id: principal-whites-q39
+- id: principal-whites-q40
   level: DIP
   topic: principal-grapes
   stem: "Why can a five-year-old unoaked Sauvignon Blanc taste of tinned asparagus?"
   answer: "Thiols fade while pyrazines persist"
   distractors: ["Pyrazines fade while the thiols persist", "Malic acid turns into lactic acid", "Carotenoids break down into TDN"]
   explanation: "The fruity thiols break down and leave the stable green compounds exposed. TDN is the source of petrol aromas in Riesling."
-- id: principal-whites-q40
+- id: principal-whites-q41
   level: DIP
   topic: principal-grapes
   stem: "Why does the Gingin clone give concentrated Chardonnay?"
