@@ -258,20 +258,27 @@
   distractors: ["Cedar and blackcurrant leaf", "Vanilla and toast", "Black cherry and smoke"]
   explanation: "Olive and pepper are particular to Syrah. Vanilla, toast and smoke come from oak, which either wine may have had."
 - id: principal-reds-q38
+  level: L3
+  topic: principal-grapes
+  stem: "Why are Cabernet Sauvignon and Syrah harder to tell apart when both are very ripe?"
+  answer: "Their leafy and peppery notes fade"
+  distractors: ["Their colours become equally pale", "Their acidity becomes equally piercing", "Their fruit turns from black to red"]
+  explanation: "Heat and ripeness remove each grape's distinctive non-fruit aroma, leaving cooked black fruit. Both stay deep in colour, and acidity falls."
+- id: principal-reds-q39
   level: DIP
   topic: principal-grapes
   stem: "Why can whole-bunch fermentation make Pinot Noir paler?"
   answer: "Stems adsorb pigment and raise the pH"
   distractors: ["Stems release acid, which bleaches pigment", "Stems keep the alcohol from forming", "Stems remove tannin from the seeds"]
   explanation: "Stems take up anthocyanins and release potassium, and colour is weaker at a higher pH. They lower acidity rather than adding to it."
-- id: principal-reds-q39
+- id: principal-reds-q40
   level: DIP
   topic: principal-grapes
   stem: "A Cabernet vineyard bordered by gum trees gives too much eucalyptus flavour. Which step would help most?"
   answer: "Sorting out stray leaves"
   distractors: ["Macerating for longer on the skins", "Using more heavily toasted barrels", "Changing to a cultured yeast"]
   explanation: "Much of the cineole enters with leaves and bark in the harvest. Longer maceration would extract more of it."
-- id: principal-reds-q40
+- id: principal-reds-q41
   level: DIP
   topic: principal-grapes
   stem: "What is one cost of extended hang time for Cabernet Sauvignon in a warm region?"
