@@ -180,8 +180,8 @@
   back: "Dornfelder"
 - id: germany-c46
   level: L3
-  front: "Why was Müller-Thurgau so widely planted in Germany?"
-  back: "It ripens early and crops heavily."
+  front: "What is Liebfraumilch?"
+  back: "A cheap, medium-sweet German blend, often based on Müller-Thurgau"
 - id: germany-c47
   level: L3
   front: "Which region lies between the Mosel and Rheinhessen, in place and in style?"

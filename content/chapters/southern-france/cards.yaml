@@ -108,8 +108,8 @@
   back: "It keeps high acidity in the heat."
 - id: southern-france-c28
   level: L3
-  front: "What is Vermentino called in Provence?"
-  back: "Rolle"
+  front: "Which Languedoc red appellation is split into a coastal and an inland part?"
+  back: "Fitou"
 - id: southern-france-c29
   level: L3
   front: "Which white grape is often blended with Grenache Blanc in Roussillon?"
