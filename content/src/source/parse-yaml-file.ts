@@ -26,8 +26,9 @@ export function parseYamlFile(context: ReadContext, file: string): YamlFile | un
   const reportedLines = new Set<number>();
   for (const { offset, message } of syntaxProblems) {
     const { line } = lineCounter.linePos(offset);
-    if (!reportedLines.has(line)) context.problems.push({ file, line, message });
+    if (reportedLines.has(line)) continue;
     reportedLines.add(line);
+    context.problems.push({ file, line, itemId: findItemId(text, line), message });
   }
   if (syntaxProblems.length > 0) return undefined;
 
@@ -40,7 +41,10 @@ export function parseYamlFile(context: ReadContext, file: string): YamlFile | un
 }
 
 function findSyntaxProblems(document: Document): SyntaxProblem[] {
-  const problems = document.errors.map((error) => ({
+  // After an unexpected token, such as a tab, the parser rejects every remaining line.
+  const fatalIndex = document.errors.findIndex((error) => error.code === 'UNEXPECTED_TOKEN');
+  const errors = fatalIndex === -1 ? document.errors : document.errors.slice(0, fatalIndex + 1);
+  const problems = errors.map((error) => ({
     offset: error.pos[0],
     message: `invalid YAML (${error.message}); check the indentation and the double quotes`,
   }));
@@ -66,6 +70,12 @@ function describeUnquotedText({ type, comment, source }: Scalar): string | undef
   if (/^\S/.test(comment ?? '')) return 'text that contains # needs double quotes';
   if (/^“[^“”]*”$/.test(source ?? '')) return 'text is in curly quotes; use straight double quotes';
   return undefined;
+}
+
+/** Searches the raw text, because a document with a syntax error has no reliable structure. */
+function findItemId(text: string, line: number): string | undefined {
+  const itemLine = text.split('\n', line).findLast((lineText) => lineText.startsWith('-'));
+  return itemLine?.match(/^- id: "?([\w-]+)/)?.[1];
 }
 
 function findOffset(document: Document, keyPath: PropertyKey[]): number {

@@ -70,23 +70,30 @@ describe('files as editors save them', () => {
 
 describe('unreadable files', () => {
   it.each(['Two things: acid and sugar', '"The "sur lie" method"', 'Bin #389', '*Botrytis*'])(
-    'reports the line of the badly quoted text %s',
+    'reports the line and item of the badly quoted text %s',
     (back) => {
       expect(findProblems({ [CARDS_FILE]: createCardYaml(back) })).toEqual([
-        expect.stringMatching(/^chapters\/loire\/cards.yaml:4: .*double quotes$/),
+        expect.stringMatching(/^chapters\/loire\/cards.yaml:4 \(loire-c01\): .*double quotes$/),
       ]);
     },
   );
 
   it('reports curly quotes around a text', () => {
     expect(findProblems({ [CARDS_FILE]: createCardYaml('“Melon”') })).toEqual([
-      `${CARDS_FILE}:4: text is in curly quotes; use straight double quotes`,
+      `${CARDS_FILE}:4 (loire-c01): text is in curly quotes; use straight double quotes`,
+    ]);
+  });
+
+  it('reports a tab once, not on every later line', () => {
+    const text = createCardYaml('"Melon"').replace('  level', '\tlevel');
+    expect(findProblems({ [CARDS_FILE]: text })).toEqual([
+      expect.stringContaining('cards.yaml:2 (loire-c01): invalid YAML'),
     ]);
   });
 
   it('reports a repeated key', () => {
     expect(findProblems({ [CARDS_FILE]: createCardYaml('"A"\n  back: "B"') })).toEqual([
-      expect.stringContaining('cards.yaml:5: invalid YAML (Map keys must be unique'),
+      expect.stringContaining('cards.yaml:5 (loire-c01): invalid YAML (Map keys must be unique'),
     ]);
   });
 
