@@ -9,13 +9,13 @@
   text: "Mild water stress stops a vine's shoots before it stops photosynthesis, which is why it can improve the fruit."
 - id: advanced-production-f04
   level: DIP
-  text: "Next year's bunches are formed inside this year's buds, so one cold spring can reduce two harvests."
+  text: "In partial rootzone drying, half of a vine's roots signal drought while the other half keep it supplied with water."
 - id: advanced-production-f05
   level: DIP
   text: "The law limits a wine's total sulfur dioxide, but only the free portion protects it."
 - id: advanced-production-f06
   level: DIP
-  text: "Yeast that is starved of nitrogen makes hydrogen sulfide, the smell of bad eggs."
+  text: "Fermentation needs no air, but yeast does: a little oxygen early on helps it to survive the alcohol later."
 - id: advanced-production-f07
   level: DIP
   text: "Yeast prefers glucose, so the sugar left in a stuck or stopped fermentation is mostly fructose."

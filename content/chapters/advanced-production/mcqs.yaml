@@ -15,9 +15,9 @@
 - id: advanced-production-q03
   level: DIP
   topic: winemaking
-  stem: "Which sugar predominates in a wine whose fermentation has stuck?"
-  answer: "Fructose"
-  distractors: ["Glucose", "Sucrose", "Galactose"]
+  stem: "Which sugar predominates in a wine whose fermentation has stuck, and why?"
+  answer: "Fructose, as yeast uses it more slowly"
+  distractors: ["Glucose, as yeast leaves it until the last", "Sucrose, as yeast is unable to split it", "Glucose, as ripe grapes hold far more of it"]
   explanation: "Grapes hold about equal glucose and fructose, but yeast uses glucose faster. Any added sucrose is quickly split into those two."
 - id: advanced-production-q04
   level: DIP

@@ -9,7 +9,7 @@
   text: "A wine's vintage is the year its grapes were picked, whenever it was bottled or sold."
 - id: law-labels-f04
   level: L2
-  text: "A southern-hemisphere wine is about six months older than a northern one of the same vintage."
+  text: "Some excellent European wines carry only a humble PGI, because their makers use grapes that the local PDO forbids."
 - id: law-labels-f05
   level: L2
   text: "When a label names two grapes, the one with the larger share comes first."

@@ -2,8 +2,8 @@
   level: L2
   topic: winemaking
   stem: "What does the year on a wine label record?"
-  answer: "When the grapes were harvested"
-  distractors: ["When the wine was bottled", "When the wine went on sale", "When the vines were planted"]
+  answer: "When the grapes were picked"
+  distractors: ["When the wine was bottled", "When the wine was released for sale", "When the vines were planted"]
   explanation: "The vintage is the year of harvest. Bottling and release may come several years later."
 - id: law-labels-q02
   level: L2

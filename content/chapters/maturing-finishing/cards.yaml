@@ -32,8 +32,8 @@
   back: "It lowers it"
 - id: maturing-finishing-c09
   level: L2
-  front: "Why is malolactic conversion usually prevented in aromatic whites?"
-  back: "Its buttery flavour would mask the fruit"
+  front: "When does malolactic conversion usually take place?"
+  back: "After the alcoholic fermentation"
 - id: maturing-finishing-c10
   level: L2
   front: "What are lees?"

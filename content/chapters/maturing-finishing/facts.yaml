@@ -18,7 +18,7 @@
   text: "Even a wine made from one grape variety is usually a blend, of different vats, barrels or vineyards."
 - id: maturing-finishing-f07
   level: L2
-  text: "With age, white wines grow darker and red wines grow paler."
+  text: "Choosing steel is as much a decision about style as choosing oak: it adds nothing, so the fruit is all you taste."
 - id: maturing-finishing-f08
   level: L2
   text: "Almost every red wine goes through malolactic conversion. For whites it is a matter of style."

@@ -8,10 +8,10 @@
 - id: maturing-finishing-q02
   level: L2
   topic: winemaking
-  stem: "A white wine tastes of butter and cream. What is the likeliest cause?"
-  answer: "Malolactic conversion"
-  distractors: ["Toasted oak staves", "Long bottle age", "Storage in steel"]
-  explanation: "Butter is a by-product of malolactic conversion. Oak is often used on the same wines, but gives vanilla, spice and toast."
+  stem: "A winemaker stops using malolactic conversion for a white wine. How will the wine change?"
+  answer: "Sharper and less buttery"
+  distractors: ["Softer and more buttery", "Sharper and more smoky", "Softer, with less vanilla flavour"]
+  explanation: "The sharp malic acid stays, and no buttery flavour forms. Smoke and vanilla depend on oak, which has not changed."
 - id: maturing-finishing-q03
   level: L2
   topic: winemaking

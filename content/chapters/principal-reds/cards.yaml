@@ -100,8 +100,8 @@
   back: "Shiraz"
 - id: principal-reds-c26
   level: L3
-  front: "Why does Merlot suffer more spring frost than Cabernet Sauvignon?"
-  back: "It buds earlier"
+  front: "How do Merlot's berries differ from Cabernet Sauvignon's?"
+  back: "They are larger and thinner-skinned"
 - id: principal-reds-c27
   level: L3
   front: "Why does Merlot often give more alcohol than Cabernet Sauvignon?"
@@ -176,8 +176,8 @@
   back: "To add floral perfume"
 - id: principal-reds-c45
   level: L3
-  front: "Which kind of oak was traditional for rich Australian Shiraz?"
-  back: "American"
+  front: "In what kind of climate is a black grape easiest to recognise?"
+  back: "One in which it only just ripens"
 - id: principal-reds-c46
   level: L3
   front: "What kind of site does Syrah need at the cool edge of its range?"

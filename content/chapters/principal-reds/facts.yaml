@@ -48,7 +48,7 @@
   text: "Syrah's pepper aroma comes from rotundone, which is most abundant in cool sites and cool years."
 - id: principal-reds-f17
   level: L3
-  text: "Small berries have more skin for their juice, which is one reason Cabernet Sauvignon is so dark and tannic."
+  text: "Very ripe Cabernet, Merlot and Syrah taste much alike. A grape is most recognisable where it only just ripens."
 - id: principal-reds-f18
   level: DIP
   text: "The eucalyptus note in some red wines really does come from eucalyptus trees, largely through leaves harvested with the grapes."

@@ -28,8 +28,8 @@
   back: "It loses its scent and its freshness"
 - id: principal-whites-c08
   level: L2
-  front: "Why is most Sauvignon Blanc drunk young?"
-  back: "Its aromas soon fade"
+  front: "What body is typical of unoaked Sauvignon Blanc?"
+  back: "Light to medium"
 - id: principal-whites-c09
   level: L2
   front: "What level of acidity is typical of Sauvignon Blanc?"
@@ -104,8 +104,8 @@
   back: "Sulfur compounds"
 - id: principal-whites-c27
   level: L3
-  front: "Which compounds make Sauvignon Blanc smell of green pepper?"
-  back: "Methoxypyrazines"
+  front: "How does sunlight on the bunches change Sauvignon Blanc's aroma?"
+  back: "It reduces the green, herbaceous notes"
 - id: principal-whites-c28
   level: L3
   front: "Which compounds give Sauvignon Blanc its passion-fruit aroma?"
@@ -124,8 +124,8 @@
   back: "It becomes less pungent, rounder and longer-lived"
 - id: principal-whites-c32
   level: L3
-  front: "Which grape makes Fumé Blanc?"
-  back: "Sauvignon Blanc"
+  front: "Why is inexpensive Chardonnay easy to stretch with cheaper grapes?"
+  back: "Its mild flavour blends easily"
 - id: principal-whites-c33
   level: L3
   front: "What does Sauvignon Blanc chiefly supply to a sweet blend?"
@@ -136,8 +136,8 @@
   back: "Cold ocean currents"
 - id: principal-whites-c35
   level: L3
-  front: "Of which grape is Pinot Gris a mutation?"
-  back: "Pinot Noir"
+  front: "How does unoaked cool-climate Chardonnay differ from simple Pinot Grigio?"
+  back: "It has sharper acidity and usually a longer finish"
 - id: principal-whites-c36
   level: L3
   front: "Why does the picking date so strongly decide the style of Pinot Gris?"
@@ -188,8 +188,8 @@
   back: "About 12–13%"
 - id: principal-whites-c48
   level: L3
-  front: "At what sweetness is New Zealand Pinot Gris commonly made?"
-  back: "Off-dry"
+  front: "Why must Sauvignon Blanc be added to a blend with care?"
+  back: "Even a small share can dominate the aroma"
 - id: principal-whites-c49
   level: DIP
   front: "Which compound gives mature Riesling its petrol aroma?"

@@ -225,10 +225,10 @@
 - id: principal-whites-q33
   level: L3
   topic: principal-grapes
-  stem: "Why is an unoaked Chardonnay from a very cool region often put through malolactic conversion?"
-  answer: "To soften its very high acidity"
-  distractors: ["To raise its alcohol", "To add a flavour of vanilla", "To keep some residual sugar"]
-  explanation: "The conversion turns sharp malic acid into softer lactic acid. Vanilla can come only from oak."
+  stem: "Which practice encourages a struck-match aroma in Chardonnay?"
+  answer: "Keeping grape solids and limiting air"
+  distractors: ["Clarifying the juice thoroughly", "Racking often, with plenty of air", "Picking the grapes very late"]
+  explanation: "Solids, lees and little oxygen favour the sulfur compounds responsible. Racking with air disperses them."
 - id: principal-whites-q34
   level: L3
   topic: principal-grapes

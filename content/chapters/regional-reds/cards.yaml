@@ -48,8 +48,8 @@
   back: "It is pale, yet very high in tannin"
 - id: regional-reds-c13
   level: L2
-  front: "Why is Sangiovese usually aged in oak?"
-  back: "To soften its high tannins"
+  front: "Which flavours are typical of Sangiovese?"
+  back: "Red cherry, plum and dried herbs"
 - id: regional-reds-c14
   level: L2
   front: "What does young Malbec look like?"
@@ -60,12 +60,12 @@
   back: "Green pepper"
 - id: regional-reds-c16
   level: L2
-  front: "Which fruits are typical of the Montepulciano grape?"
-  back: "Black plum and cherry"
+  front: "How do Grenache and Nebbiolo differ in acidity?"
+  back: "Grenache is low and Nebbiolo high"
 - id: regional-reds-c17
   level: L2
-  front: "In which country was Pinotage bred?"
-  back: "South Africa"
+  front: "Why is structure a better guide to black grapes than fruit flavour?"
+  back: "The fruit flavours of different grapes overlap"
 - id: regional-reds-c18
   level: L3
   front: "Why does Grenache grow well as an untrellised bush?"
@@ -80,8 +80,8 @@
   back: "Monastrell and Mataro"
 - id: regional-reds-c21
   level: L3
-  front: "Why is Mourvèdre confined to the warmest sites?"
-  back: "It ripens very late"
+  front: "Why does Mourvèdre need more air in the cellar than Grenache?"
+  back: "It is prone to reduction, while Grenache oxidises"
 - id: regional-reds-c22
   level: L3
   front: "Which three things does Carignan add to a blend?"
@@ -104,8 +104,8 @@
   back: "It ripens early"
 - id: regional-reds-c27
   level: L3
-  front: "What are Tempranillo's two Portuguese names?"
-  back: "Tinta Roriz and Aragonez"
+  front: "How does young Tempranillo made by semi-carbonic maceration taste?"
+  back: "Soft, with bright strawberry fruit"
 - id: regional-reds-c28
   level: L3
   front: "What style of wine does Mencía give?"
@@ -164,8 +164,8 @@
   back: "Raspberry, violets and leaves"
 - id: regional-reds-c42
   level: L3
-  front: "What does a little Petit Verdot add to a blend?"
-  back: "Colour, tannin and spice"
+  front: "Why must Gamay's yield be restricted for good wine?"
+  back: "It crops heavily, and large crops taste thin and sharp"
 - id: regional-reds-c43
   level: L3
   front: "Which very tannic grape links south-west France and Uruguay?"
@@ -187,18 +187,22 @@
   front: "What is the drawback of picking Zinfandel early?"
   back: "Its uneven bunches still hold green berries"
 - id: regional-reds-c48
+  level: L3
+  front: "How does structure separate Gamay from Grenache?"
+  back: "Gamay has higher acidity and less alcohol"
+- id: regional-reds-c49
   level: DIP
   front: "To which country has DNA profiling traced Zinfandel?"
   back: "Croatia, where it is called Tribidrag"
-- id: regional-reds-c49
+- id: regional-reds-c50
   level: DIP
   front: "Which grape is a parent of both Merlot and Carmenère?"
   back: "Cabernet Franc"
-- id: regional-reds-c50
+- id: regional-reds-c51
   level: DIP
   front: "Which anthocyanin dominates in most deeply coloured grapes?"
   back: "Malvidin"
-- id: regional-reds-c51
+- id: regional-reds-c52
   level: DIP
   front: "Why are Graciano and Carignan regaining favour as summers warm?"
   back: "They ripen late and keep their acidity"

@@ -24,16 +24,16 @@
   text: "Malbec and Carmenère are French grapes that made their names in South America."
 - id: regional-reds-f09
   level: L2
-  text: "The coffee flavour in some Pinotage comes from heavily toasted oak."
+  text: "Corvina makes a light, sour-cherry red from fresh grapes, and a powerful one from dried."
 - id: regional-reds-f10
   level: L2
-  text: "Montepulciano is both a grape and a Tuscan town, and the town's famous wine is made from Sangiovese."
+  text: "Many black grapes taste of cherry and plum. It is their tannin, acidity and alcohol that tell them apart."
 - id: regional-reds-f11
   level: L3
   text: "Tempranillo is named from the Spanish for “early”, after its ripening."
 - id: regional-reds-f12
   level: L3
-  text: "Grenache oxidises easily, so it is often matured in concrete or large casks instead of small barrels."
+  text: "Grenache oxidises easily and Mourvèdre resists it, which is one reason why they blend so well."
 - id: regional-reds-f13
   level: L3
   text: "Mourvèdre, Monastrell and Mataro are one grape, and under any name it needs a great deal of heat."
@@ -42,7 +42,7 @@
   text: "Nebbiolo is early to bud and very late to ripen, so it is given the sunniest slopes."
 - id: regional-reds-f15
   level: L3
-  text: "Pinotage is a crossing of two pale grapes, Pinot Noir and Cinsault, yet its wine can be very dark."
+  text: "Pinotage's parents, Pinot Noir and Cinsault, both make pale reds, yet its own wine can be very dark."
 - id: regional-reds-f16
   level: L3
   text: "Carignan is harsh at the huge yields it was planted for, but can be excellent from old vines that bear little."

@@ -2,8 +2,8 @@
   level: L2
   topic: regional-grapes
   stem: "Which description fits Grenache?"
-  answer: "High alcohol, low acidity, red fruit"
-  distractors: ["Low alcohol, high acidity, red fruit", "High tannin, deep colour, mint", "Low alcohol, deep colour, plum"]
+  answer: "High alcohol, low acidity, strawberry"
+  distractors: ["Low alcohol, high acidity, raspberry", "High tannin, deep colour, mint", "Low alcohol, deep colour, plum"]
   explanation: "Sweet, thin-skinned Grenache gives strong, soft, red-fruited wine. Red fruit with high acidity and less alcohol suggests Gamay."
 - id: regional-reds-q02
   level: L2
@@ -52,15 +52,15 @@
   topic: regional-grapes
   stem: "Why is Grenache often blended with darker grapes?"
   answer: "It is short of colour and tannin"
-  distractors: ["It is short of sugar and alcohol", "It has too much acidity", "It has a strongly herbaceous flavour"]
+  distractors: ["It is short of alcohol", "It has too much acidity", "It tastes too herbaceous"]
   explanation: "Its thin skins give little colour or structure. Sugar and alcohol are what it has in plenty."
 - id: regional-reds-q09
   level: L2
   topic: regional-grapes
-  stem: "Which description fits Sangiovese?"
-  answer: "High acidity and tannin, with cherry and dried herbs"
-  distractors: ["Low acidity and tannin, with strawberry jam", "High acidity, low tannin, with raspberry", "Low acidity, high tannin, with prune"]
-  explanation: "Sangiovese is firm and fresh, with savoury red fruit. High acidity with little tannin describes Gamay."
+  stem: "Which two grapes are both high in tannin as well as acidity?"
+  answer: "Sangiovese and Nebbiolo"
+  distractors: ["Barbera and Nebbiolo", "Malbec and Grenache", "Corvina and Gamay"]
+  explanation: "Sangiovese and Nebbiolo are firm on both counts. Barbera shares their acidity but has little tannin."
 - id: regional-reds-q10
   level: L2
   topic: regional-grapes
@@ -99,17 +99,17 @@
 - id: regional-reds-q15
   level: L3
   topic: regional-grapes
-  stem: "A Tempranillo lacks acidity and perfume. Which traditional partner would help most?"
-  answer: "Graciano"
-  distractors: ["Garnacha", "Aragonez", "Tinta Roriz"]
-  explanation: "Graciano adds acidity, colour and aroma. Garnacha adds body and alcohol, and the other two are Tempranillo itself."
+  stem: "A Gamay from fertile soil tastes thin and sharp. What is the likeliest cause?"
+  answer: "Too large a crop"
+  distractors: ["Too late a harvest", "Too long a maceration", "Too much new oak"]
+  explanation: "Gamay bears heavily unless it is restrained, and then lacks flavour. A late harvest would make the wine riper and softer."
 - id: regional-reds-q16
   level: L3
   topic: regional-grapes
-  stem: "A grower has a very hot site and wants colour, tannin and meaty depth for a Grenache blend. Which grape fits?"
-  answer: "Mourvèdre"
-  distractors: ["Cinsault", "Cabernet Franc", "Dolcetto"]
-  explanation: "Mourvèdre needs great heat and gives dark, firm, savoury wine. Cinsault would tolerate the site but lighten the blend."
+  stem: "Which pair of grapes needs the most heat to ripen?"
+  answer: "Mourvèdre and Grenache"
+  distractors: ["Tempranillo and Cabernet Franc", "Dolcetto and Gamay", "Zweigelt and Mencía"]
+  explanation: "Both ripen late, and Mourvèdre later still than Grenache. Tempranillo is grown in warm regions but ripens early."
 - id: regional-reds-q17
   level: L3
   topic: regional-grapes
@@ -127,10 +127,10 @@
 - id: regional-reds-q19
   level: L3
   topic: regional-grapes
-  stem: "Which Piedmontese grape gives deep purple wine with noticeable tannin and only moderate acidity?"
-  answer: "Dolcetto"
-  distractors: ["Nebbiolo", "Barbera", "Aglianico"]
-  explanation: "Dolcetto is dark and fairly tannic without sharpness. Barbera is also dark, but high in acidity and low in tannin."
+  stem: "In what way is Dolcetto the opposite of Barbera?"
+  answer: "It has more tannin and less acidity"
+  distractors: ["It has less tannin and much more acidity", "It is paler and ripens later", "It is sweeter and lower in alcohol"]
+  explanation: "Dolcetto is fairly tannic with moderate acidity, while Barbera is sharp with little tannin. Despite its name, Dolcetto is made dry."
 - id: regional-reds-q20
   level: L3
   topic: regional-grapes

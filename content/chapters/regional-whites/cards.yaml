@@ -28,8 +28,8 @@
   back: "It keeps high acidity at every stage of ripeness"
 - id: regional-whites-c08
   level: L2
-  front: "Which flavours does Chenin Blanc gain with age?"
-  back: "Honey and nuts"
+  front: "Which two traits of a white grape largely decide how it is made?"
+  back: "The strength of its aroma and its acidity"
 - id: regional-whites-c09
   level: L2
   front: "Why does Sémillon take noble rot so readily?"
@@ -44,8 +44,8 @@
   back: "Apple and lemon"
 - id: regional-whites-c12
   level: L2
-  front: "Why is Albariño usually made in steel?"
-  back: "To keep its fresh citrus and peach fruit"
+  front: "Which single clue best separates Albariño from Viognier?"
+  back: "Albariño's much higher acidity"
 - id: regional-whites-c13
   level: L2
   front: "What body and acidity are typical of Cortese?"
@@ -108,16 +108,16 @@
   back: "Its thick skins help it to resist rot"
 - id: regional-whites-c28
   level: L3
-  front: "What is Albariño called in Portugal?"
-  back: "Alvarinho"
+  front: "Why does Furmint need a long autumn?"
+  back: "It ripens late"
 - id: regional-whites-c29
   level: L3
   front: "Why is Picpoul valued in a warm climate?"
   back: "It keeps sharp, lemony acidity"
 - id: regional-whites-c30
   level: L3
-  front: "What is Vermentino called in Provence?"
-  back: "Rolle"
+  front: "What does a slightly bitter finish suggest in a quiet, unoaked white?"
+  back: "An Italian grape such as Verdicchio or Vermentino"
 - id: regional-whites-c31
   level: L3
   front: "Why is Colombard used in inexpensive hot-climate blends?"
@@ -148,8 +148,8 @@
   back: "It is earthier and less acidic"
 - id: regional-whites-c38
   level: L3
-  front: "Why was Müller-Thurgau so widely planted?"
-  back: "It ripens early and crops heavily"
+  front: "Which drought-resistant, neutral Spanish grape is largely distilled?"
+  back: "Airén"
 - id: regional-whites-c39
   level: L3
   front: "What is Viura's other main name?"

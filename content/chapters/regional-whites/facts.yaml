@@ -39,7 +39,7 @@
   text: "Assyrtiko breaks a rule of hot climates: it can be high in alcohol and very high in acidity at once."
 - id: regional-whites-f14
   level: L3
-  text: "A note of white pepper in a crisp, dry white suggests Grüner Veltliner."
+  text: "The blandness and sharpness that make Ugni Blanc a dull wine make it an excellent base for brandy."
 - id: regional-whites-f15
   level: L3
   text: "Verdejo oxidises so easily that its fresh style became possible only with cooling and inert gas."

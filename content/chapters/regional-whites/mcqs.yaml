@@ -1,10 +1,10 @@
 - id: regional-whites-q01
   level: L2
   topic: regional-grapes
-  stem: "A golden, full-bodied wine has low acidity and smells of lychee and rose. Which grape is it?"
+  stem: "A guest wants a powerfully scented, spicy white and dislikes sharp wines. Which grape fits best?"
   answer: "Gewürztraminer"
-  distractors: ["Viognier", "Chenin Blanc", "Sémillon"]
-  explanation: "Lychee and rose are Gewürztraminer's signature. Viognier has a similar structure but smells of apricot."
+  distractors: ["Albariño", "Chenin Blanc", "Sémillon"]
+  explanation: "Gewürztraminer is intensely perfumed and soft in acidity. Sémillon can be soft too, but has little aroma when young."
 - id: regional-whites-q02
   level: L2
   topic: regional-grapes
@@ -57,10 +57,10 @@
 - id: regional-whites-q09
   level: L2
   topic: regional-grapes
-  stem: "A dry Italian white has high acidity and tastes of lemon, fennel and almond. Which grape is likeliest?"
-  answer: "Verdicchio"
-  distractors: ["Fiano", "Muscat", "Viognier"]
-  explanation: "Fennel with sharp lemon is typical of Verdicchio. Fiano is rounder, with peach and melon."
+  stem: "Which flavours do the best Verdicchio and Fiano gain in bottle?"
+  answer: "Honey and toasted nuts"
+  distractors: ["Lychee and rose", "Grass and nettle", "Grape and blossom"]
+  explanation: "Both grapes turn honeyed and nutty with age. Floral and grassy aromas belong to youth, and fade."
 - id: regional-whites-q10
   level: L2
   topic: regional-grapes
@@ -106,10 +106,10 @@
 - id: regional-whites-q16
   level: L3
   topic: regional-grapes
-  stem: "A dry, unoaked white has high acidity, citrus, peach and a note of white pepper. Which grape is likeliest?"
+  stem: "Which grape shares Riesling's high acidity but adds a peppery note?"
   answer: "Grüner Veltliner"
-  distractors: ["Muscat of Alexandria", "Pinot Blanc", "Marsanne"]
-  explanation: "White pepper with fresh acidity is typical of Grüner Veltliner. Pinot Blanc is milder and lacks the spice."
+  distractors: ["Muscat of Alexandria", "Müller-Thurgau", "Silvaner"]
+  explanation: "Grüner Veltliner is both fresh and peppery. Silvaner grows beside Riesling too, but is softer and earthy."
 - id: regional-whites-q17
   level: L3
   topic: regional-grapes

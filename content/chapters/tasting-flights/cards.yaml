@@ -44,8 +44,8 @@
   back: "Twelve minutes"
 - id: tasting-flights-c12
   level: L3
-  front: "Why spit during a tasting exam?"
-  back: "Even a little alcohol dulls judgement"
+  front: "What should you do first when a tasting exam begins?"
+  back: "Jot down the headings for every wine"
 - id: tasting-flights-c13
   level: L3
   front: "Why leave some wine in each glass during an exam?"
@@ -100,8 +100,8 @@
   back: "Tannin builds up with each sip"
 - id: tasting-flights-c26
   level: L3
-  front: "How does a sweet wine distort the dry wine tasted after it?"
-  back: "It makes it seem thin and sour"
+  front: "Which two white wines make a good practice pair for acidity?"
+  back: "Dry Riesling and Gewürztraminer"
 - id: tasting-flights-c27
   level: L3
   front: "What is adaptation, in smelling?"
@@ -112,8 +112,8 @@
   back: "It releases more aroma as it warms"
 - id: tasting-flights-c29
   level: L3
-  front: "How can you tell the burn of acidity from that of alcohol?"
-  back: "Only acidity makes the mouth water"
+  front: "Why write “medium body” and not just “medium” on a blank page?"
+  back: "The level alone could refer to any attribute"
 - id: tasting-flights-c30
   level: L3
   front: "What is confirmation bias in blind tasting?"
@@ -200,8 +200,8 @@
   back: "Judge its age from fresh against tertiary flavours, and count back"
 - id: tasting-flights-c51
   level: DIP
-  front: "How do you turn “balanced” into an argument?"
-  back: "Say what balances what"
+  front: "What should a quality argument add after justifying its level?"
+  back: "Why the wine is not a level higher"
 - id: tasting-flights-c52
   level: DIP
   front: "Which two things must an argument for further ageing show?"

@@ -15,10 +15,10 @@
 - id: tasting-flights-q03
   level: L3
   topic: tasting
-  stem: "Which section of a Level 3 tasting note carries the most marks?"
-  answer: "Palate"
-  distractors: ["Appearance", "Conclusions", "Nose and aromas"]
-  explanation: "The palate has nine marks for a white and ten for a red. The nose has seven, of which five are for aromas."
+  stem: "Which single heading in a Level 3 tasting note carries the most marks?"
+  answer: "Aromas"
+  distractors: ["Flavours", "Quality", "Appearance"]
+  explanation: "Aromas bring five marks a wine. Flavours bring three, and the whole of appearance only two."
 - id: tasting-flights-q04
   level: L3
   topic: tasting
@@ -29,10 +29,10 @@
 - id: tasting-flights-q05
   level: L3
   topic: tasting
-  stem: "A note records light intensity, simple lemon and apple, and a short finish. Which conclusion is consistent with it?"
-  answer: "Acceptable, and not suited to further ageing"
-  distractors: ["Outstanding, and ready to drink", "Very good, with potential to age", "Good, but still too young"]
-  explanation: "A simple, short wine has modest quality and nothing to develop. Calling it too young would need evidence of concentration."
+  stem: "Two candidates taste the same exam wine. Which is likely to score more?"
+  answer: "One who cannot name it but records each feature"
+  distractors: ["One who names it and writes a textbook note", "One who marks every scale as medium", "One who gives a range for each scale"]
+  explanation: "Marks follow what is in the glass. A note from memory describes a typical bottle, which this one may not be."
 - id: tasting-flights-q06
   level: L3
   topic: tasting

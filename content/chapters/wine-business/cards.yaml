@@ -148,61 +148,65 @@
   back: "To limit harm from alcohol"
 - id: wine-business-c38
   level: DIP
-  front: "What are the three tiers of the American wine trade?"
-  back: "Producer or importer, distributor, and retailer or restaurant"
+  front: "Why can an exporter not treat the United States as one market?"
+  back: "Each state has its own rules for selling alcohol"
 - id: wine-business-c39
   level: DIP
   front: "Why do small American wineries depend on direct shipping?"
   back: "The few large distributors have little room for them"
 - id: wine-business-c40
   level: DIP
+  front: "Why is a mature wine market hard for a newcomer?"
+  back: "It has little growth, so sales must be taken from rivals"
+- id: wine-business-c41
+  level: DIP
   front: "What is market segmentation?"
   back: "Dividing buyers into groups with shared traits or behaviour"
-- id: wine-business-c41
+- id: wine-business-c42
   level: DIP
   front: "Which cues do low-involvement wine buyers rely on?"
   back: "Brand, grape and price"
-- id: wine-business-c42
+- id: wine-business-c43
   level: DIP
   front: "Which two parts of a SWOT analysis lie outside the business?"
   back: "Opportunities and threats"
-- id: wine-business-c43
+- id: wine-business-c44
   level: DIP
   front: "What are the four core parts of the marketing mix?"
   back: "Product, price, place and promotion"
-- id: wine-business-c44
+- id: wine-business-c45
   level: DIP
   front: "What is brand equity?"
   back: "The extra value that a name gives to a product"
-- id: wine-business-c45
+- id: wine-business-c46
   level: DIP
   front: "How does a ladder brand's top wine help its cheapest?"
   back: "Its prestige carries down the range"
-- id: wine-business-c46
+- id: wine-business-c47
   level: DIP
   front: "What is a soft brand in wine?"
   back: "A region or grape that buyers ask for but no producer owns"
-- id: wine-business-c47
+- id: wine-business-c48
   level: DIP
   front: "What is the danger of penetration pricing?"
   back: "The low launch price is hard to raise later"
-- id: wine-business-c48
+- id: wine-business-c49
   level: DIP
   front: "How should a price promotion be judged?"
   back: "By profit, and by sales after it ends"
-- id: wine-business-c49
+- id: wine-business-c50
   level: DIP
   front: "Why can press coverage be worth more than advertising?"
   back: "It is more readily believed"
-- id: wine-business-c50
+- id: wine-business-c51
   level: DIP
   front: "Why are sales data a better guide than surveys alone?"
   back: "They show what people do, not what they say"
-- id: wine-business-c51
+- id: wine-business-c52
   level: DIP
   front: "Why do specialist shops suit unfamiliar wines?"
   back: "Staff sell them by personal advice"
-- id: wine-business-c52
+- id: wine-business-c53
   level: DIP
   front: "How can an exporter pass currency risk to its customer?"
   back: "By invoicing in its own currency"

@@ -12,8 +12,8 @@
   back: "Water, sugar and acid"
 - id: winemaking-c04
   level: L2
-  front: "Why do riper grapes give a dry wine more alcohol?"
-  back: "They hold more sugar for the yeast to convert"
+  front: "Why is most wine dry?"
+  back: "Yeast usually carries on until the sugar is gone"
 - id: winemaking-c05
   level: L2
   front: "What does crushing do to grapes?"
@@ -180,8 +180,8 @@
   back: "It pierces the skin, so water evaporates"
 - id: winemaking-c46
   level: L3
-  front: "How does pressing frozen grapes concentrate the juice?"
-  back: "Water stays behind in the press as ice"
+  front: "Why are red wines seldom fermented in small barrels?"
+  back: "Skins are hard to mix and remove through the bung hole"
 - id: winemaking-c47
   level: L3
   front: "Which flavours does drying the grapes give to a sweet wine?"

@@ -1,6 +1,6 @@
 - id: winemaking-f01
   level: L2
-  text: "Nearly all black grapes have pale juice. Red wine takes its colour from the skins."
+  text: "Fermentation makes more than alcohol. It also gives off carbon dioxide and heat, and creates aromas that the juice never had."
 - id: winemaking-f02
   level: L2
   text: "White wine is pressed before it ferments, and red wine afterwards. That change of order accounts for most of the difference between them."
