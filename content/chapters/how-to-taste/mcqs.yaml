@@ -113,10 +113,10 @@
 - id: how-to-taste-q17
   level: L3
   topic: tasting
-  stem: "What is the most reliable way to judge the acidity of a very sweet wine?"
-  answer: "Notice how much your mouth waters afterwards"
-  distractors: ["Notice how sour the first sip tastes", "Notice how much citrus fruit you smell", "Notice how dry your gums feel afterwards"]
-  explanation: "Sugar hides sourness but does not stop the flow of saliva. Citrus aromas are no measure of acid."
+  stem: "Two wines hold the same amount of sugar, but one tastes clearly less sweet. What most likely sets it apart?"
+  answer: "It has higher acidity"
+  distractors: ["It has riper fruit", "It has more alcohol", "It has a paler colour"]
+  explanation: "Acid and sugar each hide the other, so the sharper wine seems drier. Riper fruit would make it seem sweeter."
 - id: how-to-taste-q18
   level: L3
   topic: tasting
