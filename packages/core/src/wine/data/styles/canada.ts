@@ -1,0 +1,85 @@
+import type { WineStyle } from '../../styles/types';
+
+export const CANADA_STYLES: readonly WineStyle[] = [
+  {
+    id: 'niagara-chardonnay',
+    name: 'Niagara and Okanagan Chardonnay',
+    type: 'white',
+    colour: 'white',
+    chapterId: 'usa-canada',
+    identifiedBy: 'grape',
+    grapes: ['Chardonnay'],
+    country: 'Canada',
+    places: ['Ontario', 'British Columbia'],
+    labelWords: [],
+    abv: 13,
+    profile: {
+      colourIntensity: 'pale or medium',
+      colour: 'lemon',
+      noseIntensity: 'medium or medium+',
+      sweetness: 'dry',
+      acidity: 'medium+ or high',
+      alcohol: 'medium',
+      body: 'medium or medium+',
+      flavourIntensity: 'medium or medium+',
+      finish: 'medium+ or medium',
+      quality: 'good or very good',
+    },
+    aromas: {
+      primary: ['yellow apple', 'lemon', 'pear', 'wet stones'],
+      secondary: ['cream', 'toast'],
+      tertiary: ['hazelnut'],
+    },
+    ageing: {
+      years: { typicalAge: 2, developing: 3, mature: 6, tired: 10 },
+      description: 'Grows nutty over six years.',
+    },
+    explanation:
+      'Short summers beside deep lakes keep acidity high, and barrels are used with restraint.',
+    lookAlikes: [
+      { styleId: 'bourgogne-blanc', difference: 'Burgundy is a little more savoury.' },
+      { styleId: 'new-zealand-chardonnay', difference: 'New Zealand has riper stone fruit.' },
+    ],
+  },
+  {
+    id: 'canadian-cabernet-franc',
+    name: 'Ontario Cabernet Franc',
+    type: 'red',
+    colour: 'red',
+    chapterId: 'usa-canada',
+    identifiedBy: 'grape',
+    grapes: ['Cabernet Franc'],
+    country: 'Canada',
+    places: ['Ontario'],
+    labelWords: [],
+    abv: 13,
+    profile: {
+      colourIntensity: 'medium',
+      colour: 'ruby',
+      noseIntensity: 'medium+ or medium',
+      sweetness: 'dry',
+      acidity: 'medium+ or medium',
+      tannin: 'medium or medium+',
+      alcohol: 'medium',
+      body: 'medium or medium+',
+      flavourIntensity: 'medium+ or medium',
+      finish: 'medium or medium+',
+      quality: 'good or very good',
+    },
+    aromas: {
+      primary: ['raspberry', 'red plum', 'blackcurrant leaf', 'green pepper'],
+      secondary: ['vanilla', 'cedar'],
+      tertiary: ['tobacco'],
+    },
+    ageing: {
+      years: { typicalAge: 3, developing: 4, mature: 7, tired: 12 },
+      description: 'Softens over five to eight years.',
+    },
+    explanation:
+      'The grape survives cold winters and ripens in a brief, warm summer, keeping its leafiness.',
+    lookAlikes: [
+      { styleId: 'chinon', difference: 'Chinon is chalkier and rarely tastes of new oak.' },
+      { styleId: 'chilean-carmenere', difference: 'Carmenère is darker and softer.' },
+    ],
+  },
+];

@@ -1,0 +1,153 @@
+import type { WineColour } from '../../../grid';
+import type { FullScaleValue, StepShifts } from '../../styles/types';
+
+// Every term matches as whole words, whatever the case, accents or punctuation.
+
+/** "Rosé" itself is read apart, because without its accent it is also a word in estates' names. */
+// prettier-ignore
+export const COLOUR_TERMS: Record<WineColour, readonly string[]> = {
+  white: ['white', 'blanc', 'blanco', 'branco', 'bianco', 'weiss', 'weisswein'],
+  rosé: [
+    'rosado', 'rosato', 'rosat', 'roséwein', 'blush', 'pink', 'chiaretto', 'weissherbst', 'vin gris',
+    'clairet', 'schilcher', 'oeil de perdrix', "cerasuolo d'abruzzo", 'white zinfandel',
+    'white merlot',
+  ],
+  red: ['red', 'rouge', 'tinto', 'rosso', 'negre', 'rot', 'rotwein'],
+};
+
+export const WHITE_FROM_BLACK_GRAPES_TERMS = ['blanc de noirs', 'blanc de noir'];
+
+// prettier-ignore
+export const TYPE_TERMS = {
+  fortified: [
+    'fortified', 'vin doux naturel', 'vdn', 'liquoroso', 'licoroso', 'generoso', 'liqueur muscat',
+    'tawny', 'ruby port', 'vintage port', 'white port', 'cape vintage', 'cape ruby', 'sherry',
+    'oloroso', 'amontillado', 'topaque', 'apera', 'jerepigo',
+  ],
+  sparkling: [
+    'sparkling', 'brut', 'spumante', 'frizzante', 'espumante', 'espumoso', 'frisante', 'sekt',
+    'winzersekt', 'crémant', 'mousseux', 'pétillant', 'pet nat', 'cap classique', 'pas dosé',
+    'metodo classico', 'méthode traditionnelle', 'traditional method', 'champenoise', 'charmat',
+  ],
+  sweet: [
+    'late harvest', 'vendanges tardives', 'vendange tardive', 'cosecha tardía', 'colheita tardia',
+    'vendemmia tardiva', 'moelleux', 'liquoreux', 'passito', 'recioto', 'botrytis', 'noble rot',
+    'noble riesling', 'straw wine', 'vin de paille', 'dessert', 'beerenauslese',
+    'trockenbeerenauslese', 'vin santo', 'vinsanto',
+  ],
+} as const;
+
+/** Where several terms are on one label, the longest decides: "demi-sec" is not "sec". */
+export type SweetnessTerms = Partial<Record<FullScaleValue<'sweetness'>, readonly string[]>>;
+
+// prettier-ignore
+export const STILL_SWEETNESS_TERMS: SweetnessTerms = {
+  dry: ['dry', 'sec', 'seco', 'secco', 'trocken', 'száraz'],
+  'off-dry': ['off-dry', 'halbtrocken', 'feinherb', 'sec tendre', 'abboccato', 'meio seco'],
+  'medium-dry': ['medium dry', 'semi-dry', 'demi-sec', 'semi-seco', 'semiseco'],
+  'medium-sweet': [
+    'medium sweet', 'semi-sweet', 'semisweet', 'semi-dulce', 'semidulce', 'lieblich', 'amabile',
+    'suave', 'sweet',
+  ],
+  sweet: ['moelleux', 'doux', 'dolce', 'dulce', 'doce', 'süss', 'édes', 'late harvest'],
+};
+
+// prettier-ignore
+export const SPARKLING_SWEETNESS_TERMS: SweetnessTerms = {
+  dry: ['brut', 'bruto', 'nature', 'pas dosé', 'zero dosage', 'dosaggio zero'],
+  'off-dry': ['extra dry', 'extra sec', 'extra seco', 'extra trocken', 'secco'],
+  'medium-dry': ['dry', 'sec', 'seco', 'trocken'],
+  'medium-sweet': [
+    'demi-sec', 'semi-seco', 'semiseco', 'meio seco', 'halbtrocken', 'amabile', 'semi-sweet',
+    'medium dry',
+  ],
+  sweet: ['doux', 'dolce', 'dulce', 'doce', 'sweet'],
+};
+
+/** A style that is dry already, such as Fino, stays dry under an `off-dry` term. */
+export const FORTIFIED_SWEETNESS_TERMS: SweetnessTerms = {
+  'off-dry': ['dry', 'seco', 'secco', 'vergine', 'sercial'],
+  'medium-dry': ['medium dry', 'meio seco', 'semisecco'],
+  'medium-sweet': ['medium sweet', 'medium rich', 'meio doce'],
+};
+
+export interface LabelTier {
+  terms: readonly string[];
+  /** Omitted where the terms mean the same in every country. */
+  countries?: readonly string[];
+  shifts: StepShifts;
+  /** Multiplies the ages at which the style develops, matures and tires. */
+  longevity: number;
+  /** Whether the terms imply oak: in any wine, or in a red only. */
+  oak?: 'always' | 'red';
+}
+
+/** The first tier with a term on the label applies. */
+// prettier-ignore
+export const LABEL_TIERS: readonly LabelTier[] = [
+  {
+    terms: ['nouveau', 'primeur', 'novello', 'joven', 'steinfeder', 'petit chablis'],
+    shifts: { body: -0.5, tannin: -0.6, finish: -0.6, quality: -0.3 },
+    longevity: 0.7,
+  },
+  {
+    terms: ['grand cru', 'cru classé', 'gran selezione', 'grosses gewächs', 'grosse lage', 'smaragd'],
+    shifts: { noseIntensity: 0.6, flavourIntensity: 0.6, body: 0.6, tannin: 0.4, finish: 0.9, quality: 0.6 },
+    longevity: 1.5,
+  },
+  {
+    terms: ['appassimento', 'appassite', 'sforzato', 'sfursat', 'ripasso'],
+    shifts: { colourIntensity: 0.4, flavourIntensity: 0.6, body: 0.8, sweetness: 0.4, finish: 0.4 },
+    longevity: 1.1,
+  },
+  {
+    terms: ['gran reserva', 'grande reserva', 'grand reserve', 'garrafeira'],
+    shifts: { noseIntensity: 0.5, flavourIntensity: 0.5, body: 0.6, tannin: 0.6, finish: 0.8, quality: 0.6 },
+    longevity: 1.6,
+    oak: 'red',
+  },
+  {
+    terms: ['premier cru', '1er cru', 'erste lage'],
+    shifts: { flavourIntensity: 0.4, body: 0.3, tannin: 0.3, finish: 0.6, quality: 0.45 },
+    longevity: 1.25,
+  },
+  {
+    terms: ['riserva', 'reserva', 'reserve'],
+    countries: ['Spain', 'Italy', 'Portugal', 'Austria'],
+    shifts: { flavourIntensity: 0.4, body: 0.5, tannin: 0.5, finish: 0.6, quality: 0.45 },
+    longevity: 1.4,
+    oak: 'red',
+  },
+  {
+    terms: [
+      'barrel', 'barrique', 'barrica', 'oak aged', 'oaked', 'wooded', 'fût de chêne',
+      'fûts de chêne', 'crianza', 'roble',
+    ],
+    shifts: { flavourIntensity: 0.3, body: 0.45, tannin: 0.4, finish: 0.4 },
+    longevity: 1.2,
+    oak: 'always',
+  },
+  {
+    terms: [
+      'old vine', 'old vines', 'vieilles vignes', 'viñas viejas', 'vinhas velhas', 'alte reben',
+      'vecchie vigne', 'single vineyard',
+    ],
+    shifts: { flavourIntensity: 0.5, body: 0.4, tannin: 0.2, finish: 0.5, quality: 0.4 },
+    longevity: 1.2,
+  },
+  {
+    terms: ['superiore', 'supérieur', 'villages', 'classico', 'cru bourgeois', 'reserve', 'reserva'],
+    shifts: { flavourIntensity: 0.25, body: 0.25, tannin: 0.2, finish: 0.4, quality: 0.25 },
+    longevity: 1.15,
+  },
+];
+
+export const UNOAKED_TERMS = ['unoaked', 'unwooded', 'no oak', 'sin crianza', 'inox'];
+
+/** Places known for volume: lying inside a style's region does not make them a finer origin. */
+// prettier-ignore
+export const HIGH_VOLUME_PLACES = [
+  'Central Valley', 'San Joaquin Valley', 'Madera', 'Clarksburg', 'Riverland', 'Riverina',
+  'Murray Darling', 'Swan Hill', 'Breede River Valley', 'Worcester', 'Breedekloof',
+  'Olifants River', 'East Mendoza', 'La Mancha', 'Valdepeñas', 'Friuli Grave',
+];

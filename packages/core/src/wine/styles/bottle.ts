@@ -1,0 +1,116 @@
+import type { WineColour } from '../../grid';
+import {
+  findCountry,
+  findGrape,
+  findPlace,
+  type Grape,
+  isWithinPlace,
+  parseBlend,
+  type Place,
+} from '../names';
+import type { WineType } from '../reveal';
+import { isStillType } from './key-wine-type';
+import { toLabelText } from './label';
+import { readLabelColour } from './label-colour';
+import type { WineDetails } from './types';
+
+export interface BottleGrape {
+  grape: Grape;
+  /** The stated percentage. */
+  share?: number;
+}
+
+/** A wine's details, resolved against the grape and place lists. */
+export interface Bottle {
+  /** The known grapes, largest share first. */
+  blend: readonly BottleGrape[];
+  hasUnknownGrape: boolean;
+  /** The most specific known origin, which may be a country. */
+  place?: Place;
+  /** The name, the region and the grapes, as a result of `toLabelText`. */
+  labelText: string;
+  type?: WineType;
+  /** As stated, or as printed on the label. */
+  colour?: WineColour;
+  abv?: number;
+  /** Years since the vintage. */
+  age?: number;
+}
+
+const MAX_GRAPE_WORD_COUNT = 3;
+
+/** `year` is the year of tasting; without it the bottle has no age. */
+export function readBottle(wine: WineDetails, year?: number): Bottle {
+  const place = readPlace(wine);
+  const title = `${wine.name ?? ''}, ${wine.region ?? ''}`;
+  const components = parseBlend(wine.grapes ?? []);
+  const blend =
+    components.length > 0
+      ? sortByShare(components.flatMap(({ grape, share }) => (grape ? [{ grape, share }] : [])))
+      : findGrapesInText(title, place).map((grape) => ({ grape }));
+  const labelText = toLabelText([title, place?.name, ...(wine.grapes ?? [])].join(' '));
+  const statedColour = isStillType(wine.type) ? wine.type : wine.colour;
+  return {
+    blend,
+    hasUnknownGrape: components.some(({ grape }) => !grape),
+    place,
+    labelText: labelText.replace(' non vintage ', ' '),
+    type: wine.type ?? undefined,
+    colour: statedColour ?? readLabelColour(title, { blend, place, labelText }),
+    // Catalogues write 0 for a figure that they lack.
+    abv: wine.abv != null && wine.abv > 0 ? wine.abv : undefined,
+    age: wine.vintage && year !== undefined ? Math.max(0, year - wine.vintage) : undefined,
+  };
+}
+
+/** The grape that leads a wine of `colour`: the Viognier in a Syrah does not, wherever it is listed. */
+export function getLeadGrape({ blend }: Bottle, colour: WineColour): Grape | undefined {
+  const grapeColour = colour === 'white' ? 'white' : 'black';
+  return (blend.find(({ grape }) => grape.colour === grapeColour) ?? blend[0])?.grape;
+}
+
+/** Grapes without a stated share divide the remainder equally. */
+function sortByShare(blend: BottleGrape[]): BottleGrape[] {
+  const statedTotal = blend.reduce((sum, { share = 0 }) => sum + share, 0);
+  const unstatedShare =
+    (100 - statedTotal) / blend.filter(({ share }) => share === undefined).length;
+  return blend.sort(
+    (first, second) => (second.share ?? unstatedShare) - (first.share ?? unstatedShare),
+  );
+}
+
+/** Shops often give a broad region and leave the appellation in the name. */
+function readPlace(wine: WineDetails): Place | undefined {
+  const country = wine.country ?? '';
+  const statedPlace = findPlace(wine.region ?? '', country) ?? findCountry(country);
+  if (!statedPlace) return findPlace(wine.name ?? '');
+
+  let place = statedPlace;
+  const words = (wine.name ?? '').split(/\s+/);
+  for (const [index, word] of words.entries()) {
+    const candidate = findPlace(words.slice(index).join(' '), place.country);
+    if (!candidate || !isWithinPlace(candidate, place)) continue;
+    const isGrapeName =
+      findGrape(word) !== undefined && toLabelText(word) === toLabelText(candidate.name);
+    if (!isGrapeName) place = candidate;
+  }
+  return place;
+}
+
+/** Skips a grape name that is part of the name of `place`: Vino Nobile di Montepulciano. */
+function findGrapesInText(text: string, place: Place | undefined): Grape[] {
+  const words = text.split(/[\s,]+/);
+  const placeText = toLabelText(place?.name ?? '');
+  const grapes = new Set<Grape>();
+  for (let index = 0; index < words.length; index++) {
+    for (let wordCount = MAX_GRAPE_WORD_COUNT; wordCount > 0; wordCount--) {
+      const phrase = words.slice(index, index + wordCount).join(' ');
+      const grape = findGrape(phrase);
+      if (!grape || placeText.includes(toLabelText(grape.name))) continue;
+      grapes.add(grape);
+      index += wordCount - 1;
+      break;
+    }
+  }
+  return [...grapes];
+}

@@ -1,0 +1,71 @@
+import { type Bottle, getLeadGrape } from './bottle';
+import { getMatchLength } from './label';
+import { listsGrape } from './lookup';
+import { getPlaceDistance } from './place-distance';
+import { selectBest } from './select-best';
+import type { WineStyle } from './types';
+
+export const GRAPE_FIT = { none: 0, unknown: 1, partial: 2, principal: 3 } as const;
+
+/** A younger bottle cannot be a vintage-dated style, which is released after years of ageing. */
+const MIN_VINTAGE_DATED_AGE = 3;
+
+export function getGrapeFit(bottle: Bottle, style: WineStyle): number {
+  const leadGrape = getLeadGrape(bottle, style.colour);
+  if (!leadGrape) return GRAPE_FIT.unknown;
+  if (style.grapes.includes(leadGrape.name)) return GRAPE_FIT.principal;
+  const hasStyleColour = (leadGrape.colour === 'white') === (style.colour === 'white');
+  if (style.identifiedBy === 'grape' || (style.colour === 'red' && !hasStyleColour)) {
+    return GRAPE_FIT.none;
+  }
+  const isMethodStyle = style.identifiedBy === 'label' && style.places.length === 0;
+  // Without shares, the order of a list of grapes does not show which one leads.
+  const hasPrincipalGrape = bottle.blend.some(
+    ({ grape, share }) => share === undefined && style.grapes.includes(grape.name),
+  );
+  const fits =
+    listsGrape(style, leadGrape) || hasPrincipalGrape || (isMethodStyle && hasStyleColour);
+  return fits ? GRAPE_FIT.partial : GRAPE_FIT.none;
+}
+
+/** Longer label words are more specific: "gran reserva" outranks "reserva". 0 is no match. */
+export function getLabelFit({ labelText, age = 0 }: Bottle, style: WineStyle): number {
+  const hasVintageDate = style.isVintageDated === true && age >= MIN_VINTAGE_DATED_AGE;
+  return Math.max(getMatchLength(labelText, style.labelWords), Number(hasVintageDate));
+}
+
+/** Higher is closer. The same for every style when the bottle states no alcohol. */
+export function getAlcoholFit({ abv }: Bottle, style: WineStyle): number {
+  return abv === undefined ? 0 : -Math.abs(abv - style.abv);
+}
+
+/** True if the label names the style, which outranks a style that only the place points to. */
+export function isNamedOnLabel(bottle: Bottle, style: WineStyle): boolean {
+  const hasDecisiveWords =
+    style.identifiedBy === 'label' || (style.identifiedBy !== 'grape' && style.places.length > 0);
+  return hasDecisiveWords && getLabelFit(bottle, style) > 0;
+}
+
+function matchesOrigin(bottle: Bottle, style: WineStyle): boolean {
+  if (style.places.length === 0) {
+    const isInCountry = style.country === undefined || style.country === bottle.place?.country;
+    return isInCountry && style.identifiedBy !== 'grape' && getLabelFit(bottle, style) > 0;
+  }
+  if (getPlaceDistance(bottle.place, style) === Infinity) return false;
+  return style.identifiedBy !== 'label' || getLabelFit(bottle, style) > 0;
+}
+
+/** Of `styles`, those that the bottle's place and label point to most closely. */
+export function findOriginStyles(
+  bottle: Bottle,
+  styles: readonly WineStyle[],
+): readonly WineStyle[] {
+  const matches = styles.filter(
+    (style) => matchesOrigin(bottle, style) && getGrapeFit(bottle, style) !== GRAPE_FIT.none,
+  );
+  return selectBest(matches, [
+    (style) => Number(isNamedOnLabel(bottle, style)),
+    (style) => -getPlaceDistance(bottle.place, style),
+    (style) => getGrapeFit(bottle, style),
+  ]);
+}
