@@ -172,6 +172,7 @@ export type ApiResponse<Name extends ApiRouteName> = z.output<
 
 /** The HTML pages that the server hosts. */
 export const PAGE_PATHS = {
+  forgotPassword: '/forgot-password',
   resetPassword: '/reset-password',
   deleteAccount: '/delete-account',
 } as const;

@@ -1,0 +1,58 @@
+import {
+  findCountry,
+  findPlace,
+  normaliseName,
+  parseBlend,
+  type WineReveal,
+} from '@coach/core/wine';
+
+const APPELLATION_SUFFIX = / (aoc|aop|ac|doc|docg|doca|doq|dop|do|dac|pdo|ava|gi|wo)$/;
+
+/** Removes case, accents and punctuation. Unlike `normaliseName`, it leaves the words readable. */
+function foldText(text: string | null | undefined): string {
+  return (text ?? '')
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/** Orders by share, then by name. Without shares the first grape stays first: it leads the blend. */
+function normaliseGrapes(entries: string[]): string[] {
+  return parseBlend(entries)
+    .map(({ name, grape, share }, index) => ({
+      name: grape?.name ?? foldText(name),
+      share,
+      weight: share ?? (index === 0 ? 100 : 0),
+    }))
+    .sort((a, b) => b.weight - a.weight || a.name.localeCompare(b.name, 'en'))
+    .map(({ name, share }) => (share === undefined || share === 100 ? name : `${name} ${share}%`));
+}
+
+/** Only a whole place name is replaced, because "Chablis Grand Cru" says more than "Chablis". */
+function normaliseRegion(region: string, country: string): string {
+  const text = foldText(region).replace(APPELLATION_SUFFIX, '');
+  const place = findPlace(text, country);
+  if (!place) return text;
+  const placeNames = [place.name, ...place.synonyms].map(normaliseName);
+  return placeNames.includes(normaliseName(text)) ? place.name : text;
+}
+
+/** Gives one form to the ways in which classmates type the same wine. */
+export function normaliseWine(wine: WineReveal): WineReveal {
+  const country = wine.country ? findCountry(wine.country)?.name : findPlace(wine.region)?.country;
+  return {
+    source: 'typed',
+    grapes: normaliseGrapes(wine.grapes),
+    country: country ?? foldText(wine.country),
+    region: normaliseRegion(wine.region, wine.country),
+    vintage: wine.vintage ?? null,
+    producer: foldText(wine.producer) || null,
+    name: foldText(wine.name) || null,
+    type: wine.type ?? null,
+    colour: wine.colour ?? null,
+    abv: wine.abv ?? null,
+  };
+}

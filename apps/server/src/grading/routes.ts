@@ -1,0 +1,54 @@
+import {
+  API_ROUTES,
+  ApiError,
+  MAX_PHOTO_BASE64_LENGTH,
+  MAX_PHOTO_MEGABYTES,
+} from '@coach/core/api';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { defineRoute, type App } from '../http/define-route';
+import { createAnswerKeyCache } from './answer-key-cache';
+import { gradeTasting } from './grade-tasting';
+import { markWritten } from './mark-written';
+import { readLabel } from './read-label';
+
+const JSON_ENVELOPE_BYTES = 100;
+
+export function addGradingRoutes(
+  app: App,
+  { config, database, examiner, rateLimits }: Context,
+): void {
+  const keyCache = createAnswerKeyCache(database, config.AI_TIMEOUT_MS);
+
+  /** Runs before the body is read, so a refusal is quick and nothing is parsed without consent. */
+  async function authoriseAiRequest({ user }: FastifyRequest): Promise<void> {
+    if (!user.aiConsent) throw new ApiError('consent_required');
+    await rateLimits.aiRequestsByUser.consume(user.id);
+  }
+
+  /** One deadline, counted from the request's arrival, covers all of its model calls. */
+  function createDeadlineSignal(reply: FastifyReply): AbortSignal {
+    return AbortSignal.timeout(Math.max(0, Math.round(config.AI_TIMEOUT_MS - reply.elapsedTime)));
+  }
+
+  app.route({
+    ...defineRoute(API_ROUTES.gradeTasting),
+    onRequest: authoriseAiRequest,
+    handler: ({ body }, reply) =>
+      gradeTasting(examiner, keyCache, body, createDeadlineSignal(reply)),
+  });
+
+  app.route({
+    ...defineRoute(API_ROUTES.readLabel, { bodyLimitLabel: `${MAX_PHOTO_MEGABYTES} MB` }),
+    bodyLimit: MAX_PHOTO_BASE64_LENGTH + JSON_ENVELOPE_BYTES,
+    onRequest: authoriseAiRequest,
+    handler: ({ body }, reply) =>
+      readLabel(examiner, body.imageBase64, createDeadlineSignal(reply)),
+  });
+
+  app.route({
+    ...defineRoute(API_ROUTES.markWritten),
+    onRequest: authoriseAiRequest,
+    handler: ({ body }, reply) => markWritten(examiner, body, createDeadlineSignal(reply)),
+  });
+}
