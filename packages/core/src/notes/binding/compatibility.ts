@@ -22,7 +22,7 @@ export function isAlcoholFigure(term: Term): boolean {
 export function canDescribe(degree: Term, target: Term): boolean {
   if (degree.kind !== 'degree') return target.value === 'alcohol';
   const { value } = degree;
-  if (value === 'range') return true;
+  if (value === 'range' || target.value === 'offGrid') return true;
   if (target.kind !== 'subject') {
     return (
       value !== 'high' && value !== 'low' && DEGREE_VALUES.colourIntensity?.[value] !== undefined

@@ -5,6 +5,7 @@ import {
   introducesValue,
   isKind,
   isName,
+  isSubject,
   listPreceding,
 } from '../terms/navigation';
 import { setMeaning, type Term, type TermKind } from '../terms/term';
@@ -38,7 +39,8 @@ function classifyNo(term: Term): 'denial' | 'correction' {
 function classifyWould(term: Term): 'habit' | 'modal' | 'expectation' | 'would' {
   if (findNext(term, ['hedge', 'denial', 'copula'])?.kind === 'readiness') return 'modal';
   const preceding = listPreceding(term, 4);
-  if (isKind(preceding[0], ['verdict', 'label']) || preceding[0]?.text === 'i') return 'would';
+  const isOwnCall = isKind(preceding[0], ['verdict', 'label']) && term.next?.kind === 'copula';
+  if (isOwnCall || preceding[0]?.text === 'i') return 'would';
   if (preceding.some(isName)) return 'habit';
   return term.next?.kind === 'have' || preceding[0]?.text === 'it' ? 'expectation' : 'would';
 }
@@ -59,6 +61,11 @@ function resolveDegree(term: Term<'degree'>): void {
   }
 }
 
+/** In "medium fruit intensity", the degree belongs to the intensity and not to the fruit. */
+function isFruitModifier(term: Term): boolean {
+  return term.text === 'fruit' && isSubject(getJoinedNext(term), 'intensity', 'aromas', 'flavours');
+}
+
 /** Settles the words whose meaning depends on their neighbours. */
 export function resolveAmbiguousWords(terms: Term[]): void {
   for (const term of terms) {
@@ -66,5 +73,6 @@ export function resolveAmbiguousWords(terms: Term[]): void {
     else if (term.kind === 'would')
       setMeaning(term, { kind: classifyWould(term), value: undefined });
     else if (term.kind === 'degree') resolveDegree(term);
+    else if (isFruitModifier(term)) setMeaning(term, { kind: 'adjective', value: undefined });
   }
 }

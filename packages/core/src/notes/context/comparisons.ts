@@ -14,12 +14,14 @@ import { excludeList, VALUE_KINDS } from './scope';
 
 const MAX_ASIDE_LENGTH = 14;
 const MAX_VALUE_DISTANCE = 7;
+const CLAUSE_SUBJECT_KINDS: TermKind[] = ['grape', 'place', 'pronoun', 'deixis'];
 const RETURN_KINDS: TermKind[] = ['contrast', 'deixis', 'verdict', 'correction', 'readiness'];
 
 /** Excludes the first description after `cue` in its clause, and those joined to it. */
 function excludeFirstList(cue: Term): void {
   for (const term of listFollowing(cue, MAX_VALUE_DISTANCE)) {
     if (!isJoined(term) || isKind(term, ['contrast', 'verdict', 'readiness'])) return;
+    if (term.kind === 'unknown' && term.previous?.kind === 'adjective') return;
     if (term.kind === 'copula' && hasOwnSubject(term) && term.previous !== cue) return;
     if (isKind(term, VALUE_KINDS)) {
       excludeList(term, ['and', 'or', 'with']);
@@ -48,10 +50,10 @@ function excludeAside(cue: Term): void {
 
 /** Handles "a Barossa Shiraz would be deeper", where the name is no guess. */
 function excludeHabit(cue: Term): void {
-  const preceding = listPreceding(cue, 4);
-  const name = preceding.find(isName);
-  if (!name) {
-    if (listFollowing(cue, 4).some(isName)) excludeAside(cue);
+  const name = listPreceding(cue, 4).find((term) => isKind(term, CLAUSE_SUBJECT_KINDS));
+  if (!name || !isName(name)) {
+    // "usually Riesling has…"
+    if (listFollowing(cue, 2).some(isName)) excludeAside(cue);
     return;
   }
   excludeAside(cue);
@@ -59,7 +61,8 @@ function excludeHabit(cue: Term): void {
   if (name.next?.text.startsWith('which')) return;
   name.isExcluded = true;
   const qualifier = getJoinedPrevious(name);
-  if (qualifier && isName(qualifier) && qualifier.previous?.kind !== 'from')
+  if (qualifier?.kind !== 'place') return;
+  if (!isJoined(qualifier) || isKind(qualifier.previous, ['article', 'contrast', 'and']))
     qualifier.isExcluded = true;
 }
 
@@ -73,6 +76,12 @@ function excludeExpectation(cue: Term): void {
   // "to be outstanding it would need…"
   const goal = findPrevious(cue, ['pronoun', 'article', 'label']);
   if (goal?.kind === 'quality' && goal.previous?.text === 'be') goal.isExcluded = true;
+  if (!cue.text.startsWith('would')) return;
+  // "an outstanding wine would have…"
+  const preceding = listPreceding(cue, 5);
+  const articleIndex = preceding.findIndex(({ text }) => text === 'a' || text === 'an');
+  if (articleIndex === -1 || preceding[0]?.kind === 'pronoun') return;
+  for (const term of preceding.slice(0, articleIndex)) term.isExcluded = true;
 }
 
 /** Excludes what the student expected, and what they say of other wines. */

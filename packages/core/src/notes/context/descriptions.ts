@@ -4,49 +4,31 @@ import {
   findTopic,
   getJoinedNext,
   getJoinedPrevious,
-  hasOwnSubject,
-  introducesValue,
   isKind,
   isLabel,
   isSubject,
   LEAD_IN_KINDS,
-  listPreceding,
+  listFollowing,
 } from '../terms/navigation';
 import { setMeaning, type Term } from '../terms/term';
+import { isQualityCall } from './grades';
+import { findPredicatedNoun, hasOwnValue } from './predicates';
 
-/** The noun that `term` is predicated of, as in "the finish is good" or "Balance: good". */
-function findPredicatedNoun(term: Term): Term | undefined {
-  let previous = term;
-  for (const candidate of listPreceding(term, 5)) {
-    if (previous.separator === 'comma') return undefined;
-    if (isKind(candidate, ['subject', 'noun', 'aroma'])) {
-      return introducesValue(candidate) ? candidate : undefined;
-    }
-    // "the finish is long and dry" continues a predicate; "the finish is long good wine" does not.
-    const isConjunct = previous.kind === 'and' && isKind(candidate, ['degree', 'adjective']);
-    const isLink =
-      candidate.kind === 'copula' ? !hasOwnSubject(candidate) : isKind(candidate, ['hedge', 'and']);
-    if (!isConjunct && !isLink) return undefined;
-    previous = candidate;
-  }
-  return undefined;
-}
-
-/** Whether `subject` is given a value of its own afterwards: "dry tannins high". */
-function hasOwnValue(subject: Term): boolean {
-  if (introducesValue(subject)) return true;
-  const degree = getJoinedNext(subject);
-  return (
-    degree?.kind === 'degree' &&
-    !isKind(getJoinedPrevious(subject.previous), ['degree', 'adjective'])
-  );
+/** "sweet, ripe fruit", "sweet and sour cherry" */
+function startsAdjectiveList(term: Term): boolean {
+  const noun = listFollowing(term, 4).find((later) => !isKind(later, ['adjective', 'and']));
+  const isNoun = isKind(noun, ['aroma', 'noun']) || isLabel(noun, 'core');
+  return isNoun && getJoinedPrevious(noun)?.kind === 'adjective';
 }
 
 function isSweetnessCall(term: Term<'sweetness'>): boolean {
   const topic = findTopic(term);
-  if (isSubject(topic, 'sweetness') || term.text.includes(' ')) return true;
+  const isCompound = term.text.includes(' ');
+  if (isCompound || isSubject(topic, 'sweetness')) return true;
   const noun = findPredicatedNoun(term);
   if (noun && !isSubject(noun, 'palate', 'flavours')) return false;
+  // "the fruit tastes sweet"
+  if (topic?.text === 'tastes' && isKind(getJoinedPrevious(topic), ['noun'])) return false;
   if (isSubject(topic, 'nose') && topic === getJoinedPrevious(term)) return false;
 
   const modified = findNext(term, ['adjective']);
@@ -55,57 +37,23 @@ function isSweetnessCall(term: Term<'sweetness'>): boolean {
   }
   // Few aromas are "dry", and the lexicon has those. Almost any can be "sweet".
   if (term.value === 'dry') {
-    return (
-      !isKind(getJoinedNext(term), ['noun', 'aroma']) ||
-      isSubject(topic, 'palate') ||
-      term.previous?.kind === 'copula'
-    );
+    if (isSubject(topic, 'palate') || term.previous?.kind === 'copula') return true;
+    const next = getJoinedNext(term);
+    if (next?.kind !== 'aroma') return next?.kind !== 'noun';
+    return listFollowing(term, 6).some((later) => isSubject(later, 'acidity'));
   }
   if (isSubject(topic, 'palate') && term.previous?.kind === 'copula') return true;
   if (isSubject(modified, 'aromas', 'flavours', 'nose')) return false;
+  if (startsAdjectiveList(term) && !isSubject(topic, 'palate')) return false;
   return !isKind(modified, ['aroma', 'noun', 'unknown']) && modified?.text !== 'dark';
-}
-
-/** In "good quality oak", the quality is the oak's. */
-function qualifiesNoun(qualityLabel: Term): boolean {
-  const noun = findNext(qualityLabel, ['adjective', 'place']);
-  if (!noun || introducesValue(noun)) return false;
-  return (
-    noun.value === 'oak' ||
-    (noun === qualityLabel.next && (noun.value === 'tannin' || noun.text === 'fruit'))
-  );
-}
-
-function isQualityCall(term: Term<'quality'>): boolean {
-  const next = getJoinedNext(term);
-  if (next && isLabel(next, 'quality')) return !qualifiesNoun(next);
-  const topic = findPrevious(term, [...LEAD_IN_KINDS, 'denial']);
-  if (isLabel(topic, 'quality') && topic?.previous?.kind !== 'quality') return true;
-  if (isLabel(next, 'wine') || next?.kind === 'readiness') return true;
-  if (findPredicatedNoun(term) || term.text === 'excellent') return false;
-  if (isSubject(getJoinedPrevious(term), 'nose', 'palate')) return false;
-  if (isLabel(topic, 'wine') && term.previous?.kind === 'copula') return true;
-  const modified = findNext(term, ['adjective']);
-  if (modified && modified !== next && isLabel(topic, 'conclusions')) return true;
-  if (next?.text.startsWith('level') || next?.text.startsWith('amount')) return false;
-  if (next?.kind === 'label')
-    return (
-      !['clarity', 'development', 'core'].includes(next.value) && term.previous?.kind !== 'article'
-    );
-  return !isKind(modified, ['subject', 'noun', 'aroma', 'unknown', 'number']);
 }
 
 function isClarityCall(term: Term): boolean {
   const noun = findPredicatedNoun(term);
   if (noun && !isSubject(noun, 'appearance', 'colour')) return false;
   const topic = findPrevious(term, [...LEAD_IN_KINDS, 'and', 'adjective']);
-  if (
-    term.value === 'hazy' ||
-    topic?.kind === 'hue' ||
-    isLabel(topic, 'clarity') ||
-    isSubject(topic, 'appearance', 'colour')
-  )
-    return true;
+  if (term.value === 'hazy' || topic?.kind === 'hue') return true;
+  if (isLabel(topic, 'clarity') || isSubject(topic, 'appearance', 'colour')) return true;
   const next = getJoinedNext(term);
   return !isKind(next, ['aroma', 'noun']) && !isSubject(next, 'aromas', 'flavours');
 }

@@ -84,21 +84,24 @@ function isWineColour(hue: Term<'hue'>, state: AppearanceState): boolean {
   const modifiesNoun = isKind(next, ['aroma', 'noun']);
   if (hue.value === 'other') return isFirst && (depth !== undefined || state.isAnnounced);
   if (depth?.value === 'pale') return true;
-  if (!findAroma(hue.text)) {
-    if (depth) return state.isOpen || !modifiesNoun;
-    return !state.hasColour && (!modifiesNoun || (state.isOpen && state.isAnnounced));
-  }
+  if (findAroma(hue.text)) return isFruitUsedAsColour(hue, depth, state);
+  if (depth) return state.isOpen || !modifiesNoun;
+  return !state.hasColour && (!modifiesNoun || (state.isOpen && state.isAnnounced));
+}
+
+/** "Lemon" and "orange" are aromas unless the appearance is being described. */
+function isFruitUsedAsColour(hue: Term, depth: Term | undefined, state: AppearanceState): boolean {
+  const next = getJoinedNext(hue);
 
   const following = hue.next?.kind === 'and' ? hue.next.next : hue.next;
   const startsAromaList =
     following && isKind(following, ['aroma', 'hue']) && !startsSentence(following);
   if (depth && depth === getJoinedPrevious(hue)) {
-    return (
-      state.isOpen ||
-      (!state.hasColour && !startsAromaList && !modifiesNoun && depth.previous?.kind !== 'subject')
-    );
+    if (state.isOpen) return true;
+    const isDepthTaken = depth.previous?.kind === 'subject';
+    return !state.hasColour && !startsAromaList && next?.kind !== 'noun' && !isDepthTaken;
   }
-  if (!isFirst || isSubject(next, 'aromas', 'flavours')) return false;
+  if (!state.isOpen || state.hasColour || isSubject(next, 'aromas', 'flavours')) return false;
   return (
     state.isAnnounced || (!startsAromaList && (depth !== undefined || following?.value === 'pale'))
   );

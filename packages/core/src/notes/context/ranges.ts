@@ -1,6 +1,7 @@
 import { areSynonyms } from '../names';
 import { isKind, isName, listFollowing, listPreceding } from '../terms/navigation';
 import { linkTerms, setMeaning, type Term, type TermKind } from '../terms/term';
+import { isJoined } from '../text/tokenize';
 
 const FIGURE_KINDS: TermKind[] = ['number', 'percentage', 'year'];
 // prettier-ignore
@@ -19,7 +20,7 @@ const CONNECTOR_KINDS: TermKind[] = [
 
 function isConnected(first: Term, gap: Term[], second: Term): boolean {
   if (gap.length === 0) {
-    if (first.kind === 'hue') return second.separator === 'none' || second.separator === 'hyphen';
+    if (first.kind === 'hue' || first.text === 'moderately') return isJoined(second);
     if (first.kind === 'number' && second.kind === 'percentage' && second.separator === 'none')
       return true;
     if (isKind(first, FIGURE_KINDS) && second.separator === 'dash')
@@ -80,6 +81,8 @@ export function resolveRanges(terms: Term[]): Term[] {
       setMeaning(head, { kind: 'degree', value: isReplacement(term) ? rangeEnd.value : 'range' });
     } else {
       term.isExcluded = true;
+      // The first of "Merlot, Malbec or Syrah".
+      if (term.kind === 'grape' && term.previous?.kind === 'grape') term.previous.isExcluded = true;
       rangeEnd.isExcluded = !isReplacement(term);
     }
   }

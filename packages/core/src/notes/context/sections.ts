@@ -1,29 +1,52 @@
 import type { GridSection } from '../../grid';
-import { findNext, followsCorrection, startsSentence } from '../terms/navigation';
-import type { Label, Term } from '../terms/term';
+import {
+  findNext,
+  isKind,
+  isSubject,
+  listFollowing,
+  listPreceding,
+  startsSentence,
+} from '../terms/navigation';
+import type { Label, Term, TermKind } from '../terms/term';
 import { SUBJECTS } from '../vocabulary/subjects';
 
-const CONCLUSION_LABELS: Label[] = ['conclusions', 'readiness'];
-const DETERMINERS = new Set(['the', 'a', 'its', 'such', 'that']);
-const CRITERIA = new Set(['balance', 'balanced', 'complexity', 'complex', 'concentration']);
+const CONCLUSION_LABELS: Label[] = ['conclusions', 'readiness', 'region', 'vintage'];
+const DETERMINERS = ['the', 'a', 'its', 'such', 'that'];
+/** Words that an argument needs and a plain call ("acidity is high") does not. */
+// prettier-ignore
+const PROSE_KINDS: TermKind[] = [
+  'reason', 'unknown', 'noun', 'adjective', 'contrast', 'for', 'with', 'as', 'possibility',
+];
 
-/** The length, in terms, of a justification whose end no full stop marks. */
-const MAX_REASONING_LENGTH = 30;
+/** Distances in terms, which stand in for sentences where there is no punctuation. */
+const MAX_PROSE_DISTANCE = 8;
+const MAX_CORRECTION_DISTANCE = 12;
+
+function startsConclusions(term: Term): boolean {
+  if (term.isExcluded) return false;
+  if (term.kind === 'label') {
+    return (
+      CONCLUSION_LABELS.includes(term.value) || (term.value === 'quality' && startsSentence(term))
+    );
+  }
+  const isBareVerb = term.value === 'improve' || term.value === 'keep';
+  if (isBareVerb) return term.previous?.kind === 'modal';
+  return isKind(term, ['quality', 'readiness', 'grape', 'place']);
+}
 
 function getNextSection(term: Term, current: GridSection | undefined): GridSection | undefined {
+  if (current === 'palate' && startsConclusions(term)) return 'conclusions';
   const isBeforeNose = current === undefined || current === 'appearance';
   switch (term.kind) {
     case 'subject':
       // Tasters also speak of aromas in the mouth.
       if (term.value === 'aromas' && !isBeforeNose && !startsSentence(term)) return current;
       return SUBJECTS[term.value].section ?? current;
-    case 'label':
-      if (term.value === 'condition' && current === 'appearance')
-        return term.previous?.kind === 'subject' ? current : 'nose';
-      if (term.value === 'quality' && startsSentence(term)) return 'conclusions';
-      return CONCLUSION_LABELS.includes(term.value) && current === 'palate'
-        ? 'conclusions'
-        : current;
+    case 'label': {
+      // "Clean" opens the nose, except in "Appearance: clean".
+      const isCondition = term.value === 'condition' && !isSubject(term.previous, 'appearance');
+      return isCondition && current === 'appearance' ? 'nose' : current;
+    }
     case 'clarity':
       return current ?? 'appearance';
     case 'hue':
@@ -33,44 +56,41 @@ function getNextSection(term: Term, current: GridSection | undefined): GridSecti
       return isBeforeNose ? 'nose' : current;
     case 'sweetness':
       return 'palate';
-    case 'quality':
-      return term.isExcluded || isBeforeNose ? current : 'conclusions';
-    case 'readiness':
-      if (current !== 'palate') return current;
-      return term.value === 'improve' && term.previous?.kind !== 'modal' ? current : 'conclusions';
     default:
       return current;
   }
 }
 
-function startsReasoning(term: Term): boolean {
+function isProse(term: Term): boolean {
+  if (isKind(term, PROSE_KINDS) || isSubject(term, 'offGrid', 'depth')) return true;
   // "the long finish" refers to a call already made.
-  const isReference =
-    DETERMINERS.has(term.text) &&
-    findNext(term, ['hedge', 'adjective'])?.kind === 'degree' &&
-    !followsCorrection(term);
-  return term.kind === 'reason' || isReference || CRITERIA.has(term.text);
+  return DETERMINERS.includes(term.text) && findNext(term, ['hedge'])?.kind === 'degree';
+}
+
+function isInArgument(term: Term): boolean {
+  const preceding = listPreceding(term, MAX_CORRECTION_DISTANCE);
+  if (preceding.some(({ kind }) => kind === 'correction')) return false;
+  return (
+    preceding.slice(0, MAX_PROSE_DISTANCE).some(isProse) ||
+    listFollowing(term, MAX_PROSE_DISTANCE).some(isProse)
+  );
 }
 
 /**
- * Sets each term's section, from headings and from what is being described. A justification of a
+ * Sets each term's section, from headings and from what is being described. An argument for a
  * conclusion mentions the nose and the palate without going back to them.
  */
 export function assignSections(terms: Term[]): void {
   let section: GridSection | undefined;
+  let hasFinish = false;
   let hasConcluded = false;
-  let reasoningCount = 0;
   for (const term of terms) {
-    if (startsSentence(term) || term.kind === 'correction') reasoningCount = 0;
-    if (hasConcluded && startsReasoning(term)) reasoningCount = MAX_REASONING_LENGTH;
-    term.isReasoning = reasoningCount > 0;
-    if (term.isReasoning) reasoningCount -= 1;
-
-    const nextSection: GridSection | undefined = term.isReasoning
-      ? 'conclusions'
-      : getNextSection(term, section);
-    if (section === 'palate' && nextSection === 'conclusions') hasConcluded = true;
-    section = nextSection;
+    term.isReasoning = hasConcluded && isInArgument(term);
+    section = term.isReasoning ? 'conclusions' : getNextSection(term, section);
     term.section = section;
+    hasFinish ||= isSubject(term, 'finish');
+    // A name before the finish is a passing guess, after which the tasting goes on.
+    const isVerdict = hasFinish || isKind(term, ['quality', 'readiness']);
+    if (section === 'conclusions' && isVerdict) hasConcluded = true;
   }
 }

@@ -54,6 +54,15 @@ function isDrinkingDate(year: Term): boolean {
   return /^(?:drink|best|peak|tasted|bottled|bought|opened|disgorged)$/.test(verb?.text ?? '');
 }
 
+function readYear(term: Term): number | undefined {
+  if (term.kind === 'year') return isDrinkingDate(term) ? undefined : term.value;
+  // "vintage '16", but not "vintage: 10 years old".
+  if (term.kind !== 'number' || !/^\d\d$/.test(term.text) || term.next?.kind === 'noun')
+    return undefined;
+  if (!isLabel(findTopic(term), 'vintage')) return undefined;
+  return term.value + (term.value < 50 ? 2000 : 1900);
+}
+
 function readRegion(terms: Term[]): Call[] {
   const calls: Call[] = [];
   let region: string | undefined;
@@ -75,15 +84,10 @@ export function readIdentity(terms: Term[], currentYear = Infinity): Call[] {
     if (term.isExcluded) continue;
     if (term.kind === 'grape' && !continuesBlend(term)) {
       calls.push(createCall('grapeGuess', term.value, term, { isTentative: isPossibility(term) }));
-    } else if (
-      term.kind === 'year' &&
-      term.value >= MIN_VINTAGE &&
-      term.value <= currentYear &&
-      !isDrinkingDate(term)
-    ) {
-      calls.push(
-        createCall('vintageGuess', term.value, term, { isTentative: isPossibility(term) }),
-      );
+    }
+    const year = readYear(term);
+    if (year !== undefined && year >= MIN_VINTAGE && year <= currentYear) {
+      calls.push(createCall('vintageGuess', year, term, { isTentative: isPossibility(term) }));
     }
   }
   return calls;

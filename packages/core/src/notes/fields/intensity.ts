@@ -1,49 +1,81 @@
 import type { ScaleField } from '../../grid';
-import { findNext, followsCorrection, isKind, isSubject, listFollowing } from '../terms/navigation';
+import { describesOtherNoun } from '../binding';
+import {
+  findNext,
+  findTopic,
+  followsCorrection,
+  getJoinedNext,
+  isKind,
+  isLabel,
+  isSubject,
+  listFollowing,
+} from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { isJoined } from '../text/tokenize';
 
-/** Chooses which of the three intensities a bare "intensity" with `degree` is, if that is clear. */
+/** A degree and the bare word "intensity", in either order. */
+interface IntensityPhrase {
+  degree: Term<'degree'>;
+  first: Term;
+  last: Term;
+}
+
+/** The intensity that the next words name: "medium intensity ruby", "light intensity aromas". */
+function findNamedField({ degree, last }: IntensityPhrase, complement: Term | undefined) {
+  if (complement?.kind === 'hue' || degree.value === 'pale') return 'colourIntensity';
+  if (last === degree) return undefined;
+  if (isSubject(complement, 'flavours')) return 'flavourIntensity';
+  return isSubject(complement, 'aromas') && last.section !== 'palate' ? 'noseIntensity' : undefined;
+}
+
+/** The intensity of the section that the student is in, or is evidently starting. */
+function findSectionField({ degree, last }: IntensityPhrase) {
+  if (degree.section === 'nose') return 'noseIntensity';
+  if (degree.section === 'palate' || degree.section === 'conclusions') return 'flavourIntensity';
+  if (degree.value === 'deep') return 'colourIntensity';
+
+  const next = listFollowing(last, 4).find((term) =>
+    isKind(term, ['aroma', 'development', 'hue', 'subject']),
+  );
+  if (isKind(next, ['aroma', 'development']) || isSubject(next, 'aromas')) return 'noseIntensity';
+  if (degree.section === 'appearance')
+    return degree.value === 'pronounced' ? 'noseIntensity' : 'colourIntensity';
+  return next?.kind === 'hue' || isSubject(next, 'colour') ? 'colourIntensity' : undefined;
+}
+
+/** Chooses which of the three intensities a bare "intensity" is, if that is clear. */
 export function resolveIntensityField(
   degree: Term<'degree'>,
   subject: Term,
   calledFields: ReadonlySet<ScaleField>,
 ): ScaleField | undefined {
-  const last = degree.start > subject.start ? degree : subject;
+  const [first, last] = degree.start < subject.start ? [degree, subject] : [subject, degree];
   const complement = findNext(last, ['of', 'in', 'article', 'adjective']);
-  if (complement?.kind === 'hue' || degree.value === 'pale') return 'colourIntensity';
-  if (last === subject && isSubject(complement, 'flavours')) return 'flavourIntensity';
-  if (last === subject && isSubject(complement, 'aromas') && subject.section !== 'palate')
-    return 'noseIntensity';
+  const namedField = findNamedField({ degree, first, last }, complement);
+  if (namedField || subject.isReasoning) return namedField;
 
-  // In "ruby medium intensity on the nose…", the heading may open the next section.
-  const isFree = (field: ScaleField) => !calledFields.has(field) || followsCorrection(degree);
-  const opensClause = !isJoined(last === subject ? degree : subject);
-  const isColour =
-    subject.section === 'appearance' && isFree('colourIntensity') && degree.value !== 'pronounced';
-  if (isSubject(complement, 'nose') && (opensClause || !isColour)) return 'noseIntensity';
-  const isNose =
-    subject.section !== 'palate' && subject.section !== undefined && isFree('noseIntensity');
-  if (isSubject(complement, 'palate') && (opensClause || !isNose)) return 'flavourIntensity';
+  const sectionField = findSectionField({ degree, first, last });
+  const isOpen =
+    sectionField !== undefined && (!calledFields.has(sectionField) || followsCorrection(degree));
+  // In an unpunctuated "ruby medium intensity on the nose…", the heading starts the next section.
+  const afterHeading = getJoinedNext(complement);
+  const isRunOn = isJoined(first) && afterHeading && !isKind(afterHeading, ['with', 'of', 'and']);
+  if (isOpen && isRunOn) return sectionField;
+  if (isSubject(complement, 'nose')) return 'noseIntensity';
+  if (isSubject(complement, 'palate')) return 'flavourIntensity';
+  return !isOpen && sectionField === 'colourIntensity' ? 'noseIntensity' : sectionField;
+}
 
-  const following = listFollowing(last, 4).find((term) =>
-    isKind(term, ['aroma', 'development', 'hue', 'subject']),
-  );
-  const leadsToAromas =
-    isKind(following, ['aroma', 'development']) || isSubject(following, 'aromas');
-  switch (subject.section) {
-    case 'appearance':
-      if (degree.value === 'deep') return 'colourIntensity';
-      return isColour && !leadsToAromas ? 'colourIntensity' : 'noseIntensity';
-    case 'nose':
-      return 'noseIntensity';
-    case 'palate':
-      return 'flavourIntensity';
-    case 'conclusions':
-      return undefined;
-    case undefined:
-      if (degree.value === 'deep' || following?.kind === 'hue' || isSubject(last.next, 'colour'))
-        return 'colourIntensity';
-      return leadsToAromas ? 'noseIntensity' : undefined;
+/** The intensity of a degree that needs no subject in its section: "it's pale", "pronounced". */
+export function findImpliedField(degree: Term<'degree'>): ScaleField | undefined {
+  const next = getJoinedNext(degree);
+  if (degree.value === 'pronounced') {
+    const describesOneAroma =
+      isKind(findNext(degree, ['adjective']), ['aroma', 'noun', 'unknown']) &&
+      next?.text !== 'notes';
+    return degree.section === 'nose' && !describesOneAroma ? 'noseIntensity' : undefined;
   }
+  const isDepth = degree.value === 'pale' || (degree.value === 'deep' && next?.kind !== 'unknown');
+  if (!isDepth || describesOtherNoun(degree) || isLabel(findTopic(degree), 'rim')) return undefined;
+  return (degree.section ?? 'appearance') === 'appearance' ? 'colourIntensity' : undefined;
 }

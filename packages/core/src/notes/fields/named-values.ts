@@ -1,10 +1,13 @@
 import {
+  findNext,
+  findPrevious,
   findTopic,
   followsCorrection,
   getJoinedNext,
   getJoinedPrevious,
   isKind,
   isLabel,
+  isSubject,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { isJoined } from '../text/tokenize';
@@ -24,9 +27,20 @@ function findLabel(term: Term, field: NamedField): Term | undefined {
 function isAnnouncedGrade(term: Term): boolean {
   const topic = findTopic(term);
   if (isLabel(topic, 'wine') || isLabel(topic, 'conclusions')) return true;
-  if (term.previous?.kind === 'verdict') return true;
-  if (getJoinedPrevious(term)?.kind === 'noun') return false;
+  if (
+    findPrevious(term, ['copula', 'hedge', 'article', 'pronoun', 'deixis', 'as'])?.kind ===
+    'verdict'
+  )
+    return true;
+  const before = getJoinedPrevious(term);
+  if (before?.kind === 'noun' || isSubject(before, 'offGrid', 'depth', 'intensity')) return false;
   return !term.isReasoning && (!isJoined(term.next) || isLabel(term.next, 'wine'));
+}
+
+function isPassingMention(term: Term): boolean {
+  if (term.kind === 'quality') return !isAnnouncedGrade(term);
+  const mayDescribeAroma = term.kind === 'sweetness' && findNext(term, ['and'])?.kind === 'aroma';
+  return term.isReasoning || mayDescribeAroma;
 }
 
 function readNamedValue(term: Term<NamedField>): Call | undefined {
@@ -35,8 +49,7 @@ function readNamedValue(term: Term<NamedField>): Call | undefined {
     const isAboutWine = term.section === 'appearance' || isLabel(findTopic(term), 'wine');
     if (!isAboutWine && (isJoined(term) || isJoined(term.next))) return undefined;
   }
-  const isPassing = term.kind === 'quality' ? !isAnnouncedGrade(term) : term.isReasoning;
-  const isTentative = isPassing && !label && !followsCorrection(term);
+  const isTentative = isPassingMention(term) && !label && !followsCorrection(term);
   return createCall(term.kind, term.value, term, { label, isTentative });
 }
 

@@ -1,11 +1,20 @@
 import type { ScaleValue } from '../../grid';
-import { findPrevious, isKind, isLabel, listPreceding } from '../terms/navigation';
+import {
+  findPrevious,
+  getJoinedNext,
+  isKind,
+  isLabel,
+  isSubject,
+  listPreceding,
+} from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 import { isJoined } from '../text/tokenize';
+import { AGEING_ANSWERS } from '../vocabulary/readiness';
 import { createCall, type Call } from './call';
 
 type Readiness = ScaleValue<'readiness'>;
-type Statement = 'ready' | 'willImprove' | 'willNotImprove' | 'needsTime' | 'tooYoung' | 'tooOld';
+type Statement =
+  'ready' | 'willImprove' | 'willKeep' | 'willNotImprove' | 'needsTime' | 'tooYoung' | 'tooOld';
 
 const MAX_DENIAL_DISTANCE = 9;
 const AUXILIARY_GAP_KINDS: TermKind[] = ['hedge', 'copula', 'verdict', 'to', 'other'];
@@ -19,7 +28,7 @@ function isDenied(term: Term): boolean {
   for (const earlier of preceding) {
     if (!isJoined(later) && !isKind(earlier, ['subject', 'noun'])) return false;
     if (earlier.kind === 'denial') return true;
-    if (isKind(earlier, ['contrast', 'readiness', 'quality', 'correction'])) return false;
+    if (isKind(earlier, ['contrast', 'readiness', 'quality', 'correction', 'aroma'])) return false;
     // A verb starts the clause, unless the denial belongs to it.
     if (isKind(earlier, ['modal', 'have', 'copula', 'verdict'])) {
       return findPrevious(earlier, ['hedge'])?.kind === 'denial';
@@ -29,40 +38,64 @@ function isDenied(term: Term): boolean {
   return false;
 }
 
-/** "Ageing potential: none", "the potential for ageing is limited" */
-function isDeniedAfterwards({ next }: Term): boolean {
+/** The answer after a question: "Ageing potential: none", "Bottle ageing: suitable". */
+function readAnswer({ next }: Term): Statement | undefined {
   const answer = next?.kind === 'copula' ? next.next : next;
-  if (!answer || answer.separator === 'sentence' || answer.separator === 'comma') return false;
-  return (
-    ['none', 'limited', 'low'].includes(answer.text) ||
-    (answer.text === 'no' && !isJoined(answer.next))
-  );
+  if (!answer || answer.separator === 'comma') return undefined;
+  if (AGEING_ANSWERS.yes.includes(answer.text)) return 'willImprove';
+  const following = getJoinedNext(answer);
+  const isNo = answer.text === 'no' ? !following : AGEING_ANSWERS.no.includes(answer.text);
+  return isNo || (answer.text === 'not' && following?.text === 'suitable')
+    ? 'willNotImprove'
+    : undefined;
+}
+
+/** In "Ageing potential: drink now", the first phrase states nothing. */
+function isHeading({ next }: Term): boolean {
+  return next?.separator === 'colon' && next.kind === 'readiness';
+}
+
+/** "drink now to 2035" */
+function hasDrinkingWindow({ next }: Term): boolean {
+  if (isKind(next, ['to', 'until'])) return next?.next?.kind === 'year';
+  return next?.kind === 'year' && (next.separator === 'dash' || next.separator === 'hyphen');
 }
 
 /** Whether a verb such as "keep" or "age" is said of the wine's future. */
 function isPrediction(verb: Term): boolean {
   const before = findPrevious(verb, AUXILIARY_GAP_KINDS);
   if (isLabel(before, 'readiness')) return true;
+  // "the finish will last", "can't keep the glass still"
+  const hasObject = /^(?:the|my|going)\b/.test(getJoinedNext(verb)?.text ?? '');
+  const isOfFinish = isSubject(before?.previous, 'finish', 'flavours');
+  if (verb.value === 'keep' && (hasObject || isOfFinish)) return false;
   if (verb.text === 'aged' && verb.previous?.text.endsWith('be') !== true) return false;
   if (verb.text === 'mature' && before?.kind === 'denial') return false;
   if (/^(?:cellar|hold|keep)$/.test(verb.text) && isKind(verb.next, ['for', 'until'])) return true;
-  return isKind(before, ['modal', 'denial', 'possibility']);
+  const isDoubted = before?.kind === 'pronoun' && before.previous?.kind === 'doubt';
+  return isDoubted || isKind(before, ['modal', 'denial', 'possibility']);
 }
 
-function interpret(term: Term<'readiness'>): Statement | undefined {
+function readStatement(term: Term<'readiness'>): Statement | undefined {
   if (term.isExcluded) return undefined;
   const isDirectlyDenied =
     isJoined(term) &&
     isKind(findPrevious(term, ['hedge', 'contrast', 'copula']), ['denial', 'doubt']);
   switch (term.value) {
+    case 'keep':
+      if (!isPrediction(term)) return undefined;
+      return isDenied(term) ? 'willNotImprove' : 'willKeep';
     case 'improve':
+      if (!isPrediction(term)) return undefined;
+      return isDenied(term) ? 'willNotImprove' : 'willImprove';
     case 'potential':
-      if (term.value === 'improve' && !isPrediction(term)) return undefined;
+      if (isHeading(term)) return undefined;
       // The second half of "not suitable for ageing or further ageing" adds nothing.
       if (findPrevious(term, ['or'])?.value === 'potential' && isJoined(term)) return undefined;
-      return isDenied(term) || isDeniedAfterwards(term) ? 'willNotImprove' : 'willImprove';
+      return isDenied(term) ? 'willNotImprove' : (readAnswer(term) ?? 'willImprove');
     case 'ready':
-      return isDirectlyDenied ? 'tooYoung' : 'ready';
+      if (isDirectlyDenied) return 'tooYoung';
+      return hasDrinkingWindow(term) ? 'willKeep' : 'ready';
     case 'drinkSoon':
       return isDirectlyDenied ? undefined : 'willNotImprove';
     case 'pastBest':
@@ -73,11 +106,12 @@ function interpret(term: Term<'readiness'>): Statement | undefined {
 }
 
 /** Readiness is said in parts, in any order: "drink now" and "will improve" make `can age`. */
-function combine(current: Readiness | undefined, statement: Statement): Readiness {
+function applyStatement(current: Readiness | undefined, statement: Statement): Readiness {
   switch (statement) {
     case 'ready':
       return current === 'can age' ? 'can age' : 'drink now';
     case 'willImprove':
+    case 'willKeep':
       return current === 'too young' ? 'too young' : 'can age';
     case 'willNotImprove':
       return current === 'too old' ? 'too old' : 'drink now';
@@ -93,16 +127,19 @@ function combine(current: Readiness | undefined, statement: Statement): Readines
 export function readReadiness(terms: Term[]): Call[] {
   const calls: Call[] = [];
   let readiness: Readiness | undefined;
+  let isImprovementDenied = false;
   for (const term of terms) {
-    if (term.kind !== 'readiness') continue;
-    const statement = interpret(term);
-    if (!statement) continue;
+    let statement: Statement | undefined;
+    if (term.kind === 'readiness') statement = readStatement(term);
+    else if (isLabel(term, 'readiness')) statement = readAnswer(term);
+    if (!statement || (statement === 'willKeep' && isImprovementDenied)) continue;
     if (term.value === 'pastBest' && term.section === 'nose') {
       calls.push(createCall('development', 'tired', term));
       continue;
     }
     const isCorrection = listPreceding(term, 4).some(({ kind }) => kind === 'correction');
-    readiness = combine(isCorrection ? undefined : readiness, statement);
+    readiness = applyStatement(isCorrection ? undefined : readiness, statement);
+    isImprovementDenied ||= statement === 'willNotImprove';
     calls.push(createCall('readiness', readiness, term));
   }
   return calls;

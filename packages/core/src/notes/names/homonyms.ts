@@ -8,8 +8,8 @@ import { findEntries } from './spelling-index';
 /** "French oak", "a hint of sherry" and "port-like" describe the wine without placing it. */
 function isDescriptive(name: Term): boolean {
   const next = getJoinedNext(name);
-  if (name.previous?.kind === 'trace' || next?.text === 'like' || next?.value === 'oak')
-    return true;
+  if (name.previous?.kind === 'trace' || next?.value === 'oak') return true;
+  if (next?.text === 'like' || next?.text === 'style') return true;
   if (!Object.hasOwn(NAME_ALIASES.place, name.text) && !AMBIGUOUS_NAMES.has(name.text))
     return false;
   const modified = isKind(next, ['and', 'or']) ? next?.next?.next : next;

@@ -4,6 +4,7 @@ import { findRequiredKind, suggestsName } from './evidence';
 import { findClosestName, type SoundMatch } from './sound-index';
 
 const MAX_TERM_COUNT = 4;
+const MAX_LETTER_COUNT = 32;
 const BOUNDARY_KINDS: TermKind[] = [
   'from',
   'year',
@@ -12,13 +13,12 @@ const BOUNDARY_KINDS: TermKind[] = [
   'subject',
   'correction',
   'readiness',
-  'verdict',
 ];
 /** A name may be heard as words that include these, but never starts with one. */
 const LEADING_KINDS: TermKind[] = [
   'article',
   'copula',
-  'hedge',
+  'verdict',
   'pronoun',
   'and',
   'or',
@@ -35,7 +35,8 @@ const LEADING_KINDS: TermKind[] = [
 
 /** The less the sentence calls for a name, the closer and longer the match must be. */
 const TOLERANCES = {
-  required: { maxDifference: 0.33, minLength: 4 },
+  requiredPhrase: { maxDifference: 0.33, minLength: 5 },
+  requiredWord: { maxDifference: 0.2, minLength: 4 },
   suggested: { maxDifference: 0.15, minLength: 6 },
   unprompted: { maxDifference: 0, minLength: 8 },
 };
@@ -44,12 +45,17 @@ interface Mishearing extends SoundMatch {
   last: Term;
 }
 
+function selectTolerance(first: Term, last: Term, isRequired: boolean) {
+  if (isRequired) return first === last ? TOLERANCES.requiredWord : TOLERANCES.requiredPhrase;
+  if (isName(first) || suggestsName(first, last)) return TOLERANCES.suggested;
+  return first === last ? TOLERANCES.unprompted : undefined;
+}
+
 function matchRun(first: Term, last: Term, letters: string): SoundMatch | undefined {
   const kind = findRequiredKind(first, last);
-  const isSuggested = isName(first) || suggestsName(first, last);
-  if (!kind && !isSuggested && first !== last) return undefined;
-  const { maxDifference, minLength } =
-    TOLERANCES[kind ? 'required' : isSuggested ? 'suggested' : 'unprompted'];
+  const tolerance = selectTolerance(first, last, kind !== undefined);
+  if (!tolerance) return undefined;
+  const { maxDifference, minLength } = tolerance;
   const match = letters.length < minLength ? undefined : findClosestName(letters, kind);
   // A correctly spelled name only ever grows into a longer one: "cabernet frank".
   if (match && isName(first) && match.entry.value.length <= first.text.length) return undefined;
@@ -66,6 +72,7 @@ function findMishearing(first: Term): Mishearing | undefined {
   for (let count = 0; count < MAX_TERM_COUNT && last && !isKind(last, BOUNDARY_KINDS); count += 1) {
     letters += last.text.replaceAll(' ', '');
     hasUnknownWord ||= last.kind === 'unknown';
+    if (letters.length > MAX_LETTER_COUNT) break;
     const match = hasUnknownWord ? matchRun(first, last, letters) : undefined;
     if (match && (!best || match.difference <= best.difference)) best = { ...match, last };
     last = getJoinedNext(last);

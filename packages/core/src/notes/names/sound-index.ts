@@ -1,12 +1,13 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { normaliseWord } from '../text/tokenize';
-import { AMBIGUOUS_NAMES, PRONUNCIATION_RULES } from '../vocabulary/names';
+import { PRONUNCIATION_RULES } from '../vocabulary/names';
 import {
   createNameKey,
   getEntryKey,
   listEntriesByPrefix,
   listNameEntries,
+  WELL_KNOWN_NAMES,
   type NameEntry,
 } from './spelling-index';
 
@@ -25,10 +26,10 @@ export interface SoundMatch {
 /** Each consonant sound of an equal code makes chance less likely, and excuses some spelling. */
 const CREDIT_PER_SOUND = 0.06;
 const MAX_SOUND_CREDIT = 0.36;
-/** A student is far more likely to mean a well-known name. */
-const OBSCURE_NAME_PENALTY = 0.2;
+/** The share of letters that may differ between words that do not sound the same. */
+const MAX_TYPO_SHARE = 0.25;
+const MIN_LESSER_NAME_LENGTH = 7;
 const MAX_LENGTH_DIFFERENCE = 4;
-const MAX_SPELLING_LENGTH = 22;
 
 let pronunciationsBySound: Map<string, Pronunciation[]> | undefined;
 
@@ -45,21 +46,16 @@ function listPronunciations(entry: NameEntry): Pronunciation[] {
   return [...variants].map((letters) => createPronunciation(entry, letters));
 }
 
-/** A synonym such as "Malbeck" sounds like the main name, which is the one to show. */
-function isSpellingVariant({ item, spelling }: NameEntry): boolean {
-  return item !== undefined && spelling !== item.name && distance(spelling, item.name) <= 2;
+/** A well-known name or its short form ("Barossa"), as opposed to a foreign synonym. */
+function isCommonlySaid({ isWellKnown, item, spelling }: NameEntry): boolean {
+  if (!isWellKnown || !item) return false;
+  return WELL_KNOWN_NAMES.has(spelling) || item.name.split(/[ -]/)[0] === spelling;
 }
 
 /** Groups the well-known names by their first sound. */
 function buildSoundIndex(): Map<string, Pronunciation[]> {
   const index = new Map<string, Pronunciation[]>();
-  const entries = listNameEntries().filter(
-    (entry) =>
-      entry.isWellKnown &&
-      entry.spelling.length <= MAX_SPELLING_LENGTH &&
-      !isSpellingVariant(entry) &&
-      !AMBIGUOUS_NAMES.has(getEntryKey(entry)),
-  );
+  const entries = listNameEntries().filter(isCommonlySaid);
   for (const pronunciation of entries.flatMap(listPronunciations)) {
     const sound = pronunciation.code.charAt(0);
     const bucket = index.get(sound);
@@ -71,27 +67,49 @@ function buildSoundIndex(): Map<string, Pronunciation[]> {
 
 function measureDifference(letters: string, codes: string[], name: Pronunciation): number {
   const spelling = distance(letters, name.letters) / Math.max(letters.length, name.letters.length);
-  const fullCredit = Math.min(name.code.length * CREDIT_PER_SOUND, MAX_SOUND_CREDIT);
-  const credit = codes.includes(name.code) ? fullCredit : 0;
-  return spelling - credit + (name.entry.isWellKnown ? 0 : OBSCURE_NAME_PENALTY);
+  if (!codes.includes(name.code)) return spelling <= MAX_TYPO_SHARE ? spelling : Infinity;
+  return spelling - Math.min(name.code.length * CREDIT_PER_SOUND, MAX_SOUND_CREDIT);
 }
 
-/** Finds the name, of `kind` if given, that is closest to `letters` in sound and spelling. */
-export function findClosestName(letters: string, kind?: NameEntry['kind']): SoundMatch | undefined {
-  pronunciationsBySound ??= buildSoundIndex();
-  const codes = doubleMetaphone(letters);
-  const obscureNames = listEntriesByPrefix(letters)
+/** Among thousands of lesser names, only a long and near spelling is more than chance. */
+function listNearSpellings(letters: string): Pronunciation[] {
+  if (letters.length < MIN_LESSER_NAME_LENGTH) return [];
+  return listEntriesByPrefix(letters)
     .filter(
-      (entry) => !entry.isWellKnown && entry.item && distance(letters, getEntryKey(entry)) <= 2,
+      (entry) =>
+        entry.item && distance(letters, getEntryKey(entry)) <= letters.length * MAX_TYPO_SHARE,
     )
     .map((entry) => createPronunciation(entry, getEntryKey(entry)));
+}
 
+function selectClosest(
+  letters: string,
+  codes: string[],
+  names: Pronunciation[],
+  kind?: NameEntry['kind'],
+): SoundMatch | undefined {
   let closest: SoundMatch | undefined;
-  for (const name of obscureNames.concat(pronunciationsBySound.get(codes[0].charAt(0)) ?? [])) {
+  for (const name of names) {
     if (kind && name.entry.kind !== kind) continue;
     if (Math.abs(name.letters.length - letters.length) > MAX_LENGTH_DIFFERENCE) continue;
     const difference = measureDifference(letters, codes, name);
-    if (!closest || difference < closest.difference) closest = { entry: name.entry, difference };
+    if (difference < (closest?.difference ?? Infinity)) closest = { entry: name.entry, difference };
   }
   return closest;
+}
+
+/**
+ * Finds the well-known name that is closest to `letters` in sound and spelling. When the sentence
+ * requires a name of `kind`, lesser names are tried as well.
+ */
+export function findClosestName(letters: string, kind?: NameEntry['kind']): SoundMatch | undefined {
+  pronunciationsBySound ??= buildSoundIndex();
+  const codes = doubleMetaphone(letters);
+  const closest = selectClosest(
+    letters,
+    codes,
+    pronunciationsBySound.get(codes[0].charAt(0)) ?? [],
+    kind,
+  );
+  return closest ?? (kind && selectClosest(letters, codes, listNearSpellings(letters), kind));
 }

@@ -4,7 +4,7 @@ import { GRAPES, PLACES, type Grape, type Place } from '../../wine/names';
 import type { Meaning } from '../terms/term';
 import type { Match } from '../text/phrase-index';
 import { isJoined, normaliseWord, type Token } from '../text/tokenize';
-import { NAME_ALIASES } from '../vocabulary/names';
+import { NAME_ABBREVIATIONS, NAME_ALIASES } from '../vocabulary/names';
 
 /** One way of writing a grape or a place. */
 export interface NameEntry {
@@ -18,16 +18,26 @@ export interface NameEntry {
   key: string | undefined;
 }
 
+const WELL_KNOWN_PLACES = [...WELL_KNOWN_REGIONS, ...WELL_KNOWN_COUNTRIES];
+export const WELL_KNOWN_NAMES = new Set([...WELL_KNOWN_GRAPES, ...WELL_KNOWN_PLACES]);
+
 const PREFIX_LENGTH = 3;
 const MAX_CHANCE_LENGTH = 5;
-const PLAIN_PREFIX = /^[A-Za-z]{3}/;
+const PLAIN_PREFIX = /^[A-Za-z]{4}/;
 
 let entries: NameEntry[] | undefined;
 let entriesByPrefix: Map<string, NameEntry[]> | undefined;
 
+function expandWord(word: string): string {
+  return NAME_ABBREVIATIONS.get(word) ?? word;
+}
+
 /** Lower-case letters only, so that spacing, hyphens and accents do not matter. */
 export function createNameKey(text: string): string {
-  return normaliseWord(text.toLowerCase()).replace(/[^a-z0-9]/g, '');
+  return normaliseWord(text.toLowerCase())
+    .split(/[^a-z0-9ß-ț]+/)
+    .map(expandWord)
+    .join('');
 }
 
 export function getEntryKey(entry: NameEntry): string {
@@ -56,7 +66,7 @@ function createEntries(
 
 export function listNameEntries(): NameEntry[] {
   entries ??= createEntries('grape', GRAPES, new Set(WELL_KNOWN_GRAPES)).concat(
-    createEntries('place', PLACES, new Set([...WELL_KNOWN_REGIONS, ...WELL_KNOWN_COUNTRIES])),
+    createEntries('place', PLACES, new Set(WELL_KNOWN_PLACES)),
   );
   return entries;
 }
@@ -86,17 +96,13 @@ export function findEntries(name: string): NameEntry[] {
   return listEntriesByPrefix(key).filter((entry) => getEntryKey(entry) === key);
 }
 
-function expandWord(token: Token): string {
-  return token.word === 'st' ? 'saint' : token.word;
-}
-
 /** The number of tokens from `start` that spell `key`, or 0. The last may be a plural. */
 function countSpellingTokens(key: string, tokens: Token[], start: number): number {
   let offset = 0;
   for (let index = start; ; index += 1) {
     const token = tokens[index];
     if (!token || (index > start && !isJoined(token))) return 0;
-    const word = expandWord(token);
+    const word = expandWord(token.word);
     const rest = key.slice(offset);
     if (rest === word || (rest.length > 4 && `${rest}s` === word)) return index - start + 1;
     if (!rest.startsWith(word)) return 0;
@@ -108,7 +114,7 @@ function countSpellingTokens(key: string, tokens: Token[], start: number): numbe
 export function matchName(tokens: Token[], start: number): Match<Meaning> | undefined {
   const first = tokens[start];
   if (!first) return undefined;
-  const word = expandWord(first);
+  const word = expandWord(first.word);
   let candidates = listEntriesByPrefix(word);
   if (word.length < PREFIX_LENGTH) {
     candidates = candidates.concat(listEntriesByPrefix(word + (tokens[start + 1]?.word ?? '')));

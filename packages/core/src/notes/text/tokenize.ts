@@ -15,9 +15,10 @@ export interface Token {
   separator: Separator;
 }
 
-const LETTERS = '[\\u0300-\\u036fa-zA-ZÀ-ÖØ-öø-ž]+';
+const LETTERS = '[\\u0300-\\u036fa-zA-ZÀ-ÖØ-öø-ț]+';
+/** A word, a number or a sign. The "s" of "acid's high" is a word of its own. */
 const TOKEN_PATTERN = new RegExp(
-  `${LETTERS}(?:['’]${LETTERS})*|\\d+(?:[.,]\\d{1,2}(?!\\d))?|[-–—−+%&/½]`,
+  `${LETTERS}(?:['’](?![sS]\\b)${LETTERS})*|\\d+(?:[.,]\\d{1,2}(?!\\d))?|[-–—−+%&/½]`,
   'g',
 );
 const DASHES = new Set(['-', '–', '—']);
@@ -49,7 +50,7 @@ function classifySeparator(gap: string, previous: Token | undefined): Separator 
   if (!previous) return 'sentence';
   // Commas around a dropped hesitation mark no pause in the sense.
   if (gap === ' ' || /^, [a-z]+, $/i.test(gap)) return 'none';
-  if (gap === '-' || gap === '–') return 'hyphen';
+  if (gap === '-' || gap === '–' || gap === '·') return 'hyphen';
   if (/[:=]/.test(gap)) return 'colon';
   if (/\.\.|…/.test(gap)) return 'comma';
   if (/[;!?]/.test(gap)) return 'sentence';

@@ -13,8 +13,8 @@ export const DEGREE_PHRASES = {
   short: ['short', 'shortish', 'brief', 'on the short|shorter side'],
   'medium-': [`${MEDIUM} minus|minors|negative`],
   medium: [MEDIUM, 'moderately', 'middling', 'average', 'mid'],
-  'medium+': [`${MEDIUM} plus|pluss|plush|positive`],
-  high: ['high', 'hi', 'highish', 'sky high', 'on the high|higher side|end', 'lots|loads|tons|bags of', 'through the roof'],
+  'medium+': [`${MEDIUM} plus|pluss|plush|positive plus?`],
+  high: ['high', 'highly', 'hi', 'highish', 'sky high', 'on the high|higher side|end', 'lots|loads|tons|bags of', 'through the roof'],
   full: ['full', 'fullish', 'fool', 'fully', 'heavy', 'on the full|fuller side|end'],
   deep: ['deep', 'deeply', 'dark', 'inky', 'opaque', 'almost|nearly opaque', 'on the deep|deeper side'],
   long: ['long', 'long lasting', 'longish', 'lengthy', 'on the long|longer side', 'goes on and on', 'goes|lasts on? forever'],
@@ -27,6 +27,12 @@ export type Degree = keyof typeof DEGREE_PHRASES | 'range';
 
 /** Degrees that may be mere description, so they never replace a call in the grid's own words. */
 export const LOOSE_DEGREES: readonly Degree[] = ['faint', 'intense'];
+
+/** Degrees that commonly qualify an aroma, as in "light cedar". */
+// prettier-ignore
+export const AROMA_DEGREES: readonly Degree[] = [
+  'low', 'light', 'faint', 'pale', 'high', 'full', 'deep', 'intense',
+];
 
 const FIVE_STEPS = { 'medium-': 'medium-', medium: 'medium', 'medium+': 'medium+' } as const;
 const THREE_STEPS = { 'medium-': 'medium', medium: 'medium', 'medium+': 'medium' } as const;

@@ -17,13 +17,19 @@ export const NAME_ALIASES = {
   },
 } as const;
 
+export const NAME_ABBREVIATIONS = new Map([
+  ['st', 'saint'],
+  ['sta', 'santa'],
+  ['mt', 'mount'],
+]);
+
 /** Names that are also everyday words or descriptors, and so need a clear sign of being names. */
 // prettier-ignore
 export const AMBIGUOUS_NAMES = new Set([
   'orange', 'melon', 'cassis', 'sultana', 'chard', 'pecorino', 'concord', 'mission', 'baroque',
   'regent', 'phoenix', 'rust', 'robe', 'hunter', 'drama', 'darling', 'vulture', 'marches',
   'hilltops', 'turkey', 'china', 'chili', 'chilli', 'chilly', 'us', 'sarah', 'sara', 'cab',
-  'port', 'sherry', 'madeira',
+  'ives', 'palette', 'port', 'sherry', 'madeira',
 ]);
 
 /** Rewrites, in order, that turn a name's spelling into how an English speaker says it. */
@@ -31,8 +37,9 @@ export const PRONUNCIATION_RULES: readonly (readonly [RegExp, string])[] = [
   [/eaux?\b|aux\b|ault\b|ot\b|ough\b/g, 'o'],
   [/ier\b/g, 'yay'],
   [/(?:et|ais)\b/g, 'ay'],
-  [/is\b/g, 'ee'],
+  [/is\b/g, 'y'],
   [/oire?\b/g, 'war'],
+  [/gio/g, 'jo'],
   [/gn/g, 'ny'],
   [/illo\b/g, 'eeyo'],
   [/oja\b/g, 'oka'],

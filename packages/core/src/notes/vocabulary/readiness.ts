@@ -9,11 +9,11 @@ export const READINESS_PHRASES = {
   ready: [
     `drink|drinking|drunk|drank|drinkable|enjoy|enjoyed|enjoyable|approachable|consume|consumed it|this? well|nicely|beautifully|right? ${NOW}|know`,
     `good|fine|ready|ok|okay|suitable to|for be? drink|drinking|drunk|enjoy ${NOW}?`,
-    'ready now', 'its|is ready', 'can drink', 'can be drunk', 'drinking well|beautifully|nicely', 'at its? peak',
+    'ready now', 'its|is ready', 'it s ready', 'lovely|delicious|great|fine|perfect right? now', 'can drink', 'can be drunk', 'drinking well|beautifully|nicely', 'at its? peak',
   ],
   drinkSoon: [
     'drink it|this? up', 'drink|drunk|enjoy|enjoyed|consumed it|this? while? young|soon|early',
-    'early|immediate drinking|consumption',
+    'early|immediate|current drinking|consumption', 'drink|drunk it? within the|a|one next? year',
   ],
   /** A noun phrase, which a denial earlier in its clause reverses. */
   potential: [
@@ -21,16 +21,19 @@ export const READINESS_PHRASES = {
     `${AGEING}|cellar potential`, 'has|have|with the|some|good|great|real? potential',
     `benefit|gain|profit anything|much? from|with ${FURTHER} ${AGEING}|time|years`,
     `for|worth|support|reward|allow ${FURTHER} ageing|aging|cellaring|keeping`, `capable of ${FURTHER} ${AGEING}`,
-    'further bottle? ageing|aging', 'age|cellar worthy', 'ageworthy|ageable', 'to age|improve|cellar|evolve', 'to develop further|in|over|with|more|for',
+    'further bottle? ageing|aging', 'age|cellar worthy', 'ageworthy|ageable', 'to age|improve|cellar|evolve|last', 'to develop further|in|over|with|more|for',
     'lay|laid|laying it|this|some? down', 'or be? hold|held|keep|kept|cellar|cellared|age|aged', 'drink or hold|keep|cellar|age', 'for the cellar',
-    'hold|keep|cellar it|this? for another',
-    `over the next ${SEVERAL}`,
+    'hold|keep|cellar it|this? for another', 'cellar|age it|this',
+    `over the next ${SEVERAL}`, 'years|life|future ahead|left', `better in a? few|couple|two|three|${SEVERAL}`, 'better with time|age',
+    `go|good for? another ${SEVERAL}`,
   ],
   /** A verb, which counts only after a modal or a denial: "will improve", "won't keep". */
   improve: [
     'improve', 'age|aged', 'develop', 'evolve', 'mature', 'cellar|cellared', 'get|getting even|any? better',
-    'benefit from', 'gain', 'keep|kept|hold|last',
+    'benefit from', 'gain',
   ],
+  /** Like `improve`, but a wine may keep without improving. */
+  keep: ['keep|kept|hold|last'],
   needsTime: [
     'needs|requires some|more|much? bottle? time|age|ageing|aging|cellaring|years',
     'needs|requires a? few|several|decade',
@@ -40,3 +43,9 @@ export const READINESS_PHRASES = {
   /** Development on the nose, readiness elsewhere. */
   pastBest: ['past|passed its|it s? best|peak|prime'],
 } as const;
+
+/** Answers to a heading that asks whether the wine can age. */
+export const AGEING_ANSWERS = {
+  yes: ['yes', 'suitable'],
+  no: ['none', 'limited', 'low', 'unsuitable'],
+};

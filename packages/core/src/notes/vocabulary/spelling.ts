@@ -7,6 +7,7 @@ export const ABBREVIATIONS = new Set([
   'alc',
   'approx',
   'st',
+  'sta',
   'mt',
   'v',
   'int',

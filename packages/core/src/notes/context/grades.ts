@@ -1,0 +1,72 @@
+import {
+  findNext,
+  findPrevious,
+  getJoinedNext,
+  getJoinedPrevious,
+  introducesValue,
+  isKind,
+  isLabel,
+  isSubject,
+  LEAD_IN_KINDS,
+  listFollowing,
+} from '../terms/navigation';
+import type { Label, Term, TermKind } from '../terms/term';
+import { findPredicatedNoun } from './predicates';
+
+const TOPIC_GAP_KINDS: TermKind[] = [...LEAD_IN_KINDS, 'denial'];
+const PRAISABLE_LABELS: Label[] = ['clarity', 'core', 'development'];
+
+/** In "good quality oak", the quality is the oak's. */
+function qualifiesNoun(qualityLabel: Term): boolean {
+  const noun = findNext(qualityLabel, ['adjective', 'place']);
+  if (!noun || introducesValue(noun)) return false;
+  if (noun.value === 'oak') return true;
+  return noun === qualityLabel.next && (isSubject(noun, 'tannin') || noun.text === 'fruit');
+}
+
+/** The noun that `grade` precedes. After an article it may be past a comma: "a good, long finish". */
+function findModifiedNoun(grade: Term): Term | undefined {
+  if (grade.previous?.kind === 'article') {
+    const noun = listFollowing(grade, 3).find(
+      (term) => !isKind(term, ['adjective', 'degree', 'unknown']),
+    );
+    if (isLabel(noun, 'wine') || isKind(noun, ['subject', 'noun'])) return noun;
+  }
+  return findNext(grade, ['adjective']);
+}
+
+/** Whether `grade` stands where a verdict is due, so that an unknown next word is not its noun. */
+function isVerdictPosition(grade: Term, topic: Term | undefined): boolean {
+  if (isLabel(topic, 'conclusions') || grade.previous?.kind === 'verdict') return true;
+  return isSubject(grade.previous, 'finish') && grade.value !== 'good';
+}
+
+function praisesNextWord(grade: Term, topic: Term | undefined): boolean {
+  const noun = findModifiedNoun(grade);
+  if (!noun || isLabel(noun, 'wine')) return false;
+  if (noun.kind === 'label')
+    return PRAISABLE_LABELS.includes(noun.value) || grade.previous?.kind === 'article';
+  const isUncertain = noun.kind === 'unknown' || (noun.kind === 'degree' && grade.value === 'good');
+  if (isUncertain) return !isVerdictPosition(grade, topic);
+  if (noun !== grade.next && isLabel(topic, 'conclusions')) return false;
+  return (
+    isKind(noun, ['subject', 'noun', 'aroma', 'number']) || /^(?:level|amount)/.test(noun.text)
+  );
+}
+
+/** Whether `grade` judges the wine, as opposed to praising a part of it: "good length". */
+export function isQualityCall(grade: Term<'quality'>): boolean {
+  const next = getJoinedNext(grade);
+  if (next && isLabel(next, 'quality')) return !qualifiesNoun(next);
+  if (isLabel(next, 'wine')) return true;
+  if (next?.kind === 'readiness')
+    return !/^(?:age?ing|potential|candidate|structure)/.test(next.text);
+
+  const topic = findPrevious(grade, TOPIC_GAP_KINDS);
+  if (isLabel(topic, 'quality') && topic?.previous?.kind !== 'quality') return true;
+  // "Excellent" is no word of the grid, so it needs one of the labels above.
+  if (findPredicatedNoun(grade) || grade.text === 'excellent') return false;
+  if (isSubject(getJoinedPrevious(grade), 'nose', 'palate')) return false;
+  if (isLabel(topic, 'wine') && grade.previous?.kind === 'copula') return true;
+  return !praisesNextWord(grade, topic);
+}

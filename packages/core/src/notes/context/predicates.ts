@@ -1,0 +1,39 @@
+import {
+  getJoinedNext,
+  getJoinedPrevious,
+  hasOwnSubject,
+  introducesValue,
+  isKind,
+  listPreceding,
+} from '../terms/navigation';
+import type { Term } from '../terms/term';
+import { isJoined } from '../text/tokenize';
+
+/** The noun that `term` is predicated of, as in "the finish is good" or "Balance: good". */
+export function findPredicatedNoun(term: Term): Term | undefined {
+  let previous = term;
+  for (const candidate of listPreceding(term, 5)) {
+    if (previous.separator === 'comma') return undefined;
+    if (isKind(candidate, ['subject', 'noun', 'aroma'])) {
+      const isListed = previous.separator === 'dash' && !isJoined(candidate);
+      return introducesValue(candidate) || isListed ? candidate : undefined;
+    }
+    // "the finish is long and dry" continues a predicate; "the finish is long good wine" does not.
+    const isConjunct = previous.kind === 'and' && isKind(candidate, ['degree', 'adjective']);
+    const isLink =
+      candidate.kind === 'copula' ? !hasOwnSubject(candidate) : isKind(candidate, ['hedge', 'and']);
+    if (!isConjunct && !isLink) return undefined;
+    previous = candidate;
+  }
+  return undefined;
+}
+
+/** Whether `subject` is given a value of its own afterwards: "dry tannins high". */
+export function hasOwnValue(subject: Term): boolean {
+  if (introducesValue(subject)) return true;
+  const degree = getJoinedNext(subject);
+  return (
+    degree?.kind === 'degree' &&
+    !isKind(getJoinedPrevious(subject.previous), ['degree', 'adjective'])
+  );
+}
