@@ -13,14 +13,17 @@ export const AROMA_FAMILIES: readonly AromaFamily[] = [
   { name: 'floral', cluster: 'primary', aromas: [
     'floral', 'blossom', 'acacia', 'elderflower', 'honeysuckle', 'jasmine', 'orange blossom',
     'chamomile', 'geranium', 'rose', 'violet', 'lavender', 'lilac', 'peony', 'hibiscus', 'lily',
+    'iris', 'linden', 'gardenia',
   ] },
   { name: 'green fruit', cluster: 'primary', aromas: [
     'green fruit', 'apple', 'green apple', 'red apple', 'yellow apple', 'pear', 'quince',
     'gooseberry', 'grape', 'greengage',
+    'crab apple',
   ] },
   { name: 'citrus fruit', cluster: 'primary', aromas: [
     'citrus', 'lemon', 'lemon peel', 'lemon curd', 'lime', 'lime peel', 'grapefruit', 'orange',
     'orange peel', 'blood orange', 'tangerine', 'bergamot',
+    'yuzu', 'kumquat', 'preserved lemon',
   ] },
   { name: 'stone fruit', cluster: 'primary', aromas: [
     'stone fruit', 'peach', 'white peach', 'apricot', 'nectarine', 'yellow plum',
@@ -28,62 +31,77 @@ export const AROMA_FAMILIES: readonly AromaFamily[] = [
   { name: 'tropical fruit', cluster: 'primary', aromas: [
     'tropical fruit', 'pineapple', 'mango', 'passion fruit', 'melon', 'lychee', 'banana', 'guava',
     'papaya', 'kiwi',
+    'star fruit', 'persimmon',
   ] },
   { name: 'red fruit', cluster: 'primary', aromas: [
     'red fruit', 'strawberry', 'raspberry', 'cherry', 'red cherry', 'sour cherry', 'red plum',
     'redcurrant', 'cranberry', 'pomegranate', 'watermelon', 'rhubarb',
+    'rosehip', 'loganberry',
   ] },
   { name: 'black fruit', cluster: 'primary', aromas: [
     'black fruit', 'blackberry', 'blackcurrant', 'black cherry', 'plum', 'black plum', 'blueberry',
     'bramble', 'damson', 'mulberry', 'elderberry', 'boysenberry',
+    'sloe', 'black raspberry',
   ] },
   { name: 'dried or cooked fruit', cluster: 'primary', aromas: [
     'cooked fruit', 'jam', 'baked apple', 'cooked plum', 'kirsch', 'raisin', 'sultana', 'prune',
     'fig', 'date', 'candied fruit',
+    'poached pear',
   ] },
   { name: 'herbaceous', cluster: 'primary', aromas: [
     'herbaceous', 'grass', 'green pepper', 'asparagus', 'tomato leaf', 'blackcurrant leaf',
     'nettle', 'pea', 'jalapeño',
+    'green bean', 'celery', 'artichoke', 'boxwood', 'red pepper',
   ] },
   { name: 'herbal', cluster: 'primary', aromas: [
     'herbal', 'dried herbs', 'mint', 'eucalyptus', 'fennel', 'dill', 'thyme', 'rosemary', 'sage',
     'oregano', 'bay leaf', 'lemongrass', 'garrigue', 'medicinal',
+    'basil', 'tarragon', 'verbena', 'camphor',
   ] },
   { name: 'spice', cluster: 'primary', aromas: [
     'spice', 'black pepper', 'white pepper', 'liquorice', 'anise', 'ginger', 'juniper', 'saffron',
+    'cardamom', 'coriander', 'cumin', 'paprika',
   ] },
   { name: 'mineral', cluster: 'primary', aromas: [
     'mineral', 'wet stones', 'flint', 'chalk', 'slate', 'graphite', 'saline', 'oyster shell',
     'iodine', 'iron',
+    'clay', 'seaweed',
   ] },
   { name: 'savoury', cluster: 'primary', aromas: [
     'olive', 'black olive', 'green olive', 'tomato', 'beetroot', 'wet wool', 'rubber', 'cola',
+    'radish',
   ] },
   { name: 'fermentation', cluster: 'primary', aromas: [
     'pear drop', 'bubblegum', 'candy', 'turkish delight',
+    'sherbet',
   ] },
   { name: 'yeast', cluster: 'secondary', aromas: [
     'yeast', 'biscuit', 'bread', 'bread dough', 'brioche', 'pastry', 'cheese',
   ] },
   { name: 'malolactic', cluster: 'secondary', aromas: [
     'butter', 'cream', 'yoghurt', 'custard', 'popcorn',
+    'buttermilk',
   ] },
   { name: 'oak', cluster: 'secondary', aromas: [
     'oak', 'vanilla', 'toast', 'cedar', 'clove', 'nutmeg', 'cinnamon', 'sweet spice', 'coconut',
     'smoke', 'charred wood', 'chocolate', 'coffee', 'mocha', 'butterscotch', 'sandalwood', 'resin',
+    'incense', 'sawdust',
   ] },
   { name: 'oxidation', cluster: 'tertiary', aromas: [
     'nut', 'almond', 'hazelnut', 'walnut', 'marzipan', 'caramel', 'toffee', 'treacle',
     'brown sugar', 'bruised apple', 'balsamic', 'rancio',
+    'chestnut', 'praline', 'maple syrup',
   ] },
   { name: 'aged fruit', cluster: 'tertiary', aromas: [
     'dried fruit', 'dried apricot', 'dried apple', 'dried cherry', 'dried cranberry',
     'dried blackberry', 'marmalade', 'fruitcake', 'dried flowers',
+    'dried peach',
   ] },
   { name: 'bottle age', cluster: 'tertiary', aromas: [
     'honey', 'petrol', 'beeswax', 'hay', 'leather', 'earth', 'forest floor', 'mushroom', 'truffle',
     'wet leaves', 'tobacco', 'cigar box', 'tea', 'tar', 'game', 'meat', 'bacon', 'farmyard',
     'soy sauce',
+    'gingerbread',
   ] },
 ];
 
