@@ -18,9 +18,11 @@ const MIN_AGEWORTHY_MATURE_AGE = 6;
 const LIFETIME_SHIFTS = {
   white: { colour: 1.5, colourIntensity: 1.1 },
   rosé: { colour: 1.2, colourIntensity: 0 },
-  red: { colour: 1.7, colourIntensity: -0.7 },
+  red: { colour: 1.45, colourIntensity: -0.7 },
 } as const;
 const LIFETIME_TANNIN_SHIFT = -1.3;
+/** Tannin softens at its own rate, however soon the fruit of a simple wine fades. */
+const MIN_TANNIN_SOFTENING_YEARS = 15;
 const TIRED_SHIFTS: StepShifts = {
   noseIntensity: -1,
   flavourIntensity: -1,
@@ -82,7 +84,8 @@ export function getAgeShifts(
   return {
     colour: colour * lifeFraction,
     colourIntensity: colourIntensity * lifeFraction,
-    tannin: LIFETIME_TANNIN_SHIFT * lifeFraction,
+    tannin:
+      LIFETIME_TANNIN_SHIFT * lifeFraction * Math.min(1, tiredAge / MIN_TANNIN_SOFTENING_YEARS),
     ...(age >= tiredAge && TIRED_SHIFTS),
   };
 }

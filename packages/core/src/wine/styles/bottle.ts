@@ -12,6 +12,7 @@ import type { WineType } from '../reveal';
 import { isStillType } from './key-wine-type';
 import { toLabelText } from './label';
 import { readLabelColour } from './label-colour';
+import { findAppellationGrape, findGrapesInText } from './label-grapes';
 import type { WineDetails } from './types';
 
 export interface BottleGrape {
@@ -37,17 +38,18 @@ export interface Bottle {
   age?: number;
 }
 
-const MAX_GRAPE_WORD_COUNT = 3;
-
 /** `year` is the year of tasting; without it the bottle has no age. */
 export function readBottle(wine: WineDetails, year?: number): Bottle {
   const place = readPlace(wine);
   const title = `${wine.name ?? ''}, ${wine.region ?? ''}`;
+  const descriptionText = [wine.name, wine.region]
+    .map((text) => removePlaceNames(toLabelText(text ?? ''), place))
+    .join('');
   const components = parseBlend(wine.grapes ?? []);
   const blend =
     components.length > 0
       ? sortByShare(components.flatMap(({ grape, share }) => (grape ? [{ grape, share }] : [])))
-      : findGrapesInText(title, place).map((grape) => ({ grape }));
+      : readLabelGrapes(descriptionText, place);
   const labelText = toLabelText([title, place?.name, ...(wine.grapes ?? [])].join(' '));
   const statedColour = isStillType(wine.type) ? wine.type : wine.colour;
   return {
@@ -56,7 +58,7 @@ export function readBottle(wine: WineDetails, year?: number): Bottle {
     place,
     labelText: labelText.replace(' non vintage ', ' '),
     type: wine.type ?? undefined,
-    colour: statedColour ?? readLabelColour(title, { blend, place, labelText }),
+    colour: statedColour ?? readLabelColour(title, { blend, place, labelText, descriptionText }),
     // Catalogues write 0 for a figure that they lack.
     abv: wine.abv != null && wine.abv > 0 ? wine.abv : undefined,
     age: wine.vintage && year !== undefined ? Math.max(0, year - wine.vintage) : undefined,
@@ -97,20 +99,18 @@ function readPlace(wine: WineDetails): Place | undefined {
   return place;
 }
 
-/** Skips a grape name that is part of the name of `place`: Vino Nobile di Montepulciano. */
-function findGrapesInText(text: string, place: Place | undefined): Grape[] {
-  const words = text.split(/[\s,]+/);
-  const placeText = toLabelText(place?.name ?? '');
-  const grapes = new Set<Grape>();
-  for (let index = 0; index < words.length; index++) {
-    for (let wordCount = MAX_GRAPE_WORD_COUNT; wordCount > 0; wordCount--) {
-      const phrase = words.slice(index, index + wordCount).join(' ');
-      const grape = findGrape(phrase);
-      if (!grape || placeText.includes(toLabelText(grape.name))) continue;
-      grapes.add(grape);
-      index += wordCount - 1;
-      break;
-    }
-  }
-  return [...grapes];
+/** Red Mountain names no colour, and Vino Nobile di Montepulciano no grape. */
+function removePlaceNames(labelText: string, place: Place | undefined): string {
+  if (!place) return labelText;
+  const names = [place.name, ...place.synonyms].sort(
+    (first, second) => second.length - first.length,
+  );
+  const text = names.reduce((rest, name) => rest.replace(toLabelText(name), ' '), labelText);
+  return place.parents.reduce(removePlaceNames, text);
+}
+
+function readLabelGrapes(descriptionText: string, place: Place | undefined): BottleGrape[] {
+  const appellationGrape = place && findAppellationGrape(place);
+  const grapes = appellationGrape ? [appellationGrape] : findGrapesInText(descriptionText);
+  return grapes.map((grape) => ({ grape }));
 }

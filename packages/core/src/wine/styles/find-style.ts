@@ -4,8 +4,8 @@ import type { Grape } from '../names';
 import { type Bottle, getLeadGrape } from './bottle';
 import { isStillType } from './key-wine-type';
 import { getFallbackStyles, listsGrape } from './lookup';
-import { findOriginStyles, getAlcoholFit, getLabelFit } from './origin-styles';
-import { getPlaceDistance, getSharedRegionDistance } from './place-distance';
+import { assumeLocalGrapes, findOriginStyles, getAlcoholFit, getLabelFit } from './origin-styles';
+import { getPlaceDistance, getSharedRegionDistance, isTopLevelRegion } from './place-distance';
 import { getTypicalIndex, isFineStyle } from './ranges';
 import { selectBest } from './select-best';
 import type { WineStyle, WineTypeAndColour } from './types';
@@ -20,25 +20,34 @@ export interface StyleMatch {
 }
 
 /** Searches from the appellation out to the grape alone, among the styles of one type and colour. */
-export function findStyle(
+export function findStyle(bottle: Bottle, wineType: WineTypeAndColour): StyleMatch | undefined {
+  const styles = STYLES.filter(
+    ({ type, colour }) => type === wineType.type && colour === wineType.colour,
+  );
+  const style =
+    findByOrigin(bottle, styles) ?? findByLeadGrape(assumeLocalGrapes(bottle), wineType, styles);
+  return (
+    style && {
+      style,
+      matchedBy: getMatchLevel(bottle, style),
+      isApproximate: isApproximateMatch(bottle, style),
+    }
+  );
+}
+
+function findByLeadGrape(
   bottle: Bottle,
   { type, colour }: WineTypeAndColour,
-): StyleMatch | undefined {
-  const styles = STYLES.filter((style) => style.type === type && style.colour === colour);
+  styles: readonly WineStyle[],
+): WineStyle | undefined {
   const leadGrape = getLeadGrape(bottle, colour);
-  if (colour === 'red' && leadGrape?.colour === 'white') return undefined;
-  const style =
-    findByOrigin(bottle, styles) ??
-    (leadGrape &&
-      (findByMethodOfOrigin(bottle, styles) ??
-        findInCountry(bottle, leadGrape, styles) ??
-        findByGrape(bottle, leadGrape, styles) ??
-        styles.find(({ id }) => id === DEFAULT_STYLE_IDS[type][colour])));
-  if (!style) return undefined;
-  const isApproximate = leadGrape
-    ? !bottle.blend.some(({ grape }) => listsGrape(style, grape))
-    : bottle.hasUnknownGrape || style.identifiedBy === 'grape';
-  return { style, matchedBy: getMatchLevel(bottle, style), isApproximate };
+  if (!leadGrape || (colour === 'red' && leadGrape.colour === 'white')) return undefined;
+  return (
+    findByMethodOfOrigin(bottle, styles) ??
+    findInCountry(bottle, leadGrape, styles) ??
+    findByGrapeAlone(bottle, leadGrape, styles) ??
+    styles.find(({ id }) => id === DEFAULT_STYLE_IDS[type][colour])
+  );
 }
 
 function findByOrigin(bottle: Bottle, styles: readonly WineStyle[]): WineStyle | undefined {
@@ -89,7 +98,7 @@ function findInCountry(
   ])[0];
 }
 
-function findByGrape(
+function findByGrapeAlone(
   bottle: Bottle,
   grape: Grape,
   styles: readonly WineStyle[],
@@ -108,9 +117,17 @@ function findByGrape(
 function getMatchLevel({ place }: Bottle, style: WineStyle): StyleMatchLevel {
   if (!place || place.country !== style.country) return 'grape';
   if (getSharedRegionDistance(place, style) === Infinity) return 'country';
-  const isTopLevelRegion = place.parents.some((parent) => parent.parents.length === 0);
+
   const distance = getPlaceDistance(place, style);
   const isOwnStyle =
-    style.identifiedBy === 'grape' ? distance === 0 && !isTopLevelRegion : distance < Infinity;
+    style.identifiedBy === 'grape'
+      ? distance === 0 && !isTopLevelRegion(place)
+      : distance < Infinity;
   return isOwnStyle ? 'appellation' : 'region';
+}
+
+function isApproximateMatch({ blend, hasUnknownGrape, place }: Bottle, style: WineStyle): boolean {
+  if (blend.length > 0) return !blend.some(({ grape }) => listsGrape(style, grape));
+  const isGrapeAssumed = style.identifiedBy === 'grape' || style.hasAlternativeGrapes === true;
+  return hasUnknownGrape || isGrapeAssumed || getPlaceDistance(place, style) === Infinity;
 }

@@ -1,7 +1,8 @@
-import { readBottle } from './bottle';
+import { type Bottle, readBottle } from './bottle';
 import { findStyle } from './find-style';
-import { getPlaceDistance } from './place-distance';
-import type { WineDetails } from './types';
+import { isNamedOnLabel } from './origin-styles';
+import { getPlaceDistance, isTopLevelRegion } from './place-distance';
+import type { WineDetails, WineStyle } from './types';
 import { getBottleTypes } from './wine-types';
 
 /**
@@ -12,9 +13,17 @@ export function getImpliedGrapes(wine: WineDetails): string[] {
   const bottle = readBottle({ ...wine, grapes: [] });
   if (bottle.blend.length > 0) return bottle.blend.map(({ grape }) => grape.name);
   const [firstGrapes = [], ...otherGrapeLists] = getBottleTypes(bottle).map((wineType) => {
-    const style = findStyle(bottle, wineType)?.style;
-    if (!style || style.identifiedBy === 'grape' || style.hasAlternativeGrapes) return [];
-    return getPlaceDistance(bottle.place, style) < Infinity ? style.grapes : [];
+    const match = findStyle(bottle, wineType);
+    return match && !match.isApproximate && impliesGrapes(bottle, match.style)
+      ? match.style.grapes
+      : [];
   });
   return firstGrapes.filter((name) => otherGrapeLists.every((grapes) => grapes.includes(name)));
+}
+
+/** A red of Sancerre must be Pinot Noir, but a red of Tuscany is only likely to be Sangiovese. */
+function impliesGrapes(bottle: Bottle, style: WineStyle): boolean {
+  const { place } = bottle;
+  if (style.identifiedBy !== 'type' || isNamedOnLabel(bottle, style)) return true;
+  return place !== undefined && getPlaceDistance(place, style) === 0 && !isTopLevelRegion(place);
 }

@@ -2,10 +2,13 @@ import type { WineColour } from '../../grid';
 import { STYLES } from '../data/styles';
 import { COLOUR_TERMS, WHITE_FROM_BLACK_GRAPES_TERMS } from '../data/styles/label-terms';
 import type { Bottle } from './bottle';
-import { hasTerm, toLabelText } from './label';
+import { hasTerm } from './label';
 import { getPlaceDistance } from './place-distance';
 
-type ColourEvidence = Pick<Bottle, 'blend' | 'place' | 'labelText'>;
+interface ColourEvidence extends Pick<Bottle, 'blend' | 'place' | 'labelText'> {
+  /** The title as label text, without the names of places. */
+  descriptionText: string;
+}
 
 const ACCENTED_ROSE = /\bros[éè](?![a-z])/i;
 /** Without its accent, the word counts only at the end of a name or beside a sweetness term. */
@@ -16,10 +19,11 @@ const UNACCENTED_ROSE =
 export function readLabelColour(title: string, evidence: ColourEvidence): WineColour | undefined {
   const isRose = ACCENTED_ROSE.test(title.normalize('NFC')) || UNACCENTED_ROSE.test(title);
   if (isRose || hasTerm(evidence.labelText, COLOUR_TERMS.rosé)) return 'rosé';
-  const titleText = toLabelText(title);
-  if (hasTerm(titleText, WHITE_FROM_BLACK_GRAPES_TERMS)) return 'white';
+  const { descriptionText } = evidence;
+  if (hasTerm(descriptionText, WHITE_FROM_BLACK_GRAPES_TERMS)) return 'white';
   return (['red', 'white'] as const).find(
-    (colour) => hasTerm(titleText, COLOUR_TERMS[colour]) && isPlausibleColour(colour, evidence),
+    (colour) =>
+      hasTerm(descriptionText, COLOUR_TERMS[colour]) && isPlausibleColour(colour, evidence),
   );
 }
 

@@ -1,3 +1,5 @@
+import { STYLES } from '../data/styles';
+import { findGrape, type Grape } from '../names';
 import { type Bottle, getLeadGrape } from './bottle';
 import { getMatchLength } from './label';
 import { listsGrape } from './lookup';
@@ -5,27 +7,29 @@ import { getPlaceDistance } from './place-distance';
 import { selectBest } from './select-best';
 import type { WineStyle } from './types';
 
-export const GRAPE_FIT = { none: 0, unknown: 1, partial: 2, principal: 3 } as const;
+const GRAPE_FIT = { none: 0, unknown: 1, partial: 2, principal: 3 } as const;
 
 /** A younger bottle cannot be a vintage-dated style, which is released after years of ageing. */
 const MIN_VINTAGE_DATED_AGE = 3;
 
-export function getGrapeFit(bottle: Bottle, style: WineStyle): number {
+function getGrapeFit(bottle: Bottle, style: WineStyle): number {
   const leadGrape = getLeadGrape(bottle, style.colour);
   if (!leadGrape) return GRAPE_FIT.unknown;
   if (style.grapes.includes(leadGrape.name)) return GRAPE_FIT.principal;
+  return isPartialGrapeFit(bottle, leadGrape, style) ? GRAPE_FIT.partial : GRAPE_FIT.none;
+}
+
+function isPartialGrapeFit({ blend }: Bottle, leadGrape: Grape, style: WineStyle): boolean {
   const hasStyleColour = (leadGrape.colour === 'white') === (style.colour === 'white');
-  if (style.identifiedBy === 'grape' || (style.colour === 'red' && !hasStyleColour)) {
-    return GRAPE_FIT.none;
-  }
-  const isMethodStyle = style.identifiedBy === 'label' && style.places.length === 0;
+  if (style.colour === 'red' && !hasStyleColour) return false;
   // Without shares, the order of a list of grapes does not show which one leads.
-  const hasPrincipalGrape = bottle.blend.some(
+  const hasPrincipalGrape = blend.some(
     ({ grape, share }) => share === undefined && style.grapes.includes(grape.name),
   );
-  const fits =
-    listsGrape(style, leadGrape) || hasPrincipalGrape || (isMethodStyle && hasStyleColour);
-  return fits ? GRAPE_FIT.partial : GRAPE_FIT.none;
+  if (style.identifiedBy === 'grape') return hasPrincipalGrape && listsGrape(style, leadGrape);
+  // A method such as Icewine applies to any grape of its colour.
+  const isMethodStyle = style.identifiedBy === 'label' && style.places.length === 0;
+  return listsGrape(style, leadGrape) || hasPrincipalGrape || (isMethodStyle && hasStyleColour);
 }
 
 /** Longer label words are more specific: "gran reserva" outranks "reserva". 0 is no match. */
@@ -68,4 +72,17 @@ export function findOriginStyles(
     (style) => -getPlaceDistance(bottle.place, style),
     (style) => getGrapeFit(bottle, style),
   ]);
+}
+
+/** A bottle that names no grape is taken to have its place's: a sweet Vouvray is Chenin too. */
+export function assumeLocalGrapes(bottle: Bottle): Bottle {
+  if (bottle.blend.length > 0 || bottle.hasUnknownGrape) return bottle;
+  const localStyles = findOriginStyles(
+    bottle,
+    STYLES.filter((style) => style.identifiedBy === 'place'),
+  );
+  const grapes = localStyles.flatMap((style) =>
+    style.grapes.flatMap((name) => findGrape(name) ?? []),
+  );
+  return { ...bottle, blend: grapes.map((grape) => ({ grape })) };
 }

@@ -21,3 +21,8 @@ export function getSharedRegionDistance(place: Place | undefined, style: WineSty
     getStylePlaces(style).some((stylePlace) => isWithinPlace(stylePlace, ancestor)),
   );
 }
+
+/** True for a place directly below its country, such as Tuscany. */
+export function isTopLevelRegion(place: Place): boolean {
+  return place.parents.some((parent) => parent.parents.length === 0);
+}

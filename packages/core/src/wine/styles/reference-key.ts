@@ -1,15 +1,11 @@
 import { type AnswerKey, getAlcoholStep } from '../../grid';
 import type { LabelTier } from '../data/styles/label-terms';
-import {
-  findLabelTier,
-  findOriginAdjustment,
-  getAlcoholShifts,
-  getBlendShifts,
-} from './adjustments';
+import { findLabelTier, findOriginAdjustment, getAlcoholShifts } from './adjustments';
 import { getAgeShifts } from './ageing';
 import { type Bottle, readBottle } from './bottle';
 import { findStyle, type StyleMatch } from './find-style';
-import { getKeyWineType } from './key-wine-type';
+import { getLeadGrapeShifts, listPartnerShifts } from './grape-shifts';
+import { getKeyWineType, isStillType } from './key-wine-type';
 import { getStyleRanges, parseRanges, shiftRanges } from './ranges';
 import { applyOakTerms, listStyleAromas } from './style-aromas';
 import { getSweetnessShifts } from './sweetness';
@@ -37,7 +33,9 @@ export function referenceKey(wine: WineDetails, year: number): ReferenceKey | un
   const ranges = getBottleRanges(bottle, style, tier);
   const styleAromas = listStyleAromas(style, ranges.development.typical);
   const aromas = applyOakTerms(styleAromas, style, bottle.labelText, tier);
-  return { ...match, ranges, answerKey: buildAnswerKey(style, ranges, aromas) };
+  const answerKey = buildAnswerKey(style, ranges, aromas);
+  if (isStillType(bottle.type)) answerKey.wineType = bottle.type;
+  return { ...match, ranges, answerKey };
 }
 
 /** The key of a typical bottle of `style`, for practice without one. */
@@ -54,7 +52,8 @@ function getBottleRanges(bottle: Bottle, style: WineStyle, tier?: LabelTier): St
     tier?.shifts ?? {},
     origin?.shifts ?? {},
     getAlcoholShifts(bottle, style),
-    getBlendShifts(bottle, style),
+    getLeadGrapeShifts(bottle, style),
+    ...listPartnerShifts(bottle, style),
     getSweetnessShifts(bottle, style),
     getAgeShifts(style, bottle.age, longevity),
   ]);

@@ -1,28 +1,36 @@
-import { WINE_COLOURS, type WineColour } from '../../grid';
-import { STYLES } from '../data/styles';
+import { MAX_ABV, type WineColour } from '../../grid';
 import { TYPE_TERMS } from '../data/styles/label-terms';
 import type { WineType } from '../reveal';
 import { type Bottle, readBottle } from './bottle';
 import { getKeyWineType, isStillType } from './key-wine-type';
 import { hasTerm } from './label';
 import { getFallbackStyles } from './lookup';
-import { findOriginStyles, getLabelFit } from './origin-styles';
+import { assumeLocalGrapes } from './origin-styles';
+import {
+  canBeFortified,
+  findStylesWhere,
+  inferColours,
+  inferSpecialType,
+  isEvident,
+  MIN_FORTIFIED_ABV,
+  type SpecialType,
+} from './type-evidence';
 import type { WineDetails, WineStyle, WineTypeAndColour } from './types';
-
-type SpecialType = Exclude<WineType, WineColour>;
-
-/** In percent by volume. Between the two, a wine may be fortified or not. */
-const MIN_FORTIFIED_ABV = 15;
-const MAX_UNFORTIFIED_ABV = 17;
 
 /** The types and colours that `wine` can be: none for an unknown wine, several if it is unclear. */
 export function getPossibleWineTypes(wine: WineDetails): WineTypeAndColour[] {
-  return getBottleTypes(readBottle(wine));
+  const types = getBottleTypes(readBottle(wine));
+  const hasType = (expectedType: WineType) => types.some(({ type }) => type === expectedType);
+  const isColourUnknown = hasType('white') && hasType('red') && !hasType('rosé');
+  return isColourUnknown ? [...types, { type: 'rosé', colour: 'rosé' }] : types;
 }
 
 export function isFortifiedWine(wine: WineDetails): boolean {
   if (wine.type === 'fortified' || wine.type === 'sparkling') return wine.type === 'fortified';
-  const possibleTypes = getPossibleWineTypes(wine);
+  const statedTypes = getPossibleWineTypes(wine);
+  // A stated type that the origin contradicts, as "red" for a Port, is set aside.
+  const possibleTypes =
+    statedTypes.length > 0 ? statedTypes : getPossibleWineTypes({ ...wine, type: null });
   return possibleTypes.length > 0 && possibleTypes.every(({ type }) => type === 'fortified');
 }
 
@@ -34,32 +42,10 @@ export function getBottleTypes(bottle: Bottle): WineTypeAndColour[] {
 }
 
 function resolveTypes(bottle: Bottle): readonly WineTypeAndColour[] {
+  if ((bottle.abv ?? 0) > MAX_ABV) return [];
   if (bottle.type === undefined) return resolveUnstatedType(bottle);
   if (isStillType(bottle.type)) return resolveStillType(bottle, bottle.type);
   return bottle.type === 'sweet' ? resolveSweetType(bottle) : resolveColours(bottle, bottle.type);
-}
-
-/** True if a bottle from the style's origin can be taken for it without a stated type. */
-function isEvident(bottle: Bottle, style: WineStyle): boolean {
-  if (style.type === 'fortified' && (bottle.abv ?? Infinity) < MIN_FORTIFIED_ABV) return false;
-  if (!bottle.colour && style.type === 'white' && bottle.blend[0]?.grape.colour === 'black')
-    return false;
-  if (style.identifiedBy === 'place') return true;
-  if (style.colour === 'rosé' && !bottle.colour) return false;
-  if (getLabelFit(bottle, style) > 0) return true;
-  if (style.identifiedBy === 'grape') return bottle.blend.length > 0;
-  return isStillType(style.type) && (bottle.blend.length > 0 || bottle.colour !== undefined);
-}
-
-function findStylesWhere(
-  bottle: Bottle,
-  isCandidate: (style: WineStyle) => boolean,
-): readonly WineStyle[] {
-  const hasColour = (style: WineStyle) => style.colour === (bottle.colour ?? style.colour);
-  return findOriginStyles(
-    bottle,
-    STYLES.filter((style) => hasColour(style) && isCandidate(style)),
-  );
 }
 
 /**
@@ -75,7 +61,12 @@ function resolveStillType(bottle: Bottle, type: WineColour): readonly WineTypeAn
   if (styles.some((style) => style.type === type)) return statedTypes;
   const sameFlagStyles = styles.filter((style) => getKeyWineType(style) === type);
   if (sameFlagStyles.length > 0) return sameFlagStyles;
-  return styles.some((style) => style.identifiedBy === 'place') ? [] : statedTypes;
+  const isContradicted = styles.some(
+    ({ identifiedBy }) => identifiedBy === 'place' || identifiedBy === 'label',
+  );
+  const isLabelledFortified =
+    canBeFortified(bottle) && hasTerm(bottle.labelText, TYPE_TERMS.fortified);
+  return isContradicted || isLabelledFortified ? [] : statedTypes;
 }
 
 /** Shops call Port and Moscato d'Asti sweet wines too. */
@@ -103,25 +94,10 @@ function resolveUnstatedType(bottle: Bottle): readonly WineTypeAndColour[] {
   const colour = bottle.colour ?? (leadGrape && (leadGrape.colour === 'white' ? 'white' : 'red'));
   if (!colour) return [];
   const grapeStyles = leadGrape ? getFallbackStyles(leadGrape) : [];
-  const stylesOfColour = grapeStyles.filter((style) => style.colour === colour);
-  return stylesOfColour.length > 0 ? stylesOfColour : [{ type: colour, colour }];
-}
-
-function inferSpecialType(bottle: Bottle): SpecialType | undefined {
-  if ((bottle.abv ?? 0) > MAX_UNFORTIFIED_ABV) return 'fortified';
-  const labelType = (['fortified', 'sparkling', 'sweet'] as const).find((type) =>
-    hasTerm(bottle.labelText, TYPE_TERMS[type]),
+  const stylesOfColour = grapeStyles.filter(
+    (style) => style.colour === colour && (style.type !== 'fortified' || canBeFortified(bottle)),
   );
-  if (labelType) return labelType;
-  if (isFortifiedOrigin(bottle)) return 'fortified';
-  const hasGrape = (name: string) => bottle.blend.some(({ grape }) => grape.name === name);
-  return hasGrape('Pinot Noir') && hasGrape('Chardonnay') ? 'sparkling' : undefined;
-}
-
-function isFortifiedOrigin(bottle: Bottle): boolean {
-  const origin = { ...bottle, blend: [], colour: undefined };
-  const styles = findStylesWhere(origin, (style) => isEvident(origin, style));
-  return styles.length > 0 && styles.every((style) => style.type === 'fortified');
+  return stylesOfColour.length > 0 ? stylesOfColour : [{ type: colour, colour }];
 }
 
 function resolveColours(bottle: Bottle, type: SpecialType): readonly WineTypeAndColour[] {
@@ -131,18 +107,8 @@ function resolveColours(bottle: Bottle, type: SpecialType): readonly WineTypeAnd
   const styles = findStylesWhere(bottle, isCandidate);
   const evidentStyles = styles.filter((style) => isEvident(bottle, style));
   if (styles.length > 0) return evidentStyles.length > 0 ? evidentStyles : styles;
-  return inferColours(bottle, type).map((colour) => ({ type, colour }));
-}
-
-function inferColours({ blend }: Bottle, type: SpecialType): readonly WineColour[] {
-  const leadGrape = blend[0]?.grape;
-  if (!leadGrape) return type === 'sparkling' ? ['white'] : ['white', 'red'];
-  if (leadGrape.colour === 'white') return ['white'];
-  if (type !== 'sparkling') return ['red'];
-  const grapeStyle = STYLES.find(
-    (style) =>
-      style.type === type && style.colour !== 'rosé' && style.grapes.includes(leadGrape.name),
+  // Sparkling wine is mostly white, whatever the colour of the place's still wine.
+  return inferColours(type === 'sparkling' ? bottle : assumeLocalGrapes(bottle), type).map(
+    (colour) => ({ type, colour }),
   );
-  if (grapeStyle) return [grapeStyle.colour];
-  return blend.some(({ grape }) => grape.colour === 'white') ? ['white'] : WINE_COLOURS;
 }

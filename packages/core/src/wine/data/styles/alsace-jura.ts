@@ -153,7 +153,7 @@ export const ALSACE_JURA_STYLES: readonly WineStyle[] = [
       quality: 'good or acceptable',
     },
     aromas: {
-      primary: ['yellow apple', 'pear', 'white peach', 'blossom'],
+      primary: ['yellow apple', 'pear', 'white peach', 'blossom', 'lemon', 'melon'],
       secondary: [],
       tertiary: ['almond'],
     },
@@ -198,7 +198,7 @@ export const ALSACE_JURA_STYLES: readonly WineStyle[] = [
       tertiary: ['honey'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'The scent fades quickly, so the youngest bottle is best.',
     },
     explanation:
@@ -413,7 +413,7 @@ export const ALSACE_JURA_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'For drinking within two years.',
     },
     explanation:

@@ -198,7 +198,7 @@ export const ARGENTINA_STYLES: readonly WineStyle[] = [
       tertiary: ['honey'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Loses its perfume within two years.',
     },
     explanation: 'An offspring of Muscat, grown high enough for cold nights to hold some acidity.',

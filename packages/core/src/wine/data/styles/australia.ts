@@ -11,7 +11,14 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
     grapes: ['Syrah'],
     blendingGrapes: ['Viognier', 'Cabernet Sauvignon'],
     country: 'Australia',
-    places: ['Barossa', 'McLaren Vale', 'Langhorne Creek', 'Clare Valley', 'Heathcote'],
+    places: [
+      'South Australia',
+      'Barossa',
+      'McLaren Vale',
+      'Langhorne Creek',
+      'Clare Valley',
+      'Heathcote',
+    ],
     labelWords: [],
     abv: 14.5,
     profile: {
@@ -53,7 +60,7 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
     grapes: ['Syrah'],
     blendingGrapes: ['Cabernet Sauvignon', 'Merlot'],
     country: 'Australia',
-    places: [],
+    places: ['South Eastern Australia'],
     labelWords: [],
     abv: 14,
     profile: {
@@ -64,7 +71,7 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
       acidity: 'medium or medium-',
       tannin: 'medium or medium-',
       alcohol: 'high or medium',
-      body: 'medium+ or full',
+      body: 'full or medium+',
       flavourIntensity: 'medium+ or medium',
       finish: 'medium or medium-',
       quality: 'good or acceptable',
@@ -83,6 +90,48 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
     lookAlikes: [
       { styleId: 'barossa-shiraz', difference: 'Barossa is much more concentrated.' },
       { styleId: 'mendoza-malbec', difference: 'Malbec is more floral, with firmer tannins.' },
+    ],
+  },
+  {
+    id: 'australian-cabernet',
+    name: 'South Eastern Australia Cabernet and Merlot',
+    type: 'red',
+    colour: 'red',
+    chapterId: 'australia',
+    identifiedBy: 'grape',
+    grapes: ['Cabernet Sauvignon', 'Merlot'],
+    blendingGrapes: ['Syrah', 'Petit Verdot'],
+    country: 'Australia',
+    places: ['South Eastern Australia'],
+    labelWords: [],
+    abv: 13.5,
+    profile: {
+      colourIntensity: 'deep or medium',
+      colour: 'ruby',
+      noseIntensity: 'medium+ or medium',
+      sweetness: 'dry',
+      acidity: 'medium or medium-',
+      tannin: 'medium or medium+',
+      alcohol: 'medium or high',
+      body: 'medium+ or full',
+      flavourIntensity: 'medium+ or medium',
+      finish: 'medium or medium-',
+      quality: 'good or very good',
+    },
+    aromas: {
+      primary: ['blackcurrant', 'black plum', 'jam', 'eucalyptus'],
+      secondary: ['vanilla', 'chocolate'],
+      tertiary: ['tobacco'],
+    },
+    ageing: {
+      years: { typicalAge: 2, developing: 3, mature: 5, tired: 8 },
+      description: 'Best within four or five years.',
+    },
+    explanation:
+      "Inland heat ripens away most of Cabernet's leafiness, and gentle extraction leaves its tannins soft.",
+    lookAlikes: [
+      { styleId: 'coonawarra-cabernet', difference: 'Coonawarra is firmer and much longer.' },
+      { styleId: 'chilean-cabernet', difference: 'Chile has more green pepper.' },
     ],
   },
   {
@@ -449,7 +498,7 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
     grapes: ['Chardonnay'],
     blendingGrapes: ['Sémillon'],
     country: 'Australia',
-    places: [],
+    places: ['South Eastern Australia'],
     labelWords: [],
     abv: 13.5,
     profile: {
@@ -470,7 +519,7 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
       tertiary: ['honey'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink within two years.',
     },
     explanation:

@@ -52,7 +52,7 @@ export const AUSTRIA_STYLES: readonly WineStyle[] = [
     hasAlternativeGrapes: true,
     country: 'Austria',
     places: ['Wachau', 'Kremstal', 'Kamptal', 'Traisental'],
-    labelWords: ['smaragd', 'reserve', 'ried'],
+    labelWords: ['smaragd', 'reserve'],
     abv: 13.5,
     profile: {
       colourIntensity: 'medium or pale',

@@ -28,7 +28,7 @@ export const CENTRAL_ITALY_STYLES: readonly WineStyle[] = [
       quality: 'good or acceptable',
     },
     aromas: {
-      primary: ['sour cherry', 'red plum', 'dried herbs', 'tomato leaf'],
+      primary: ['sour cherry', 'red plum', 'dried herbs', 'tomato leaf', 'redcurrant', 'violet'],
       secondary: [],
       tertiary: ['earth'],
     },
@@ -94,7 +94,7 @@ export const CENTRAL_ITALY_STYLES: readonly WineStyle[] = [
     identifiedBy: 'place',
     grapes: ['Sangiovese'],
     country: 'Italy',
-    places: ['Montalcino', 'Brunello di Montalcino'],
+    places: ['Brunello di Montalcino'],
     labelWords: [],
     abv: 14.5,
     profile: {
@@ -291,7 +291,7 @@ export const CENTRAL_ITALY_STYLES: readonly WineStyle[] = [
       quality: 'good or very good',
     },
     aromas: {
-      primary: ['lemon', 'yellow apple', 'chamomile', 'flint'],
+      primary: ['lemon', 'yellow apple', 'chamomile', 'flint', 'pear', 'sage'],
       secondary: [],
       tertiary: ['almond'],
     },
@@ -386,9 +386,13 @@ export const CENTRAL_ITALY_STYLES: readonly WineStyle[] = [
       finish: 'medium- or short',
       quality: 'good or acceptable',
     },
-    aromas: { primary: ['lemon', 'apple', 'pear', 'blossom'], secondary: [], tertiary: ['almond'] },
+    aromas: {
+      primary: ['lemon', 'apple', 'pear', 'blossom', 'white peach', 'chamomile'],
+      secondary: [],
+      tertiary: ['almond'],
+    },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'For the year after the vintage.',
     },
     explanation:
@@ -497,9 +501,9 @@ export const CENTRAL_ITALY_STYLES: readonly WineStyle[] = [
       noseIntensity: 'medium or medium+',
       sweetness: 'dry',
       acidity: 'medium or medium+',
-      tannin: 'medium+ or medium',
+      tannin: 'medium or medium+',
       alcohol: 'medium or high',
-      body: 'medium+ or medium',
+      body: 'medium or medium+',
       flavourIntensity: 'medium or medium+',
       finish: 'medium or medium-',
       quality: 'good or very good',
@@ -553,12 +557,12 @@ export const CENTRAL_ITALY_STYLES: readonly WineStyle[] = [
       quality: 'good or very good',
     },
     aromas: {
-      primary: ['red cherry', 'strawberry', 'pomegranate', 'watermelon'],
+      primary: ['red cherry', 'strawberry', 'pomegranate', 'watermelon', 'raspberry'],
       secondary: [],
       tertiary: ['almond'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Keeps for two or three years.',
     },
     explanation:

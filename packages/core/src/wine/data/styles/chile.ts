@@ -366,7 +366,7 @@ export const CHILE_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink within two years.',
     },
     explanation: 'Morning fog and ocean wind keep the grapes cool under strong sun.',

@@ -11,7 +11,7 @@ export const GERMANY_STYLES: readonly WineStyle[] = [
     grapes: ['Riesling'],
     country: 'Germany',
     places: ['Mosel'],
-    labelWords: ['kabinett'],
+    labelWords: ['kabinett', 'medium sweet', 'lieblich', 'sweet'],
     abv: 8.5,
     profile: {
       colourIntensity: 'pale',
@@ -93,11 +93,12 @@ export const GERMANY_STYLES: readonly WineStyle[] = [
     type: 'white',
     colour: 'white',
     chapterId: 'germany',
-    identifiedBy: 'grape',
+    identifiedBy: 'type',
     grapes: ['Riesling'],
+    hasAlternativeGrapes: true,
     country: 'Germany',
     places: ['Rheingau', 'Pfalz', 'Nahe', 'Rheinhessen', 'Mittelrhein'],
-    labelWords: [],
+    labelWords: ['kabinett trocken'],
     abv: 12.5,
     profile: {
       colourIntensity: 'pale',
@@ -362,7 +363,7 @@ export const GERMANY_STYLES: readonly WineStyle[] = [
       quality: 'good or very good',
     },
     aromas: {
-      primary: ['pear', 'green apple', 'herbal', 'wet stones'],
+      primary: ['pear', 'green apple', 'herbal', 'wet stones', 'lemon', 'melon'],
       secondary: [],
       tertiary: ['hay', 'earth'],
     },
@@ -407,7 +408,7 @@ export const GERMANY_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Fades within a couple of years.',
     },
     explanation:
@@ -530,7 +531,7 @@ export const GERMANY_STYLES: readonly WineStyle[] = [
       quality: 'good or acceptable',
     },
     aromas: {
-      primary: ['black cherry', 'blackberry', 'elderberry', 'violet'],
+      primary: ['black cherry', 'blackberry', 'elderberry', 'violet', 'plum', 'bramble'],
       secondary: [],
       tertiary: ['earth'],
     },

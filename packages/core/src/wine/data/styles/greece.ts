@@ -72,7 +72,7 @@ export const GREECE_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink it while the perfume is fresh.',
     },
     explanation:

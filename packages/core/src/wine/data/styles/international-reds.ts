@@ -106,7 +106,7 @@ export const INTERNATIONAL_RED_STYLES: readonly WineStyle[] = [
       quality: 'good or very good',
     },
     aromas: {
-      primary: ['strawberry', 'red cherry', 'raspberry'],
+      primary: ['strawberry', 'red cherry', 'raspberry', 'cranberry', 'red plum'],
       secondary: ['clove'],
       tertiary: ['mushroom', 'forest floor'],
     },
@@ -265,7 +265,7 @@ export const INTERNATIONAL_RED_STYLES: readonly WineStyle[] = [
       quality: 'good or acceptable',
     },
     aromas: {
-      primary: ['red cherry', 'raspberry', 'red plum', 'dried herbs'],
+      primary: ['red cherry', 'raspberry', 'red plum', 'dried herbs', 'strawberry'],
       secondary: [],
       tertiary: ['earth'],
     },
@@ -309,7 +309,7 @@ export const INTERNATIONAL_RED_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink straight away.',
     },
     explanation:

@@ -27,7 +27,7 @@ export const INTERNATIONAL_ROSE_AND_SWEET_STYLES: readonly WineStyle[] = [
       sweetness: 'dry or off-dry',
       acidity: 'medium or medium+',
       alcohol: 'medium',
-      body: 'medium- or medium',
+      body: 'medium or medium-',
       flavourIntensity: 'medium or medium-',
       finish: 'medium- or medium',
       quality: 'good or acceptable',
@@ -38,7 +38,7 @@ export const INTERNATIONAL_ROSE_AND_SWEET_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Best in the year after harvest.',
     },
     explanation:
@@ -77,7 +77,7 @@ export const INTERNATIONAL_ROSE_AND_SWEET_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink within two years.',
     },
     explanation: 'Thin-skinned grapes from cool places give a pale rosé with brisk acidity.',
@@ -98,6 +98,7 @@ export const INTERNATIONAL_ROSE_AND_SWEET_STYLES: readonly WineStyle[] = [
       'Sémillon',
       'Riesling',
       'Muscat of Alexandria',
+      'Muscat Blanc à Petits Grains',
       'Gewürztraminer',
       'Chenin Blanc',
       'Furmint',
@@ -289,7 +290,7 @@ export const INTERNATIONAL_ROSE_AND_SWEET_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink young.',
     },
     explanation: 'Pink juice is chilled and filtered before the yeast has finished its sugar.',

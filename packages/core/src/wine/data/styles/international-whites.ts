@@ -108,7 +108,7 @@ export const INTERNATIONAL_WHITE_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Fades after two or three years.',
     },
     explanation:
@@ -142,7 +142,7 @@ export const INTERNATIONAL_WHITE_STYLES: readonly WineStyle[] = [
       quality: 'good or very good',
     },
     aromas: {
-      primary: ['lime', 'green apple', 'peach', 'blossom'],
+      primary: ['lime', 'green apple', 'peach', 'blossom', 'lemon', 'wet stones'],
       secondary: [],
       tertiary: ['petrol', 'honey'],
     },
@@ -180,9 +180,13 @@ export const INTERNATIONAL_WHITE_STYLES: readonly WineStyle[] = [
       finish: 'medium- or medium',
       quality: 'good or acceptable',
     },
-    aromas: { primary: ['pear', 'apple', 'melon', 'lemon'], secondary: [], tertiary: ['honey'] },
+    aromas: {
+      primary: ['pear', 'apple', 'melon', 'lemon', 'white peach'],
+      secondary: [],
+      tertiary: ['honey'],
+    },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'For early drinking.',
     },
     explanation:
@@ -221,7 +225,7 @@ export const INTERNATIONAL_WHITE_STYLES: readonly WineStyle[] = [
       tertiary: ['honey'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Goes flat after about three years.',
     },
     explanation: 'It needs warmth to develop its scent, and pays for it in acidity.',
@@ -298,7 +302,7 @@ export const INTERNATIONAL_WHITE_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink within two years.',
     },
     explanation: 'Crossings bred to ripen in short summers give hedgerow scents at low alcohol.',
@@ -339,7 +343,7 @@ export const INTERNATIONAL_WHITE_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink at once.',
     },
     explanation:
@@ -372,9 +376,13 @@ export const INTERNATIONAL_WHITE_STYLES: readonly WineStyle[] = [
       finish: 'medium- or short',
       quality: 'good or acceptable',
     },
-    aromas: { primary: ['apple', 'lemon', 'pear', 'blossom'], secondary: [], tertiary: ['hay'] },
+    aromas: {
+      primary: ['apple', 'lemon', 'pear', 'blossom', 'melon'],
+      secondary: [],
+      tertiary: ['hay'],
+    },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Gains nothing from keeping.',
     },
     explanation:

@@ -22,9 +22,10 @@ export const TYPE_TERMS = {
   fortified: [
     'fortified', 'vin doux naturel', 'vdn', 'liquoroso', 'licoroso', 'generoso', 'liqueur muscat',
     'tawny', 'ruby port', 'vintage port', 'white port', 'cape vintage', 'cape ruby', 'sherry',
-    'oloroso', 'amontillado', 'topaque', 'apera', 'jerepigo',
+    'oloroso', 'amontillado', 'topaque', 'apera', 'jerepigo', 'lbv', 'late bottled', 'palo cortado',
   ],
   sparkling: [
+    'blanc de blancs', 'bruto', 'schaumwein', 'pezsgő', 'método tradicional',
     'sparkling', 'brut', 'spumante', 'frizzante', 'espumante', 'espumoso', 'frisante', 'sekt',
     'winzersekt', 'crémant', 'mousseux', 'pétillant', 'pet nat', 'cap classique', 'pas dosé',
     'metodo classico', 'méthode traditionnelle', 'traditional method', 'champenoise', 'charmat',
@@ -42,12 +43,12 @@ export type SweetnessTerms = Partial<Record<FullScaleValue<'sweetness'>, readonl
 
 // prettier-ignore
 export const STILL_SWEETNESS_TERMS: SweetnessTerms = {
-  dry: ['dry', 'sec', 'seco', 'secco', 'trocken', 'száraz'],
+  dry: ['dry', 'sec', 'seco', 'secco', 'trocken', 'auslese trocken', 'száraz'],
   'off-dry': ['off-dry', 'halbtrocken', 'feinherb', 'sec tendre', 'abboccato', 'meio seco'],
   'medium-dry': ['medium dry', 'semi-dry', 'demi-sec', 'semi-seco', 'semiseco'],
   'medium-sweet': [
     'medium sweet', 'semi-sweet', 'semisweet', 'semi-dulce', 'semidulce', 'lieblich', 'amabile',
-    'suave', 'sweet',
+    'suave', 'sweet', 'auslese',
   ],
   sweet: ['moelleux', 'doux', 'dolce', 'dulce', 'doce', 'süss', 'édes', 'late harvest'],
 };
@@ -73,6 +74,8 @@ export const FORTIFIED_SWEETNESS_TERMS: SweetnessTerms = {
 
 export interface LabelTier {
   terms: readonly string[];
+  /** Appellations that are of this tier even where the label does not say so. */
+  places?: readonly string[];
   /** Omitted where the terms mean the same in every country. */
   countries?: readonly string[];
   shifts: StepShifts;
@@ -91,18 +94,36 @@ export const LABEL_TIERS: readonly LabelTier[] = [
     longevity: 0.7,
   },
   {
-    terms: ['grand cru', 'cru classé', 'gran selezione', 'grosses gewächs', 'grosse lage', 'smaragd'],
-    shifts: { noseIntensity: 0.6, flavourIntensity: 0.6, body: 0.6, tannin: 0.4, finish: 0.9, quality: 0.6 },
+    terms: [
+      'grand cru', 'cru classé', 'gran selezione', 'grosses gewächs', 'grosse lage', 'smaragd',
+    ],
+    places: [
+      'Chambertin', 'Chambertin-Clos de Bèze', 'Chapelle-Chambertin', 'Charmes-Chambertin',
+      'Griotte-Chambertin', 'Latricières-Chambertin', 'Mazis-Chambertin', 'Mazoyères-Chambertin',
+      'Ruchottes-Chambertin', 'Clos de la Roche', 'Clos Saint-Denis', 'Clos des Lambrays',
+      'Clos de Tart', 'Musigny', 'Bonnes-Mares', 'Clos de Vougeot', 'Romanée-Conti', 'La Romanée',
+      'La Tâche', 'Richebourg', 'Romanée-Saint-Vivant', 'La Grande Rue', 'Échezeaux',
+      'Grands Échezeaux', 'Corton', 'Corton-Charlemagne', 'Charlemagne', 'Montrachet',
+      'Bâtard-Montrachet', 'Chevalier-Montrachet', 'Bienvenues-Bâtard-Montrachet',
+      'Criots-Bâtard-Montrachet',
+    ],
+    shifts: {
+      noseIntensity: 0.6, flavourIntensity: 0.6, body: 0.6, tannin: 0.4, finish: 0.9, quality: 0.6,
+    },
     longevity: 1.5,
   },
   {
     terms: ['appassimento', 'appassite', 'sforzato', 'sfursat', 'ripasso'],
-    shifts: { colourIntensity: 0.4, flavourIntensity: 0.6, body: 0.8, sweetness: 0.4, finish: 0.4 },
+    shifts: {
+      colourIntensity: 0.4, flavourIntensity: 0.6, body: 0.8, sweetness: 0.4, finish: 0.4,
+    },
     longevity: 1.1,
   },
   {
     terms: ['gran reserva', 'grande reserva', 'grand reserve', 'garrafeira'],
-    shifts: { noseIntensity: 0.5, flavourIntensity: 0.5, body: 0.6, tannin: 0.6, finish: 0.8, quality: 0.6 },
+    shifts: {
+      noseIntensity: 0.5, flavourIntensity: 0.5, body: 0.6, tannin: 0.6, finish: 0.8, quality: 0.6,
+    },
     longevity: 1.6,
     oak: 'red',
   },
@@ -114,7 +135,7 @@ export const LABEL_TIERS: readonly LabelTier[] = [
   {
     terms: ['riserva', 'reserva', 'reserve'],
     countries: ['Spain', 'Italy', 'Portugal', 'Austria'],
-    shifts: { flavourIntensity: 0.4, body: 0.5, tannin: 0.5, finish: 0.6, quality: 0.45 },
+    shifts: { flavourIntensity: 0.4, body: 0.5, tannin: 0.5, finish: 0.7, quality: 0.45 },
     longevity: 1.4,
     oak: 'red',
   },
@@ -144,10 +165,12 @@ export const LABEL_TIERS: readonly LabelTier[] = [
 
 export const UNOAKED_TERMS = ['unoaked', 'unwooded', 'no oak', 'sin crianza', 'inox'];
 
-/** Places known for volume: lying inside a style's region does not make them a finer origin. */
+/** Origins that mostly stand on high-volume wines. A place inside one of them is not affected. */
 // prettier-ignore
 export const HIGH_VOLUME_PLACES = [
   'Central Valley', 'San Joaquin Valley', 'Madera', 'Clarksburg', 'Riverland', 'Riverina',
   'Murray Darling', 'Swan Hill', 'Breede River Valley', 'Worcester', 'Breedekloof',
-  'Olifants River', 'East Mendoza', 'La Mancha', 'Valdepeñas', 'Friuli Grave',
+  'Olifants River', 'East Mendoza', 'La Mancha', 'Valdepeñas', 'Friuli Grave', 'California',
+  'South Eastern Australia', 'Western Cape', 'Castilla-La Mancha', 'Delle Venezie', 'Puglia',
+  'Sicily', 'Rubicone',
 ];

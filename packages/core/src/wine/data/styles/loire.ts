@@ -10,7 +10,7 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
     identifiedBy: 'place',
     grapes: ['Sauvignon Blanc'],
     country: 'France',
-    places: ['Central Vineyards', 'Sancerre', 'Pouilly-Fumé', 'Menetou-Salon'],
+    places: ['Central Vineyards', 'Sancerre', 'Pouilly-Fumé', 'Menetou-Salon', 'Saint-Bris'],
     labelWords: [],
     abv: 13,
     profile: {
@@ -53,7 +53,7 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
     identifiedBy: 'grape',
     grapes: ['Sauvignon Blanc'],
     country: 'France',
-    places: ['Loire Valley', 'Touraine', 'Saint-Bris'],
+    places: ['Loire Valley', 'Touraine'],
     labelWords: [],
     abv: 12.5,
     profile: {
@@ -74,7 +74,7 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Turns to tinned asparagus if kept beyond two or three years.',
     },
     explanation:
@@ -413,7 +413,7 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Does not improve in bottle.',
     },
     explanation:
@@ -454,7 +454,7 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'For the summer after the vintage.',
     },
     explanation:

@@ -39,7 +39,7 @@ export const NEW_ZEALAND_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Best within two years, before tinned-pea notes appear.',
     },
     explanation:
@@ -337,8 +337,8 @@ export const NEW_ZEALAND_STYLES: readonly WineStyle[] = [
     colour: 'red',
     chapterId: 'new-zealand',
     identifiedBy: 'grape',
-    grapes: ['Merlot', 'Cabernet Sauvignon'],
-    blendingGrapes: ['Cabernet Franc', 'Malbec'],
+    grapes: ['Merlot', 'Cabernet Sauvignon', 'Cabernet Franc'],
+    blendingGrapes: ['Malbec'],
     country: 'New Zealand',
     places: ["Hawke's Bay", 'Waiheke Island'],
     labelWords: [],

@@ -26,12 +26,12 @@ export const NORTH_EAST_ITALY_STYLES: readonly WineStyle[] = [
       quality: 'acceptable or good',
     },
     aromas: {
-      primary: ['pear', 'green apple', 'lemon', 'pear drop'],
+      primary: ['pear', 'green apple', 'lemon', 'pear drop', 'blossom'],
       secondary: [],
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Has nothing to gain from keeping.',
     },
     explanation:
@@ -88,7 +88,7 @@ export const NORTH_EAST_ITALY_STYLES: readonly WineStyle[] = [
     colour: 'white',
     chapterId: 'northern-italy',
     identifiedBy: 'grape',
-    grapes: ['Friulano', 'Ribolla Gialla'],
+    grapes: ['Friulano', 'Ribolla Gialla', 'Malvasia Istriana', 'Malvasia'],
     country: 'Italy',
     places: ['Friuli-Venezia Giulia'],
     labelWords: [],
@@ -189,7 +189,7 @@ export const NORTH_EAST_ITALY_STYLES: readonly WineStyle[] = [
       quality: 'good or acceptable',
     },
     aromas: {
-      primary: ['sour cherry', 'red cherry', 'redcurrant', 'dried herbs'],
+      primary: ['sour cherry', 'red cherry', 'redcurrant', 'dried herbs', 'raspberry', 'rose'],
       secondary: [],
       tertiary: ['almond'],
     },
@@ -197,7 +197,8 @@ export const NORTH_EAST_ITALY_STYLES: readonly WineStyle[] = [
       years: { typicalAge: 2, developing: 3, mature: 4, tired: 6 },
       description: 'Drink within three years.',
     },
-    explanation: 'Thin-skinned Corvina, briefly macerated and unoaked, gives a light, tart red.',
+    explanation:
+      'Lightly coloured Corvina, briefly macerated and unoaked, gives a light, tart red.',
     lookAlikes: [
       { styleId: 'beaujolais', difference: 'Beaujolais is more purple and confected.' },
       { styleId: 'chianti', difference: 'Chianti has much firmer tannins.' },
@@ -243,6 +244,51 @@ export const NORTH_EAST_ITALY_STYLES: readonly WineStyle[] = [
     lookAlikes: [
       { styleId: 'amarone', difference: 'Amarone is bigger in every way.' },
       { styleId: 'primitivo', difference: 'Primitivo is jammier, with lower acidity.' },
+    ],
+  },
+  {
+    id: 'rosso-veronese',
+    name: 'Rosso Veronese',
+    type: 'red',
+    colour: 'red',
+    chapterId: 'northern-italy',
+    identifiedBy: 'grape',
+    grapes: ['Corvina', 'Corvinone'],
+    blendingGrapes: ['Rondinella', 'Molinara', 'Oseleta', 'Merlot', 'Cabernet Sauvignon'],
+    country: 'Italy',
+    places: ['Veneto', 'Verona'],
+    labelWords: [],
+    abv: 13.5,
+    profile: {
+      colourIntensity: 'medium or deep',
+      colour: 'ruby',
+      noseIntensity: 'medium+ or medium',
+      sweetness: 'dry or off-dry',
+      acidity: 'medium or medium+',
+      tannin: 'medium or medium+',
+      alcohol: 'medium or high',
+      body: 'medium+ or medium',
+      flavourIntensity: 'medium+ or medium',
+      finish: 'medium or medium+',
+      quality: 'good or very good',
+    },
+    aromas: {
+      primary: ['black cherry', 'red plum', 'raisin'],
+      secondary: ['vanilla', 'sweet spice'],
+      tertiary: ['dried cherry', 'tobacco'],
+    },
+    ageing: {
+      years: { typicalAge: 3, developing: 4, mature: 7, tired: 11 },
+      description: 'Drinks well for six to eight years.',
+    },
+    explanation:
+      'Outside the Valpolicella rules, makers commonly dry part of the Corvina for a few weeks to give a rounder, darker wine.',
+    lookAlikes: [
+      {
+        styleId: 'valpolicella-ripasso',
+        difference: 'Ripasso has a more bitter, raisined finish.',
+      },
+      { styleId: 'valpolicella', difference: 'Plain Valpolicella is paler and sharper.' },
     ],
   },
   {
@@ -440,12 +486,12 @@ export const NORTH_EAST_ITALY_STYLES: readonly WineStyle[] = [
       quality: 'good or acceptable',
     },
     aromas: {
-      primary: ['strawberry', 'raspberry', 'candy', 'violet'],
+      primary: ['strawberry', 'raspberry', 'candy', 'violet', 'red cherry'],
       secondary: [],
       tertiary: ['almond'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'For drinking young and cool.',
     },
     explanation: 'Big, thin-skinned berries grown on pergolas give very little colour or tannin.',
@@ -486,7 +532,7 @@ export const NORTH_EAST_ITALY_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Best before the next harvest.',
     },
     explanation: 'Lightly coloured grapes spend only a few hours on their skins.',

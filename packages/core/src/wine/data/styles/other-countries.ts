@@ -271,7 +271,7 @@ export const OTHER_COUNTRIES_STYLES: readonly WineStyle[] = [
       acidity: 'medium+ or medium',
       tannin: 'medium or medium+',
       alcohol: 'medium',
-      body: 'medium+ or medium',
+      body: 'medium or medium+',
       flavourIntensity: 'medium or medium+',
       finish: 'medium or medium-',
       quality: 'good or very good',

@@ -351,7 +351,7 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
       sweetness: 'off-dry or dry',
       acidity: 'medium or medium+',
       alcohol: 'medium',
-      body: 'light or medium-',
+      body: 'medium- or light',
       flavourIntensity: 'medium or medium-',
       finish: 'short or medium-',
       quality: 'acceptable or good',
@@ -362,7 +362,7 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Does not improve.',
     },
     explanation:
@@ -391,7 +391,7 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
     ],
     blendingGrapes: ['Clairette'],
     places: [],
-    labelWords: ['clairette de die'],
+    labelWords: [],
     abv: 7.5,
     profile: {
       colourIntensity: 'pale',
@@ -411,11 +411,11 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink at once.',
     },
     explanation:
-      'From Die to southern Brazil, Muscat juice is part-fermented under pressure to keep its sugar and scent.',
+      'From California to southern Brazil, Muscat juice is part-fermented under pressure to keep its sugar and scent.',
     lookAlikes: [
       { styleId: 'asti', difference: 'Asti is usually finer and more intense.' },
       {
@@ -483,7 +483,7 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
       sweetness: 'off-dry or medium-dry',
       acidity: 'medium or medium+',
       alcohol: 'medium',
-      body: 'light or medium-',
+      body: 'medium- or light',
       flavourIntensity: 'medium or medium-',
       finish: 'medium- or short',
       quality: 'good or acceptable',
@@ -494,7 +494,7 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink within the year.',
     },
     explanation:
@@ -541,7 +541,7 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Has no future in the cellar.',
     },
     explanation: 'Part-fermented Muscat is coloured with a splash of red wine.',

@@ -239,7 +239,7 @@ export const PIEDMONT_LOMBARDY_STYLES: readonly WineStyle[] = [
       quality: 'good or very good',
     },
     aromas: {
-      primary: ['black cherry', 'black plum', 'violet', 'liquorice'],
+      primary: ['black cherry', 'black plum', 'violet', 'liquorice', 'blackberry', 'black pepper'],
       secondary: [],
       tertiary: ['almond'],
     },
@@ -319,12 +319,12 @@ export const PIEDMONT_LOMBARDY_STYLES: readonly WineStyle[] = [
       quality: 'good or very good',
     },
     aromas: {
-      primary: ['pear', 'white peach', 'chamomile', 'fennel'],
+      primary: ['pear', 'white peach', 'chamomile', 'fennel', 'apricot', 'lemon'],
       secondary: [],
       tertiary: ['almond'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Fades after two or three years.',
     },
     explanation:

@@ -190,7 +190,7 @@ export const RHONE_STYLES: readonly WineStyle[] = [
     grapes: ['Marsanne', 'Roussanne'],
     country: 'France',
     places: ['Northern Rhône', 'Hermitage', 'Crozes-Hermitage', 'Saint-Joseph', 'Saint-Péray'],
-    labelWords: [],
+    labelWords: ['saint-péray'],
     abv: 13.5,
     profile: {
       colourIntensity: 'medium',
@@ -376,7 +376,7 @@ export const RHONE_STYLES: readonly WineStyle[] = [
       'Minervois',
       'Cassis',
     ],
-    labelWords: [],
+    labelWords: ['cassis'],
     abv: 13.5,
     profile: {
       colourIntensity: 'pale or medium',

@@ -311,7 +311,7 @@ export const SHERRY_STYLES: readonly WineStyle[] = [
     grapes: ['Pedro Ximénez'],
     country: 'Spain',
     places: ['Andalusia', 'Jerez', 'Montilla-Moriles'],
-    labelWords: ['pedro ximénez', 'px'],
+    labelWords: [],
     abv: 16,
     profile: {
       colourIntensity: 'deep',

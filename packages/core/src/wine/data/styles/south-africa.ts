@@ -223,7 +223,7 @@ export const SOUTH_AFRICA_STYLES: readonly WineStyle[] = [
       acidity: 'medium or medium+',
       tannin: 'medium+ or high',
       alcohol: 'high or medium',
-      body: 'medium+ or full',
+      body: 'full or medium+',
       flavourIntensity: 'medium+ or medium',
       finish: 'medium+ or medium',
       quality: 'very good or good',

@@ -119,7 +119,7 @@ export const SOUTH_WEST_FRANCE_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Loses its scent within two years.',
     },
     explanation:

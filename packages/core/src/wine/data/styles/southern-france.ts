@@ -61,8 +61,9 @@ export const SOUTHERN_FRANCE_STYLES: readonly WineStyle[] = [
       'Corbières-Boutenac',
       'Côtes du Roussillon',
       'Collioure',
+      'Maury',
     ],
-    labelWords: [],
+    labelWords: ['maury sec'],
     abv: 14.5,
     profile: {
       colourIntensity: 'deep',
@@ -185,7 +186,7 @@ export const SOUTHERN_FRANCE_STYLES: readonly WineStyle[] = [
       tertiary: ['honey'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink within three years; Limoux, from higher ground, keeps longer.',
     },
     explanation: 'Mediterranean warmth gives ripe, easy fruit, often seasoned with a little oak.',
@@ -274,7 +275,7 @@ export const SOUTHERN_FRANCE_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'At its best within eighteen months.',
     },
     explanation:
@@ -314,7 +315,7 @@ export const SOUTHERN_FRANCE_STYLES: readonly WineStyle[] = [
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink the latest vintage.',
     },
     explanation:

@@ -110,7 +110,7 @@ export const SOUTHERN_ITALY_STYLES: readonly WineStyle[] = [
       quality: 'very good or good',
     },
     aromas: {
-      primary: ['green apple', 'peach', 'lemon peel', 'flint'],
+      primary: ['green apple', 'peach', 'lemon peel', 'flint', 'pear', 'grapefruit'],
       secondary: [],
       tertiary: ['almond', 'honey', 'mushroom'],
     },
@@ -155,7 +155,7 @@ export const SOUTHERN_ITALY_STYLES: readonly WineStyle[] = [
       tertiary: ['almond'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 6 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 6 },
       description: 'Best in its first three years.',
     },
     explanation:
@@ -230,7 +230,7 @@ export const SOUTHERN_ITALY_STYLES: readonly WineStyle[] = [
       acidity: 'medium or medium-',
       tannin: 'medium or medium+',
       alcohol: 'medium or high',
-      body: 'medium+ or full',
+      body: 'medium+ or medium',
       flavourIntensity: 'medium or medium+',
       finish: 'medium or medium+',
       quality: 'good or very good',
@@ -444,7 +444,7 @@ export const SOUTHERN_ITALY_STYLES: readonly WineStyle[] = [
       tertiary: ['almond'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink within two years.',
     },
     explanation:
@@ -484,7 +484,7 @@ export const SOUTHERN_ITALY_STYLES: readonly WineStyle[] = [
       tertiary: ['almond'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 6 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 6 },
       description: 'At its best within three years.',
     },
     explanation:

@@ -46,6 +46,48 @@ export const SPAIN_STYLES: readonly WineStyle[] = [
     ],
   },
   {
+    id: 'rioja-modern',
+    name: 'Modern single-estate Rioja',
+    type: 'red',
+    colour: 'red',
+    chapterId: 'spain',
+    identifiedBy: 'place',
+    grapes: ['Tempranillo'],
+    blendingGrapes: ['Grenache', 'Graciano', 'Carignan'],
+    country: 'Spain',
+    places: ['Rioja'],
+    labelWords: ['viñedo singular', 'vendimia seleccionada'],
+    abv: 14,
+    profile: {
+      colourIntensity: 'deep or medium',
+      colour: 'ruby',
+      noseIntensity: 'medium+ or pronounced',
+      sweetness: 'dry',
+      acidity: 'medium or medium+',
+      tannin: 'medium+ or medium',
+      alcohol: 'high or medium',
+      body: 'medium+ or full',
+      flavourIntensity: 'medium+ or pronounced',
+      finish: 'medium+ or medium',
+      quality: 'very good or good',
+    },
+    aromas: {
+      primary: ['black cherry', 'black plum', 'blackberry', 'liquorice'],
+      secondary: ['toast', 'clove', 'mocha'],
+      tertiary: ['tobacco', 'leather'],
+    },
+    ageing: {
+      years: { typicalAge: 4, developing: 4, mature: 10, tired: 18 },
+      description: 'Needs a few years to absorb its oak, then keeps for fifteen.',
+    },
+    explanation:
+      'Growers who ignore the ageing categories pick old vines ripe, extract more and give the wine a shorter stay in new French oak.',
+    lookAlikes: [
+      { styleId: 'ribera-del-duero', difference: 'Ribera is firmer and darker still.' },
+      { styleId: 'rioja-reserva', difference: 'Classic Reserva is paler, with coconut and dill.' },
+    ],
+  },
+  {
     id: 'rioja-crianza',
     name: 'Rioja Crianza',
     type: 'red',
@@ -380,8 +422,8 @@ export const SPAIN_STYLES: readonly WineStyle[] = [
       quality: 'good or acceptable',
     },
     aromas: {
-      primary: ['red plum', 'strawberry', 'cooked fruit'],
-      secondary: ['vanilla'],
+      primary: ['red plum', 'strawberry', 'cooked fruit', 'red cherry'],
+      secondary: ['vanilla', 'coconut'],
       tertiary: ['leather'],
     },
     ageing: {
@@ -488,7 +530,7 @@ export const SPAIN_STYLES: readonly WineStyle[] = [
     grapes: ['Mourvèdre'],
     blendingGrapes: ['Syrah', 'Cabernet Sauvignon', 'Alicante Bouschet'],
     country: 'Spain',
-    places: ['Murcia', 'Alicante'],
+    places: ['Murcia', 'Alicante', 'Jumilla', 'Yecla'],
     labelWords: [],
     abv: 14.5,
     profile: {
@@ -673,7 +715,7 @@ export const SPAIN_STYLES: readonly WineStyle[] = [
       tertiary: ['almond'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 5 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink within two years unless it is barrel-fermented.',
     },
     explanation:
@@ -748,12 +790,12 @@ export const SPAIN_STYLES: readonly WineStyle[] = [
       quality: 'good or acceptable',
     },
     aromas: {
-      primary: ['green apple', 'lime', 'saline', 'grass'],
+      primary: ['green apple', 'lime', 'saline', 'grass', 'lemon'],
       secondary: [],
       tertiary: ['hay'],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Drink it within the year.',
     },
     explanation:
@@ -794,7 +836,7 @@ export const SPAIN_STYLES: readonly WineStyle[] = [
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Best within a year or two.',
     },
     explanation:

@@ -33,7 +33,7 @@ export const UNITED_STATES_STYLES: readonly WineStyle[] = [
       tertiary: ['tobacco', 'leather'],
     },
     ageing: {
-      years: { typicalAge: 4, developing: 5, mature: 12, tired: 24 },
+      years: { typicalAge: 4, developing: 5, mature: 13, tired: 30 },
       description: 'Approachable early, with tobacco and dried fruit after ten years.',
     },
     explanation:
@@ -109,7 +109,7 @@ export const UNITED_STATES_STYLES: readonly WineStyle[] = [
       acidity: 'medium or medium-',
       tannin: 'medium or medium-',
       alcohol: 'high or medium',
-      body: 'medium+ or full',
+      body: 'medium+ or medium',
       flavourIntensity: 'medium+ or medium',
       finish: 'medium or medium+',
       quality: 'good or very good',
@@ -410,12 +410,12 @@ export const UNITED_STATES_STYLES: readonly WineStyle[] = [
       quality: 'acceptable or good',
     },
     aromas: {
-      primary: ['strawberry', 'watermelon', 'candy', 'raspberry'],
+      primary: ['strawberry', 'watermelon', 'candy', 'raspberry', 'melon'],
       secondary: [],
       tertiary: [],
     },
     ageing: {
-      years: { typicalAge: 1, developing: 2, mature: 3, tired: 4 },
+      years: { typicalAge: 1, developing: 3, mature: 4, tired: 5 },
       description: 'Should be drunk at once.',
     },
     explanation:

@@ -1,0 +1,152 @@
+import { describe, expect, it } from 'vitest';
+import { completeAnswerKeySchema, getAlcoholStep, SCALE_FIELDS } from '../../grid';
+import { AROMA_CLUSTERS, findAroma } from '../aromas';
+import { DEFAULT_STYLE_IDS, GRAPES_BY_FALLBACK_STYLE } from '../data/styles/grape-styles';
+import { HIGH_VOLUME_PLACES, LABEL_TIERS } from '../data/styles/label-terms';
+import { findCountry, GRAPES, PLACES } from '../names';
+import { getStyle, getStyleKey, getStyleRanges, STYLES, type WineStyle } from '.';
+import { isStillType } from './key-wine-type';
+import { getStylePlaces } from './lookup';
+import { getStyleScale } from './ranges';
+
+const GRAPE_NAMES = new Set(GRAPES.map(({ name }) => name));
+
+function listInvalidStyles(isValid: (style: WineStyle) => boolean): string[] {
+  return STYLES.filter((style) => !isValid(style)).map(({ id }) => id);
+}
+
+function listDuplicates(values: readonly string[]): string[] {
+  return values.filter((value, index) => values.indexOf(value) !== index);
+}
+
+describe('STYLES', () => {
+  it('has at least 200 styles', () => {
+    expect(STYLES.length).toBeGreaterThanOrEqual(200);
+  });
+
+  it.each(['id', 'name', 'explanation'] as const)('repeats no %s', (field) => {
+    expect(listDuplicates(STYLES.map((style) => style[field]))).toEqual([]);
+  });
+
+  it('gives a still style the colour of its type', () => {
+    expect(listInvalidStyles(({ type, colour }) => !isStillType(type) || type === colour)).toEqual(
+      [],
+    );
+  });
+
+  it('names grapes by their canonical names', () => {
+    const hasKnownGrapes = ({ grapes, blendingGrapes = [] }: WineStyle) =>
+      grapes.length > 0 && [...grapes, ...blendingGrapes].every((name) => GRAPE_NAMES.has(name));
+    expect(listInvalidStyles(hasKnownGrapes)).toEqual([]);
+  });
+
+  it('names countries by their canonical names', () => {
+    expect(
+      listInvalidStyles(({ country }) => !country || findCountry(country)?.name === country),
+    ).toEqual([]);
+  });
+
+  it("names only places of the style's country", () => {
+    expect(
+      listInvalidStyles((style) => getStylePlaces(style).length === style.places.length),
+    ).toEqual([]);
+  });
+
+  it.each(AROMA_CLUSTERS)('lists only lexicon names of the %s cluster under it', (cluster) => {
+    const isInCluster = (name: string) =>
+      findAroma(name)?.name === name && findAroma(name)?.cluster === cluster;
+    expect(listInvalidStyles(({ aromas }) => aromas[cluster].every(isInCluster))).toEqual([]);
+  });
+
+  it('gives a typical bottle at least five aromas', () => {
+    expect(listInvalidStyles((style) => getStyleKey(style).aromaNotes!.length >= 5)).toEqual([]);
+  });
+
+  it('has look-alikes that are other styles', () => {
+    const hasValidLookAlikes = ({ id, lookAlikes }: WineStyle) =>
+      lookAlikes.length > 0 &&
+      lookAlikes.every(({ styleId }) => styleId !== id && getStyle(styleId));
+    expect(listInvalidStyles(hasValidLookAlikes)).toEqual([]);
+  });
+
+  it.each(SCALE_FIELDS)('accepts adjacent steps around the typical %s', (field) => {
+    const hasValidRange = (style: WineStyle) => {
+      const scale = getStyleScale(field, style.colour);
+      const { typical, accepted } = getStyleRanges(style)[field];
+      const indexes = accepted.map((value) => scale.indexOf(value));
+      return (
+        indexes.includes(scale.indexOf(typical)) &&
+        indexes.at(-1)! - indexes[0]! === indexes.length - 1
+      );
+    };
+    expect(listInvalidStyles(hasValidRange)).toEqual([]);
+  });
+
+  it('has a typical alcohol step that agrees with its abv', () => {
+    const hasConsistentAlcohol = (style: WineStyle) =>
+      getStyleRanges(style).alcohol.typical ===
+      getAlcoholStep(style.abv, style.type === 'fortified');
+    expect(listInvalidStyles(hasConsistentAlcohol)).toEqual([]);
+  });
+
+  it('has ageing stages in ascending order', () => {
+    const hasOrderedStages = ({ ageing: { years } }: WineStyle) =>
+      !years ||
+      (years.developing < years.mature &&
+        years.mature < years.tired &&
+        (years.ready ?? 0) < years.mature);
+    expect(listInvalidStyles(hasOrderedStages)).toEqual([]);
+  });
+
+  it('describes a bottle that is not tired', () => {
+    expect(
+      listInvalidStyles((style) => !getStyleRanges(style).development.accepted.includes('tired')),
+    ).toEqual([]);
+  });
+
+  it('gives label words to a style that is identified by them', () => {
+    expect(
+      listInvalidStyles((style) => style.identifiedBy !== 'label' || style.labelWords.length > 0),
+    ).toEqual([]);
+  });
+
+  it('yields a complete answer key for every style', () => {
+    expect(
+      listInvalidStyles((style) => completeAnswerKeySchema.safeParse(getStyleKey(style)).success),
+    ).toEqual([]);
+  });
+});
+
+describe('fallback tables', () => {
+  it('names only existing styles', () => {
+    expect(Object.keys(GRAPES_BY_FALLBACK_STYLE).filter((id) => !getStyle(id))).toEqual([]);
+  });
+
+  it('names grapes by their canonical names', () => {
+    expect(
+      Object.values(GRAPES_BY_FALLBACK_STYLE)
+        .flat()
+        .filter((name) => !GRAPE_NAMES.has(name)),
+    ).toEqual([]);
+  });
+
+  it('covers every grape that leads a style', () => {
+    const coveredNames = new Set(Object.values(GRAPES_BY_FALLBACK_STYLE).flat());
+    expect(
+      listInvalidStyles(({ grapes }) => grapes.every((name) => coveredNames.has(name))),
+    ).toEqual([]);
+  });
+
+  it('has default styles of their own type and colour', () => {
+    for (const [type, idsByColour] of Object.entries(DEFAULT_STYLE_IDS)) {
+      for (const [colour, id] of Object.entries(idsByColour)) {
+        expect(getStyle(id)).toMatchObject({ type, colour });
+      }
+    }
+  });
+
+  it('names only existing places in the label terms', () => {
+    const names = [...HIGH_VOLUME_PLACES, ...LABEL_TIERS.flatMap(({ places = [] }) => places)];
+    expect(names.filter((name) => !PLACES.some((place) => place.name === name))).toEqual([]);
+  });
+});
