@@ -20,8 +20,8 @@
   back: "It keeps the pigments bright"
 - id: advanced-production-c06
   level: DIP
-  front: "Why does severe water stress halt ripening?"
-  back: "Closed stomata shut out the carbon dioxide needed for photosynthesis"
+  front: "Why must ripeness samples be taken from both sides of a vine row?"
+  back: "Exposed berries are riper than the average"
 - id: advanced-production-c07
   level: DIP
   front: "When is water withheld in regulated deficit irrigation?"
@@ -44,28 +44,28 @@
   back: "It maps variation, so zones can be managed and picked separately"
 - id: advanced-production-c12
   level: DIP
-  front: "What is bound sulfur dioxide?"
+  front: "What is bound sulphur dioxide?"
   back: "The part combined with other compounds, which gives little protection"
 - id: advanced-production-c13
   level: DIP
-  front: "Which form of sulfur dioxide acts against microbes?"
+  front: "Which form of sulphur dioxide acts against microbes?"
   back: "The molecular form"
 - id: advanced-production-c14
   level: DIP
-  front: "What is the EU limit for total sulfur dioxide in dry red wine?"
+  front: "What is the EU limit for total sulphur dioxide in dry red wine?"
   back: "150 mg/L"
 - id: advanced-production-c15
   level: DIP
-  front: "What is the most total sulfur dioxide that an EU dry white may hold?"
+  front: "What is the most total sulphur dioxide that an EU dry white may hold?"
   back: "200 mg/L"
 - id: advanced-production-c16
   level: DIP
-  front: "Why do red wines need less sulfur dioxide against oxidation than whites?"
+  front: "Why do red wines need less sulphur dioxide against oxidation than whites?"
   back: "Their tannins are antioxidants"
 - id: advanced-production-c17
   level: DIP
   front: "Why does Saccharomyces cerevisiae come to dominate a fermentation?"
-  back: "It tolerates alcohol and sulfur dioxide better than other yeasts"
+  back: "It tolerates alcohol and sulphur dioxide better than other yeasts"
 - id: advanced-production-c18
   level: DIP
   front: "How does the yeast Lachancea thermotolerans freshen a wine?"
@@ -84,7 +84,7 @@
   back: "To build membranes that withstand alcohol"
 - id: advanced-production-c22
   level: DIP
-  front: "Which metal is used to remove hydrogen sulfide from wine?"
+  front: "Which metal is used to remove hydrogen sulphide from wine?"
   back: "Copper"
 - id: advanced-production-c23
   level: DIP
@@ -192,7 +192,7 @@
   back: "Hazard analysis and critical control points"
 - id: advanced-production-c49
   level: DIP
-  front: "Which three conditions hinder malolactic bacteria, apart from sulfur dioxide?"
+  front: "Which three conditions hinder malolactic bacteria, apart from sulphur dioxide?"
   back: "Cold, very low pH and high alcohol"
 - id: advanced-production-c50
   level: DIP

@@ -3,7 +3,7 @@
   text: "Titratable acidity tells you roughly how sour a wine will taste. Its pH tells you how it will behave."
 - id: advanced-production-f02
   level: DIP
-  text: "A wine at pH 3.6 needs about four times as much free sulfur dioxide as one at pH 3.0 for the same protection from microbes."
+  text: "A wine at pH 3.6 needs about four times as much free sulphur dioxide as one at pH 3.0 for the same protection from microbes."
 - id: advanced-production-f03
   level: DIP
   text: "Mild water stress stops a vine's shoots before it stops photosynthesis, which is why it can improve the fruit."
@@ -12,7 +12,7 @@
   text: "In partial rootzone drying, half of a vine's roots signal drought while the other half keep it supplied with water."
 - id: advanced-production-f05
   level: DIP
-  text: "The law limits a wine's total sulfur dioxide, but only the free portion protects it."
+  text: "EU law limits a wine's total sulphur dioxide, but only the free portion protects it."
 - id: advanced-production-f06
   level: DIP
   text: "Fermentation needs no air, but yeast does: a little oxygen early on helps it to survive the alcohol later."
@@ -30,7 +30,7 @@
   text: "Deliberately browning white juice before fermentation gives a wine that is less likely to brown afterwards."
 - id: advanced-production-f11
   level: DIP
-  text: "Grey rot leaves an oxidising enzyme, laccase, which resists sulfur dioxide but is destroyed by high heat."
+  text: "Grey rot leaves an oxidising enzyme, laccase, which resists sulphur dioxide but is destroyed by high heat."
 - id: advanced-production-f12
   level: DIP
   text: "A careless bottling can let in more oxygen than a good closure admits in years."

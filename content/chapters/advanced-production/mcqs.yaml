@@ -1,17 +1,17 @@
 - id: advanced-production-q01
   level: DIP
   topic: winemaking
-  stem: "Two wines each have 25 mg/L of free sulfur dioxide. One is at pH 3.1 and the other at pH 3.8. Which is at more risk from microbes, and why?"
+  stem: "Two wines each have 25 mg/L of free sulphur dioxide. One is at pH 3.1 and the other at pH 3.8. Which is at more risk from microbes, and why?"
   answer: "The pH 3.8 wine, as less is in molecular form"
   distractors: ["The pH 3.1 wine, as less is in molecular form", "The pH 3.8 wine, as it has more acid", "Neither, as their free levels match"]
   explanation: "The active molecular share falls steeply as pH rises. Equal free levels therefore do not give equal protection."
 - id: advanced-production-q02
   level: DIP
   topic: winemaking
-  stem: "A fermenting must begins to smell of bad eggs. What should be checked first?"
-  answer: "Its available nitrogen"
-  distractors: ["Its level of tartaric acid", "Its protein content", "Its potassium level"]
-  explanation: "Yeast short of nitrogen produces hydrogen sulfide. Protein matters for haze in the finished wine, not for this smell."
+  stem: "A winery adds a large dose of diammonium phosphate to every must without measuring its nitrogen. What is the risk?"
+  answer: "The surplus will feed spoilage organisms"
+  distractors: ["The yeast will leave glucose unfermented", "Tartrates will crystallise in the bottle", "Laccase will brown the finished wine"]
+  explanation: "Nitrogen that the yeast does not use remains as food for other microbes. Laccase comes from grey rot, not from nutrients."
 - id: advanced-production-q03
   level: DIP
   topic: winemaking
@@ -29,7 +29,7 @@
 - id: advanced-production-q05
   level: DIP
   topic: winemaking
-  stem: "Why do nobly rotten wines need unusually large additions of sulfur dioxide?"
+  stem: "Why do nobly rotten wines need unusually large additions of sulphur dioxide?"
   answer: "They are rich in compounds that bind it"
   distractors: ["Their tannins destroy it quickly", "Their alcohol drives it off", "Their acidity inactivates it"]
   explanation: "Much of each addition becomes bound and stops protecting the wine. High acidity actually makes the free portion more effective."
@@ -38,8 +38,8 @@
   topic: winemaking
   stem: "A winemaker wants malolactic conversion in a Chardonnay with as little butter as possible. Which plan fits?"
   answer: "Add the bacteria with the yeast"
-  distractors: ["Add the bacteria after racking off the lees", "Sulfite the moment it ends", "Filter out the yeast first"]
-  explanation: "Active yeast breaks down diacetyl as it forms. Removing the lees and sulfiting promptly preserves the buttery flavour."
+  distractors: ["Add the bacteria after racking off the lees", "Sulphite the moment it ends", "Filter out the yeast first"]
+  explanation: "Active yeast breaks down diacetyl as it forms. Removing the lees and sulphiting promptly preserves the buttery flavour."
 - id: advanced-production-q07
   level: DIP
   topic: winemaking
@@ -92,24 +92,24 @@
 - id: advanced-production-q14
   level: DIP
   topic: vineyard
-  stem: "A vineyard had a dense, shaded canopy and cold weather late last spring. What is likely this year?"
-  answer: "Fewer bunches on each shoot"
-  distractors: ["More bunches on each of the shoots", "Much earlier budburst", "Saltier soil at the roots"]
-  explanation: "Flowers are initiated in the buds a season ahead, and need light and warmth. Poor conditions then lower the next year's fruitfulness."
+  stem: "A grower samples only berries from the sunny outer side of the rows. How will the picked crop compare with the sample?"
+  answer: "It will have less sugar and more acid"
+  distractors: ["It will have more sugar and less acid", "It will have less sugar and less acid", "It will have more sugar and more acid"]
+  explanation: "Exposed berries are riper than the average, so the sample overstates ripeness. Shaded fruit has built less sugar and kept more acid."
 - id: advanced-production-q15
   level: DIP
   topic: winemaking
   stem: "Which fining agent is chosen to remove browning and bitterness from a white wine?"
   answer: "PVPP"
-  distractors: ["Bentonite", "Copper sulfate", "Cellulose gum"]
-  explanation: "PVPP binds small phenolics. Bentonite is used for proteins, and copper for hydrogen sulfide."
+  distractors: ["Bentonite", "Copper sulphate", "Cellulose gum"]
+  explanation: "PVPP binds small phenolics. Bentonite is used for proteins, and copper for hydrogen sulphide."
 - id: advanced-production-q16
   level: DIP
   topic: winemaking
   stem: "Why would a winemaker hesitate to treat a reductive Sauvignon Blanc with copper?"
   answer: "It also removes fruity thiols"
   distractors: ["It also removes most of the acidity", "It adds a buttery note", "It restarts the fermentation"]
-  explanation: "Copper reacts with the desirable sulfur compounds as well as with hydrogen sulfide. It has no useful effect on acidity."
+  explanation: "Copper reacts with the desirable sulphur compounds as well as with hydrogen sulphide. It has no useful effect on acidity."
 - id: advanced-production-q17
   level: DIP
   topic: winemaking
@@ -134,10 +134,10 @@
 - id: advanced-production-q20
   level: DIP
   topic: winemaking
-  stem: "One batch of a screwcapped white loses its free sulfur dioxide and browns within months, while other batches stay fresh. What is the likeliest cause?"
+  stem: "One batch of a screwcapped white loses its free sulphur dioxide and browns within months, while other batches stay fresh. What is the likeliest cause?"
   answer: "Oxygen picked up at bottling"
   distractors: ["Hyperoxidation of the original juice", "Too fine a final filter", "Unstable grape proteins"]
-  explanation: "High total package oxygen uses up the sulfur dioxide. Hyperoxidising the juice makes wine more resistant to browning."
+  explanation: "High total package oxygen uses up the sulphur dioxide. Hyperoxidising the juice makes wine more resistant to browning."
 - id: advanced-production-q21
   level: DIP
   topic: vineyard
@@ -165,11 +165,11 @@
   stem: "Why is a stuck fermentation urgent?"
   answer: "Bacteria can turn the sugar to acetic acid"
   distractors: ["The alcohol already made will turn back into sugar", "Tartrates will dissolve again", "The pH will fall too far"]
-  explanation: "Warm, sweet wine without sulfur dioxide invites bacteria and volatile acidity. Alcohol does not revert to sugar."
+  explanation: "Warm, sweet wine without sulphur dioxide invites bacteria and volatile acidity. Alcohol does not revert to sugar."
 - id: advanced-production-q25
   level: DIP
   topic: winemaking
-  stem: "Which wine is the safest candidate for bottling with no added sulfur dioxide?"
+  stem: "Which wine is the safest candidate for bottling with no added sulphur dioxide?"
   answer: "A dry, tannic red at pH 3.3 with no malic acid left"
   distractors: ["A dry, light red at pH 3.9 with no malic acid left", "An off-dry white at pH 3.3", "A nobly rotten white at pH 3.7"]
   explanation: "Low pH, tannin and the absence of sugar and malic acid all protect it. At pH 3.9, bacteria grow far more readily."
@@ -183,10 +183,10 @@
 - id: advanced-production-q27
   level: DIP
   topic: winemaking
-  stem: "Which measure of sulfur dioxide is capped by wine law?"
+  stem: "Which measure of sulphur dioxide is capped by EU wine law?"
   answer: "Total"
-  distractors: ["Molecular", "Free only", "Bound only"]
-  explanation: "Legal limits apply to free and bound together. The free and molecular levels matter for protection, but are left to the winemaker."
+  distractors: ["Free", "Bound", "Molecular"]
+  explanation: "The EU's limits apply to free and bound together. The free and molecular levels matter for protection, but are left to the winemaker."
 - id: advanced-production-q28
   level: DIP
   topic: winemaking
@@ -206,8 +206,8 @@
   topic: winemaking
   stem: "A white at pH 2.95, in a cellar at 12°C, will not begin malolactic conversion. What would help?"
   answer: "Warming it and raising its pH a little"
-  distractors: ["Chilling it further and adding tartaric acid", "Adding sulfur dioxide", "Sterile filtering it"]
-  explanation: "The bacteria struggle in cold, very acidic wine. More acid or sulfur dioxide would inhibit them further."
+  distractors: ["Chilling it further and adding tartaric acid", "Adding sulphur dioxide", "Sterile filtering it"]
+  explanation: "The bacteria struggle in cold, very acidic wine. More acid or sulphur dioxide would inhibit them further."
 - id: advanced-production-q31
   level: DIP
   topic: winemaking

@@ -4,7 +4,7 @@
   points:
     - text: "A high pH favours bacteria and other spoilage organisms, raising the risk of faults."
       marks: 2
-    - text: "Less of the free sulfur dioxide is molecular, so much more is needed for the same protection."
+    - text: "Less of the free sulphur dioxide is molecular, so much more is needed for the same protection."
       marks: 2
     - text: "Pigments are duller at high pH, so the wine's colour suffers."
       marks: 1
@@ -16,7 +16,7 @@
       marks: 1
   modelAnswer: >-
     At a high pH, bacteria and spoilage yeasts grow readily. The usual defence is also weaker, since less of the free
-    sulfur dioxide is in the active molecular form: a wine at pH 3.6 needs about four times as much as one at 3.0.
+    sulphur dioxide is in the active molecular form: a wine at pH 3.6 needs about four times as much as one at 3.0.
     Pigments are duller too, so the wine looks older than it is. Prevention starts in the vineyard. Shade and long
     ripening increase potassium, which neutralises acid, so an open canopy and earlier picking keep the pH down. In
     the winery, tartaric acid is added, because it lowers pH efficiently and resists bacteria, unlike citric acid. If
@@ -34,13 +34,13 @@
       marks: 1
     - text: "Small doses in barrel or by micro-oxygenation link pigments and tannins, stabilising colour and softening reds."
       marks: 2
-    - text: "Oxygen taken up at bottling consumes sulfur dioxide and shortens shelf life."
+    - text: "Oxygen taken up at bottling consumes sulphur dioxide and shortens shelf life."
       marks: 1
     - text: "A verdict that the effect depends on dose, timing and the style intended."
       marks: 2
   modelAnswer: >-
     Oxygen can certainly do harm. It browns juice and destroys delicate aromas, so Sauvignon Blanc is protected from
-    it throughout. At bottling, any that is dissolved or trapped uses up the free sulfur dioxide and shortens the life
+    it throughout. At bottling, any that is dissolved or trapped uses up the free sulphur dioxide and shortens the life
     of every kind of wine. Yet it is also a tool. Saturating neutral white juice with oxygen makes its phenolics drop
     out, so the finished wine resists browning. Yeast needs a little early in fermentation to build membranes that
     withstand alcohol, and may stick without it. In reds, small doses from a barrel or by micro-oxygenation help
@@ -66,7 +66,7 @@
     picking earlier or choosing a tolerant strain. Yeast also weakens if it lacks nitrogen, or the early oxygen that
     it needs to build its membranes, so the winemaker measures nitrogen, adds diammonium phosphate if necessary and
     aerates the young ferment. Excess heat kills yeast and cold makes it dormant, so the vat's temperature is
-    controlled. A stuck wine is left with unwanted sweetness, mostly fructose. It is also warm and has no free sulfur
+    controlled. A stuck wine is left with unwanted sweetness, mostly fructose. It is also warm and has no free sulphur
     dioxide, so bacteria can feed on the sugar and raise the volatile acidity. It must be restarted promptly with an
     alcohol-tolerant yeast. The wine is added to the new culture in stages, because the full strength at once would
     shock it.

@@ -73,8 +73,8 @@
   topic: vineyard
   stem: "How can a mountain range help the vineyards beside it?"
   answer: "By sheltering them from rain"
-  distractors: ["By lengthening the summer days", "By adding carbon dioxide", "By changing their latitude"]
-  explanation: "Mountains can block wet weather and wind. Day length depends on latitude, which they do not alter."
+  distractors: ["By lengthening the summer days", "By making the soil more fertile", "By keeping the air humid"]
+  explanation: "Mountains can block wet weather and wind. Day length depends on latitude, and neither rich soil nor damp air helps a vineyard."
 - id: climate-soil-q12
   level: L2
   topic: vineyard

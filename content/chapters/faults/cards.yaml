@@ -72,7 +72,7 @@
   back: "Reduction"
 - id: faults-c19
   level: L3
-  front: "Why does yeast sometimes produce hydrogen sulfide?"
+  front: "Why does yeast sometimes produce hydrogen sulphide?"
   back: "It is stressed, usually by a shortage of nitrogen"
 - id: faults-c20
   level: L3
@@ -85,18 +85,18 @@
 - id: faults-c22
   level: L3
   front: "Why can leaving wine on thick lees cause off-smells?"
-  back: "Sulfur compounds build up where there is no oxygen"
+  back: "Sulphur compounds build up where there is no oxygen"
 - id: faults-c23
   level: L3
-  front: "What does an excess of sulfur dioxide smell like?"
+  front: "What does an excess of sulphur dioxide smell like?"
   back: "Acrid, like a match just put out"
 - id: faults-c24
   level: L3
-  front: "Why do sweet white wines carry the most sulfur dioxide?"
+  front: "Why do sweet white wines carry the most sulphur dioxide?"
   back: "Their sugar must be guarded against refermentation"
 - id: faults-c25
   level: L3
-  front: "Why are wines with no added sulfur dioxide more often faulty?"
+  front: "Why are wines with no added sulphur dioxide more often faulty?"
   back: "They lack protection from oxygen and microbes"
 - id: faults-c26
   level: L3
@@ -149,7 +149,7 @@
 - id: faults-c38
   level: L3
   front: "What causes light strike?"
-  back: "Ultraviolet and blue light, which create sulfur compounds in the wine"
+  back: "Ultraviolet and blue light, which create sulphur compounds in the wine"
 - id: faults-c39
   level: L3
   front: "Which colour of bottle glass best prevents light strike?"
@@ -200,9 +200,9 @@
   back: "4-ethylphenol"
 - id: faults-c51
   level: DIP
-  front: "Why does a high pH raise the risk of microbial spoilage despite added sulfur dioxide?"
+  front: "Why does a high pH raise the risk of microbial spoilage despite added sulphur dioxide?"
   back: "Less of it is in the active, molecular form"
 - id: faults-c52
   level: DIP
   front: "Why is aeration a poor cure for mercaptans?"
-  back: "It can turn them into disulfides, which copper cannot remove"
+  back: "It can turn them into disulphides, which copper cannot remove"

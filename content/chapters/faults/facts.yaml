@@ -21,7 +21,7 @@
   text: "Crystals in a bottle of wine are harmless tartrates, formed from the grape's own acid in the cold."
 - id: faults-f08
   level: L2
-  text: "A screw cap that has been knocked out of shape can let in air and oxidise the wine, just as a dried-out cork can."
+  text: "A screwcap that has been knocked out of shape can let in air and oxidise the wine, just as a dried-out cork can."
 - id: faults-f09
   level: L2
   text: "Mould on top of a cork, under the capsule, shows only that the cellar was damp."
@@ -45,10 +45,10 @@
   text: "Clear bottles show off a rosé's colour but expose it to light strike, which smells of cooked cabbage or wet wool."
 - id: faults-f16
   level: L3
-  text: "Yeast that is short of nitrogen makes hydrogen sulfide, the rotten-egg smell of a reduced wine."
+  text: "Yeast that is short of nitrogen makes hydrogen sulphide, the rotten-egg smell of a reduced wine."
 - id: faults-f17
   level: L3
   text: "A still wine that is both cloudy and fizzy has probably started to ferment again in the bottle."
 - id: faults-f18
   level: DIP
-  text: "A screw-capped wine can still be musty, because TCA and its relatives can contaminate barrels, hoses and whole cellars."
+  text: "A screwcapped wine can still be musty, because TCA and its relatives can contaminate barrels, hoses and whole cellars."

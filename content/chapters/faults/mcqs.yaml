@@ -64,7 +64,7 @@
 - id: faults-q10
   level: L2
   topic: service
-  stem: "A screw cap has been badly dented in transit. Which problem is now most likely?"
+  stem: "A screwcap has been badly dented in transit. Which problem is now most likely?"
   answer: "Oxidation"
   distractors: ["Cork taint", "Heat damage", "Heavy sediment"]
   explanation: "A dent can break the seal and admit air. It cannot introduce TCA, the cause of cork taint."
@@ -88,13 +88,13 @@
   stem: "A young Syrah smells of rotten egg when opened, but is clean after decanting. What was the problem?"
   answer: "Reduction"
   distractors: ["Brettanomyces", "Cork taint", "Volatile acidity"]
-  explanation: "Hydrogen sulfide disperses with air. Brett can also smell unclean, but airing does not remove it."
+  explanation: "Hydrogen sulphide disperses with air. Brett can also smell unclean, but airing does not remove it."
 - id: faults-q14
   level: L3
   topic: service
   stem: "A barrel-aged red smells of sticking plaster and sweaty horse. What is responsible?"
   answer: "A spoilage yeast"
-  distractors: ["Acetic acid bacteria", "A mould in the cork", "Sulfur dioxide"]
+  distractors: ["Acetic acid bacteria", "A mould in the cork", "Sulphur dioxide"]
   explanation: "These are the smells of Brettanomyces, a yeast. Acetic acid bacteria give vinegar instead."
 - id: faults-q15
   level: L3
@@ -116,11 +116,11 @@
   stem: "A rosé in clear glass has stood for weeks under bright shop lights and smells of cooked cabbage. What is the fault?"
   answer: "Light strike"
   distractors: ["Mousiness", "Volatile acidity", "Brettanomyces"]
-  explanation: "Light creates sulfur compounds in wine, and clear glass gives no protection. Mousiness is an aftertaste and has nothing to do with light."
+  explanation: "Light creates sulphur compounds in wine, and clear glass gives no protection. Mousiness is an aftertaste and has nothing to do with light."
 - id: faults-q18
   level: L3
   topic: service
-  stem: "A wine made without sulfur dioxide smells clean, but leaves a stale, cracker-like taste seconds after swallowing. What is this?"
+  stem: "A wine made without sulphur dioxide smells clean, but leaves a stale, cracker-like taste seconds after swallowing. What is this?"
   answer: "Mousiness"
   distractors: ["Light strike", "Cork taint", "Smoke taint"]
   explanation: "Mousy compounds become volatile only once mixed with saliva. Smoke taint also lingers, but tastes of ash."
@@ -130,7 +130,7 @@
   stem: "A fermenting tank begins to smell of rotten egg. What is the juice most likely short of?"
   answer: "Nitrogen"
   distractors: ["Sugar", "Tartaric acid", "Tannin"]
-  explanation: "Yeast that lacks nitrogen gives off hydrogen sulfide. Running out of sugar simply ends the fermentation."
+  explanation: "Yeast that lacks nitrogen gives off hydrogen sulphide. Running out of sugar simply ends the fermentation."
 - id: faults-q20
   level: L3
   topic: service
@@ -142,9 +142,9 @@
   level: L3
   topic: service
   stem: "A young sweet white has an acrid smell that prickles the nose. What is the likely cause?"
-  answer: "A high level of sulfur dioxide"
-  distractors: ["A low level of sulfur dioxide", "A growth of Brettanomyces", "A trace of TCA in the cork"]
-  explanation: "Sweet whites receive the most sulfur dioxide, which is acrid in excess. Too little would lead to oxidation or refermentation."
+  answer: "A high level of sulphur dioxide"
+  distractors: ["A low level of sulphur dioxide", "A growth of Brettanomyces", "A trace of TCA in the cork"]
+  explanation: "Sweet whites receive the most sulphur dioxide, which is acrid in excess. Too little would lead to oxidation or refermentation."
 - id: faults-q22
   level: L3
   topic: service
@@ -197,28 +197,28 @@
 - id: faults-q29
   level: L3
   topic: service
-  stem: "A producer stops adding sulfur dioxide. Which fault does NOT become more likely?"
+  stem: "A producer stops adding sulphur dioxide. Which fault does NOT become more likely?"
   answer: "Smoke taint"
   distractors: ["Oxidation", "Mousiness", "Brettanomyces"]
-  explanation: "Smoke taint arises in the vineyard, whatever is added later. Sulfur dioxide guards against oxygen and against the microbes behind mousiness and Brett."
+  explanation: "Smoke taint arises in the vineyard, whatever is added later. Sulphur dioxide guards against oxygen and against the microbes behind mousiness and Brett."
 - id: faults-q30
   level: DIP
   topic: service
-  stem: "Every bottle of a screw-capped wine has the same musty smell. What is the most likely source?"
+  stem: "Every bottle of a screwcapped wine has the same musty smell. What is the most likely source?"
   answer: "Contaminated timber or equipment in the winery"
   distractors: ["Too little oxygen passing through the liners", "A shortage of nitrogen during fermentation", "Exposure of the bottles to ultraviolet light"]
-  explanation: "TCA or TBA in a cellar can taint a whole batch before bottling. The other three all give sulfurous smells, not mustiness."
+  explanation: "TCA or TBA in a cellar can taint a whole batch before bottling. The other three all give sulphurous smells, not mustiness."
 - id: faults-q31
   level: DIP
   topic: service
   stem: "Which compound gives an oxidised wine its bruised-apple smell?"
   answer: "Acetaldehyde"
-  distractors: ["Ethyl acetate", "4-ethylguaiacol", "Hydrogen sulfide"]
+  distractors: ["Ethyl acetate", "4-ethylguaiacol", "Hydrogen sulphide"]
   explanation: "Acetaldehyde forms when ethanol oxidises. Ethyl acetate, part of volatile acidity, smells of solvent."
 - id: faults-q32
   level: DIP
   topic: service
   stem: "A wine with an onion-like smell was aerated. It improved, but a residue of the smell does not respond to copper. Why?"
-  answer: "Its mercaptans have become disulfides"
-  distractors: ["Its hydrogen sulfide has become TCA", "Its ethanol has become acetaldehyde", "Its sulfur dioxide has become molecular"]
-  explanation: "Air converts mercaptans to disulfides, which copper does not bind. Acetaldehyde also forms with air, but smells of apple."
+  answer: "Its mercaptans have become disulphides"
+  distractors: ["Its hydrogen sulphide has become TCA", "Its ethanol has become acetaldehyde", "Its sulphur dioxide has become molecular"]
+  explanation: "Air converts mercaptans to disulphides, which copper does not bind. Acetaldehyde also forms with air, but smells of apple."

@@ -28,7 +28,7 @@
   back: "It slowly oxidises"
 - id: how-to-taste-c08
   level: L2
-  front: "Which aroma cluster do fruit and flowers belong to?"
+  front: "Which aroma cluster do fresh fruit and flowers belong to?"
   back: "Primary"
 - id: how-to-taste-c09
   level: L2
@@ -168,12 +168,12 @@
   back: "To learn how your own sensations map on to the shared scales"
 - id: how-to-taste-c43
   level: L3
-  front: "Which white grape is a useful reference for the low end of the acidity scale?"
-  back: "Gewurztraminer"
+  front: "Which end of the acidity scale does Gewürztraminer illustrate?"
+  back: "The low end"
 - id: how-to-taste-c44
   level: L3
-  front: "Which Italian red is a useful reference for the top of the tannin scale?"
-  back: "Young Barolo"
+  front: "Where on the tannin scale does young Barolo sit?"
+  back: "At the high end"
 - id: how-to-taste-c45
   level: L3
   front: "Why should a tasting note avoid a range such as \"medium to high\"?"

@@ -106,10 +106,10 @@
 - id: how-to-taste-q16
   level: L3
   topic: tasting
-  stem: "You decide that a wine's acidity is clearly above the medium band, though you have tasted sharper wines. What do you record?"
+  stem: "On a three-step scale you would call a wine's acidity high, though you have tasted sharper wines. What is it on the five-step scale?"
   answer: "High"
-  distractors: ["Medium (+)", "Medium", "Medium to high"]
-  explanation: "Anything above the medium band is high; it need not be extreme. Medium (+) is the upper part of medium."
+  distractors: ["Medium (+)", "Medium to high", "Medium"]
+  explanation: "The two extra steps divide the medium band and take nothing from the ends, so high stays high. It need not be the highest that you have met."
 - id: how-to-taste-q17
   level: L3
   topic: tasting
@@ -171,12 +171,12 @@
   topic: tasting
   stem: "Which pair of wines, tasted side by side, best shows the two ends of the tannin scale?"
   answer: "Basic Beaujolais and young Barolo"
-  distractors: ["Barossa Shiraz and young Barolo", "Basic Beaujolais and Vinho Verde", "Gewurztraminer and Riesling"]
-  explanation: "Beaujolais is low in tannin and Barolo high. Gewurztraminer and Riesling show the ends of the acidity scale."
+  distractors: ["Barossa Shiraz and young Barolo", "Basic Beaujolais and Vinho Verde", "Gewürztraminer and Riesling"]
+  explanation: "Beaujolais is low in tannin and Barolo high. Gewürztraminer and Riesling show the ends of the acidity scale."
 - id: how-to-taste-q26
   level: L3
   topic: tasting
-  stem: "Which scale has five steps at Level 3?"
+  stem: "Which scale in a Level 3 tasting note has five steps?"
   answer: "Finish"
   distractors: ["Alcohol", "Colour intensity", "Sweetness"]
   explanation: "Finish runs from short to long through three grades of medium. Alcohol and colour intensity keep three steps, and sweetness has six."
@@ -207,7 +207,7 @@
   stem: "A white wine smells intensely of rose and orange blossom. Which compounds are chiefly responsible?"
   answer: "Terpenes"
   distractors: ["Thiols", "Methoxypyrazines", "Oak lactones"]
-  explanation: "Terpenes give the floral scent of Muscat and Gewurztraminer. Thiols are also powerful, but smell of passion fruit and grapefruit."
+  explanation: "Terpenes give the floral scent of Muscat and Gewürztraminer. Thiols are also powerful, but smell of passion fruit and grapefruit."
 - id: how-to-taste-q31
   level: DIP
   topic: tasting

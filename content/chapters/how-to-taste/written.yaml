@@ -90,7 +90,7 @@
     - text: "Aroma must therefore be confirmed against structure before concluding."
       marks: 1
   modelAnswer: >-
-    Some compounds come from the grape and so suggest a variety: floral terpenes point to Muscat or Gewurztraminer,
+    Some compounds come from the grape and so suggest a variety: floral terpenes point to Muscat or Gewürztraminer,
     peppery rotundone to Syrah, and green-pepper methoxypyrazines to Cabernet or Sauvignon Blanc. Others reveal
     winemaking. Buttery diacetyl shows malolactic conversion, whatever the grape. Banana and pear-drop esters form
     in a cool fermentation and break down within a year or two, so they mark a very young wine. TDN builds up over

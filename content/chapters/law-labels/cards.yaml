@@ -40,16 +40,16 @@
   back: "No year is stated; the wine usually blends several"
 - id: law-labels-c11
   level: L2
-  front: "In which months are most southern-hemisphere grapes picked?"
-  back: "February to April"
+  front: "Which French category is for wine with no geographical indication?"
+  back: "Vin de France"
 - id: law-labels-c12
   level: L2
   front: "What does abv measure?"
   back: "The percentage of the liquid that is pure alcohol"
 - id: law-labels-c13
   level: L2
-  front: "Why do wine labels say “contains sulfites”?"
-  back: "To warn people who are sensitive to sulfur dioxide"
+  front: "Why do wine labels say “contains sulphites”?"
+  back: "To warn people who are sensitive to sulphur dioxide"
 - id: law-labels-c14
   level: L2
   front: "What does vieilles vignes mean?"
@@ -132,7 +132,7 @@
   back: "0.5% abv"
 - id: law-labels-c34
   level: L3
-  front: "Above what level must sulfites be declared on a label?"
+  front: "Above what level must sulphites be declared on a label?"
   back: "10 milligrams per litre"
 - id: law-labels-c35
   level: L3
@@ -165,7 +165,7 @@
 - id: law-labels-c42
   level: L3
   front: "Which two traditional fungicides may organic vineyards use?"
-  back: "Copper and sulfur"
+  back: "Copper and sulphur"
 - id: law-labels-c43
   level: L3
   front: "Who sets the standards for biodynamic certification?"

@@ -24,7 +24,7 @@
   text: "A geographical indication can be as large as several states or as small as one vineyard."
 - id: law-labels-f09
   level: L2
-  text: "The English word “Reserve” usually guarantees nothing, while Spanish Reserva and Italian Riserva require ageing by law."
+  text: "The English word “Reserve” usually guarantees nothing, while Reserva in Spain and Riserva in Italy require ageing by law."
 - id: law-labels-f10
   level: L2
   text: "An estate grows its own grapes, a merchant buys them in, and a co-operative belongs to the growers who supply it."
@@ -33,7 +33,7 @@
   text: "In the EU, a wine labelled with one grape or one vintage may contain up to 15% of another."
 - id: law-labels-f12
   level: L3
-  text: "Yeast makes sulfites as it ferments, so even a wine with none added may have to carry the warning."
+  text: "Yeast makes sulphites as it ferments, so even a wine with none added may have to carry the warning."
 - id: law-labels-f13
   level: L3
   text: "A wine can often step down to the name of a wider appellation, but it can never step up to a narrower one."
@@ -48,7 +48,7 @@
   text: "Vintage and grape variety are optional on an EU wine label. The lot number is compulsory."
 - id: law-labels-f17
   level: L3
-  text: "Organic vineyards are still sprayed: the rules permit copper and sulfur against fungal disease."
+  text: "“Organic” on a wine label is controlled by law and needs a certifier. “Natural” has no internationally agreed definition."
 - id: law-labels-f18
   level: DIP
   text: "A trade mark can be sold and moved. A geographical indication is shared by all who qualify, and cannot leave its area."

@@ -92,10 +92,10 @@
 - id: law-labels-q14
   level: L3
   topic: winemaking
-  stem: "Which item is optional on an EU wine label?"
+  stem: "Under the rules that apply across the EU, which item may be left off a wine label?"
   answer: "The vintage"
   distractors: ["The alcoholic strength", "The volume", "The country of origin"]
-  explanation: "A vintage need not be stated, although it is regulated when it is. Strength, volume and origin are compulsory."
+  explanation: "EU law does not require a vintage, although some appellations do. Strength, volume and origin are compulsory."
 - id: law-labels-q15
   level: L3
   topic: winemaking
@@ -113,9 +113,9 @@
 - id: law-labels-q17
   level: L3
   topic: winemaking
-  stem: "A wine made with no added sulfur dioxide is labelled “contains sulfites”. Why?"
+  stem: "A wine made with no added sulphur dioxide is labelled “contains sulphites”. Why?"
   answer: "Yeast produced enough to pass the threshold"
-  distractors: ["Every wine must say so, whatever it holds", "The cork releases sulfites with time", "Egg-white fining leaves them behind"]
+  distractors: ["Every wine must say so, whatever it holds", "The cork releases sulphites with time", "Egg-white fining leaves them behind"]
   explanation: "Fermentation can produce more than 10 mg/L by itself. A wine below that level needs no warning."
 - id: law-labels-q18
   level: L3
@@ -142,9 +142,9 @@
   level: L3
   topic: winemaking
   stem: "What is true of a wine certified organic in the EU?"
-  answer: "It may contain added sulfites, under lower limits"
+  answer: "It may contain added sulphites, under lower limits"
   distractors: ["Its vines have not been sprayed", "It was made with ambient yeast", "It must also meet biodynamic rules"]
-  explanation: "EU organic rules reduce the sulfite limits without banning additions. The vines may still be sprayed with copper and sulfur."
+  explanation: "EU organic rules reduce the sulphite limits without banning additions. The vines may still be sprayed with copper and sulphur."
 - id: law-labels-q22
   level: L3
   topic: winemaking

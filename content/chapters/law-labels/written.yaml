@@ -51,7 +51,7 @@
       marks: 2
     - text: "A named variety or vintage must supply at least 85%, so the wine has broadly the style and age expected."
       marks: 2
-    - text: "Sulfites above 10 mg/L and traces of egg or milk must be declared, so sensitive people can avoid them."
+    - text: "Sulphites above 10 mg/L and traces of egg or milk must be declared, so sensitive people can avoid them."
       marks: 2
     - text: "Strength and volume must be stated, so the buyer can work out how much alcohol the bottle holds."
       marks: 2
@@ -62,7 +62,7 @@
   modelAnswer: >-
     Origin rules ensure that a buyer who pays for a place name gets wine from that place: all the grapes for a PDO,
     and at least 85% for a PGI. A stated variety or vintage must also supply at least 85%, so the wine has broadly the
-    style and age that the label suggests. Sulfites above 10 mg/L, and any detectable egg or milk from fining, must be
+    style and age that the label suggests. Sulphites above 10 mg/L, and any detectable egg or milk from fining, must be
     declared so that sensitive people can avoid them. Alcoholic strength and volume are compulsory, which lets
     drinkers work out how much alcohol they are taking. Sweetness terms are optional, but have fixed sugar limits, so
     “dry” is a dependable guide. Finally, the bottler's name and the lot number allow an unsafe batch to be traced and

@@ -101,7 +101,7 @@
 - id: maturing-finishing-c26
   level: L3
   front: "How does a winemaker encourage malolactic conversion?"
-  back: "By keeping the wine warm and holding back sulfur dioxide"
+  back: "By keeping the wine warm and holding back sulphur dioxide"
 - id: maturing-finishing-c27
   level: L3
   front: "Which compound makes wine smell of butter?"
@@ -157,15 +157,15 @@
 - id: maturing-finishing-c40
   level: L3
   front: "Which two things protect a wine from oxygen at bottling?"
-  back: "Inert gas and sulfur dioxide"
+  back: "Inert gas and sulphur dioxide"
 - id: maturing-finishing-c41
   level: L3
   front: "Why is glass the best package for long ageing?"
   back: "It is inert and lets in no oxygen"
 - id: maturing-finishing-c42
   level: L3
-  front: "Why does an opened bag-in-box stay fresh longer than an opened bottle?"
-  back: "The bag collapses, so no air is drawn in"
+  front: "Why are blends tried first in small, measured samples?"
+  back: "Wines cannot be separated once they are mixed"
 - id: maturing-finishing-c43
   level: L3
   front: "What is a technical cork made from?"
@@ -180,8 +180,8 @@
   back: "Variation between corks, and occasional taint"
 - id: maturing-finishing-c46
   level: L3
-  front: "What is the sediment in an old red wine chiefly formed from?"
-  back: "Pigments and tannins that have combined"
+  front: "Why are the cheapest synthetic stoppers unsuitable for wine that will be kept?"
+  back: "They admit too much oxygen"
 - id: maturing-finishing-c47
   level: L3
   front: "What is the 228-litre barrel of Burgundy called?"

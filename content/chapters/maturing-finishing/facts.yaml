@@ -36,10 +36,10 @@
   text: "Fine lees absorb oxygen, so a wine resting on them stays fresher."
 - id: maturing-finishing-f13
   level: L3
-  text: "Wineries chill wine to just below freezing point so that tartrate crystals form in the tank and not in your fridge."
+  text: "Wineries chill wine to a few degrees below 0°C, just short of freezing it, so that tartrate crystals form in the tank and not in your fridge."
 - id: maturing-finishing-f14
   level: L3
-  text: "Bag-in-box keeps wine longer than a bottle once opened, but for less time unopened."
+  text: "Wine evaporates through oak, so barrels must be topped up before the air space can spoil what is left."
 - id: maturing-finishing-f15
   level: L3
   text: "A wine may be unsuitable for vegans because it was fined with egg white, milk protein, gelatine or a fish product."

@@ -86,9 +86,9 @@
   level: L3
   topic: winemaking
   stem: "How can malolactic conversion be prevented in a crisp white?"
-  answer: "Chill the wine and add sulfur dioxide"
+  answer: "Chill the wine and add sulphur dioxide"
   distractors: ["Warm the cellar in spring", "Stir the lees every week", "Rack the wine into old barrels"]
-  explanation: "Cold and sulfur dioxide both suppress the bacteria. Warming the cellar is the way to encourage them."
+  explanation: "Cold and sulphur dioxide both suppress the bacteria. Warming the cellar is the way to encourage them."
 - id: maturing-finishing-q14
   level: L3
   topic: winemaking
@@ -101,7 +101,7 @@
   topic: winemaking
   stem: "A white wine is found to contain proteins that will turn it hazy. Which treatment is needed?"
   answer: "Bentonite"
-  distractors: ["Egg white fining", "Sulfur dioxide", "Cold stabilisation"]
+  distractors: ["Egg white fining", "Sulphur dioxide", "Cold stabilisation"]
   explanation: "Bentonite clay binds unstable proteins. Cold stabilisation deals with tartrate crystals, which are a different problem."
 - id: maturing-finishing-q16
   level: L3
@@ -141,10 +141,10 @@
 - id: maturing-finishing-q21
   level: L3
   topic: winemaking
-  stem: "Why should unopened bag-in-box wine be sold within about a year?"
-  answer: "Oxygen passes slowly through the plastic"
-  distractors: ["Light passes through the cardboard", "The wine cannot be filtered", "The tap causes cork taint"]
-  explanation: "The bag is slightly permeable, so the wine gradually oxidises. The box shields it from light well."
+  stem: "A producer wants a screwcapped red to receive slightly more oxygen as it ages. What should be changed?"
+  answer: "The liner inside the cap"
+  distractors: ["The length of the cap's skirt", "The thickness of the glass", "The colour of the bottle"]
+  explanation: "The liner forms the seal and decides how much oxygen passes. Glass lets in none, however thin it is."
 - id: maturing-finishing-q22
   level: L3
   topic: winemaking
@@ -169,7 +169,7 @@
 - id: maturing-finishing-q25
   level: L3
   topic: winemaking
-  stem: "An unfiltered dry white, bottled with its malic acid and little sulfur dioxide, turns cloudy and slightly fizzy. What is the likeliest cause?"
+  stem: "An unfiltered dry white, bottled with its malic acid and little sulphur dioxide, turns cloudy and slightly fizzy. What is the likeliest cause?"
   answer: "Malolactic conversion in the bottle"
   distractors: ["Tartrates forming in the cold", "Oxygen passing the closure", "Too much bentonite"]
   explanation: "Surviving bacteria have converted the malic acid, giving haze and gas. Tartrates form crystals and produce no fizz."
@@ -220,5 +220,5 @@
   topic: winemaking
   stem: "Why is wine stabilised after the final blend rather than before it?"
   answer: "Stable lots can form an unstable mix"
-  distractors: ["Fining agents work only in large volumes", "Blending removes the sulfur dioxide", "Unblended lots cannot safely be chilled"]
+  distractors: ["Fining agents work only in large volumes", "Blending removes the sulphur dioxide", "Unblended lots cannot safely be chilled"]
   explanation: "Blending shifts acidity, alcohol and protein levels, so stability must be established afresh. Small lots can be fined and chilled perfectly well."

@@ -30,7 +30,7 @@
       marks: 2
     - text: "Sterile filtration removes yeast and bacteria, which could otherwise ferment the residual sugar."
       marks: 2
-    - text: "Sulfur dioxide and inert gas at bottling limit oxidation, keeping the colour pale and the fruit fresh."
+    - text: "Sulphur dioxide and inert gas at bottling limit oxidation, keeping the colour pale and the fruit fresh."
       marks: 2
     - text: "A screwcap admits little oxygen and avoids a tainted cork, so the fruit is preserved."
       marks: 1
@@ -39,7 +39,7 @@
     sold young. It is fined with bentonite to remove proteins that would turn it hazy later. It is then held just
     below 0°C, so that tartrates crystallise in the tank and not in the customer's fridge. The greatest risk is its
     residual sugar, which any surviving yeast could ferment, making the wine cloudy and fizzy. It is therefore sterile
-    filtered just before bottling. Sulfur dioxide is added and the bottles are flushed with inert gas, so that oxygen
+    filtered just before bottling. Sulphur dioxide is added and the bottles are flushed with inert gas, so that oxygen
     does not brown the wine or dull its fruit. A screwcap keeps out air and avoids the risk of a tainted cork.
 - id: maturing-finishing-w03
   level: L3

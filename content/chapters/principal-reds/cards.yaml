@@ -84,8 +84,8 @@
   back: "It drains freely and warms quickly, aiding ripening"
 - id: principal-reds-c22
   level: L3
-  front: "How does small berry size affect a red wine?"
-  back: "More skin for the juice gives more colour and tannin"
+  front: "Why is Cabernet Sauvignon grown beside an earlier-ripening grape in maritime climates?"
+  back: "As insurance against a poor autumn"
 - id: principal-reds-c23
   level: L3
   front: "Why can Cabernet Sauvignon take a high share of new oak?"
@@ -116,8 +116,8 @@
   back: "Sugar rises and acidity falls very quickly"
 - id: principal-reds-c30
   level: L3
-  front: "At which stage does poor weather readily cut Merlot's crop, after the frosts?"
-  back: "Flowering"
+  front: "Why can a cold, wet June sharply cut a French Merlot crop?"
+  back: "Merlot sets its fruit poorly in bad weather at flowering"
 - id: principal-reds-c31
   level: L3
   front: "Which region is most associated with the earlier-picked style of Merlot?"

@@ -30,7 +30,7 @@
   text: "Green pepper, the vegetable, suggests Cabernet Sauvignon. Black pepper, the spice, suggests Syrah."
 - id: principal-reds-f11
   level: L3
-  text: "Cabernet Sauvignon's name records its parents: Cabernet Franc and Sauvignon Blanc."
+  text: "Cabernet Sauvignon hangs late into the autumn rains, but its thick skins and loose bunches resist rot."
 - id: principal-reds-f12
   level: L3
   text: "Where heat is scarce, Cabernet Sauvignon needs warm gravel, while Merlot will ripen on cool clay."

@@ -108,7 +108,7 @@
   topic: principal-grapes
   stem: "How does Napa Valley Cabernet Sauvignon usually compare with that of Bordeaux?"
   answer: "It is fuller and riper"
-  distractors: ["It is lighter and leafier", "It is paler and more acidic", "It is sweet and weak"]
+  distractors: ["It is paler and more acidic", "It is lighter and leafier", "It is lower in alcohol"]
   explanation: "Napa's warmer climate gives more body, riper fruit and softer tannins. Leafy flavours are more usual in cooler Bordeaux."
 - id: principal-reds-q17
   level: L2
@@ -169,24 +169,24 @@
 - id: principal-reds-q25
   level: L2
   topic: principal-grapes
-  stem: "Which two grapes both have thick skins and give deeply coloured wine?"
-  answer: "Cabernet Sauvignon and Syrah"
-  distractors: ["Pinot Noir and Syrah", "Merlot and Pinot Noir", "Grenache and Pinot Noir"]
-  explanation: "Cabernet Sauvignon and Syrah are both thick-skinned. Any pair with Pinot Noir includes a thin-skinned grape."
+  stem: "A customer likes Barossa Shiraz for its ripe fruit and full body, and wants to try another grape. Which wine is closest?"
+  answer: "Napa Cabernet Sauvignon"
+  distractors: ["Oregon Pinot Noir", "Early-picked Bordeaux Merlot", "Burgundy Pinot Noir"]
+  explanation: "Warm Napa Valley gives Cabernet Sauvignon ripe black fruit and a full body. Merlot can be as rich, but not when it is picked early."
 - id: principal-reds-q26
   level: L2
   topic: principal-grapes
-  stem: "Which range of climates suits Syrah?"
-  answer: "Moderate to warm"
-  distractors: ["Cool only", "Cool to moderate only", "Very hot only"]
-  explanation: "Syrah needs at least moderate warmth and also thrives in warm regions. Cool to moderate is the range of Pinot Noir."
+  stem: "An estate has one moderate and one warm vineyard, and wants black pepper in the red from the first and liquorice in that from the second. Which grape will give both?"
+  answer: "Syrah"
+  distractors: ["Merlot", "Pinot Noir", "Cabernet Sauvignon"]
+  explanation: "Syrah tastes of black pepper in a moderate climate and of cooked fruit and liquorice in a warm one. The pepper of Cabernet Sauvignon is the green vegetable."
 - id: principal-reds-q27
   level: L2
   topic: principal-grapes
-  stem: "Compared with Cabernet Sauvignon in the same district, when does Merlot ripen?"
-  answer: "Earlier"
-  distractors: ["At the same time", "A little later", "A month later"]
-  explanation: "Merlot needs less heat and is picked first. Cabernet Sauvignon is one of the last grapes to ripen."
+  stem: "An estate grows Merlot and Cabernet Sauvignon, and cold weather ends the season early. What is the likeliest result?"
+  answer: "Ripe Merlot and leafy Cabernet"
+  distractors: ["Ripe Cabernet and leafy Merlot", "Jammy flavours in both grapes", "Low acidity in both grapes"]
+  explanation: "Merlot ripens earlier, so it is the likelier to be ready. Late-ripening Cabernet Sauvignon stays harsh and leafy without enough warmth."
 - id: principal-reds-q28
   level: L2
   topic: principal-grapes

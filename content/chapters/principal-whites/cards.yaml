@@ -68,8 +68,8 @@
   back: "From apple and lime to peach, then mango and dried fruit"
 - id: principal-whites-c18
   level: L3
-  front: "Why is Chardonnay vulnerable to spring frost?"
-  back: "It buds early"
+  front: "Why is even unoaked Chardonnay put through malolactic conversion in very cool regions?"
+  back: "To soften its piercing acidity"
 - id: principal-whites-c19
   level: L3
   front: "Why can Chardonnay succeed where summers are short?"
@@ -101,7 +101,7 @@
 - id: principal-whites-c26
   level: L3
   front: "What kind of compound gives some Chardonnay a struck-match aroma?"
-  back: "Sulfur compounds"
+  back: "Sulphur compounds"
 - id: principal-whites-c27
   level: L3
   front: "How does sunlight on the bunches change Sauvignon Blanc's aroma?"

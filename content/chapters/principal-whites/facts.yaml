@@ -45,7 +45,7 @@
   text: "Pinot Gris is Pinot Noir with a mutation that changed the colour of its skin."
 - id: principal-whites-f16
   level: L3
-  text: "The struck-match smell of some fine Chardonnay comes from sulfur compounds formed with grape solids, lees and little air."
+  text: "The struck-match smell of some fine Chardonnay comes from sulphur compounds formed with grape solids, lees and little air."
 - id: principal-whites-f17
   level: L3
   text: "Riesling tastes ripe at low sugar levels, so it can make a complete wine with only 8% alcohol."

@@ -99,10 +99,10 @@
 - id: principal-whites-q15
   level: L2
   topic: principal-grapes
-  stem: "How sweet is a typical Sauvignon Blanc?"
-  answer: "Dry"
-  distractors: ["Off-dry", "Medium", "Sweet"]
-  explanation: "Sauvignon Blanc is nearly always dry. Its ripe passion-fruit aroma can suggest a sweetness that is not there."
+  stem: "A guest smells ripe passion fruit in a Marlborough Sauvignon Blanc and asks how it will taste. What should you say?"
+  answer: "Dry, with high acidity"
+  distractors: ["Sweet, with high acidity", "Dry, with low acidity", "Sweet, with low acidity"]
+  explanation: "Sauvignon Blanc is nearly always dry and sharp. Its ripe tropical aroma can suggest a sweetness that is not there."
 - id: principal-whites-q16
   level: L2
   topic: principal-grapes
@@ -155,16 +155,16 @@
 - id: principal-whites-q23
   level: L2
   topic: principal-grapes
-  stem: "What do Riesling and Sauvignon Blanc typically have in common?"
+  stem: "A customer enjoys both dry Riesling and Sancerre. Which feature do the two wines share?"
   answer: "High acidity"
-  distractors: ["A full body", "Herbaceous aromas", "Flavours of new oak"]
-  explanation: "Both are high in acidity. Herbaceous aromas belong to Sauvignon Blanc alone."
+  distractors: ["An oily texture", "Flavours of new oak", "Herbaceous aromas"]
+  explanation: "Riesling and Sauvignon Blanc, the grape of Sancerre, are both high in acidity. Herbaceous aromas belong to Sauvignon Blanc alone."
 - id: principal-whites-q24
   level: L2
   topic: principal-grapes
   stem: "A grower wants to make intensely aromatic Sauvignon Blanc. Which site is the best choice?"
   answer: "A cool, sunny coastal valley"
-  distractors: ["A hot, sheltered inland plain", "A humid, tropical lowland", "A hot desert with warm nights"]
+  distractors: ["A hot, sheltered inland plain", "A warm slope with mild nights", "A warm, fertile valley floor"]
   explanation: "Cool conditions keep the grape's scent and acidity. On a hot plain it would ripen easily but lose both."
 - id: principal-whites-q25
   level: L2
@@ -183,10 +183,10 @@
 - id: principal-whites-q27
   level: L2
   topic: principal-grapes
-  stem: "Which grape is widely made at every sweetness from bone dry to intensely sweet, always with high acidity?"
-  answer: "Riesling"
-  distractors: ["Pinot Grigio", "Chardonnay", "Sauvignon Blanc"]
-  explanation: "Riesling's acidity supports every level of sugar. Pinot Gris can be sweet too, but loses acidity as it ripens."
+  stem: "A shop has run out of Chablis. Which wine will be closest in style?"
+  answer: "Unoaked Chardonnay from a cool coast"
+  distractors: ["Oaked Chardonnay from a warm valley", "Ripe, off-dry Pinot Gris from Alsace", "Medium-sweet Riesling from Germany"]
+  explanation: "Chablis is lean, dry, cool-climate Chardonnay. The same grape from a warm valley would be fuller and tropical, and oak would take it further away."
 - id: principal-whites-q28
   level: L2
   topic: principal-grapes
@@ -197,10 +197,10 @@
 - id: principal-whites-q29
   level: L3
   topic: principal-grapes
-  stem: "A Sauvignon Blanc tastes harshly of green pepper every year. Which vineyard change would help?"
-  answer: "Removing leaves from around the bunches"
-  distractors: ["Picking two weeks earlier", "Adding more nitrogen fertiliser", "Irrigating more in spring"]
-  explanation: "Sunlight on the fruit lowers methoxypyrazines. Fertiliser and water thicken the canopy, and earlier picking leaves the grapes greener."
+  stem: "A producer wants a rounder, less pungent Sauvignon Blanc that will live longer. Which change fits?"
+  answer: "Fermenting in barrel and ageing on the lees"
+  distractors: ["Fermenting colder and bottling earlier", "Picking earlier from more shaded vines", "Choosing a yeast that releases more thiols"]
+  explanation: "Barrel fermentation and lees give texture and tone down the aroma. The other changes would all make the wine more pungent."
 - id: principal-whites-q30
   level: L3
   topic: principal-grapes
@@ -228,7 +228,7 @@
   stem: "Which practice encourages a struck-match aroma in Chardonnay?"
   answer: "Keeping grape solids and limiting air"
   distractors: ["Clarifying the juice thoroughly", "Racking often, with plenty of air", "Picking the grapes very late"]
-  explanation: "Solids, lees and little oxygen favour the sulfur compounds responsible. Racking with air disperses them."
+  explanation: "Solids, lees and little oxygen favour the sulphur compounds responsible. Racking with air disperses them."
 - id: principal-whites-q34
   level: L3
   topic: principal-grapes

@@ -96,8 +96,8 @@
   back: "A wide one, which exposes more wine to air"
 - id: storage-service-c25
   level: L3
-  front: "Which style of Port is routinely decanted off a heavy sediment?"
-  back: "Vintage Port"
+  front: "Why does Vintage Port need decanting?"
+  back: "It throws a heavy sediment of colour and tannin in bottle"
 - id: storage-service-c26
   level: L3
   front: "Which tool is safest for an old, crumbling cork?"
@@ -140,8 +140,8 @@
   back: "Selling the oldest delivery first"
 - id: storage-service-c36
   level: L3
-  front: "Which wines most need quick stock rotation?"
-  back: "Rosé, light whites and Fino Sherry"
+  front: "Why do rosé, light whites and Fino Sherry need quick stock rotation?"
+  back: "They are at their best on arrival, and only decline"
 - id: storage-service-c37
   level: L3
   front: "About how long does an open, refrigerated Fino stay fresh?"

@@ -3,7 +3,7 @@
   text: "Wine keeps best in the dark at a steady 10 to 15°C. The kitchen, which heats and cools daily, is the worst room for it."
 - id: storage-service-f02
   level: L2
-  text: "Bottles with corks are stored on their side to keep the cork moist. Screw-capped bottles can stand upright."
+  text: "Bottles with corks are stored on their side to keep the cork moist. Screwcapped bottles can stand upright."
 - id: storage-service-f03
   level: L2
   text: "\"Room temperature\" for red wine means 15 to 18°C, which is cooler than most heated rooms."

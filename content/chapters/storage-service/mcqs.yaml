@@ -78,10 +78,10 @@
 - id: storage-service-q12
   level: L2
   topic: service
-  stem: "Why can screw-capped bottles be stored upright?"
+  stem: "Why can screwcapped bottles be stored upright?"
   answer: "They have no cork to keep moist"
   distractors: ["They are unaffected by warmth", "They are protected from light", "They hold no dissolved gas"]
-  explanation: "Bottles are laid down only to keep a cork from drying. A screw cap gives no protection from heat or light."
+  explanation: "Bottles are laid down only to keep a cork from drying. A screwcap gives no protection from heat or light."
 - id: storage-service-q13
   level: L3
   topic: service
@@ -95,7 +95,7 @@
   stem: "Which wine is most likely to need decanting off a sediment?"
   answer: "A 25-year-old Vintage Port"
   distractors: ["A newly released Provence rosé", "A young Fino Sherry", "A two-year-old Pinot Grigio"]
-  explanation: "Vintage Port ages in bottle and throws a heavy deposit. Pale, young wines have almost no colour or tannin to shed."
+  explanation: "Vintage Port ages in bottle and throws a heavy deposit. Young whites and rosés have almost no colour or tannin to shed."
 - id: storage-service-q15
   level: L3
   topic: service
@@ -150,7 +150,7 @@
   topic: service
   stem: "A cork in a 40-year-old bottle looks soft and crumbly. Which tool is most suitable?"
   answer: "A two-pronged opener"
-  distractors: ["A lever corkscrew", "A winged corkscrew", "A vacuum pump"]
+  distractors: ["A lever corkscrew", "A winged corkscrew", "A waiter's corkscrew"]
   explanation: "Prongs slide down the sides and grip the whole cork. Any screw may tear out the centre and leave the rest."
 - id: storage-service-q23
   level: L3

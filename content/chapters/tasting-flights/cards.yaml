@@ -68,8 +68,8 @@
   back: "It names no level on the scale"
 - id: tasting-flights-c18
   level: L3
-  front: "How can you avoid calling everything medium?"
-  back: "Choose low, medium or high first, then refine"
+  front: "Why does calling every scale medium score poorly in a tasting exam?"
+  back: "It misses whatever is distinctive about the wine"
 - id: tasting-flights-c19
   level: L3
   front: "Why does “citrus” earn less than “lemon” in a tasting note?"
@@ -80,8 +80,8 @@
   back: "Say that it is simple, and keep to primary terms"
 - id: tasting-flights-c21
   level: L3
-  front: "Why is “as on the nose” a poor entry for flavours?"
-  back: "It gives the marker nothing to credit"
+  front: "How many marks does appearance carry for each wine in the Level 3 tasting?"
+  back: "Two"
 - id: tasting-flights-c22
   level: L3
   front: "What should an exam note's conclusions be drawn from?"
@@ -96,12 +96,12 @@
   back: "Place each against remembered reference wines"
 - id: tasting-flights-c25
   level: L3
-  front: "Why do later reds in a flight seem more astringent?"
-  back: "Tannin builds up with each sip"
+  front: "What is carry-over in a flight of wines?"
+  back: "Tannin or sugar from one wine altering the taste of the next"
 - id: tasting-flights-c26
   level: L3
-  front: "Which two white wines make a good practice pair for acidity?"
-  back: "Dry Riesling and Gewürztraminer"
+  front: "Which tasting scale is best learnt by pouring dry Riesling beside Gewürztraminer?"
+  back: "Acidity"
 - id: tasting-flights-c27
   level: L3
   front: "What is adaptation, in smelling?"
@@ -144,12 +144,12 @@
   back: "Taste it again with the answer in view"
 - id: tasting-flights-c37
   level: L3
-  front: "Which easy palate heading is often forgotten for a red?"
-  back: "Sweetness"
+  front: "Why write “dry” in an exam note on an obviously dry red?"
+  back: "Sweetness is a heading, and a blank scores nothing"
 - id: tasting-flights-c38
   level: L3
-  front: "In what order should you taste a flight when the choice is yours?"
-  back: "Dry to sweet, and light to full"
+  front: "Why are wines easier to rank side by side than to rate alone?"
+  back: "Differences are easier to sense than absolute levels"
 - id: tasting-flights-c39
   level: DIP
   front: "How long is a Diploma flight of three wines?"
@@ -200,9 +200,9 @@
   back: "Judge its age from fresh against tertiary flavours, and count back"
 - id: tasting-flights-c51
   level: DIP
-  front: "What should a quality argument add after justifying its level?"
-  back: "Why the wine is not a level higher"
+  front: "What do marmalade and honey suggest in a sweet wine tasted blind?"
+  back: "Noble rot"
 - id: tasting-flights-c52
   level: DIP
-  front: "Which two things must an argument for further ageing show?"
-  back: "Structure to preserve the wine, and fruit that will develop"
+  front: "Why can long barrel ageing lead a blind taster to guess too old a vintage?"
+  back: "It brings tertiary notes sooner"

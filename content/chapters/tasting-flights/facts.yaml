@@ -21,10 +21,10 @@
   text: "The more tannic of two wines is not necessarily high in tannin. A flight shows rank more clearly than level."
 - id: tasting-flights-f08
   level: L3
-  text: "Tannin builds up sip by sip, so the last red in a flight can seem firmer than it is."
+  text: "In a tasting exam, finish the white before you taste the red, whose tannin would linger and distort it."
 - id: tasting-flights-f09
   level: L3
-  text: "The nose stops noticing a smell that it meets continuously. Short sniffs with rests reveal more than long ones."
+  text: "A blank in a tasting exam is certain to score nothing, so make a call on every scale, even when you are unsure."
 - id: tasting-flights-f10
   level: L3
   text: "Once you have named a grape to yourself, you will tend to find its aromas. Record the structure first."
@@ -51,4 +51,4 @@
   text: "A full quality argument says why a wine is as good as it is, and why it is no better."
 - id: tasting-flights-f18
   level: DIP
-  text: "A wine that will survive in bottle is not necessarily one that will improve there."
+  text: "Test each guess in a blind tasting by asking what ought to be in the glass and is not."

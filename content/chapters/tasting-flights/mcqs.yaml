@@ -99,10 +99,10 @@
 - id: tasting-flights-q15
   level: L3
   topic: tasting
-  stem: "You may choose the order of a practice flight. Which wine should come last?"
-  answer: "Sauternes"
-  distractors: ["Dry Riesling", "Oaked Chardonnay", "Pinot Grigio"]
-  explanation: "Sugar makes any dry wine that follows seem thin and sour. Oaked Chardonnay is full, but should still precede the sweet wine."
+  stem: "An exam white arrives very cold and smells of little. What should you do about its aroma intensity?"
+  answer: "Smell it again once it has warmed"
+  distractors: ["Record it as light and move on", "Sniff without a break until more appears", "Judge it against the red beside it"]
+  explanation: "Cold holds aroma back, so the first impression may be too low. Continuous sniffing makes the nose adapt, and the wine seems fainter still."
 - id: tasting-flights-q16
   level: L3
   topic: tasting
@@ -127,9 +127,9 @@
 - id: tasting-flights-q19
   level: L3
   topic: tasting
-  stem: "How much of the twelve minutes for an exam wine should its appearance take?"
-  answer: "Under one"
-  distractors: ["About three", "About four", "Roughly half"]
+  stem: "You have twelve minutes for each wine in a tasting exam. How long should its appearance take?"
+  answer: "Under a minute"
+  distractors: ["About three minutes", "About four minutes", "About six minutes"]
   explanation: "Appearance carries two marks and is quickly judged. The nose and palate carry most of the marks and need the time."
 - id: tasting-flights-q20
   level: L3
@@ -141,10 +141,10 @@
 - id: tasting-flights-q21
   level: L3
   topic: tasting
-  stem: "An exam red's fruit vanishes in seconds, but heat and bitterness linger. How should its finish be recorded?"
-  answer: "Short"
-  distractors: ["Medium", "Medium (+)", "Long"]
-  explanation: "Length counts only the pleasant flavours. Lingering alcohol or bitterness does not make a finish long."
+  stem: "A Level 3 tasting note records every heading correctly, but gives its flavours only as “same as the nose”. How many marks are at risk?"
+  answer: "Three"
+  distractors: ["One", "Five", "Eight"]
+  explanation: "Flavours carry three palate marks, and must be written out to earn them. The five aroma marks belong to the nose and are safe."
 - id: tasting-flights-q22
   level: DIP
   topic: tasting
@@ -169,10 +169,10 @@
 - id: tasting-flights-q25
   level: DIP
   topic: tasting
-  stem: "Which sentence makes the strongest case for a wine's quality?"
-  answer: "Concentrated fruit absorbs the oak and lasts through a long finish"
-  distractors: ["It shows balance, length, intensity and complexity", "It is probably from a famous village", "It is very full and oaky"]
-  explanation: "It ties the criteria to evidence from this glass. Listing the criteria without evidence is only assertion."
+  stem: "Three reds from one region must be ranked by quality. Which feature most strongly marks out the best?"
+  answer: "The longest finish"
+  distractors: ["The fullest body", "The deepest colour", "The most obvious oak"]
+  explanation: "Length is evidence of quality. Weight, colour and oak describe style, so the best wine need not be the biggest."
 - id: tasting-flights-q26
   level: DIP
   topic: tasting
@@ -197,10 +197,10 @@
 - id: tasting-flights-q29
   level: DIP
   topic: tasting
-  stem: "A young red has high tannin and acidity but dilute, simple fruit. What is the soundest view of its future?"
-  answer: "It may last, but is unlikely to improve"
-  distractors: ["It will improve for twenty years", "It will gain fruit with time", "It will spoil within weeks"]
-  explanation: "Structure preserves a wine, but only concentrated fruit develops into something better. Fruit does not increase in bottle."
+  stem: "A dry blind red has high alcohol and tastes of raisins, yet is youthful in colour and has fresh acidity. Which inference is best supported?"
+  answer: "Its grapes were dried"
+  distractors: ["It has had long bottle age", "It had carbonic maceration", "Its grapes were picked early"]
+  explanation: "Drying concentrates sugar and acid together and gives raisin flavours. Age also brings dried fruit, but the colour would have turned garnet."
 - id: tasting-flights-q30
   level: DIP
   topic: tasting

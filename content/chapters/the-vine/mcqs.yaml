@@ -162,10 +162,10 @@
 - id: the-vine-q24
   level: L3
   topic: vineyard
-  stem: "Cabernet Sauvignon is planted in a region with a short, cool season. What is the likely result?"
-  answer: "Sour wine with herbaceous flavours"
-  distractors: ["Soft wine with jammy flavours", "Full wine with very high alcohol", "Sweet wine with dried-fruit flavours"]
-  explanation: "A late-ripening variety will not finish ripening there. Jammy flavours need far more heat."
+  stem: "In a hot region, black grapes have enough sugar but their tannins are still harsh. What is the cost of waiting for the tannins to ripen?"
+  answer: "Higher alcohol"
+  distractors: ["Sharper acidity", "Greener flavours", "A lighter body"]
+  explanation: "Sugar goes on rising while the grower waits, and becomes alcohol. Acidity and herbaceous flavours both decline with ripening."
 - id: the-vine-q25
   level: L3
   topic: vineyard

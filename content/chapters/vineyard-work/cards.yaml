@@ -133,7 +133,7 @@
 - id: vineyard-work-c34
   level: L3
   front: "Which spray is the traditional treatment for powdery mildew?"
-  back: "Sulfur"
+  back: "Sulphur"
 - id: vineyard-work-c35
   level: L3
   front: "Which disease is Bordeaux mixture used against?"

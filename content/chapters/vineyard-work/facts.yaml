@@ -30,7 +30,7 @@
   text: "Grapes can get sunburnt, so growers in hot regions arrange the leaves to shade them."
 - id: vineyard-work-f11
   level: L3
-  text: "Sulfur is the traditional spray for powdery mildew, and copper for downy mildew."
+  text: "Sulphur is the traditional spray for powdery mildew, and copper for downy mildew."
 - id: vineyard-work-f12
   level: L3
   text: "Bush vines shade their own fruit, which is a virtue in a hot, dry region and an invitation to rot in a damp one."

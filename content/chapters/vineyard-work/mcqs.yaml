@@ -106,10 +106,10 @@
 - id: vineyard-work-q16
   level: L3
   topic: vineyard
-  stem: "After warm rain, vines begin to lose their leaves to mildew. Which traditional treatment applies?"
+  stem: "After a warm, rainy spell, downy mildew begins to strip a vineyard of its leaves. Which traditional treatment applies?"
   answer: "A copper-based spray"
-  distractors: ["A dusting of sulfur", "A release of pheromones", "A resistant rootstock"]
-  explanation: "Rain and leaf loss point to downy mildew, which is treated with copper. Sulfur is for powdery mildew."
+  distractors: ["A dusting of sulphur", "A release of pheromones", "A resistant rootstock"]
+  explanation: "Copper, as in Bordeaux mixture, is the traditional defence against downy mildew. Sulphur is for powdery mildew."
 - id: vineyard-work-q17
   level: L3
   topic: vineyard
@@ -157,7 +157,7 @@
   topic: vineyard
   stem: "What distinguishes biodynamic from other organic growing?"
   answer: "Special preparations and a lunar calendar"
-  distractors: ["A ban on synthetic weedkillers", "The use of sulfur and copper sprays", "The use of compost as a fertiliser"]
+  distractors: ["A ban on synthetic weedkillers", "The use of sulphur and copper sprays", "The use of compost as a fertiliser"]
   explanation: "Biodynamics adds preparations and cosmic timing. The other three are common to both."
 - id: vineyard-work-q24
   level: L3
@@ -171,7 +171,7 @@
   topic: vineyard
   stem: "Why are black grapes for a white sparkling wine usually picked by hand?"
   answer: "Unbroken berries keep the juice pale"
-  distractors: ["Pickers can work faster than machines", "Hand picking raises the grapes' acidity", "Machines cannot pick black grapes"]
+  distractors: ["Broken berries ferment too slowly", "Pickers can work faster than machines", "Hand picking raises the grapes' acidity"]
   explanation: "Machines split berries, and the juice then takes colour and tannin from the skins. The method of picking does not change acidity."
 - id: vineyard-work-q26
   level: L3
@@ -221,4 +221,4 @@
   stem: "Why may organic growing use more tractor fuel than conventional growing in a wet region?"
   answer: "Its sprays wash off and must be repeated"
   distractors: ["Its sprays are absorbed too slowly by leaves", "Its rules require harvesting by machine", "Its vines must be planted further apart"]
-  explanation: "Copper and sulfur stay on the surface, so rain removes them. It is systemic fungicides that are absorbed by the plant."
+  explanation: "Copper and sulphur stay on the surface, so rain removes them. It is systemic fungicides that are absorbed by the plant."

@@ -35,7 +35,7 @@
       marks: 1
     - text: "Green harvesting around véraison lets the remaining bunches ripen more fully."
       marks: 1
-    - text: "Spraying, such as copper for downy and sulfur for powdery mildew, keeps leaves working and fruit sound."
+    - text: "Spraying, such as copper for downy and sulphur for powdery mildew, keeps leaves working and fruit sound."
       marks: 2
   modelAnswer: >-
     In winter the grower should prune to a modest number of buds, so that the crop is small enough to ripen in a
@@ -44,7 +44,7 @@
     reduces herbaceous flavour and discourages grey rot. Ample rain makes vines vigorous, so trimming the shoots and
     sowing a competing cover crop help to send sugar to the fruit. If the crop is still too large, green harvesting
     around véraison lets the remaining bunches ripen more fully. Finally, spraying with copper against downy mildew
-    and sulfur against powdery mildew keeps the leaves working and the fruit sound.
+    and sulphur against powdery mildew keeps the leaves working and the fruit sound.
 - id: vineyard-work-w03
   level: L3
   prompt: "Two vineyards lie in a hot, dry region. One has unirrigated bush vines and the other irrigated, trellised vines. Explain how each is suited to the climate, and the effects on style and price."
@@ -91,7 +91,7 @@
       marks: 1
   modelAnswer: >-
     In a rainy region, downy mildew and grey rot are constant threats. Without systemic fungicides the grower risks
-    lower and less regular yields. Copper and sulfur stay on the surface and wash off, so they must be applied more
+    lower and less regular yields. Copper and sulphur stay on the surface and wash off, so they must be applied more
     often, which raises labour and fuel costs and compacts the soil. Copper also accumulates and harms soil life, so
     its use is capped and the environmental gain is smaller than it seems. These costs begin at once, while the wine
     cannot be labelled organic for about three years. On the other side, compost and cover crops improve the soil

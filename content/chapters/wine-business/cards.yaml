@@ -108,8 +108,8 @@
   back: "Being overlooked in its portfolio"
 - id: wine-business-c28
   level: DIP
-  front: "What do the partners in a wine joint venture typically combine?"
-  back: "One's vineyards with the other's distribution"
+  front: "What is a joint venture in the wine trade?"
+  back: "A business in which two companies share the investment"
 - id: wine-business-c29
   level: DIP
   front: "What is the off-trade?"

@@ -92,7 +92,7 @@
 - id: wine-business-q14
   level: DIP
   topic: business
-  stem: "How does a wine usually gain a permanent listing with a Nordic retail monopoly?"
+  stem: "How does a wine usually enter the core range of a Nordic retail monopoly?"
   answer: "By winning a published tender"
   distractors: ["By paying for a prominent shelf position", "By advertising heavily", "By supplying each shop in turn"]
   explanation: "The monopoly issues a specification and tastes the offers blind. It exists to limit harm, and does not sell promotion to suppliers."
@@ -218,7 +218,7 @@
 - id: wine-business-q32
   level: DIP
   topic: business
-  stem: "A luxury producer clears surplus stock through a discount chain under its main label. Which parts of its marketing mix now conflict most?"
-  answer: "Place and product"
-  distractors: ["People and promotion", "Product and people", "Promotion and product"]
-  explanation: "The outlet contradicts the image of the wine, which weakens its standing. Its staff and advertising have not changed."
+  stem: "A luxury producer starts to sell its top wine, at the usual price, in a chain of discount stores. Which part of its marketing mix is now out of step?"
+  answer: "Place"
+  distractors: ["Price", "Product", "Promotion"]
+  explanation: "Place means where the wine is sold, and this outlet contradicts its image. The word “discount” suggests price, but the wine's price has not changed."

@@ -129,7 +129,7 @@
   topic: service
   stem: "A restaurant has run out of Muscadet for its oysters. Which is the closest substitute?"
   answer: "A light, sharp, unoaked Chablis"
-  distractors: ["A rich, oaked Napa Chardonnay", "A full, low-acid Gewurztraminer", "A light, fruity red from the Loire"]
+  distractors: ["A rich, oaked Napa Chardonnay", "A full, low-acid Gewürztraminer", "A light, fruity red from the Loire"]
   explanation: "The match depends on high acidity, delicacy and no tannin. Coming from the same region as Muscadet is no help in itself."
 - id: wine-with-food-q20
   level: L3

@@ -72,7 +72,7 @@
   back: "Grape juice for fermenting, with or without its skins"
 - id: winemaking-c19
   level: L3
-  front: "What are the two roles of sulfur dioxide in winemaking?"
+  front: "What are the two roles of sulphur dioxide in winemaking?"
   back: "Antioxidant and antimicrobial"
 - id: winemaking-c20
   level: L3

@@ -39,7 +39,7 @@
   text: "Carbonic maceration begins without yeast: intact berries starved of oxygen make about 2% alcohol in their own cells."
 - id: winemaking-f14
   level: L3
-  text: "Sulfur dioxide does two jobs in a winery. It holds off oxidation and it suppresses unwanted microbes."
+  text: "Sulphur dioxide does two jobs in a winery. It holds off oxidation and it suppresses unwanted microbes."
 - id: winemaking-f15
   level: L3
   text: "Bleeding juice from a vat of black grapes makes two wines: a rosé, and a more concentrated red."

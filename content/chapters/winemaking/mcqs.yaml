@@ -149,9 +149,9 @@
   level: L3
   topic: winemaking
   stem: "Which set of practices amounts to protective winemaking?"
-  answer: "Night picking, inert gas and sulfur dioxide"
+  answer: "Night picking, inert gas and sulphur dioxide"
   distractors: ["Open vats, ambient yeast and frequent punching down", "Enrichment, warm vats and hard pressing", "Drying, crushing and pumping over"]
-  explanation: "Cold fruit, inert gas and sulfur dioxide all limit oxidation. Open vats and cap work bring the must into contact with air."
+  explanation: "Cold fruit, inert gas and sulphur dioxide all limit oxidation. Open vats and cap work bring the must into contact with air."
 - id: winemaking-q23
   level: L3
   topic: winemaking

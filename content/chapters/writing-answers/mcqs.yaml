@@ -171,7 +171,7 @@
   topic: tasting
   stem: "Which is the strongest conclusion to an essay on whether low yields are necessary for quality?"
   answer: "They matter where ripening is marginal, but less in warm sites"
-  distractors: ["There are many good arguments on both sides of the question", "It depends on a number of factors", "Yields have now been discussed"]
+  distractors: ["There are many good arguments on both sides of the question", "It depends on a number of factors", "Yield is an important subject for every grower"]
   explanation: "A conclusion gives a verdict and its conditions. “It depends” says nothing until the deciding factor is named."
 - id: writing-answers-q26
   level: DIP
