@@ -120,7 +120,7 @@
   back: "Dry air means that little spraying is needed."
 - id: argentina-c31
   level: L3
-  front: "At about what altitude does Luján de Cuyo lie?"
+  front: "At about what altitude do most of Luján de Cuyo's vineyards lie?"
   back: "900 to 1,100 m"
 - id: argentina-c32
   level: L3

@@ -45,7 +45,7 @@
   topic: vineyard
   stem: "What is the main source of water for Mendoza's vines?"
   answer: "Melted snow from the Andes"
-  distractors: ["Heavy rain in winter", "Desalinated seawater", "Regular morning fog"]
+  distractors: ["Heavy rain in winter", "Steady rain from the Atlantic", "Regular morning fog"]
   explanation: "Meltwater is carried to the vineyards for irrigation. Mendoza is close to desert and gets little rain in any season."
 - id: argentina-q08
   level: L2
@@ -59,8 +59,8 @@
   topic: principal-grapes
   stem: "Where in Mendoza would a producer plant Chardonnay for a crisp wine?"
   answer: "High in the Uco Valley"
-  distractors: ["Low on the eastern plains", "Beside the Atlantic", "In the warmest part of Maipú"]
-  explanation: "High sites are cool enough to keep the acidity. Mendoza is far inland and has no coast."
+  distractors: ["Low on the eastern plains", "In the north of the province", "In the lower part of Maipú"]
+  explanation: "High sites are cool enough to keep the acidity. The north and east of Mendoza are low and hot, and give soft, tropical Chardonnay."
 - id: argentina-q10
   level: L2
   topic: vineyard
@@ -87,7 +87,7 @@
   topic: vineyard
   stem: "Why are many Mendoza vineyards covered with nets?"
   answer: "To protect them from hail"
-  distractors: ["To trap warmth at night", "To collect water from fog", "To keep off disease-carrying insects"]
+  distractors: ["To trap warmth at night", "To shelter them from the Zonda", "To keep off disease-carrying insects"]
   explanation: "Summer hail can destroy a crop in minutes. Cold nights are valued, so growers have no wish to trap warmth."
 - id: argentina-q14
   level: L3
@@ -192,8 +192,8 @@
   topic: vineyard
   stem: "A Mendoza grower moves from a site at 800 m to one at 1,300 m. About how much lower will the average temperature be?"
   answer: "3°C"
-  distractors: ["0.5°C", "8°C", "12°C"]
-  explanation: "Temperature falls by roughly 0.6°C for each 100 m, and the new site is 500 m higher. Half a degree would be the effect of less than 100 m."
+  distractors: ["0.6°C", "6°C", "10°C"]
+  explanation: "Temperature falls by roughly 0.6°C for each 100 m, and the new site is 500 m higher. A fall of 6°C would need about 1,000 m."
 - id: argentina-q29
   level: L3
   topic: regional-grapes

@@ -52,8 +52,8 @@
   topic: principal-grapes
   stem: "What keeps Adelaide Hills Chardonnay fresh?"
   answer: "Altitude"
-  distractors: ["River fog", "Summer rain", "Irrigation"]
-  explanation: "The hills are higher and cooler than the plain below. Irrigation supplies water but does not preserve acidity."
+  distractors: ["Latitude", "Summer rain", "River fog"]
+  explanation: "The hills are higher and cooler than the plain below. Latitude cannot be the reason, since warm McLaren Vale lies close by."
 - id: australia-q09
   level: L2
   topic: regional-grapes
@@ -99,24 +99,24 @@
 - id: australia-q15
   level: L3
   topic: regional-grapes
-  stem: "Which hazard most concerns a Hunter Valley Semillon grower near harvest?"
-  answer: "Rain and rot"
-  distractors: ["Early autumn frost", "Lack of warmth", "Cold sea fog"]
-  explanation: "The valley is humid, and rain often falls at harvest. It is hot, so frost and underripeness are not the worry."
+  stem: "Heavy summer rain is forecast in the Hunter Valley, and the Semillon has reached 10.5% potential alcohol. What should the grower do?"
+  answer: "Pick now, before rot sets in"
+  distractors: ["Wait until it reaches 13%", "Leave the crop for noble rot", "Irrigate to slow the ripening"]
+  explanation: "The classic light, high-acid style is picked at about this ripeness. Waiting for more sugar would risk grey rot in the humid weather."
 - id: australia-q16
   level: L3
   topic: regional-grapes
-  stem: "Which inland region is known for Semillon affected by noble rot?"
+  stem: "A sommelier wants a sweet Australian Semillon made with noble rot. Which region is the best source?"
   answer: "Riverina"
   distractors: ["Riverland", "Orange", "Heathcote"]
   explanation: "Humid autumn mornings bring noble rot to Riverina. Riverland, with a similar name, is known chiefly for volume."
 - id: australia-q17
   level: L3
   topic: principal-grapes
-  stem: "An Australian red is labelled Syrah. What is the producer probably signalling?"
-  answer: "A lighter, peppery style"
-  distractors: ["A rich style in American oak", "A different grape from Shiraz", "A sweet, fortified style"]
-  explanation: "The French name suggests a cooler-climate manner. Syrah and Shiraz are the same grape."
+  stem: "A customer finds Barossa Shiraz too rich and wants a cooler, peppery Australian version. Which region should you suggest?"
+  answer: "Grampians"
+  distractors: ["McLaren Vale", "Riverland", "Swan District"]
+  explanation: "The Grampians, in Victoria, are cool enough to give distinctly peppery Shiraz. McLaren Vale has sea breezes, but is warm and makes a dark, soft style."
 - id: australia-q18
   level: L3
   topic: principal-grapes
@@ -127,7 +127,7 @@
 - id: australia-q19
   level: L3
   topic: principal-grapes
-  stem: "Which winemaking is typical of Clare Valley Riesling?"
+  stem: "A Clare Valley winemaker wants Riesling with the purest lime fruit. Which approach fits?"
   answer: "Cool fermentation in steel and early bottling"
   distractors: ["Barrel fermentation and regular lees stirring", "Full malolactic conversion and a year in old oak", "Skin contact and ageing in amphorae"]
   explanation: "Steel and early bottling protect the lime fruit and acidity. Malolactic conversion would blur both."
@@ -150,7 +150,7 @@
   topic: principal-grapes
   stem: "Which cost rises most sharply for a Riverland Chardonnay grower in a drought?"
   answer: "Irrigation water"
-  distractors: ["Fungicide sprays", "Hand picking", "Frost protection equipment"]
+  distractors: ["Fungicide sprays", "Hand picking", "Canopy management"]
   explanation: "The region depends on river water, which becomes expensive when scarce. Dry weather reduces the need for fungicide."
 - id: australia-q23
   level: L3
@@ -176,10 +176,10 @@
 - id: australia-q26
   level: L3
   topic: principal-grapes
-  stem: "What does an Australian label reading Cabernet Shiraz tell you?"
-  answer: "Cabernet is the larger part"
-  distractors: ["Shiraz is the larger part", "Cabernet makes up at least 85%", "The two were fermented together"]
-  explanation: "Grapes are listed in descending order. With 85% Cabernet the wine could be labelled with that grape alone."
+  stem: "An Australian red is 60% Cabernet Sauvignon and 40% Shiraz. How may its grapes be named on the label?"
+  answer: "Cabernet Sauvignon first, then Shiraz"
+  distractors: ["Shiraz first, then Cabernet Sauvignon", "Cabernet Sauvignon alone", "Both grapes, in whichever order is preferred"]
+  explanation: "Grapes must be listed in descending order. Cabernet Sauvignon could be named alone only if it made up at least 85%."
 - id: australia-q27
   level: L3
   topic: principal-grapes

@@ -66,8 +66,8 @@
   topic: vineyard
   stem: "Why are most vineyards in central Chile irrigated?"
   answer: "Rain falls mainly in winter"
-  distractors: ["The soil is too salty for vines", "The law sets a minimum yield", "Fog dries out the leaves"]
-  explanation: "In a Mediterranean climate the growing season is dry. Fog cools the vines and does not dry them."
+  distractors: ["Rain falls mainly in summer", "The Andes block Pacific rain", "Salt must be flushed from the soil"]
+  explanation: "In a Mediterranean climate the growing season is dry. It is Argentina, on the far side of the Andes, that lies in their rain shadow."
 - id: chile-q11
   level: L2
   topic: principal-grapes
@@ -85,10 +85,10 @@
 - id: chile-q13
   level: L3
   topic: principal-grapes
-  stem: "Which term on a Chilean Sauvignon Blanc points to the strongest ocean influence?"
+  stem: "A buyer wants the Chilean Sauvignon Blanc most likely to have ripened under morning fog. Which term should guide the choice?"
   answer: "Costa"
   distractors: ["Andes", "Entre Cordilleras", "Gran Reserva"]
-  explanation: "Costa marks coastal vineyards. Andes sites may also be cool, but because of mountain air."
+  explanation: "Costa marks vineyards cooled by fog and breezes from the ocean. Andes sites may also be cool, but because of mountain air."
 - id: chile-q14
   level: L3
   topic: principal-grapes
@@ -157,15 +157,15 @@
   topic: principal-grapes
   stem: "Which hazard is a particular concern for Chardonnay in Casablanca Valley?"
   answer: "Spring frost"
-  distractors: ["Winter freeze", "Summer monsoon", "Autumn sandstorms"]
+  distractors: ["Winter freeze", "Summer hail", "Heat stress"]
   explanation: "Cold air collects in low-lying sites after budburst. The nearby ocean keeps winters too mild to kill vines."
 - id: chile-q24
   level: L3
   topic: vineyard
-  stem: "Why might a new Chilean vineyard be planted on rootstocks?"
-  answer: "To resist nematodes"
-  distractors: ["To survive local phylloxera", "To qualify for a DO", "To prevent powdery mildew"]
-  explanation: "Rootstocks help against nematodes and drought. Chile's vineyards are free of phylloxera."
+  stem: "Ungrafted vines in a Maipo vineyard are weakening because a soil pest is attacking their roots. What is the likeliest culprit?"
+  answer: "Nematodes"
+  distractors: ["Phylloxera", "Sharpshooters", "Grape moths"]
+  explanation: "Nematodes are a main reason why many new Chilean vineyards are grafted. Phylloxera also attacks roots, but Chile's vineyards are free of it."
 - id: chile-q25
   level: L3
   topic: principal-grapes

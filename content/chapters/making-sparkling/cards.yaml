@@ -145,7 +145,7 @@
 - id: making-sparkling-c37
   level: L3
   front: "Which sweetness term means that no sugar was added after disgorgement?"
-  back: "Brut Nature"
+  back: "Brut Nature, also called Zéro Dosage"
 - id: making-sparkling-c38
   level: L3
   front: "What is the sugar limit for Brut?"

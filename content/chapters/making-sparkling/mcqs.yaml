@@ -29,10 +29,10 @@
 - id: making-sparkling-q05
   level: L2
   topic: sparkling
-  stem: "A producer wants a fruity, dry sparkling wine that is quick and cheap to make. Which method fits?"
+  stem: "A producer wants large volumes of fruity, dry sparkling wine, quickly and cheaply. Which method fits?"
   answer: "Tank"
-  distractors: ["Traditional", "Transfer", "Ancestral"]
-  explanation: "The tank method is fast and keeps fresh fruit. The traditional method is slow and adds bready flavours."
+  distractors: ["Traditional", "Transfer", "Asti"]
+  explanation: "The tank method is fast and keeps fresh fruit. The Asti method also uses a tank, but is designed to leave the wine sweet."
 - id: making-sparkling-q06
   level: L2
   topic: sparkling
@@ -80,7 +80,7 @@
   topic: sparkling
   stem: "How is the yeast removed from a tank-method wine?"
   answer: "By filtering"
-  distractors: ["By riddling", "By disgorging", "By distilling"]
+  distractors: ["By riddling", "By disgorging", "By freezing"]
   explanation: "The whole tank is filtered before bottling. Riddling and disgorging are needed only when wine stays in its bottle."
 - id: making-sparkling-q13
   level: L3
@@ -94,7 +94,7 @@
   topic: sparkling
   stem: "Which ingredient is in the liqueur de tirage but not the liqueur d'expédition?"
   answer: "Yeast"
-  distractors: ["Sugar", "Wine", "Spirit"]
+  distractors: ["Sugar", "Wine", "Tannin"]
   explanation: "Tirage must start a fermentation, so it contains yeast. Both mixtures normally contain wine and sugar."
 - id: making-sparkling-q15
   level: L3
@@ -218,7 +218,7 @@
 - id: making-sparkling-q32
   level: DIP
   topic: sparkling
-  stem: "A sparkling rosé displayed in clear glass smells of cooked cabbage. What is the likeliest cause?"
-  answer: "Exposure to light"
-  distractors: ["Maillard reactions", "Tartrate crystals", "An excessive dosage"]
-  explanation: "Light creates sulphur compounds, and clear glass does not block it. Maillard reactions are linked with pleasant toasty notes."
+  stem: "Two bottles of one vintage sparkling wine were disgorged three years apart. How will the one disgorged earlier probably taste?"
+  answer: "Toastier and more developed"
+  distractors: ["Fresher and more youthful", "Drier and higher in alcohol", "Sharper and more strongly sparkling"]
+  explanation: "Disgorgement lets in oxygen and removes the protective lees, so the wine then develops faster. The bottle that stayed on its lees is the fresher one."

@@ -88,7 +88,7 @@
     - text: "Concludes that it pays only where reputation supports a sufficiently higher price."
       marks: 2
   modelAnswer: >-
-    After one year autolysis is barely noticeable. After five it gives marked bread and biscuit flavours and much more
+    After one year autolytic flavour is still light. After five it gives marked bread and biscuit flavours and much more
     complexity. The yeast also releases mannoproteins, which make the texture creamier and the foam more persistent.
     Because lees absorb oxygen, the wine stays fresh while growing rounder, and it needs less dosage. Primary fruit
     recedes, however, so a light or aromatic base wine would lose more than it gained: the wine must be concentrated

@@ -80,7 +80,7 @@
   topic: fortified
   stem: "Where is Madeira made?"
   answer: "On an Atlantic island"
-  distractors: ["In the upper Douro valley", "On a Greek island", "In southern Spain"]
+  distractors: ["In the upper Douro valley", "On a Mediterranean island", "In southern Spain"]
   explanation: "Madeira is a Portuguese island in the Atlantic. The Douro, on the mainland, makes Port."
 - id: muscat-madeira-q13
   level: L3
@@ -150,7 +150,7 @@
   topic: fortified
   stem: "Which weather most threatens a Rutherglen Muscat harvest?"
   answer: "Rain in autumn"
-  distractors: ["A dry, sunny autumn", "Mild days in winter", "Warm days at flowering"]
+  distractors: ["A dry, sunny autumn", "Cool autumn nights", "Winter frost"]
   explanation: "Rain brings rot to fruit that is hanging to shrivel. Dry autumn sun is what the growers hope for."
 - id: muscat-madeira-q23
   level: L3

@@ -31,7 +31,7 @@
   topic: vineyard
   stem: "Why are few New Zealand vineyards on the west coast of the South Island?"
   answer: "It is too wet"
-  distractors: ["It is too hot", "It is too dry", "It is too sunny"]
+  distractors: ["It is too hot", "It is too dry", "It is too frosty"]
   explanation: "Westerly winds drop their rain on that side of the mountains. The east is the dry, sunny side."
 - id: new-zealand-q06
   level: L2
@@ -99,10 +99,10 @@
 - id: new-zealand-q15
   level: L3
   topic: principal-grapes
-  stem: "Which hazard most threatens Pinot Noir in Central Otago?"
-  answer: "Frost"
-  distractors: ["Mildew", "Cyclones", "Salt spray"]
-  explanation: "The continental climate brings frost in spring and autumn. The air is too dry for much mildew."
+  stem: "A grower is planting Pinot Noir on a flat valley floor in Central Otago. Which investment matters most?"
+  answer: "Wind machines against frost"
+  distractors: ["Drains against waterlogging", "Extra sprayers against mildew", "Screens against salt spray"]
+  explanation: "Cold air collects on flat ground, and frost can strike in both spring and autumn. The region is too dry for much fungal disease."
 - id: new-zealand-q16
   level: L3
   topic: principal-grapes
@@ -134,10 +134,10 @@
 - id: new-zealand-q20
   level: L3
   topic: vineyard
-  stem: "What problem drove New Zealand's growers to develop canopy management?"
-  answer: "Excess vigour on fertile soils"
-  distractors: ["Weak growth on salty soils", "Vine death in cold winters", "Hail damage in summer"]
-  explanation: "Leafy vines shaded the fruit and gave green flavours. Winters are mild in a maritime climate."
+  stem: "Vines on fertile New Zealand soil are very leafy, and their red wine tastes green. What should the grower do?"
+  answer: "Thin the shoots and remove leaves"
+  distractors: ["Add nitrogen and irrigate more", "Pick earlier to keep the acidity", "Leave more leaves to shade the fruit"]
+  explanation: "Opening the canopy lets light reach the bunches, which reduces green flavours. More water and nitrogen would increase the vigour."
 - id: new-zealand-q21
   level: L3
   topic: principal-grapes
@@ -169,10 +169,10 @@
 - id: new-zealand-q25
   level: L3
   topic: principal-grapes
-  stem: "Why is more Merlot than Cabernet Sauvignon grown in Hawke's Bay?"
-  answer: "It ripens earlier"
-  distractors: ["It resists frost better", "The regional rules favour it", "It needs no rootstock"]
-  explanation: "In a moderate climate the earlier grape is more reliable. New Zealand's indications do not dictate varieties."
+  stem: "A Hawke's Bay grower has a site that is cooler than the Gimblett Gravels. Which Bordeaux grape will ripen most reliably?"
+  answer: "Merlot"
+  distractors: ["Cabernet Sauvignon", "Petit Verdot", "Carmenère"]
+  explanation: "Merlot ripens earlier than the other three, which is why it leads most local blends. Cabernet Sauvignon needs the region's warmest stones."
 - id: new-zealand-q26
   level: L3
   topic: vineyard
@@ -214,7 +214,7 @@
   stem: "Which concern led producers to create Appellation Marlborough Wine?"
   answer: "High-yield bulk wine was weakening the name"
   distractors: ["Screwcaps were harming the region's image", "Too much Pinot Noir was being planted", "Oaked styles were confusing buyers"]
-  explanation: "The mark limits yields and requires bottling in New Zealand. It does not concern closures."
+  explanation: "The mark sets standards for yield and ripeness and requires bottling in New Zealand. It does not concern closures."
 - id: new-zealand-q32
   level: DIP
   topic: business

@@ -141,7 +141,7 @@
 - id: port-c36
   level: L3
   front: "What is a pipe in the Port trade?"
-  back: "A cask of about 550 to 600 litres"
+  back: "A cask of roughly 600 litres"
 - id: port-c37
   level: L3
   front: "Which body must approve a Vintage Port?"
@@ -149,7 +149,7 @@
 - id: port-c38
   level: L3
   front: "When is Vintage Port bottled?"
-  back: "Between two and three years after the harvest"
+  back: "In the second or third year after the harvest"
 - id: port-c39
   level: L3
   front: "When do large houses usually release a Single Quinta Vintage Port?"

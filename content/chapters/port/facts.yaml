@@ -45,7 +45,7 @@
   text: "The age on a 20-year-old Tawny Port is not a minimum. It describes the character of a blend, as judged by a tasting panel."
 - id: port-f16
   level: L3
-  text: "Basic Tawny Port is no older than Ruby: it is pale because it was lightly extracted or heavily fined."
+  text: "Basic Tawny Port is usually no older than Ruby: it is pale because it was lightly extracted or heavily fined."
 - id: port-f17
   level: L3
   text: "Port was traditionally matured at Vila Nova de Gaia because the mild, humid coast slows ageing and evaporation."

@@ -108,7 +108,7 @@
   topic: fortified
   stem: "A Port maker adds the spirit later than usual, aiming for the same final strength. What is the result?"
   answer: "A drier wine"
-  distractors: ["A sweeter wine", "A paler wine", "A sparkling wine"]
+  distractors: ["A sweeter wine", "A paler wine", "A less tannic wine"]
   explanation: "More sugar has fermented by the time the yeast is killed. Earlier fortification gives the sweeter wine."
 - id: port-q17
   level: L3
@@ -151,7 +151,7 @@
   stem: "How does an inexpensive Tawny Port get its pale colour?"
   answer: "From light extraction or fining"
   distractors: ["From a decade of ageing in small casks", "From a layer of flor", "From heating in steel tanks"]
-  explanation: "Basic Tawny is no older than Ruby. Long cask ageing is kept for the costlier categories."
+  explanation: "Basic Tawny is usually no older than Ruby. Long cask ageing is kept for the costlier categories."
 - id: port-q23
   level: L3
   topic: fortified
@@ -171,7 +171,7 @@
   topic: fortified
   stem: "Which Port grape is valued above all for keeping its acidity?"
   answer: "Tinto Cão"
-  distractors: ["Tinta Barroca", "Tinta Roriz", "Baga"]
+  distractors: ["Tinta Barroca", "Tinta Roriz", "Touriga Franca"]
   explanation: "Tinto Cão brings freshness to a blend. Tinta Barroca is known for early ripening and high sugar."
 - id: port-q26
   level: L3
@@ -190,16 +190,16 @@
 - id: port-q28
   level: L3
   topic: fortified
-  stem: "What is the minimum time in wood for a Reserve Tawny Port?"
-  answer: "Six years"
-  distractors: ["Three years", "Seven years", "Twelve years"]
-  explanation: "Reserve Tawny needs six years. Seven is the minimum for a Colheita, which must also come from a single harvest."
+  stem: "A Port blended from several harvests has spent about seven years in pipes. Which category fits it?"
+  answer: "Reserve Tawny"
+  distractors: ["Colheita", "Late Bottled Vintage", "Crusted"]
+  explanation: "Reserve Tawny is a blend with at least six years in wood. A Colheita could be the same age, but must come from a single harvest."
 - id: port-q29
   level: L3
   topic: fortified
   stem: "An estate cannot find enough treaders but wants the same quality for its Vintage Port. What should it install?"
   answer: "Robotic lagares"
-  distractors: ["A continuous screw press", "Heated maturation tanks", "A bank of gyropalettes"]
+  distractors: ["A continuous screw press", "Pneumatic presses", "Carbonic maceration vats"]
   explanation: "Silicone pads imitate feet, extracting thoroughly without breaking seeds. A screw press would crush the seeds and release bitterness."
 - id: port-q30
   level: DIP

@@ -61,7 +61,7 @@
     - text: "Evaporation and the cost of holding stock make both aged styles expensive."
       marks: 2
   modelAnswer: >-
-    Basic Tawny is no older than Ruby. It is made from lightly extracted wine, or is heavily fined, so it looks pale
+    Basic Tawny is usually no older than Ruby. It is made from lightly extracted wine, or is heavily fined, so it looks pale
     but has no mature flavour. Cheaper fruit and an early sale make it simple and inexpensive. A 20-year-old Tawny
     matures in pipes, where slow oxidation gives complex flavours of nuts, caramel and dried fruit. It is blended from
     several years to match the character of that age, so it is consistent from one bottling to the next. A Colheita

@@ -141,7 +141,7 @@
 - id: regional-reds-c36
   level: L3
   front: "Why is Corvina well suited to drying?"
-  back: "Its skins are sturdy and its acidity is high"
+  back: "Its skins are tough enough to last, and its acidity balances the richness"
 - id: regional-reds-c37
   level: L3
   front: "How does Aglianico differ from Nebbiolo in colour and fruit?"

@@ -8,10 +8,10 @@
 - id: regional-reds-q02
   level: L2
   topic: regional-grapes
-  stem: "A pale red has very high tannin and acidity, and smells of cherry and roses. Which grape is likeliest?"
-  answer: "Nebbiolo"
-  distractors: ["Gamay", "Grenache", "Montepulciano"]
-  explanation: "Pale colour with fierce structure is the mark of Nebbiolo. Gamay and Grenache can be pale, but neither is very tannic."
+  stem: "An oak-aged red has high acidity and high tannin, and tastes of red cherry, plum and dried herbs. Which grape is likeliest?"
+  answer: "Sangiovese"
+  distractors: ["Barbera", "Grenache", "Tempranillo"]
+  explanation: "Sangiovese combines red fruit and dried herbs with a firm structure. Barbera has the acidity and the cherry, but little tannin."
 - id: regional-reds-q03
   level: L2
   topic: regional-grapes
@@ -50,10 +50,10 @@
 - id: regional-reds-q08
   level: L2
   topic: regional-grapes
-  stem: "Why is Grenache often blended with darker grapes?"
-  answer: "It is short of colour and tannin"
-  distractors: ["It is short of alcohol", "It has too much acidity", "It tastes too herbaceous"]
-  explanation: "Its thin skins give little colour or structure. Sugar and alcohol are what it has in plenty."
+  stem: "A grower in a warm region wants a soft, pale rosé that tastes of strawberry. Which grape is the best choice?"
+  answer: "Grenache"
+  distractors: ["Carmenère", "Malbec", "Nebbiolo"]
+  explanation: "Grenache likes warmth and gives light colour, red fruit and soft acidity. Nebbiolo is pale too, but very high in acidity and tannin."
 - id: regional-reds-q09
   level: L2
   topic: regional-grapes
@@ -88,14 +88,14 @@
   stem: "Why is Grenache often matured in concrete rather than in small barrels?"
   answer: "It oxidises and browns easily"
   distractors: ["It is prone to reduction", "It has too much tannin", "It needs to gain acidity"]
-  explanation: "Concrete admits less oxygen than small barrels. A tendency to reduction is Syrah's problem, and calls for more air."
+  explanation: "Concrete admits less oxygen than small barrels. A tendency to reduction is Mourvèdre's problem, and calls for more air."
 - id: regional-reds-q14
   level: L3
   topic: regional-grapes
-  stem: "Why does Tempranillo do best where nights are cool?"
-  answer: "It loses acidity in steady heat"
-  distractors: ["It ripens too late for warm regions", "Its skins split in warm air", "It needs noble rot to develop"]
-  explanation: "Cool nights preserve the acidity that this early grape easily loses. It has no difficulty ripening in the warmth."
+  stem: "A Tempranillo from a hot, low site is dull and short of acidity and perfume. Which partner would help most?"
+  answer: "Graciano"
+  distractors: ["Garnacha", "Cinsault", "Monastrell"]
+  explanation: "Graciano brings acidity, colour and perfume. Garnacha is the more usual partner, but it adds body and alcohol and is itself low in acidity."
 - id: regional-reds-q15
   level: L3
   topic: regional-grapes
@@ -113,17 +113,17 @@
 - id: regional-reds-q17
   level: L3
   topic: regional-grapes
-  stem: "Why did Carmenère taste so green when it was mistaken for Merlot?"
-  answer: "It was picked weeks before it was ripe"
-  distractors: ["It was planted in soil too warm for it", "It was aged without any oak", "It was pruned too severely"]
-  explanation: "Carmenère ripens much later than Merlot, so a shared harvest caught it unripe. Warmer sites reduce its green notes."
+  stem: "A Mourvèdre kept in a sealed steel tank has begun to smell reduced. What does it most need?"
+  answer: "Some contact with air"
+  distractors: ["A blanket of inert gas", "Colder storage", "An addition of tartaric acid"]
+  explanation: "Mourvèdre resists oxidation and is prone to reduction, so it needs air. Shielding the wine from oxygen is the treatment for Grenache."
 - id: regional-reds-q18
   level: L3
   topic: regional-grapes
-  stem: "How does Cabernet Franc compare with Cabernet Sauvignon?"
-  answer: "It ripens earlier and is less tannic"
-  distractors: ["It ripens later and is more tannic", "It ripens earlier and is much more tannic", "It ripens later and is less tannic"]
-  explanation: "Cabernet Franc needs less heat and gives lighter wine. Late ripening with heavy tannin describes Petit Verdot."
+  stem: "A site is slightly too cool to ripen Cabernet Sauvignon. Which grape is the safest replacement?"
+  answer: "Cabernet Franc"
+  distractors: ["Petit Verdot", "Carmenère", "Mourvèdre"]
+  explanation: "Cabernet Franc ripens earlier than Cabernet Sauvignon. Petit Verdot and Carmenère also come from Bordeaux, but both ripen very late."
 - id: regional-reds-q19
   level: L3
   topic: regional-grapes
@@ -150,7 +150,7 @@
   topic: regional-grapes
   stem: "A Zinfandel must shows more sugar after two days in the vat than it did at crushing. Why?"
   answer: "Raisined berries have soaked out"
-  distractors: ["The yeast has begun to produce sugar", "Green berries have ripened", "Its acid has turned to sugar"]
+  distractors: ["Malolactic conversion has begun", "Green berries have ripened", "The stems have released their sugar"]
   explanation: "Shrivelled berries give up their concentrated sugar slowly. Grapes do not ripen further once picked."
 - id: regional-reds-q23
   level: L3
@@ -190,10 +190,10 @@
 - id: regional-reds-q28
   level: L3
   topic: regional-grapes
-  stem: "A four-year-old red is already garnet, yet its tannins are very firm and its acidity high. What best explains this?"
-  answer: "The grape has unstable pigments"
-  distractors: ["The wine was made by carbonic maceration", "The grapes were dried", "The grape has very large berries"]
-  explanation: "Nebbiolo and similar grapes lose their youthful colour long before their tannins soften. Carbonic maceration would give a soft, purple wine."
+  stem: "A customer finds Blaufränkisch too sharp and firm. Which related grape gives a softer red?"
+  answer: "Zweigelt"
+  distractors: ["Baga", "Tannat", "Xinomavro"]
+  explanation: "Zweigelt is an offspring of Blaufränkisch that ripens earlier and is softer. Baga, Tannat and Xinomavro are all high in tannin."
 - id: regional-reds-q29
   level: L3
   topic: regional-grapes

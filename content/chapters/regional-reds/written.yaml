@@ -83,8 +83,8 @@
     Warming reverses some old preferences. Tempranillo was prized for ripening early, but in steady heat it loses
     acidity, so it depends more and more on altitude or blending. Grenache's case is mixed. Its tolerance of drought
     matters more as water grows scarce, yet it builds sugar well before its skins ripen and now often passes 15%
-    alcohol unless it is moved to higher or shadier sites. The clear winners are grapes once pulled out for ripening
-    poorly. Carignan and Graciano now ripen reliably and keep the acidity that blends lack. Mourvèdre can succeed on
+    alcohol unless it is moved to higher or shadier sites. The clear winners are late-ripening grapes
+    that were once out of favour. Carignan and Graciano now ripen reliably and keep the acidity that blends lack. Mourvèdre can succeed on
     more sites, and juicy Cinsault lightens a heavy wine. No single grape is the answer. These regions' advantage is
     their habit of blending: by shifting the shares of traditional varieties, producers can adapt within appellation
     rules and keep a style that their customers recognise.

@@ -20,16 +20,16 @@
   back: "Full body, with low to medium acidity"
 - id: regional-whites-c06
   level: L2
-  front: "Which flower does Muscat typically recall?"
-  back: "Orange blossom"
+  front: "Apart from fresh grapes, what does Muscat typically smell of?"
+  back: "Flowers, especially orange blossom"
 - id: regional-whites-c07
   level: L2
   front: "Why can Chenin Blanc make so many styles of wine?"
   back: "It keeps high acidity at every stage of ripeness"
 - id: regional-whites-c08
   level: L2
-  front: "Which two traits of a white grape largely decide how it is made?"
-  back: "The strength of its aroma and its acidity"
+  front: "Why are perfumed white grapes usually kept away from new oak?"
+  back: "Its flavours would hide their aroma"
 - id: regional-whites-c09
   level: L2
   front: "Why does Sémillon take noble rot so readily?"
@@ -64,8 +64,8 @@
   back: "It is fuller, with softer acidity"
 - id: regional-whites-c17
   level: L2
-  front: "What level of acidity is typical of Albariño?"
-  back: "High"
+  front: "Why is Albariño usually made in stainless steel?"
+  back: "To keep its fresh citrus and peach fruit"
 - id: regional-whites-c18
   level: L3
   front: "Which compounds give Muscat its floral scent?"

@@ -1,10 +1,10 @@
 - id: regional-whites-q01
   level: L2
   topic: regional-grapes
-  stem: "A guest wants a powerfully scented, spicy white and dislikes sharp wines. Which grape fits best?"
-  answer: "Gewürztraminer"
-  distractors: ["Albariño", "Chenin Blanc", "Sémillon"]
-  explanation: "Gewürztraminer is intensely perfumed and soft in acidity. Sémillon can be soft too, but has little aroma when young."
+  stem: "A guest wants a light, sharp Italian white that tastes of lemon and apple. Which grape fits best?"
+  answer: "Cortese"
+  distractors: ["Fiano", "Viognier", "Furmint"]
+  explanation: "Cortese is light-bodied and high in acidity. Fiano is also Italian, but fuller and softer, and Furmint is Hungarian."
 - id: regional-whites-q02
   level: L2
   topic: regional-grapes
@@ -29,10 +29,10 @@
 - id: regional-whites-q05
   level: L2
   topic: regional-grapes
-  stem: "Why is Viognier usually high in alcohol?"
-  answer: "Its aromas develop only at high ripeness"
-  distractors: ["Its grapes are dried before pressing", "Its wine is normally fortified", "Its juice is normally enriched"]
-  explanation: "Growers must wait for the flavour, and sugar builds while they do. The grapes are pressed fresh, not dried."
+  stem: "A golden, oily white is high in alcohol and smells powerfully of lychee and rose. Which grape is likeliest?"
+  answer: "Gewürztraminer"
+  distractors: ["Viognier", "Chenin Blanc", "Fiano"]
+  explanation: "Lychee and rose are the signature of Gewürztraminer. Viognier has a similar weight and texture, but smells of apricot and blossom."
 - id: regional-whites-q06
   level: L2
   topic: regional-grapes
@@ -73,8 +73,8 @@
   topic: regional-grapes
   stem: "How are Garganega grapes usually concentrated for sweet wine?"
   answer: "By drying"
-  distractors: ["By freezing", "By boiling the juice", "By picking early"]
-  explanation: "The bunches are dried after harvest, so that water evaporates. Freezing needs much colder autumns and winters."
+  distractors: ["By freezing", "By noble rot", "By reverse osmosis"]
+  explanation: "The bunches are dried after harvest, so that water evaporates. Noble rot is the usual route for Sémillon and Furmint."
 - id: regional-whites-q12
   level: L2
   topic: regional-grapes
@@ -106,17 +106,17 @@
 - id: regional-whites-q16
   level: L3
   topic: regional-grapes
-  stem: "Which grape shares Riesling's high acidity but adds a peppery note?"
-  answer: "Grüner Veltliner"
-  distractors: ["Muscat of Alexandria", "Müller-Thurgau", "Silvaner"]
-  explanation: "Grüner Veltliner is both fresh and peppery. Silvaner grows beside Riesling too, but is softer and earthy."
+  stem: "An estate's Grüner Veltliner is light and simple. Which change would make it fuller, peachier and longer-lived?"
+  answer: "Restricting the size of the crop"
+  distractors: ["Picking two weeks earlier", "Irrigating more generously", "Bottling the wine sooner"]
+  explanation: "Small crops give Grüner Veltliner body and ripe stone fruit. Earlier picking would make it lighter and sharper still."
 - id: regional-whites-q17
   level: L3
   topic: regional-grapes
-  stem: "Which feature of Verdejo most shapes how its fresh style is made?"
-  answer: "Its juice oxidises very easily"
-  distractors: ["Its skins are deep pink", "Its acidity is extreme", "Its sugar stays very low"]
-  explanation: "Cooling and inert gas are needed to keep its melon and peach fruit. Its skins are green, so colour is no concern."
+  stem: "A winery wants fresh, fruity Verdejo, but its wine turns dull and brownish. Which change would help most?"
+  answer: "Cooling and inert gas"
+  distractors: ["Longer skin contact", "A warmer fermentation", "Maturation in old casks"]
+  explanation: "Verdejo oxidises easily, so the juice must be kept cold and away from air. Casks would expose it to still more oxygen."
 - id: regional-whites-q18
   level: L3
   topic: regional-grapes
@@ -127,10 +127,10 @@
 - id: regional-whites-q19
   level: L3
   topic: regional-grapes
-  stem: "Which grape is intensely floral on the nose but normally made dry?"
-  answer: "Torrontés"
-  distractors: ["Pinot Blanc", "Ugni Blanc", "Grenache Blanc"]
-  explanation: "Torrontés has the perfume of its Muscat parent and a dry palate. The other three are usually dry but fairly neutral."
+  stem: "A quiet, unoaked white has high acidity, a note of fennel and a slightly bitter finish. Which grape is likeliest?"
+  answer: "Verdicchio"
+  distractors: ["Marsanne", "Torrontés", "Grenache Blanc"]
+  explanation: "Fennel, high acidity and a bitterness like almond skin point to Verdicchio. Marsanne and Grenache Blanc are quiet too, but soft in acidity."
 - id: regional-whites-q20
   level: L3
   topic: regional-grapes
@@ -143,15 +143,15 @@
   topic: regional-grapes
   stem: "Why is Chenin Blanc useful for inexpensive wine in hot regions?"
   answer: "It crops heavily and still keeps its acidity"
-  distractors: ["It is intensely aromatic at any yield", "It ripens before the summer heat", "It gives a full body with no sugar"]
+  distractors: ["It stays intensely aromatic at high yields", "It ripens before the summer heat", "It ripens evenly enough to pick in one pass"]
   explanation: "Large crops lower the cost, and the acidity keeps the wine fresh. At those yields it has little aroma."
 - id: regional-whites-q22
   level: L3
   topic: regional-grapes
-  stem: "Which pair of names refers to the same grape?"
-  answer: "Viura and Macabeo"
-  distractors: ["Melon and Muscat", "Riesling and Welschriesling", "Verdejo and Verdicchio"]
-  explanation: "Viura and Macabeo are one variety. Verdejo is Spanish and Verdicchio Italian, and only their names are alike."
+  stem: "A buyer enjoyed a Viura and wants another wine from the same grape. Which name should be on the label?"
+  answer: "Macabeo"
+  distractors: ["Verdejo", "Airén", "Vermentino"]
+  explanation: "Viura and Macabeo are one variety. Verdejo and Airén are also Spanish, but are different grapes."
 - id: regional-whites-q23
   level: L3
   topic: regional-grapes
@@ -178,7 +178,7 @@
   topic: regional-grapes
   stem: "How does Muscat of Alexandria differ from Muscat Blanc à Petits Grains?"
   answer: "It has larger berries and a simpler scent"
-  distractors: ["It has smaller berries and a more refined scent", "It needs a much cooler climate", "It has no floral aroma at all"]
+  distractors: ["It has smaller berries and a more refined scent", "It has larger berries and needs less heat", "It has smaller berries and higher acidity"]
   explanation: "Muscat of Alexandria is the larger-berried, heat-loving and less refined of the two. Both are floral and grapey."
 - id: regional-whites-q27
   level: L3
@@ -192,7 +192,7 @@
   topic: regional-grapes
   stem: "Why can Viura be made both as a fresh white and as a nutty, barrel-aged one?"
   answer: "It has little aroma of its own"
-  distractors: ["It has a powerful perfume that survives oak", "It is always picked overripe", "It is rich in skin tannin"]
+  distractors: ["It has a powerful perfume that survives oak", "It takes noble rot readily", "It is rich in skin tannin"]
   explanation: "A neutral grape takes its character from the cellar. Strongly perfumed grapes are usually kept away from long oak ageing."
 - id: regional-whites-q29
   level: L3
@@ -213,7 +213,7 @@
   topic: regional-grapes
   stem: "A grower wants to test demand for Fiano with the least loss of production. What is the best method?"
   answer: "Graft over existing vines"
-  distractors: ["Replant with young grafted vines", "Raise new vines from seed", "Leave land fallow, then plant"]
+  distractors: ["Replant with young grafted vines", "Replant with ungrafted cuttings", "Leave land fallow, then plant"]
   explanation: "Grafting on to established trunks loses about a year's crop. A replanted vineyard takes about three years to bear."
 - id: regional-whites-q32
   level: DIP

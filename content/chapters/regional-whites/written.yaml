@@ -73,7 +73,7 @@
       marks: 2
     - text: "Assyrtiko's high tartaric acid and Fiano's tolerance of heat give fresher wine with less correction."
       marks: 2
-    - text: "A lower pH makes sulfur dioxide more effective, so the wine is easier to protect."
+    - text: "A lower pH makes sulphur dioxide more effective, so the wine is easier to protect."
       marks: 1
     - text: "Few shoppers know these grapes, so sales depend on restaurants, specialists or the cellar door."
       marks: 2
@@ -84,7 +84,7 @@
   modelAnswer: >-
     The case in the vineyard is strong. Chardonnay ripens early, in the hottest weeks, when malic acid is lost
     fastest, so in a warming region it gives increasingly heavy wine. Assyrtiko's acidity is mostly stable tartaric
-    acid, and Fiano stays fresh through heatwaves, so both need less correction. A lower pH also makes sulfur dioxide
+    acid, and Fiano stays fresh through heatwaves, so both need less correction. A lower pH also makes sulphur dioxide
     more effective. The commercial case is weaker. Shoppers recognise Chardonnay, while unfamiliar grapes sell mainly
     where someone can explain them: in restaurants, specialist shops and at the cellar door. Replanting also means
     about three years without a crop, although grafting over healthy vines cuts that to about one. If the grower sells

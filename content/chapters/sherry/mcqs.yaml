@@ -59,7 +59,7 @@
   topic: fortified
   stem: "How is Cream Sherry usually made?"
   answer: "By blending Oloroso with sweet wine"
-  distractors: ["By stopping a Fino's fermentation early", "By ageing Manzanilla for longer", "By fermenting frozen grapes"]
+  distractors: ["By stopping a Fino's fermentation early", "By ageing Manzanilla for longer", "By drying Palomino grapes in the sun"]
   explanation: "Cream is dry Oloroso sweetened, usually with PX. Longer ageing cannot make a dry wine sweet."
 - id: sherry-q10
   level: L2
@@ -115,7 +115,7 @@
   topic: fortified
   stem: "What makes Manzanilla especially delicate and tangy?"
   answer: "Sea air keeps its flor thick all year"
-  distractors: ["It is made from a different grape", "Sea salt is added to its casks", "It is fortified with weaker spirit"]
+  distractors: ["It is made from a different grape", "Its vines must grow on coastal sand", "It is fortified with weaker spirit"]
   explanation: "Mild, humid Sanlúcar favours flor in every season. The grape is Palomino, as for Fino."
 - id: sherry-q18
   level: L3
@@ -171,7 +171,7 @@
   topic: fortified
   stem: "Why is a Sherry butt filled only five-sixths full?"
   answer: "To give the wine a surface open to air"
-  distractors: ["To leave room for a second fermentation", "To limit the flavour taken from the oak", "To make the cask light enough to roll"]
+  distractors: ["To leave room for a second fermentation", "To limit the flavour taken from the oak", "To leave room for yearly doses of spirit"]
   explanation: "Both flor and oxidation need oxygen. The old wood gives no flavour, however full the butt is."
 - id: sherry-q26
   level: L3

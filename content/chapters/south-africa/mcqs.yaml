@@ -36,10 +36,10 @@
 - id: south-africa-q06
   level: L2
   topic: vineyard
-  stem: "What is the name of the summer wind that cools vineyards near Cape Town?"
+  stem: "Which summer wind cools South Africa's coastal vineyards?"
   answer: "The Cape Doctor"
-  distractors: ["The Mistral", "The Zonda", "The Benguela"]
-  explanation: "The Cape Doctor blows from the south-east. Benguela is the name of the cold ocean current."
+  distractors: ["The Mistral", "The Zonda", "The Fremantle Doctor"]
+  explanation: "The Cape Doctor blows from the south-east. The Zonda is a hot wind in Argentina, and the Fremantle Doctor cools Western Australia."
 - id: south-africa-q07
   level: L2
   topic: principal-grapes
@@ -59,7 +59,7 @@
   topic: regional-grapes
   stem: "A Cape Chenin Blanc is full-bodied, concentrated and toasty. How was it probably made?"
   answer: "From old vines, in barrel"
-  distractors: ["From young vines, in steel", "From frozen grapes, in steel", "From large crops, in concrete"]
+  distractors: ["From young vines, in steel", "From old vines, in steel", "From large crops, in concrete"]
   explanation: "Old vines give concentration, and barrels give toast. Large crops in neutral vessels make the simple, fruity style."
 - id: south-africa-q10
   level: L2
@@ -99,7 +99,7 @@
 - id: south-africa-q15
   level: L3
   topic: regional-grapes
-  stem: "Which district is known for dry-farmed, old-vine Chenin Blanc?"
+  stem: "A buyer wants concentrated South African Chenin Blanc from old, unirrigated bush vines. Which district is the best source?"
   answer: "Swartland"
   distractors: ["Worcester", "Elgin", "Walker Bay"]
   explanation: "Swartland's unirrigated bush vines give concentrated fruit. Worcester also grows much Chenin Blanc, but irrigates it for large crops."
@@ -148,17 +148,17 @@
 - id: south-africa-q22
   level: L3
   topic: winemaking
-  stem: "What does \"estate wine\" guarantee in South Africa?"
-  answer: "Growing, making and bottling on one property"
-  distractors: ["A yield below the limit for the district", "At least a year of maturation in small oak barrels", "Vines that are at least 35 years old"]
-  explanation: "The term concerns where the work is done. Vine age is certified separately."
+  stem: "A Stellenbosch farm grows and ferments its own grapes, but sends the wine to a merchant for bottling. Which term is ruled out?"
+  answer: "Estate wine"
+  distractors: ["Wine of Origin", "Stellenbosch", "Coastal Region"]
+  explanation: "Estate wine must be grown, made and bottled on one property. A place of origin depends only on where the grapes grew."
 - id: south-africa-q23
   level: L3
   topic: principal-grapes
-  stem: "Besides cooling, what benefit does the Cape Doctor bring to Constantia's Sauvignon Blanc?"
-  answer: "Less fungal disease"
-  distractors: ["More even flowering", "Regular summer rain", "Protection from winter frost"]
-  explanation: "The wind dries the canopy. It can damage flowers, so it does not help fruit set."
+  stem: "The Cape Doctor blows hard through spring and summer in a Constantia vineyard. What should the grower expect?"
+  answer: "Less mildew, but some damaged shoots"
+  distractors: ["More mildew, but a more even flowering", "Riper grapes, but lower acidity", "More rain, but less risk of sunburn"]
+  explanation: "The wind dries the canopy, which limits fungal disease, but it can break shoots and harm flowers. It cools the vines, so acidity is kept."
 - id: south-africa-q24
   level: L3
   topic: regional-grapes

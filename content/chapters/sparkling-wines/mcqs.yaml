@@ -66,7 +66,7 @@
   topic: sparkling
   stem: "Which region is the home of Asti?"
   answer: "Piedmont"
-  distractors: ["Veneto", "Catalonia", "Tuscany"]
+  distractors: ["Veneto", "Lombardy", "Tuscany"]
   explanation: "Asti comes from Piedmont, in north-west Italy. The Veneto, in the north-east, makes Prosecco."
 - id: sparkling-wines-q11
   level: L2

@@ -72,7 +72,7 @@
   back: "Origin only"
 - id: usa-canada-c19
   level: L3
-  front: "What share of the grapes must come from an AVA named on a label?"
+  front: "Under US federal rules, what share of the grapes must come from an AVA named on a label?"
   back: "At least 85%"
 - id: usa-canada-c20
   level: L3

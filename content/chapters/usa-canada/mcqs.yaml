@@ -10,8 +10,8 @@
   topic: principal-grapes
   stem: "What makes Los Carneros suitable for Chardonnay and Pinot Noir?"
   answer: "Fog from the bay"
-  distractors: ["Very high altitude", "Heavy summer rain", "Wind from the desert"]
-  explanation: "Fog cools the vineyards and slows ripening. Californian summers are dry, so rain plays no part."
+  distractors: ["Its high altitude", "Heavy summer rain", "Cold mountain air"]
+  explanation: "Fog cools the vineyards and slows ripening. Los Carneros lies low beside the bay, so altitude plays no part."
 - id: usa-canada-q03
   level: L2
   topic: principal-grapes
@@ -85,10 +85,10 @@
 - id: usa-canada-q13
   level: L3
   topic: principal-grapes
-  stem: "What does the name of an AVA on a Cabernet Sauvignon guarantee?"
-  answer: "At least 85% of the grapes grew there"
-  distractors: ["The yield was below a limit set for the area", "The wine passed a regional tasting panel", "At least 95% of the grapes grew there"]
-  explanation: "An AVA controls origin only, with an 85% minimum. The 95% rule applies to a named vineyard."
+  stem: "A Californian Cabernet Sauvignon is 80% from the Oakville AVA and 20% from Rutherford. Which AVA may it carry?"
+  answer: "Napa Valley"
+  distractors: ["Oakville", "Rutherford", "Stags Leap District"]
+  explanation: "An AVA must supply at least 85% of the grapes, so Oakville falls short. Both areas lie inside the larger Napa Valley AVA."
 - id: usa-canada-q14
   level: L3
   topic: principal-grapes
@@ -155,9 +155,9 @@
 - id: usa-canada-q23
   level: L3
   topic: principal-grapes
-  stem: "Which Central Coast area is largely screened from the sea and ripens Cabernet Sauvignon?"
+  stem: "A Central Coast winery wants to buy ripe Cabernet Sauvignon and Zinfandel nearby. Which area is the best source?"
   answer: "Paso Robles"
-  distractors: ["Santa Maria Valley", "Sta. Rita Hills", "Anderson Valley"]
+  distractors: ["Santa Maria Valley", "Sta. Rita Hills", "Northern Monterey"]
   explanation: "The Santa Lucia range shelters much of Paso Robles. Santa Maria Valley is open to the ocean and grows Pinot Noir."
 - id: usa-canada-q24
   level: L3
@@ -170,7 +170,7 @@
   level: L3
   topic: principal-grapes
   stem: "What allows Merlot to ripen in the southern Okanagan Valley?"
-  answer: "Very long, hot summer days"
+  answer: "Very long, hot and sunny summer days"
   distractors: ["A long, mild maritime autumn", "A warm ocean current", "Warm, humid summer nights"]
   explanation: "At 49° north the season is short, but summer days are long. The valley lies inland in a rain shadow, far from maritime influence."
 - id: usa-canada-q26
@@ -190,10 +190,10 @@
 - id: usa-canada-q28
   level: L3
   topic: principal-grapes
-  stem: "Which feature keeps lake air circulating over Ontario's main Riesling vineyards?"
-  answer: "The Niagara Escarpment"
-  distractors: ["The Cascade Mountains", "The Petaluma Gap", "The Dundee Hills"]
-  explanation: "The escarpment turns air from Lake Ontario back over the vines. The Cascades are in the far west."
+  stem: "What keeps lake air circulating over Ontario's main Riesling vineyards?"
+  answer: "An escarpment behind the vines"
+  distractors: ["A gap in the coastal mountains", "A river delta to the east", "A hot inland desert"]
+  explanation: "The Niagara Escarpment turns air from Lake Ontario back over the vines. Gaps in the coastal hills are what cool California."
 - id: usa-canada-q29
   level: L3
   topic: principal-grapes
