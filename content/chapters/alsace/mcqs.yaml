@@ -3,8 +3,8 @@
   topic: principal-grapes
   stem: "What chiefly allows Riesling to ripen so fully in Alsace?"
   answer: "Shelter from the Vosges"
-  distractors: ["Warm currents off the coast", "Hot winds from the Mediterranean", "Irrigation from the Rhine"]
-  explanation: "The mountains hold back cloud and rain, giving a long, sunny season. Alsace is far from any sea, so currents play no part."
+  distractors: ["Mild air from the Atlantic", "Hot winds from the Mediterranean", "Light reflected from the Rhine"]
+  explanation: "The mountains hold back cloud and rain, giving a long, sunny season. The Rhine lies across the plain, too far from the slopes to help them."
 - id: alsace-q02
   level: L2
   topic: principal-grapes
@@ -64,10 +64,10 @@
 - id: alsace-q10
   level: L2
   topic: principal-grapes
-  stem: "Which classic French region normally labels Riesling and Pinot Gris by grape name?"
-  answer: "Alsace"
-  distractors: ["Burgundy", "Bordeaux", "Beaujolais"]
-  explanation: "Varietal labels are the custom in Alsace. Burgundy also makes single-grape wines, but from other varieties and under place names."
+  stem: "A shopper is choosing between several still Alsace whites. What on the label is normally the main guide to their flavours?"
+  answer: "The name of the grape"
+  distractors: ["The village's rank", "The time spent in cask", "The age of the vines"]
+  explanation: "Alsace normally names the grape, such as Riesling or Pinot Gris. Labelling by village alone is the custom in Burgundy."
 - id: alsace-q11
   level: L2
   topic: principal-grapes
@@ -136,7 +136,7 @@
   topic: regional-grapes
   stem: "Which name is used for an Alsace blend containing at least half noble grapes?"
   answer: "Gentil"
-  distractors: ["Edelzwicker", "Auxerrois", "Flûte"]
+  distractors: ["Edelzwicker", "Clairet", "Passe-tout-grains"]
   explanation: "Gentil sets that minimum. Edelzwicker may be any mixture of the region's white grapes."
 - id: alsace-q21
   level: L3

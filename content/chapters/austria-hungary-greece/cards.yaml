@@ -84,8 +84,8 @@
   back: "Smaragd"
 - id: austria-hungary-greece-c22
   level: L3
-  front: "Which two neighbours of the Wachau also excel with Grüner Veltliner and Riesling?"
-  back: "Kremstal and Kamptal"
+  front: "For which two grapes are Austria's Kremstal and Kamptal known?"
+  back: "Grüner Veltliner and Riesling"
 - id: austria-hungary-greece-c23
   level: L3
   front: "What does DAC promise on an Austrian label?"

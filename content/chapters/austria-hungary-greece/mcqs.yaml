@@ -10,7 +10,7 @@
   topic: regional-grapes
   stem: "A guest who loves Sauternes wants to try something similar. Which wine should you offer?"
   answer: "Tokaji Aszú"
-  distractors: ["Wachau Riesling", "Dry Furmint", "Naoussa"]
+  distractors: ["Wachau Riesling", "Dry Furmint", "Santorini Assyrtiko"]
   explanation: "Both are sweet wines made with noble rot. Dry Furmint shares the grape of Aszú, but not its sweetness."
 - id: austria-hungary-greece-q03
   level: L2
@@ -31,7 +31,7 @@
   topic: regional-grapes
   stem: "A dry Austrian white tastes of green apple, citrus and white pepper. Which grape is likeliest?"
   answer: "Grüner Veltliner"
-  distractors: ["Gewurztraminer", "Riesling", "Assyrtiko"]
+  distractors: ["Gewurztraminer", "Riesling", "Pinot Blanc"]
   explanation: "White pepper is the mark of Grüner Veltliner. Austrian Riesling is also dry and fresh, but is not peppery."
 - id: austria-hungary-greece-q06
   level: L2
@@ -45,15 +45,15 @@
   topic: principal-grapes
   stem: "Which Austrian region is famous for Riesling from terraces above the Danube?"
   answer: "Wachau"
-  distractors: ["Burgenland", "Tokaj", "Pfalz"]
-  explanation: "The Wachau's steep terraces catch the sun. Burgenland is also Austrian, but is better known for red and sweet wines."
+  distractors: ["Burgenland", "Rust", "Weinviertel"]
+  explanation: "The Wachau's steep terraces catch the sun. Burgenland is better known for red and sweet wines."
 - id: austria-hungary-greece-q08
   level: L2
   topic: regional-grapes
   stem: "A diner wants a dry Greek white with high acidity for grilled fish. Which fits?"
   answer: "Santorini"
-  distractors: ["Nemea", "Naoussa", "Tokaji"]
-  explanation: "Santorini's Assyrtiko stays sharp despite the heat. Nemea and Naoussa are Greek, but red."
+  distractors: ["Nemea", "Naoussa", "Rapsani"]
+  explanation: "Santorini's Assyrtiko stays sharp despite the heat. The other three are appellations for red wine."
 - id: austria-hungary-greece-q09
   level: L2
   topic: regional-grapes
@@ -64,10 +64,10 @@
 - id: austria-hungary-greece-q10
   level: L2
   topic: regional-grapes
-  stem: "A customer asks for a firm, tannic Greek red. Which is the best choice?"
-  answer: "Naoussa"
-  distractors: ["Nemea", "Santorini", "Zweigelt"]
-  explanation: "Naoussa is made from tannic Xinomavro. Nemea, from Agiorgitiko, is softer."
+  stem: "A customer finds Naoussa too sharp and asks for a smoother, fruitier Greek red. Which grape should you look for?"
+  answer: "Agiorgitiko"
+  distractors: ["Xinomavro", "Assyrtiko", "Moschofilero"]
+  explanation: "Agiorgitiko, the grape of Nemea, is softer and fruitier. Xinomavro is the grape of Naoussa itself, and the other two make white wine."
 - id: austria-hungary-greece-q11
   level: L2
   topic: regional-grapes
@@ -80,7 +80,7 @@
   topic: regional-grapes
   stem: "Which pair of black grapes is typical of Burgenland?"
   answer: "Blaufränkisch and Zweigelt"
-  distractors: ["Xinomavro and Agiorgitiko", "Nebbiolo and Barbera", "Grenache and Carignan"]
+  distractors: ["Xinomavro and Agiorgitiko", "Dornfelder and Trollinger", "Lagrein and Schiava"]
   explanation: "Both are Austrian specialities. Xinomavro and Agiorgitiko are the leading black grapes of Greece."
 - id: austria-hungary-greece-q13
   level: L3
@@ -113,17 +113,17 @@
 - id: austria-hungary-greece-q17
   level: L3
   topic: regional-grapes
-  stem: "An Austrian red has high acidity, firm tannin, sour cherry and pepper. Which grape is it?"
+  stem: "An Austrian red from a late-ripening grape has high acidity, firm tannin and peppery fruit. Which grape is likeliest?"
   answer: "Blaufränkisch"
-  distractors: ["Zweigelt", "Agiorgitiko", "Dornfelder"]
+  distractors: ["Zweigelt", "Sankt Laurent", "Pinot Noir"]
   explanation: "Blaufränkisch is the most structured of Austria's black grapes. Its offspring Zweigelt has softer tannin."
 - id: austria-hungary-greece-q18
   level: L3
   topic: regional-grapes
   stem: "Which thin-skinned grape is widely used for sweet wine around the Neusiedlersee?"
   answer: "Welschriesling"
-  distractors: ["Sankt Laurent", "Moschofilero", "Sauvignon Blanc"]
-  explanation: "Welschriesling takes noble rot easily and keeps its acidity. Sauvignon Blanc is the speciality of Steiermark, where it is dry."
+  distractors: ["Grüner Veltliner", "Riesling", "Sauvignon Blanc"]
+  explanation: "Welschriesling takes noble rot easily and keeps its acidity. Riesling is an unrelated grape, grown in Austria chiefly for dry wine near the Danube."
 - id: austria-hungary-greece-q19
   level: L3
   topic: regional-grapes
@@ -199,7 +199,7 @@
   topic: regional-grapes
   stem: "Why does ripe Kamptal Grüner Veltliner keep fresh acidity?"
   answer: "Cool northern air lowers night temperatures"
-  distractors: ["Warm Pannonian air speeds up ripening", "Sea breezes cool the afternoons", "Lake mists shade the vines all summer"]
+  distractors: ["Warm Pannonian air speeds up ripening", "Alpine altitude delays the harvest", "Lake mists shade the vines all summer"]
   explanation: "Cool nights slow the loss of acid. Pannonian warmth supplies the ripeness, not the freshness."
 - id: austria-hungary-greece-q30
   level: DIP

@@ -168,7 +168,7 @@
   back: "Pessac-Léognan"
 - id: bordeaux-c43
   level: L3
-  front: "Which appellation up the Dordogne makes red and dry white from Bordeaux's grapes?"
+  front: "Which large appellation just up the Dordogne from Bordeaux makes red and dry white from the same grapes?"
   back: "Bergerac"
 - id: bordeaux-c44
   level: L3

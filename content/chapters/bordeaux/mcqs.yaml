@@ -24,7 +24,7 @@
   topic: principal-grapes
   stem: "Why do Bordeaux's vintages differ so much from one another?"
   answer: "Atlantic rain is unpredictable"
-  distractors: ["Winter cold often kills the vines", "The vineyards lie at high altitude", "The permitted grapes change yearly"]
+  distractors: ["Winter cold often kills the vines", "The vineyards lie at high altitude", "The mistral is irregular"]
   explanation: "Rain may fall at any point in a maritime season. The same ocean keeps winters mild, so winter cold is seldom a danger."
 - id: bordeaux-q05
   level: L2
@@ -59,7 +59,7 @@
   topic: principal-grapes
   stem: "A Margaux estate finds its Cabernet Sauvignon rather austere. What would more Merlot bring to the blend?"
   answer: "Softer texture and plum fruit"
-  distractors: ["Firmer tannin and higher acidity", "Paler colour and peppery spice", "Sweetness and honey"]
+  distractors: ["Firmer tannin and higher acidity", "Paler colour and peppery spice", "Leafier aromas and a lighter body"]
   explanation: "Merlot rounds out Cabernet with supple, plummy fruit. Tannin and acidity are what the Cabernet already supplies."
 - id: bordeaux-q10
   level: L2
@@ -73,8 +73,8 @@
   topic: principal-grapes
   stem: "A cheap, unoaked white Bordeaux smells of grass and grapefruit. Which grape dominates?"
   answer: "Sauvignon Blanc"
-  distractors: ["Chardonnay", "Gewurztraminer", "Chenin Blanc"]
-  explanation: "Sauvignon Blanc gives Bordeaux's simple dry whites their grassy freshness. Chardonnay is the white grape of Burgundy and is not grassy."
+  distractors: ["Chardonnay", "Sémillon", "Chenin Blanc"]
+  explanation: "Sauvignon Blanc gives Bordeaux's simple dry whites their grassy freshness. Sémillon is grown there too, but adds body rather than aroma."
 - id: bordeaux-q12
   level: L2
   topic: principal-grapes
@@ -87,15 +87,15 @@
   topic: principal-grapes
   stem: "A Bordeaux grower plants Cabernet Sauvignon on cold, wet clay. What is the likely result in a cool year?"
   answer: "Herbaceous flavours and harsh tannin"
-  distractors: ["Jammy flavours and very high alcohol", "Ripe flavours and unusually low acidity", "Raisined flavours and soft tannin"]
-  explanation: "Cold soil delays a variety that is already late, so flavours and tannins stay green. Jam and raisin flavours come from too much heat."
+  distractors: ["Jammy flavours and very high alcohol", "Ripe flavours and unusually low acidity", "Concentrated fruit and soft tannin"]
+  explanation: "Cold soil delays a variety that is already late, so flavours and tannins stay green. It is earlier-ripening Merlot that gives soft, concentrated wine on clay."
 - id: bordeaux-q14
   level: L3
   topic: principal-grapes
   stem: "Heavy rain falls on the Médoc just before picking. Which response best protects quality?"
   answer: "Sorting the fruit"
-  distractors: ["Leaving more leaves round the bunches", "Pressing the skins harder", "Adding the second wine to the main blend"]
-  explanation: "Harvest rain brings rot, and sorting removes the affected berries. More leaves would keep the bunches wet for longer."
+  distractors: ["Macerating for longer", "Pressing the skins harder", "Using more new barrels"]
+  explanation: "Harvest rain brings rot, and sorting removes the affected berries. A longer maceration would only draw more mouldy flavour from them."
 - id: bordeaux-q15
   level: L3
   topic: principal-grapes
@@ -122,7 +122,7 @@
   topic: regional-grapes
   stem: "October in Sauternes stays damp and overcast all day. What is the main danger?"
   answer: "Grey rot"
-  distractors: ["Sunburn", "Poor fruit set", "Water stress"]
+  distractors: ["A lack of botrytis", "Poor fruit set", "Excess sugar"]
   explanation: "Without dry afternoons, botrytis spoils the grapes instead of concentrating them. Fruit set is harmed by wet weather too, but in early summer."
 - id: bordeaux-q19
   level: L3
@@ -171,8 +171,8 @@
   topic: principal-grapes
   stem: "A customer likes Saint-Émilion but wants to spend less. Which wine is closest in style?"
   answer: "Castillon Côtes de Bordeaux"
-  distractors: ["Sainte-Croix-du-Mont", "Bordeaux Clairet", "Côtes de Gascogne Blanc"]
-  explanation: "Castillon makes Merlot-based reds at modest prices. Clairet may use the same grapes but is a dark rosé, and Sainte-Croix-du-Mont is sweet white."
+  distractors: ["Pomerol", "Bordeaux Clairet", "Madiran"]
+  explanation: "Castillon makes Merlot-based reds at modest prices. Pomerol is similar in style but no cheaper, and Clairet is a dark rosé."
 - id: bordeaux-q26
   level: L3
   topic: principal-grapes
@@ -220,5 +220,5 @@
   topic: principal-grapes
   stem: "Why have Bordeaux growers been paid to pull out vines?"
   answer: "Demand for basic red has fallen"
-  distractors: ["Classed growths need the land", "Merlot has lost its permitted status", "The 1855 ranking limits the area"]
+  distractors: ["Classed growths need the land", "Phylloxera has overcome their rootstocks", "The appellation's boundary has been redrawn"]
   explanation: "French consumption has declined and competitors produce more cheaply, leaving a surplus. The classed growths are a small and largely separate market."

@@ -77,7 +77,7 @@
 - id: burgundy-c20
   level: L3
   front: "Why are the Côte d'Or's grands crus at mid-slope?"
-  back: "It has the best mix of sun, drainage and freedom from frost."
+  back: "It has the best sun and drainage, with less frost than the plain."
 - id: burgundy-c21
   level: L3
   front: "Why does the flat land below the Côte d'Or give simpler wine?"
@@ -188,7 +188,7 @@
   back: "Brouilly"
 - id: burgundy-c48
   level: L3
-  front: "Les Clos is a named site within which appellation?"
+  front: "Les Clos is one of seven named sites in which Burgundy appellation?"
   back: "Chablis Grand Cru"
 - id: burgundy-c49
   level: DIP

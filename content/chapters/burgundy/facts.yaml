@@ -30,7 +30,7 @@
   text: "Fleurie and Morgon are two of the ten crus, the top level of Beaujolais."
 - id: burgundy-f11
   level: L3
-  text: "The Côte d'Or's best vineyards lie at mid-slope, above the frost and deep soil of the plain and below the exposed hilltop."
+  text: "The Côte d'Or's best vineyards lie at mid-slope, above the deep soil of the frost-prone plain and below the exposed hilltop."
 - id: burgundy-f12
   level: L3
   text: "Chambertin is a grand cru. Gevrey-Chambertin is the village that borrowed its name."

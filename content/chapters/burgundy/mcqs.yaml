@@ -22,10 +22,10 @@
 - id: burgundy-q04
   level: L2
   topic: principal-grapes
-  stem: "A customer enjoys creamy, barrel-fermented Chardonnay. Which wine should you suggest?"
+  stem: "A customer enjoys creamy, barrel-fermented Chardonnay. Which wine is the safest suggestion?"
   answer: "Meursault"
-  distractors: ["Pommard", "Fleurie", "Pouilly-Fumé"]
-  explanation: "Meursault is fermented in oak and aged on its lees. Pouilly-Fumé sounds Burgundian but is a Loire Sauvignon Blanc."
+  distractors: ["Chablis", "Mâcon", "Pouilly-Fumé"]
+  explanation: "Meursault is fermented in oak and aged on its lees. Chablis and Mâcon are Chardonnay too, but are usually unoaked."
 - id: burgundy-q05
   level: L2
   topic: principal-grapes
@@ -66,7 +66,7 @@
   topic: principal-grapes
   stem: "You open a good fifteen-year-old Nuits-Saint-Georges. Which aromas show its age?"
   answer: "Mushroom and game"
-  distractors: ["Raspberry and red cherry", "Banana and sweets", "Lemon and peach"]
+  distractors: ["Raspberry and red cherry", "Banana and sweets", "Vanilla and toast"]
   explanation: "Earthy, gamey notes develop in bottle. Raspberry and cherry come from the grape and are strongest in youth."
 - id: burgundy-q11
   level: L2
@@ -169,10 +169,10 @@
 - id: burgundy-q25
   level: L3
   topic: regional-grapes
-  stem: "Which appellation may be sold as Nouveau?"
-  answer: "Beaujolais-Villages"
-  distractors: ["Moulin-à-Vent", "Côte de Brouilly", "Saint-Amour"]
-  explanation: "Within Beaujolais, only the basic and Villages wines may be released as Nouveau. The other three are crus, which may not."
+  stem: "Which wines of the Beaujolais region may be sold as Nouveau?"
+  answer: "Beaujolais and Beaujolais-Villages"
+  distractors: ["Basic Beaujolais alone", "Beaujolais-Villages and the crus", "Beaujolais and the lighter crus"]
+  explanation: "Both the basic and the Villages wines may be released as Nouveau. No cru may, however light its style."
 - id: burgundy-q26
   level: L3
   topic: regional-grapes
@@ -206,15 +206,15 @@
   topic: principal-grapes
   stem: "An importer declines a leading domaine's village wines in a weak year. What is the main commercial risk?"
   answer: "Losing its share of the grands crus"
-  distractors: ["Losing its licence to import Burgundy", "Paying a higher rate of duty", "Having to buy through a Bordeaux broker"]
-  explanation: "Allocations reward customers who take the range every year. They are private arrangements and have nothing to do with licences or duty."
+  distractors: ["Losing its licence to import Burgundy", "A fine from the growers' association", "Being barred from the region's auctions"]
+  explanation: "Allocations reward customers who take the range every year. They are private arrangements, and no official body enforces them."
 - id: burgundy-q31
   level: DIP
   topic: principal-grapes
   stem: "Which change did white Burgundy producers make in response to premature oxidation?"
   answer: "Adopting more consistent closures"
-  distractors: ["Abandoning sulfur dioxide at bottling", "Leaving more air in the bottle", "Storing bottles in warmer cellars"]
-  explanation: "Consistent closures limit how much oxygen reaches each bottle. Dropping sulfur dioxide would remove the wine's chief protection."
+  distractors: ["Cutting sulphur dioxide at bottling", "Stirring the lees more often", "Picking later, for lower acidity"]
+  explanation: "Consistent closures limit how much oxygen reaches each bottle. Stirring the lees lets oxygen in, and less sulphur dioxide would weaken the wine's protection."
 - id: burgundy-q32
   level: DIP
   topic: principal-grapes

@@ -136,7 +136,7 @@
   back: "Sagrantino"
 - id: central-southern-italy-c35
   level: L3
-  front: "Which white wine comes from volcanic hills south of Rome?"
+  front: "Which is the best-known white wine of the volcanic hills south of Rome?"
   back: "Frascati"
 - id: central-southern-italy-c36
   level: L3
@@ -193,7 +193,7 @@
 - id: central-southern-italy-c49
   level: DIP
   front: "Why were the first Super Tuscans sold as vino da tavola?"
-  back: "Their grapes or blends broke the appellation rules."
+  back: "No local appellation allowed their grapes or blends."
 - id: central-southern-italy-c50
   level: DIP
   front: "Why was Gran Selezione created?"

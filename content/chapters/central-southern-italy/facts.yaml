@@ -51,4 +51,4 @@
   text: "Sardinia's Cannonau is Grenache under another name."
 - id: central-southern-italy-f18
   level: DIP
-  text: "Some of Tuscany's costliest wines began in Italy's lowest legal category, because they broke the blending rules of their day."
+  text: "Some of Tuscany's costliest wines began in Italy's lowest legal category, because no appellation of their day admitted them."

@@ -43,10 +43,10 @@
 - id: central-southern-italy-q07
   level: L2
   topic: regional-grapes
-  stem: "A guest wants a rounded southern Italian white with peach and melon flavours. Which fits?"
+  stem: "A guest wants a rounded Italian white with peach and melon flavours. Which fits best?"
   answer: "Fiano di Avellino"
-  distractors: ["Verdicchio dei Castelli di Jesi", "Gavi", "Taurasi"]
-  explanation: "Fiano, from Campania, has body and stone fruit. Taurasi comes from the same region but is red."
+  distractors: ["Verdicchio dei Castelli di Jesi", "Gavi", "Pinot Grigio delle Venezie"]
+  explanation: "Fiano, from Campania, has body and stone fruit. Verdicchio is sharper, with lemon and fennel."
 - id: central-southern-italy-q08
   level: L2
   topic: regional-grapes
@@ -136,7 +136,7 @@
   topic: principal-grapes
   stem: "What chiefly moderates the heat for Cabernet Sauvignon in Bolgheri?"
   answer: "Breezes from the sea"
-  distractors: ["High altitude", "Alpine winds", "Morning lake fog"]
+  distractors: ["High altitude", "Frequent cloud", "Cold mountain air"]
   explanation: "Bolgheri lies low beside the sea. Altitude is the cooling influence inland, in Chianti Classico."
 - id: central-southern-italy-q21
   level: L3
@@ -183,10 +183,10 @@
 - id: central-southern-italy-q27
   level: L3
   topic: regional-grapes
-  stem: "Which Puglian appellation is based on Negroamaro?"
+  stem: "Which Italian red is based on Negroamaro?"
   answer: "Salice Salentino"
-  distractors: ["Primitivo di Manduria", "Conero", "Montefalco"]
-  explanation: "Salice Salentino is Negroamaro's best-known home. Nearby Manduria specialises in Primitivo."
+  distractors: ["Taurasi", "Conero", "Etna Rosso"]
+  explanation: "Salice Salentino, in Puglia, is Negroamaro's best-known home. Etna's grape has a similar name but is Nerello Mascalese."
 - id: central-southern-italy-q28
   level: L3
   topic: regional-grapes
@@ -213,7 +213,7 @@
   topic: regional-grapes
   stem: "What is Chianti Classico's chief difficulty in raising its prices?"
   answer: "Shoppers confuse it with cheaper Chianti"
-  distractors: ["Its rules forbid naming any smaller district", "It may not be sold outside the European Union", "Its wines must all be released within a year"]
+  distractors: ["Its rules forbid naming any smaller district", "Its rules still demand white grapes in the blend", "Its wines must all be released within a year"]
   explanation: "The shared word ties it to an inexpensive wine. Named districts have been introduced precisely to set it apart."
 - id: central-southern-italy-q32
   level: DIP

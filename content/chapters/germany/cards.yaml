@@ -85,7 +85,7 @@
 - id: germany-c22
   level: L3
   front: "How do top German estates keep sweetness in a Spätlese?"
-  back: "They stop the fermentation by chilling, sulfur dioxide and filtering."
+  back: "They stop the fermentation by chilling, sulphur dioxide and filtering."
 - id: germany-c23
   level: L3
   front: "What does feinherb suggest on a German label?"
@@ -113,7 +113,7 @@
 - id: germany-c29
   level: L3
   front: "What is a Grosslage?"
-  back: "A large collection of vineyards sold under one name"
+  back: "A large collection of vineyards under one name, now marked Region on labels"
 - id: germany-c30
   level: L3
   front: "What is the VDP?"
@@ -176,7 +176,7 @@
   back: "A steep red slope at Nierstein, famous for Riesling"
 - id: germany-c45
   level: L3
-  front: "Which German crossing gives deeply coloured, fruity reds?"
+  front: "Which is Germany's most planted black crossing, known for deeply coloured, fruity reds?"
   back: "Dornfelder"
 - id: germany-c46
   level: L3

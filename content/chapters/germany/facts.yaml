@@ -30,7 +30,7 @@
   text: "Halbtrocken on a German label means off-dry."
 - id: germany-f11
   level: L3
-  text: "A Grosses Gewächs is a dry wine from a top German vineyard, yet its label says only Qualitätswein."
+  text: "A Grosses Gewächs is a dry wine from a top German vineyard, yet it is sold as Qualitätswein, with no Prädikat."
 - id: germany-f12
   level: L3
   text: "The Mosel's dark slate stores the day's heat and returns it to the vines at night."

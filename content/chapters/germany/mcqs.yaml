@@ -15,7 +15,7 @@
 - id: germany-q03
   level: L2
   topic: principal-grapes
-  stem: "Which sequence runs from the least ripe grapes to the ripest?"
+  stem: "Which sequence of German label terms runs from the least ripe grapes to the ripest?"
   answer: "Kabinett, Spätlese, Auslese"
   distractors: ["Spätlese, Kabinett, Auslese", "Auslese, Spätlese, Kabinett", "Kabinett, Auslese, Spätlese"]
   explanation: "Kabinett is just ripe, Spätlese late-picked, and Auslese selected from extra-ripe bunches. Late picking alone ranks below that selection."
@@ -157,8 +157,8 @@
   topic: regional-grapes
   stem: "A German red is very deep in colour, fruity and inexpensive. Which grape is likeliest?"
   answer: "Dornfelder"
-  distractors: ["Spätburgunder", "Grauburgunder", "Rivaner"]
-  explanation: "Dornfelder gives deep colour even in a cool climate. Spätburgunder has thin skins and makes paler wine."
+  distractors: ["Spätburgunder", "Trollinger", "Portugieser"]
+  explanation: "Dornfelder gives deep colour even in a cool climate. The other three, including thin-skinned Spätburgunder, make much paler wine."
 - id: germany-q24
   level: L3
   topic: principal-grapes

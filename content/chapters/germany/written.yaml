@@ -42,14 +42,14 @@
       marks: 2
     - text: "Spätlese uses late-picked grapes, which give ripe peach flavours."
       marks: 1
-    - text: "Its fermentation is stopped by chilling, sulfur dioxide and filtration, leaving natural sugar and low alcohol."
+    - text: "Its fermentation is stopped by chilling, sulphur dioxide and filtration, leaving natural sugar and low alcohol."
       marks: 2
     - text: "The inexpensive wine uses high-yielding grapes such as Müller-Thurgau, so it is simple and lower in acidity."
       marks: 1
     - text: "It is fermented dry and sweetened with Süssreserve, which gives consistent sweetness cheaply."
       marks: 2
   modelAnswer: >-
-    A Grosses Gewächs comes from very ripe grapes on a top site, so it has enough concentration to balance Riesling's acidity without sugar. It is fermented to dryness and has the most alcohol and body of the three. The Spätlese is made from late-picked grapes with ripe peach flavours. The producer stops its fermentation by chilling, adding sulfur dioxide and filtering, which leaves natural grape sugar and low alcohol. The inexpensive wine comes from heavy crops of grapes such as Müller-Thurgau, so it is simple and softer in acidity. It is fermented dry and then sweetened with Süssreserve, a cheap way to reach the same sweetness in every batch.
+    A Grosses Gewächs comes from very ripe grapes on a top site, so it has enough concentration to balance Riesling's acidity without sugar. It is fermented to dryness and has the most alcohol and body of the three. The Spätlese is made from late-picked grapes with ripe peach flavours. The producer stops its fermentation by chilling, adding sulphur dioxide and filtering, which leaves natural grape sugar and low alcohol. The inexpensive wine comes from heavy crops of grapes such as Müller-Thurgau, so it is simple and softer in acidity. It is fermented dry and then sweetened with Süssreserve, a cheap way to reach the same sweetness in every batch.
 - id: germany-w04
   level: DIP
   prompt: "Assess the effects of Germany's 1971 wine law and the attempts to reform it."

@@ -96,8 +96,8 @@
   back: "Pinot Noir"
 - id: loire-c25
   level: L3
-  front: "Name three cheaper neighbours of Sancerre that make Sauvignon Blanc."
-  back: "Menetou-Salon, Quincy and Reuilly"
+  front: "Why do Menetou-Salon, Quincy and Reuilly usually cost less than Sancerre?"
+  back: "Their Sauvignon Blanc is similar, but their names are less well known."
 - id: loire-c26
   level: L3
   front: "Why do Vouvray growers pick in several passes?"

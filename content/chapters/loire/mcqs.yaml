@@ -59,7 +59,7 @@
   topic: regional-grapes
   stem: "An oyster bar wants a light, dry, fairly neutral white from the Loire. Which fits?"
   answer: "Muscadet"
-  distractors: ["Vouvray demi-sec", "Pouilly-Fumé", "Meursault"]
+  distractors: ["Vouvray demi-sec", "Pouilly-Fumé", "Coteaux du Layon"]
   explanation: "Muscadet is the coast's traditional shellfish wine. Pouilly-Fumé is dry too, but distinctly aromatic."
 - id: loire-q10
   level: L2
@@ -113,7 +113,7 @@
 - id: loire-q17
   level: L3
   topic: regional-grapes
-  stem: "A Muscadet producer wants more texture without adding oak flavour or sweetness. What is the traditional method?"
+  stem: "A producer of Muscadet Sèvre et Maine wants more texture without adding oak flavour or sweetness. What is the traditional method?"
   answer: "Keeping the wine on its lees over winter"
   distractors: ["Fermenting the juice on its skins", "Blending in some Chenin Blanc", "Drying the grapes before pressing"]
   explanation: "Lees contact rounds out a light, neutral wine and keeps it fresh. Skin fermentation would add tannin and is not the local tradition."
@@ -199,7 +199,7 @@
   topic: principal-grapes
   stem: "Which hazard most often causes large crop losses in Loire Sauvignon Blanc?"
   answer: "Spring frost"
-  distractors: ["Summer drought", "Winter freeze", "Smoke from wildfires"]
+  distractors: ["Summer drought", "Winter freeze", "Sunburn"]
   explanation: "One cold April night can kill the young shoots. Winters inland are cold, but rarely enough to kill dormant vines."
 - id: loire-q30
   level: DIP

@@ -64,8 +64,8 @@
   back: "Tar, leather and mushroom"
 - id: northern-italy-c17
   level: L2
-  front: "Which sweet white wine is made from dried Garganega in the Veneto?"
-  back: "Recioto di Soave"
+  front: "What is Recioto di Soave?"
+  back: "A sweet white wine from dried Garganega"
 - id: northern-italy-c18
   level: L3
   front: "Why is Nebbiolo given the south-facing slopes of the Langhe?"

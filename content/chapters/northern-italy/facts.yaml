@@ -42,7 +42,7 @@
   text: "Grapes for Amarone lose about a third of their weight before they are crushed."
 - id: northern-italy-f15
   level: L3
-  text: "Piedmont's two everyday reds are opposites: Barbera is high in acid and low in tannin, and Dolcetto the reverse."
+  text: "Piedmont's two everyday reds differ in structure: Barbera has more acidity, and Dolcetto more tannin."
 - id: northern-italy-f16
   level: L3
   text: "Warm days and cold Alpine nights make Alto Adige's whites both ripe and fresh."

@@ -8,10 +8,10 @@
 - id: northern-italy-q02
   level: L2
   topic: regional-grapes
-  stem: "An Italian red is pale, with high tannin, high acidity and aromas of rose and cherry. What is it likely to be?"
+  stem: "A collector wants a Piedmont wine to keep for twenty years. Which is the best choice?"
   answer: "Barolo"
-  distractors: ["Valpolicella", "Amarone", "Barbera d'Asti"]
-  explanation: "Pale colour with powerful tannin points to Nebbiolo. Valpolicella is also pale and fresh, but low in tannin."
+  distractors: ["Gavi", "Dolcetto d'Alba", "Barbera d'Asti"]
+  explanation: "Barolo has the tannin, acidity and concentration to develop for decades. Barbera d'Asti shares the acidity, but has much less tannin and is usually drunk younger."
 - id: northern-italy-q03
   level: L2
   topic: regional-grapes
@@ -80,7 +80,7 @@
   topic: principal-grapes
   stem: "Why is most Veneto Pinot Grigio inexpensive?"
   answer: "Fertile, flat land gives large crops"
-  distractors: ["Dried grapes give more juice", "Steep terraces need little labour", "Old barrels cost less than new ones"]
+  distractors: ["It is blended from several vintages", "It is made from the last pressings", "Old barrels cost less than new ones"]
   explanation: "High yields on the plain spread costs over many bottles. The wine is made in steel, so barrels play no part."
 - id: northern-italy-q13
   level: L3
@@ -143,8 +143,8 @@
   topic: regional-grapes
   stem: "Warm, humid weather sets in while grapes are drying for Amarone. What is the chief danger?"
   answer: "Grey rot"
-  distractors: ["Loss of sugar", "Sunburn", "Excess tannin"]
-  explanation: "Damp air lets mould spread through the loft, so ventilation is vital. The grapes are indoors and safe from the sun."
+  distractors: ["Loss of sugar", "Drying too fast", "Excess tannin"]
+  explanation: "Damp air lets mould spread through the loft, so ventilation is vital. Humidity slows drying rather than hastening it."
 - id: northern-italy-q22
   level: L3
   topic: regional-grapes
@@ -162,16 +162,16 @@
 - id: northern-italy-q24
   level: L3
   topic: principal-grapes
-  stem: "Which appellation is most likely to give a concentrated, premium Pinot Grigio?"
-  answer: "Collio"
-  distractors: ["Friuli Grave", "Delle Venezie", "Bardolino"]
-  explanation: "Collio is a hill zone with low yields. Friuli Grave is in the same region but on the plain."
+  stem: "A supermarket wants a large volume of simple, inexpensive Pinot Grigio. Which appellation is the likeliest source?"
+  answer: "Friuli Grave"
+  distractors: ["Collio", "Colli Orientali", "Alto Adige"]
+  explanation: "Friuli Grave lies on the plain, where crops are large. Collio and Colli Orientali are in the same region, but are hill zones with lower yields and higher prices."
 - id: northern-italy-q25
   level: L3
   topic: regional-grapes
   stem: "A customer wants a dark, tannic red from Alto Adige. Which grape should you look for?"
   answer: "Lagrein"
-  distractors: ["Schiava", "Corvina", "Friulano"]
+  distractors: ["Schiava", "Corvina", "Pinot Nero"]
   explanation: "Lagrein is the region's deeply coloured speciality. Schiava grows beside it but gives pale, light wine."
 - id: northern-italy-q26
   level: L3
@@ -204,10 +204,10 @@
 - id: northern-italy-q30
   level: DIP
   topic: regional-grapes
-  stem: "A Valpolicella producer makes 10,000 litres of Amarone and no Recioto. How much Ripasso may it make from those skins?"
-  answer: "20,000 litres"
-  distractors: ["5,000 litres", "10,000 litres", "50,000 litres"]
-  explanation: "Ripasso is limited to twice the volume of the dried-grape wine, not an equal amount. The cap stops skins being stretched too far."
+  stem: "A Valpolicella producer has plenty of basic wine and wants to make more Ripasso. What sets the legal limit?"
+  answer: "Its output of Amarone and Recioto"
+  distractors: ["Its area of Classico vineyards", "Its capacity in oak casks", "The age of its Corvina vines"]
+  explanation: "The volume of Ripasso is tied to that of the dried-grape wines whose skins it uses. It may come from anywhere in Valpolicella, not only the Classico zone."
 - id: northern-italy-q31
   level: DIP
   topic: regional-grapes

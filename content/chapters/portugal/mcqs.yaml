@@ -31,8 +31,8 @@
   topic: regional-grapes
   stem: "Which grape gives Douro reds deep colour, firm tannin and a scent of violets?"
   answer: "Touriga Nacional"
-  distractors: ["Cabernet Sauvignon", "Garnacha Tinta", "Alvarinho"]
-  explanation: "Touriga Nacional is the valley's most admired grape. Cabernet Sauvignon is also dark and tannic, but the Douro relies on native varieties."
+  distractors: ["Tinta Roriz", "Castelão", "Baga"]
+  explanation: "Touriga Nacional is the valley's most admired grape. Tinta Roriz is often blended with it, but is not known for a floral scent."
 - id: portugal-q06
   level: L2
   topic: regional-grapes
@@ -64,10 +64,10 @@
 - id: portugal-q10
   level: L2
   topic: regional-grapes
-  stem: "What most raises the cost of growing grapes for Douro reds?"
-  answer: "Hand work on steep slopes"
-  distractors: ["Spraying against summer rain", "Burying the vines each winter", "Draining the flat valley floor"]
-  explanation: "The slopes are too steep for most machines. Frequent rain is a problem on the coast, not in the dry Douro."
+  stem: "A customer wants a full-bodied Portuguese red with firm tannins, to keep for some years. Which region is the safest choice?"
+  answer: "Douro"
+  distractors: ["Alentejo", "Vinho Verde", "Lisboa"]
+  explanation: "Douro reds are concentrated and high in tannin. Most from the Alentejo are as full, but softer and ready when sold."
 - id: portugal-q11
   level: L2
   topic: regional-grapes
@@ -94,7 +94,7 @@
   topic: regional-grapes
   stem: "A dry Vinho Verde has 13% alcohol and ripe peach flavours. What is it most likely to be?"
   answer: "Alvarinho from Monção e Melgaço"
-  distractors: ["Loureiro from the Atlantic coast", "Antão Vaz from Portalegre", "Bical from Bairrada"]
+  distractors: ["Loureiro from the Atlantic coast", "Arinto from a coastal pergola", "A blend from a large brand"]
   explanation: "Sheltered Monção e Melgaço ripens Alvarinho fully. Coastal Loureiro is also Vinho Verde, but is lighter and more floral."
 - id: portugal-q15
   level: L3
@@ -150,8 +150,8 @@
   topic: regional-grapes
   stem: "A tank of Antão Vaz has tropical fruit but tastes flat. Which blending partner is the usual remedy?"
   answer: "Arinto"
-  distractors: ["Aragonez", "Alfrocheiro", "Jaen"]
-  explanation: "Arinto keeps high acidity and freshens the blend. Aragonez is also grown in the Alentejo, but is a black grape."
+  distractors: ["Fernão Pires", "Trajadura", "Viognier"]
+  explanation: "Arinto keeps high acidity and freshens the blend. Fernão Pires would add scent, but is itself fairly low in acid."
 - id: portugal-q23
   level: L3
   topic: regional-grapes

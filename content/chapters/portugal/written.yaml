@@ -64,7 +64,7 @@
     fruit and full body. Poor schist soils and little water keep yields low, which concentrates colour, flavour and
     tannin. To avoid overripeness, producers include fruit from cooler high or north-facing sites. Dão is ringed by
     mountains that keep out both ocean weather and the worst inland heat, so ripening is steady. Many vineyards lie at
-    400 to 500 m, where cool nights slow ripening and preserve acidity. Although both regions grow Touriga Nacional
+    400 to 500 metres, where cool nights slow ripening and preserve acidity. Although both regions grow Touriga Nacional
     and Tinta Roriz, Dão's wines are lighter and fresher, with red fruit, floral scents and finer tannins.
 - id: portugal-w04
   level: DIP

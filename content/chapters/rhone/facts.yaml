@@ -51,4 +51,4 @@
   text: "Château-Grillet is both a single estate and a whole appellation, surrounded by Condrieu."
 - id: rhone-f18
   level: DIP
-  text: "Condrieu nearly vanished. By the 1960s its terraces paid so poorly that only about ten hectares were left."
+  text: "Condrieu nearly vanished. By the 1960s its terraces paid so poorly that fewer than fifteen hectares were left."

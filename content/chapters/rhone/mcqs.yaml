@@ -10,8 +10,8 @@
   topic: principal-grapes
   stem: "A customer admires Hermitage but wants a similar, cheaper wine. Which is closest?"
   answer: "Crozes-Hermitage"
-  distractors: ["Côte-Rôtie", "Condrieu", "Beaujolais"]
-  explanation: "Crozes-Hermitage is Syrah from the flatter land around the hill. Côte-Rôtie uses the same grape but is just as costly as Hermitage."
+  distractors: ["Côte-Rôtie", "Condrieu", "Côtes du Rhône"]
+  explanation: "Crozes-Hermitage is Syrah from the flatter land around the hill. Côte-Rôtie is just as costly as Hermitage, and most Côtes du Rhône is led by Grenache."
 - id: rhone-q03
   level: L2
   topic: principal-grapes
@@ -57,10 +57,10 @@
 - id: rhone-q09
   level: L2
   topic: regional-grapes
-  stem: "A diner asks for a full, aromatic Rhône white that tastes of apricot. Which should you serve?"
+  stem: "A diner asks for a full, aromatic French white that tastes of apricot and blossom. Which should you serve?"
   answer: "Condrieu"
-  distractors: ["Côte-Rôtie", "Pouilly-Fumé", "Puligny-Montrachet"]
-  explanation: "Condrieu is made from Viognier. Côte-Rôtie may contain a little of that grape, but is red."
+  distractors: ["Petit Chablis", "Pouilly-Fumé", "Puligny-Montrachet"]
+  explanation: "Condrieu is made from Viognier. Pouilly-Fumé is aromatic too, but is lighter and tastes of green fruit."
 - id: rhone-q10
   level: L2
   topic: regional-grapes

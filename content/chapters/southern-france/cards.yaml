@@ -120,8 +120,8 @@
   back: "Cool fruit oxidises more slowly and needs less chilling."
 - id: southern-france-c31
   level: L3
-  front: "Which regional appellation can be used in both the Languedoc and Roussillon?"
-  back: "Languedoc"
+  front: "Which neighbouring region may also sell wine under the appellation Languedoc?"
+  back: "Roussillon"
 - id: southern-france-c32
   level: L3
   front: "On what rock does Faugères grow?"
@@ -188,8 +188,8 @@
   back: "Côtes de Provence"
 - id: southern-france-c48
   level: L3
-  front: "What is the main climatic hazard in the Languedoc and Roussillon?"
-  back: "Drought"
+  front: "Why do many newer Languedoc vineyards have drip irrigation?"
+  back: "To keep yields steady in dry years"
 - id: southern-france-c49
   level: DIP
   front: "Why did the Languedoc develop a lasting wine surplus?"

@@ -45,7 +45,7 @@
   topic: regional-grapes
   stem: "Which southern French wine would best replace Muscadet on a seafood menu?"
   answer: "Picpoul de Pinet"
-  distractors: ["Pays d'Oc Viognier", "Fitou", "Oaked Pays d'Oc Chardonnay"]
+  distractors: ["Pays d'Oc Viognier", "White Limoux", "Oaked Pays d'Oc Chardonnay"]
   explanation: "Picpoul is light, crisp and unoaked. Viognier is soft, full and strongly scented."
 - id: southern-france-q08
   level: L2
@@ -73,7 +73,7 @@
   topic: principal-grapes
   stem: "From which regions may a Pays d'Oc Chardonnay come?"
   answer: "The Languedoc and Roussillon"
-  distractors: ["Provence and Corsica", "Bordeaux and Gascony", "Burgundy and Beaujolais"]
+  distractors: ["The Languedoc and Provence", "Roussillon and Gascony", "Provence and Corsica"]
   explanation: "The IGP covers the Mediterranean coast west of the Rhône. Provence lies east of the river and is outside it."
 - id: southern-france-q12
   level: L2
@@ -85,10 +85,10 @@
 - id: southern-france-q13
   level: L3
   topic: regional-grapes
-  stem: "A customer wants a tannic Provence red to cellar. Which appellation should you suggest?"
+  stem: "A customer wants a tannic Provence red to cellar. Which appellation is best known for that style?"
   answer: "Bandol"
-  distractors: ["Collioure", "Faugères", "Minervois"]
-  explanation: "Bandol is built on Mourvèdre and needs years in bottle. Collioure is also a powerful coastal red, but comes from Roussillon."
+  distractors: ["Côtes de Provence", "Coteaux d'Aix-en-Provence", "Collioure"]
+  explanation: "Bandol is built on Mourvèdre and needs years in bottle. Côtes de Provence is known for rosé, and Collioure is in Roussillon."
 - id: southern-france-q14
   level: L3
   topic: principal-grapes
@@ -122,7 +122,7 @@
   topic: principal-grapes
   stem: "Why does Syrah do especially well in Pic Saint-Loup?"
   answer: "Cooler foothills preserve its perfume"
-  distractors: ["Extreme heat raises its sugar levels", "Sea mists encourage noble rot", "Fertile soil increases its yield"]
+  distractors: ["Extreme heat raises its sugar levels", "A nearby lagoon keeps the nights mild", "Fertile soil increases its yield"]
   explanation: "Syrah turns jammy in the hottest sites, and this is one of the Languedoc's cooler areas. Great heat suits Mourvèdre better."
 - id: southern-france-q19
   level: L3
@@ -192,8 +192,8 @@
   topic: regional-grapes
   stem: "Which weather event most threatens a late harvest in the Languedoc?"
   answer: "A violent rainstorm"
-  distractors: ["An early fall of snow", "Weeks of freezing fog", "A hard frost"]
-  explanation: "The region's rain comes mainly in autumn and winter, sometimes as floods. Severe cold is rare beside the Mediterranean at that season."
+  distractors: ["A spell of north wind", "Weeks of steady drizzle", "A hard frost"]
+  explanation: "The region's rain comes mainly in autumn and winter, in downpours rather than drizzle. A north wind helps at that season by drying the bunches."
 - id: southern-france-q29
   level: L3
   topic: regional-grapes

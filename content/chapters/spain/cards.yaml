@@ -8,8 +8,8 @@
   back: "Albariño"
 - id: spain-c03
   level: L2
-  front: "List Spain's four ageing terms from youngest to oldest."
-  back: "Joven, Crianza, Reserva, Gran Reserva"
+  front: "Which three Spanish ageing terms follow Joven, from youngest to oldest?"
+  back: "Crianza, Reserva, Gran Reserva"
 - id: spain-c04
   level: L2
   front: "What is the Meseta?"

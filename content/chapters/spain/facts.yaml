@@ -1,6 +1,6 @@
 - id: spain-f01
   level: L2
-  text: "Spain's ageing terms climb in four steps: Joven, Crianza, Reserva and Gran Reserva."
+  text: "Beyond young Joven wine, Spain's legal ageing terms climb in three steps: Crianza, Reserva and Gran Reserva."
 - id: spain-f02
   level: L2
   text: "The vanilla and coconut of traditional Rioja come from American oak."

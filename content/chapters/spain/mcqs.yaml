@@ -38,7 +38,7 @@
   topic: regional-grapes
   stem: "Which grape is the mainstay of red Priorat?"
   answer: "Garnacha"
-  distractors: ["Tempranillo", "Monastrell", "Sangiovese"]
+  distractors: ["Tempranillo", "Monastrell", "Mencía"]
   explanation: "Old Garnacha vines give Priorat its power. Tempranillo leads in Rioja and Ribera del Duero."
 - id: spain-q07
   level: L2
@@ -57,10 +57,10 @@
 - id: spain-q09
   level: L2
   topic: regional-grapes
-  stem: "What will you find in a bottle labelled Navarra Rosado?"
-  answer: "A dry, fruity rosé"
-  distractors: ["A sweet, fortified red", "A crisp, light white", "An oak-aged red"]
-  explanation: "Rosado means rosé, and Navarra's is usually dry and made from Garnacha. An oak-aged red would be marked Crianza or Reserva."
+  stem: "A bar wants a dry, fruity Spanish rosado made from Garnacha. Which region is best known for it?"
+  answer: "Navarra"
+  distractors: ["Rías Baixas", "Ribera del Duero", "Priorat"]
+  explanation: "Garnacha rosé is Navarra's speciality. Priorat grows the same grape, but for powerful, expensive reds."
 - id: spain-q10
   level: L2
   topic: principal-grapes
@@ -73,7 +73,7 @@
   topic: regional-grapes
   stem: "Why does a Rioja producer choose its most concentrated wine for Gran Reserva?"
   answer: "A lighter wine would fade with long ageing"
-  distractors: ["The wine must be sold while still young", "The wine is not allowed any time in oak", "A lighter wine would become too tannic"]
+  distractors: ["The term demands higher alcohol", "Concentrated wine needs less time in oak", "A lighter wine would become too tannic"]
   explanation: "Only concentrated fruit lasts through years in barrel and bottle. Ageing softens tannin rather than increasing it."
 - id: spain-q12
   level: L2
@@ -101,14 +101,14 @@
   topic: regional-grapes
   stem: "A Rioja bodega needs ripe Garnacha for its blend. Where is it most likely to buy?"
   answer: "Rioja Oriental"
-  distractors: ["Rioja Alavesa", "Rioja Alta", "Rías Baixas"]
-  explanation: "The eastern zone is the hottest and driest. The two western zones are cooler and favour Tempranillo."
+  distractors: ["Rioja Alavesa", "Rioja Alta", "Campo de Borja"]
+  explanation: "The eastern zone is Rioja's hottest and driest. Campo de Borja grows Garnacha too, but lies outside the appellation."
 - id: spain-q16
   level: L3
   topic: regional-grapes
   stem: "In a hot year a Rioja blend lacks acidity and perfume. Which grape would help most?"
   answer: "Graciano"
-  distractors: ["Garnacha", "Airén", "Tempranillo"]
+  distractors: ["Garnacha", "Monastrell", "Tempranillo"]
   explanation: "Graciano keeps its acid and is strongly scented. Garnacha would add alcohol and body instead."
 - id: spain-q17
   level: L3
@@ -120,9 +120,9 @@
 - id: spain-q18
   level: L3
   topic: regional-grapes
-  stem: "A customer likes Priorat but wants to spend less. Which neighbour should you suggest?"
+  stem: "A customer likes Priorat but wants a similar blend for less. Which appellation should you suggest?"
   answer: "Montsant"
-  distractors: ["Bierzo", "Rueda", "Valdepeñas"]
+  distractors: ["Bierzo", "Toro", "Valdepeñas"]
   explanation: "Montsant surrounds Priorat and uses the same grapes. Bierzo has slate too, but lies far to the west and grows Mencía."
 - id: spain-q19
   level: L3
@@ -136,8 +136,8 @@
   topic: regional-grapes
   stem: "A grower in hot, arid Jumilla wants a black grape suited to the site. Which is best?"
   answer: "Monastrell"
-  distractors: ["Mencía", "Pinot Noir", "Merlot"]
-  explanation: "Monastrell needs great heat and copes with dry ground. Mencía belongs to the cooler north-west."
+  distractors: ["Mencía", "Tempranillo", "Merlot"]
+  explanation: "Monastrell needs great heat and copes with dry ground. Tempranillo ripens early and loses its acidity in such heat."
 - id: spain-q21
   level: L3
   topic: regional-grapes
@@ -150,7 +150,7 @@
   topic: regional-grapes
   stem: "Why do Rueda's winemakers protect Verdejo juice from air?"
   answer: "It oxidises easily and loses its fruit"
-  distractors: ["It would otherwise extract too much tannin", "It has too little sugar to ferment", "It must develop under a film of yeast"]
+  distractors: ["It would otherwise become too tannic", "It has too little sugar to ferment", "Air would raise its acidity too far"]
   explanation: "Careful handling keeps its melon and fennel aromas. Tannin comes from skins, not from air."
 - id: spain-q23
   level: L3
@@ -178,7 +178,7 @@
   topic: regional-grapes
   stem: "Which Duero appellation is known mainly for white wine?"
   answer: "Rueda"
-  distractors: ["Toro", "Ribera del Duero", "Calatayud"]
+  distractors: ["Toro", "Ribera del Duero", "Cigales"]
   explanation: "Rueda grows Verdejo and Sauvignon Blanc. Its neighbours Toro and Ribera del Duero are known for Tempranillo."
 - id: spain-q27
   level: L3
