@@ -1,6 +1,5 @@
 import { ApiError } from '@coach/core/api';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
 import Fastify from 'fastify';
@@ -25,7 +24,7 @@ import { createBackgroundTasks } from './http/background-tasks';
 import { addConnectionDraining } from './http/connection-draining';
 import type { App } from './http/define-route';
 import { sendJsonError } from './http/errors';
-import { LOG_SERIALIZERS } from './http/logging';
+import { LOG_SERIALIZERS, SingleLineLogController } from './http/logging';
 import { createRateLimits } from './http/rate-limits';
 import { addPageRoutes } from './pages/routes';
 
@@ -67,6 +66,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   const { config, logStream } = options;
   const app = Fastify({
     logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
+    logController: new SingleLineLogController(),
     trustProxy: config.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
@@ -83,10 +83,6 @@ export async function buildApp(options: AppOptions): Promise<App> {
     throw new ApiError('not_found');
   });
 
-  // The TLS proxy redirects to HTTPS; upgrading requests here would break the forms on loopback.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   await app.register(cors, {
     origin: config.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PATCH'],
@@ -102,7 +98,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
     transform: jsonSchemaTransform,
   });
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
     done();
   });
   addConnectionDraining(app);

@@ -1,16 +1,16 @@
-import { ApiError } from '@coach/core/api';
+import { ApiError, type User } from '@coach/core/api';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../database/connection';
 import { sessions, tokenPairs, users } from '../database/schema';
 import { NOW } from '../database/time';
 import { computeSha256 } from '../secrets';
-import type { UserRow } from './users';
+import { USER_AS_JSON } from './users';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set only on routes whose contract has `requiresAuth`. */
-    user: UserRow;
+    user: User;
   }
 }
 
@@ -20,7 +20,10 @@ declare module 'fastify' {
  */
 export function addAuthentication(app: FastifyInstance, database: Database): void {
   const userByTokenQuery = database
-    .select({ user: users, isExpired: lte(tokenPairs.accessTokenExpiresAt, NOW).mapWith(Boolean) })
+    .select({
+      user: USER_AS_JSON,
+      isExpired: lte(tokenPairs.accessTokenExpiresAt, NOW).mapWith(Boolean),
+    })
     .from(tokenPairs)
     .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
     .innerJoin(users, eq(users.id, sessions.userId))

@@ -79,7 +79,7 @@ export function addAccountRoutes(app: App, context: Context): void {
 
   app.route({
     ...defineRoute(API_ROUTES.getProfile),
-    handler: ({ user }) => serializeUser(user),
+    handler: ({ user }) => user,
   });
 
   app.route({

@@ -1,5 +1,5 @@
-import type { User } from '@coach/core/api';
-import { eq } from 'drizzle-orm';
+import { userSchema, type User } from '@coach/core/api';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { users } from '../database/schema';
 
@@ -12,6 +12,18 @@ export function serializeUser({ passwordHash, ...user }: UserRow): User {
     createdAt: user.createdAt.toISOString(),
   };
 }
+
+const userJsonEntries = userSchema.keyof().options.map((key) => sql`${key}, ${users[key]}`);
+
+/** Selects a `User` as one JSON column, because pg's cost for each column dominates a small query. */
+export const USER_AS_JSON = sql`json_build_object(${sql.join(userJsonEntries, sql`, `)})`
+  .inlineParams()
+  .mapWith((user: User): User => ({
+    ...user,
+    // PostgreSQL writes an offset where the contract has "Z".
+    aiConsentAt: user.aiConsentAt && new Date(user.aiConsentAt).toISOString(),
+    createdAt: new Date(user.createdAt).toISOString(),
+  }));
 
 export async function findUserByEmail(
   database: Queryable,

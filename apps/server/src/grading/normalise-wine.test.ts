@@ -1,4 +1,4 @@
-import type { WineReveal } from '@coach/core/wine';
+import { referenceKey, type WineReveal } from '@coach/core/wine';
 import { expect, test } from 'vitest';
 import { normaliseWine } from './normalise-wine';
 
@@ -47,4 +47,13 @@ test('keeps the first grape of a blend without shares, and sorts the rest', () =
 
 test('keeps a name in another script', () => {
   expect(normaliseWine({ ...WINE, producer: 'ぶどう園' }).producer).toBe('ぶどう園');
+});
+
+test.each<Partial<WineReveal>>([
+  { grapes: ['White Zinfandel'], country: 'USA', region: 'California' },
+  { grapes: [], country: 'Portugal', region: 'Moscatel de Setúbal' },
+  { grapes: [], country: 'France', region: 'Chablis Grand Cru' },
+])('%j keeps its reference style', (change) => {
+  const wine = { ...WINE, ...change };
+  expect(referenceKey(normaliseWine(wine), 2027)!.style).toBe(referenceKey(wine, 2027)!.style);
 });

@@ -1,8 +1,10 @@
 import {
   findCountry,
+  findGrape,
   findPlace,
   normaliseName,
   parseBlend,
+  type BlendComponent,
   type WineReveal,
 } from '@coach/core/wine';
 
@@ -19,23 +21,30 @@ function foldText(text: string | null | undefined): string {
     .trim();
 }
 
+function normaliseGrapeName({ name, grape }: BlendComponent): string {
+  const text = foldText(name);
+  // "White Zinfandel" names a style as well as a grape.
+  const namesStyle = grape?.colour === 'black' && text.startsWith('white ');
+  return grape && !namesStyle ? grape.name : text;
+}
+
 /** Orders by share, then by name. Without shares the first grape stays first: it leads the blend. */
 function normaliseGrapes(entries: string[]): string[] {
   return parseBlend(entries)
-    .map(({ name, grape, share }, index) => ({
-      name: grape?.name ?? foldText(name),
-      share,
-      weight: share ?? (index === 0 ? 100 : 0),
+    .map((component, index) => ({
+      name: normaliseGrapeName(component),
+      share: component.share,
+      weight: component.share ?? (index === 0 ? 100 : 0),
     }))
     .sort((a, b) => b.weight - a.weight || a.name.localeCompare(b.name, 'en'))
     .map(({ name, share }) => (share === undefined || share === 100 ? name : `${name} ${share}%`));
 }
 
-/** Only a whole place name is replaced, because "Chablis Grand Cru" says more than "Chablis". */
+/** Keeps text that says more than its place, such as "Chablis Grand Cru" or "Moscatel de Setúbal". */
 function normaliseRegion(region: string, country: string): string {
   const text = foldText(region).replace(APPELLATION_SUFFIX, '');
   const place = findPlace(text, country);
-  if (!place) return text;
+  if (!place || text.split(' ').some((word) => findGrape(word))) return text;
   const placeNames = [place.name, ...place.synonyms].map(normaliseName);
   return placeNames.includes(normaliseName(text)) ? place.name : text;
 }

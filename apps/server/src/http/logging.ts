@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { listCauses } from '../error-causes';
 
 /** An error whose message is known to hold no secret, SQL or student's text. */
@@ -32,3 +32,20 @@ export const LOG_SERIALIZERS = {
   // The route's pattern, because a URL can hold a reset token.
   req: (request: FastifyRequest) => ({ method: request.method, url: request.routeOptions.url }),
 };
+
+/** Logs each request once, on completion, where Fastify would log its arrival too. */
+export class SingleLineLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'incoming request');
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const entry = { req: request, res: reply, responseTime: Math.round(reply.elapsedTime) };
+    if (error) reply.log.error({ ...entry, err: error }, 'request errored');
+    else reply.log.info(entry, 'request completed');
+  }
+}

@@ -6,6 +6,7 @@ import {
   signInRequestSchema,
 } from '@coach/core/api';
 import formBody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import {
@@ -46,6 +47,10 @@ function createPageErrorHandler(page: Page) {
 /** The forms need no CSRF token: there are no cookies, so each request carries its own proof. */
 export async function addPageRoutes(app: App, context: Context): Promise<void> {
   const { database, rateLimits } = context;
+  // The TLS proxy redirects to HTTPS; upgrading requests here would break the forms on loopback.
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
   await app.register(formBody);
   app.setErrorHandler(createPageErrorHandler(PAGES.failure));
   app.addHook('onRequest', (request) => rateLimits.accountRequestsByIp.consume(request.ip));
