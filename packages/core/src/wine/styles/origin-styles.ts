@@ -46,7 +46,8 @@ export function getAlcoholFit({ abv }: Bottle, style: WineStyle): number {
 /** True if the label names the style, which outranks a style that only the place points to. */
 export function isNamedOnLabel(bottle: Bottle, style: WineStyle): boolean {
   const hasDecisiveWords =
-    style.identifiedBy === 'label' || (style.identifiedBy !== 'grape' && style.places.length > 0);
+    style.identifiedBy === 'label' ||
+    (style.identifiedBy !== 'grape' && style.country !== undefined);
   return hasDecisiveWords && getLabelFit(bottle, style) > 0;
 }
 

@@ -155,6 +155,12 @@ describe('referenceKey', () => {
     expect(getAnswerKey({ ...wine, vintage: 2016 }).aromaNotes).toContain('petrol');
   });
 
+  it('names toast in an unoaked Semillon only once it has aged', () => {
+    const wine = { region: 'Hunter Valley', grapes: ['Semillon'] };
+    expect(getAnswerKey({ ...wine, vintage: 2025 }).aromaNotes).not.toContain('toast');
+    expect(getAnswerKey({ ...wine, vintage: 2014 }).aromaNotes).toContain('toast');
+  });
+
   it('drops oak aromas from an unoaked wine', () => {
     expect(
       getAnswerKey({ region: 'California', name: 'Unoaked Chardonnay' }).aromaNotes,

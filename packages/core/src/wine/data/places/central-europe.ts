@@ -26,7 +26,7 @@ export const CENTRAL_EUROPE: readonly PlaceDetails[] = [
         places: [
           'Neusiedlersee',
           { name: 'Leithaberg', synonyms: ['Neusiedlersee-Hügelland'] },
-          { name: 'Ruster Ausbruch', synonyms: ['Rust'] },
+          { name: 'Rust', places: ['Ruster Ausbruch'] },
           'Mittelburgenland',
           { name: 'Eisenberg', synonyms: ['Südburgenland'] },
           'Rosalia',

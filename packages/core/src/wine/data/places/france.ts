@@ -98,7 +98,7 @@ export const FRANCE: PlaceDetails = {
         'Crémant de Bourgogne',
         'Bourgogne Aligoté',
         'Coteaux Bourguignons',
-        'Bourgogne Passe-Tout-Grains',
+        { name: 'Bourgogne Passe-Tout-Grains', synonyms: ['Passe-Tout-Grains', 'Passetoutgrain'] },
         { name: 'Chablis', places: ['Petit Chablis', 'Chablis Grand Cru'] },
         'Irancy',
         'Saint-Bris',

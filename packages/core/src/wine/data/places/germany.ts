@@ -81,10 +81,10 @@ export const GERMANY: PlaceDetails = {
             'Wachenheim',
             'Ruppertsberg',
             'Kallstadt',
+            'Bad Dürkheim',
           ],
         },
         'Südliche Weinstrasse',
-        'Bad Dürkheim',
       ],
     },
     {

@@ -137,12 +137,20 @@ export const ITALY: PlaceDetails = {
                 {
                   name: 'Valpolicella Ripasso',
                   synonyms: ['Ripasso della Valpolicella', 'Ripasso'],
+                  alsoIn: ['Valpolicella Classico'],
                 },
-                { name: 'Amarone della Valpolicella', synonyms: ['Amarone'] },
-                'Recioto della Valpolicella',
+                {
+                  name: 'Amarone della Valpolicella',
+                  synonyms: ['Amarone'],
+                  alsoIn: ['Valpolicella Classico'],
+                },
+                { name: 'Recioto della Valpolicella', alsoIn: ['Valpolicella Classico'] },
               ],
             },
-            { name: 'Soave', places: ['Soave Classico', 'Recioto di Soave'] },
+            {
+              name: 'Soave',
+              places: ['Soave Classico', { name: 'Recioto di Soave', alsoIn: ['Soave Classico'] }],
+            },
             'Bardolino',
             { name: 'Custoza', synonyms: ['Bianco di Custoza'] },
           ],

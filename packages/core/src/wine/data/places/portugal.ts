@@ -65,7 +65,7 @@ export const PORTUGAL: PlaceDetails = {
       ],
     },
     { name: 'Algarve', places: ['Lagoa', 'Tavira'] },
-    { name: 'Madeira', synonyms: ['Madeirense'] },
+    { name: 'Madeira', places: ['Madeirense'] },
     { name: 'Azores', synonyms: ['Açores'], places: ['Pico'] },
   ],
 };

@@ -27,7 +27,7 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
       noseIntensity: 'pronounced or medium+',
       sweetness: 'dry',
       acidity: 'medium or medium-',
-      tannin: 'medium+ or medium',
+      tannin: 'medium+ or medium or high',
       alcohol: 'high',
       body: 'full',
       flavourIntensity: 'pronounced or medium+',
@@ -40,7 +40,7 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
       tertiary: ['leather', 'earth'],
     },
     ageing: {
-      years: { typicalAge: 4, developing: 5, mature: 11, tired: 20 },
+      years: { typicalAge: 4, developing: 5, mature: 11, tired: 26 },
       description: 'Leather and spice replace the jam over ten to twenty years.',
     },
     explanation:
@@ -312,6 +312,51 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
     ],
   },
   {
+    id: 'south-australian-cabernet',
+    name: 'Barossa, McLaren Vale and Clare Cabernet',
+    type: 'red',
+    colour: 'red',
+    chapterId: 'australia',
+    identifiedBy: 'grape',
+    grapes: ['Cabernet Sauvignon'],
+    blendingGrapes: ['Syrah', 'Merlot', 'Malbec'],
+    country: 'Australia',
+    places: ['Barossa', 'McLaren Vale', 'Clare Valley', 'Langhorne Creek'],
+    labelWords: [],
+    abv: 14.5,
+    profile: {
+      colourIntensity: 'deep',
+      colour: 'ruby or purple',
+      noseIntensity: 'medium+ or pronounced',
+      sweetness: 'dry',
+      acidity: 'medium or medium+',
+      tannin: 'medium+ or high',
+      alcohol: 'high',
+      body: 'full or medium+',
+      flavourIntensity: 'medium+ or pronounced',
+      finish: 'medium+ or long',
+      quality: 'very good or good',
+    },
+    aromas: {
+      primary: ['blackcurrant', 'black plum', 'blackberry', 'eucalyptus'],
+      secondary: ['vanilla', 'chocolate', 'cedar'],
+      tertiary: ['leather', 'tobacco'],
+    },
+    ageing: {
+      years: { typicalAge: 4, developing: 5, mature: 11, tired: 20 },
+      description: 'Turns to leather and tobacco over ten to fifteen years.',
+    },
+    explanation:
+      'Warm, dry summers ripen Cabernet past its leafiness, for dense dark fruit and plentiful ripe tannin.',
+    lookAlikes: [
+      { styleId: 'coonawarra-cabernet', difference: 'Coonawarra is fresher and mintier.' },
+      {
+        styleId: 'barossa-shiraz',
+        difference: 'Shiraz is softer, with pepper and liquorice in place of blackcurrant.',
+      },
+    ],
+  },
+  {
     id: 'margaret-river-cabernet',
     name: 'Margaret River Cabernet',
     type: 'red',
@@ -386,8 +431,8 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
     },
     aromas: {
       primary: ['lime', 'lime peel', 'lemon', 'blossom', 'slate'],
-      secondary: ['toast'],
-      tertiary: ['petrol', 'honey'],
+      secondary: [],
+      tertiary: ['petrol', 'toast', 'honey'],
     },
     ageing: {
       years: { typicalAge: 2, developing: 4, mature: 10, tired: 20 },
@@ -426,8 +471,8 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
     },
     aromas: {
       primary: ['lemon', 'lime', 'grass', 'green apple', 'wet wool'],
-      secondary: ['toast'],
-      tertiary: ['honey', 'beeswax', 'hay'],
+      secondary: [],
+      tertiary: ['toast', 'honey', 'beeswax', 'hay'],
     },
     ageing: {
       years: { typicalAge: 2, developing: 4, mature: 11, tired: 24 },

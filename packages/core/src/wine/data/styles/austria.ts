@@ -233,7 +233,7 @@ export const AUSTRIA_STYLES: readonly WineStyle[] = [
       noseIntensity: 'pronounced or medium+',
       sweetness: 'luscious or sweet',
       acidity: 'medium+ or medium',
-      alcohol: 'low',
+      alcohol: 'low or medium',
       body: 'full or medium+',
       flavourIntensity: 'pronounced or medium+',
       finish: 'long or medium+',

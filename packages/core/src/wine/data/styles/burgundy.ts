@@ -35,7 +35,7 @@ export const BURGUNDY_STYLES: readonly WineStyle[] = [
       description: 'Gains a touch of honey after four or five years without losing its edge.',
     },
     explanation:
-      "Burgundy's coolest vineyards barely ripen Chardonnay, and most growers keep new oak away from its acidity and lean fruit.",
+      "Burgundy's coolest vineyards ripen Chardonnay slowly, and most growers keep new oak away from its acidity and lean fruit.",
     lookAlikes: [
       {
         styleId: 'muscadet',
@@ -172,7 +172,7 @@ export const BURGUNDY_STYLES: readonly WineStyle[] = [
       tertiary: ['hazelnut', 'honey', 'mushroom'],
     },
     ageing: {
-      years: { typicalAge: 4, developing: 4, mature: 9, tired: 17 },
+      years: { typicalAge: 4, developing: 4, mature: 9, tired: 20 },
       description: 'Oak melts into hazelnut, honey and mushroom between five and twelve years.',
     },
     explanation:
@@ -336,9 +336,9 @@ export const BURGUNDY_STYLES: readonly WineStyle[] = [
       noseIntensity: 'medium or medium+',
       sweetness: 'dry',
       acidity: 'medium+ or high',
-      tannin: 'medium- or medium',
+      tannin: 'medium- or low or medium',
       alcohol: 'medium',
-      body: 'medium- or medium',
+      body: 'medium- or light or medium',
       flavourIntensity: 'medium or medium+',
       finish: 'medium or medium-',
       quality: 'good or very good',
@@ -437,9 +437,9 @@ export const BURGUNDY_STYLES: readonly WineStyle[] = [
       noseIntensity: 'medium+ or medium',
       sweetness: 'dry',
       acidity: 'medium+ or high',
-      tannin: 'medium or medium-',
+      tannin: 'medium or medium- or medium+',
       alcohol: 'medium',
-      body: 'medium or medium-',
+      body: 'medium or medium- or medium+',
       flavourIntensity: 'medium+ or medium',
       finish: 'medium+ or medium',
       quality: 'very good or good',

@@ -31,15 +31,15 @@ export const GRAPES_BY_FALLBACK_STYLE: Readonly<Record<string, readonly string[]
   ],
   encruzado: ['Encruzado'],
   'english-bacchus': [
-    'Bacchus', 'Solaris', 'Scheurebe', 'Huxelrebe', 'Madeleine Angevine', 'Ortega', 'Seyval Blanc',
-    'Faberrebe', 'Phoenix', 'Optima', 'Schönburger',
+    'Bacchus', 'Solaris', 'Scheurebe', 'Huxelrebe', 'Madeleine Angevine', 'Seyval Blanc',
+    'Faberrebe', 'Phoenix',
   ],
   'etna-bianco': ['Carricante', 'Robola'],
   falanghina: [
     'Falanghina', 'Pecorino', 'Biancolella', 'Coda di Volpe', 'Bellone', 'Malagousia', 'Verdelho',
     'Trebbiano Spoletino', 'Forastera', 'Pallagrello Bianco', 'Kydonitsa', 'Thrapsathiri',
   ],
-  fiano: ['Fiano', 'Vidiano', 'Pošip', 'Nascetta'],
+  fiano: ['Fiano', 'Vidiano', 'Pošip', 'Nascetta', 'Rotgipfler', 'Zierfandler', 'Amigne'],
   'franken-silvaner': ['Silvaner'],
   friulano: [
     'Friulano', 'Ribolla Gialla', 'Malvasia Istriana', 'Vitovska', 'Verduzzo', 'Žilavka', 'Zelen',
@@ -51,11 +51,13 @@ export const GRAPES_BY_FALLBACK_STYLE: Readonly<Record<string, readonly string[]
   gewurztraminer: ['Gewürztraminer', 'Pálava', 'Traminette', 'Siegerrebe', 'Devín'],
   godello: ['Godello', 'Albillo Mayor', 'Albillo Real'],
   'greco-di-tufo': ['Greco', 'Greco Bianco', 'Albana', 'Grk', 'Mantonico'],
-  'gruner-veltliner': ['Grüner Veltliner', 'Roter Veltliner', 'Rotgipfler', 'Zierfandler'],
+  'gruner-veltliner': ['Grüner Veltliner', 'Roter Veltliner'],
   'jura-chardonnay': ['Savagnin'],
   'jurancon-sec': ['Gros Manseng', 'Petit Manseng', 'Petit Courbu', 'Arrufiac'],
   moschofilero: ['Moschofilero', 'Fetească Regală', 'Fetească Albă', 'Királyleányka', 'Red Misket'],
-  'muller-thurgau': ['Müller-Thurgau', 'Reichensteiner', 'Cayuga White', 'Vidal'],
+  'muller-thurgau': [
+    'Müller-Thurgau', 'Reichensteiner', 'Cayuga White', 'Vidal', 'Ortega', 'Optima', 'Schönburger',
+  ],
   muscadet: ['Melon de Bourgogne', 'Folle Blanche', 'Koshu'],
   'neutral-white': [
     'Airén', 'Trebbiano Toscano', 'Trebbiano Romagnolo', 'Welschriesling', 'Rkatsiteli', 'Macabeo',
@@ -88,7 +90,7 @@ export const GRAPES_BY_FALLBACK_STYLE: Readonly<Record<string, readonly string[]
     'Grenache Blanc', 'Grenache Gris', 'Clairette', 'Bourboulenc', 'Marsanne', 'Roussanne',
   ],
   'sweet-moscato': ['Niagara', 'Goethe'],
-  'swiss-chasselas': ['Chasselas', 'Amigne'],
+  'swiss-chasselas': ['Chasselas'],
   torrontes: ['Torrontés'],
   txakoli: ['Hondarrabi Zuri'],
   'unoaked-chardonnay': ['Chardonnay', 'Narince', 'Chardonel'],
@@ -107,7 +109,7 @@ export const GRAPES_BY_FALLBACK_STYLE: Readonly<Record<string, readonly string[]
   'argentine-bonarda': ['Bonarda'],
   'bairrada-baga': ['Baga', 'Ramisco', 'Raboso', 'Tazzelenghe'],
   barbera: ['Barbera', 'Baco Noir', 'Frontenac', 'Maréchal Foch', 'Chambourcin', 'Marquette'],
-  beaujolais: ['Gamay', 'Grolleau', 'Abouriou', 'Muscat Bailey A', 'Trepat', 'Espadeiro'],
+  beaujolais: ['Gamay', 'Grolleau', 'Muscat Bailey A', 'Trepat', 'Espadeiro'],
   bierzo: [
     'Mencía', 'Brancellao', 'Caíño Tinto', 'Juan García', 'Prieto Picudo', 'Listán Negro', 'Rufete',
     'Areni',
@@ -137,10 +139,10 @@ export const GRAPES_BY_FALLBACK_STYLE: Readonly<Record<string, readonly string[]
     'Mavrodaphne', 'Abrusco', 'Alibernet', 'Cabernet Cubin', 'Cabernet Mitos', 'Diolinoir',
     'Pugnitello', 'Rubired', 'Casavecchia',
   ],
-  dolcetto: ['Dolcetto', 'Croatina', 'Bonarda Piemontese', 'Uva Rara', 'Négrette'],
+  dolcetto: ['Dolcetto', 'Croatina', 'Bonarda Piemontese', 'Uva Rara', 'Négrette', 'Abouriou'],
   dornfelder: [
     'Dornfelder', 'Regent', 'Rondo', 'Acolon', 'Domina', 'Cabernet Dorsa', 'Blauburger',
-    'Dunkelfelder', 'Léon Millot',
+    'Dunkelfelder', 'Léon Millot', 'Lacrima',
   ],
   'douro-red': [
     'Touriga Nacional', 'Touriga Franca', 'Tinta Barroca', 'Tinto Cão', 'Tinta Francisca',
@@ -149,7 +151,7 @@ export const GRAPES_BY_FALLBACK_STYLE: Readonly<Record<string, readonly string[]
     'Nerello Mascalese', 'Nerello Cappuccio', 'Gaglioppo', 'Liatiko', 'Limniona', 'Limnio',
     'Sumoll',
   ],
-  frappato: ['Frappato', 'Ruchè', 'Lacrima', 'Pelaverga', 'Vernaccia Nera'],
+  frappato: ['Frappato', 'Ruchè', 'Pelaverga', 'Vernaccia Nera'],
   'juicy-red': [
     'Cinsault', 'Blauer Portugieser', 'Ciliegiolo', 'Kadarka', 'Aramon', 'Băbească Neagră', 'Mavro',
     'Monica', 'Moristel', 'Tibouren', 'Kalecik Karası', 'Bombino Nero', 'Braquet', 'Cornifesto',

@@ -157,7 +157,7 @@ export const INTERNATIONAL_ROSE_AND_SWEET_STYLES: readonly WineStyle[] = [
       noseIntensity: 'pronounced',
       sweetness: 'luscious or sweet',
       acidity: 'high or medium+',
-      alcohol: 'low',
+      alcohol: 'low or medium',
       body: 'full or medium+',
       flavourIntensity: 'pronounced',
       finish: 'long or medium+',

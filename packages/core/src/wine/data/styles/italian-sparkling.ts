@@ -116,7 +116,7 @@ export const ITALIAN_SPARKLING_STYLES: readonly WineStyle[] = [
       description: 'Riserva wines develop for ten years.',
     },
     explanation:
-      "Champagne's grapes ripen further south of the Alps and need little dosage after long lees ageing.",
+      "Champagne's grapes ripen more fully on the Italian side of the Alps, and need little dosage after long lees ageing.",
     lookAlikes: [
       { styleId: 'champagne', difference: 'Champagne has keener acidity.' },
       { styleId: 'california-sparkling', difference: 'California is fruitier.' },

@@ -265,7 +265,7 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
       colourIntensity: 'medium or deep',
       colour: 'gold',
       noseIntensity: 'medium+ or pronounced',
-      sweetness: 'sweet',
+      sweetness: 'sweet or medium-sweet or luscious',
       acidity: 'high or medium+',
       alcohol: 'medium',
       body: 'medium+ or medium',
@@ -287,6 +287,52 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
     lookAlikes: [
       { styleId: 'sauternes', difference: 'Sauternes is fuller, warmer and oaky.' },
       { styleId: 'tokaji-aszu', difference: 'Tokaji is deeper, with more orange and spice.' },
+    ],
+  },
+  {
+    id: 'vouvray-moelleux',
+    name: 'Vouvray and Montlouis moelleux',
+    type: 'sweet',
+    colour: 'white',
+    chapterId: 'loire',
+    identifiedBy: 'type',
+    grapes: ['Chenin Blanc'],
+    country: 'France',
+    places: ['Vouvray', 'Montlouis-sur-Loire', 'Jasnières'],
+    labelWords: ['moelleux'],
+    abv: 12,
+    profile: {
+      colourIntensity: 'medium or deep',
+      colour: 'gold or lemon',
+      noseIntensity: 'medium+ or pronounced',
+      sweetness: 'medium-sweet or sweet',
+      acidity: 'high',
+      alcohol: 'medium',
+      body: 'medium+ or medium',
+      flavourIntensity: 'medium+ or pronounced',
+      finish: 'long or medium+',
+      quality: 'very good or outstanding',
+    },
+    aromas: {
+      primary: ['quince', 'baked apple', 'apricot', 'pear', 'acacia'],
+      secondary: [],
+      tertiary: ['honey', 'beeswax'],
+    },
+    ageing: {
+      years: { typicalAge: 6, developing: 5, mature: 20, tired: 50 },
+      description: 'Lasts for decades, tasting drier and more honeyed.',
+    },
+    explanation:
+      'In warm autumns Chenin shrivels on the vine, sometimes with noble rot, and keeps all its acidity.',
+    lookAlikes: [
+      {
+        styleId: 'coteaux-du-layon',
+        difference: 'The Layon is usually sweeter, with more noble rot.',
+      },
+      {
+        styleId: 'riesling-auslese',
+        difference: 'Auslese is more floral, with much less alcohol.',
+      },
     ],
   },
   {
@@ -375,7 +421,7 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
       description: 'Best in its first five years.',
     },
     explanation:
-      "At Pinot's northern limit the skins give little, so the wine is delicate, tart and only lightly oaked.",
+      "In these cool vineyards Pinot's thin skins give little, so the wine is delicate, tart and only lightly oaked.",
     lookAlikes: [
       { styleId: 'bourgogne-rouge', difference: 'Burgundy has slightly more flesh and grip.' },
       { styleId: 'beaujolais', difference: 'Beaujolais is purple and smells of sweets.' },

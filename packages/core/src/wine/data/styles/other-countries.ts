@@ -198,7 +198,7 @@ export const OTHER_COUNTRIES_STYLES: readonly WineStyle[] = [
       tertiary: ['leather', 'balsamic'],
     },
     ageing: {
-      years: { typicalAge: 6, developing: 4, mature: 11, tired: 22 },
+      years: { typicalAge: 6, developing: 4, mature: 11, tired: 30 },
       description: 'Becomes leathery and spicy, and can last for decades.',
     },
     explanation:

@@ -27,7 +27,7 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
       quality: 'good or very good',
     },
     aromas: {
-      primary: ['yellow apple', 'lemon', 'quince', 'fennel', 'rubber'],
+      primary: ['yellow apple', 'lemon', 'quince', 'fennel', 'pear'],
       secondary: ['bread'],
       tertiary: ['almond'],
     },
@@ -434,7 +434,15 @@ export const OTHER_SPARKLING_STYLES: readonly WineStyle[] = [
     grapes: ['Pinot Noir', 'Chardonnay', 'Trepat', 'Cabernet Franc', 'Baga'],
     blendingGrapes: ['Grenache', 'Mourvèdre'],
     places: [],
-    labelWords: ['crémant', 'cava'],
+    labelWords: [
+      'crémant',
+      'cava',
+      'cap classique',
+      'mcc',
+      'metodo classico',
+      'traditional method',
+      'méthode traditionnelle',
+    ],
     abv: 12,
     profile: {
       colourIntensity: 'pale or medium',

@@ -15,7 +15,7 @@ export const PIEDMONT_LOMBARDY_STYLES: readonly WineStyle[] = [
     abv: 14.5,
     profile: {
       colourIntensity: 'pale or medium',
-      colour: 'garnet',
+      colour: 'garnet or ruby',
       noseIntensity: 'pronounced or medium+',
       sweetness: 'dry',
       acidity: 'high',
@@ -32,7 +32,7 @@ export const PIEDMONT_LOMBARDY_STYLES: readonly WineStyle[] = [
       tertiary: ['tar', 'leather', 'truffle', 'dried cherry'],
     },
     ageing: {
-      years: { typicalAge: 7, ready: 5, developing: 4, mature: 16, tired: 35 },
+      years: { typicalAge: 7, ready: 5, developing: 4, mature: 16, tired: 40 },
       description: 'Severe until about eight years old, then opens into truffle and dried roses.',
     },
     explanation:
@@ -187,7 +187,7 @@ export const PIEDMONT_LOMBARDY_STYLES: readonly WineStyle[] = [
       noseIntensity: 'medium+ or medium',
       sweetness: 'dry',
       acidity: 'high',
-      tannin: 'medium- or medium',
+      tannin: 'medium- or low or medium',
       alcohol: 'high or medium',
       body: 'medium or medium+',
       flavourIntensity: 'medium+ or medium',

@@ -16,7 +16,7 @@ export const PORT_STYLES: readonly WineStyle[] = [
     abv: 19.5,
     profile: {
       colourIntensity: 'deep',
-      colour: 'ruby',
+      colour: 'ruby or purple',
       noseIntensity: 'medium+ or medium',
       sweetness: 'sweet',
       acidity: 'medium or medium-',
@@ -55,7 +55,7 @@ export const PORT_STYLES: readonly WineStyle[] = [
     abv: 20,
     profile: {
       colourIntensity: 'deep',
-      colour: 'ruby',
+      colour: 'ruby or purple',
       noseIntensity: 'medium+ or pronounced',
       sweetness: 'sweet',
       acidity: 'medium or medium+',
@@ -234,7 +234,7 @@ export const PORT_STYLES: readonly WineStyle[] = [
     blendingGrapes: ['Rabigato', 'Códega do Larinho', 'Arinto', 'Síria', 'Malvasia'],
     country: 'Portugal',
     places: ['Douro', 'Porto'],
-    labelWords: ['white port', 'lágrima'],
+    labelWords: ['white port', 'dry port', 'extra dry', 'lágrima'],
     abv: 19.5,
     profile: {
       colourIntensity: 'medium',
