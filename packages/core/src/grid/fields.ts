@@ -1,8 +1,10 @@
+import type { z } from 'zod';
 import type { Level } from './levels';
 import { getScale, isScaleField } from './scales';
-import type { GridValues } from './values';
+import { gridValuesSchema, type GridValues } from './values';
 
-export type FieldKey = Exclude<keyof GridValues, 'abvGuess'>;
+export const fieldKeySchema = gridValuesSchema.keyof().exclude(['abvGuess']);
+export type FieldKey = z.infer<typeof fieldKeySchema>;
 
 export const GRID_SECTIONS = ['appearance', 'nose', 'palate', 'conclusions'] as const;
 export type GridSection = (typeof GRID_SECTIONS)[number];
@@ -10,9 +12,23 @@ export type GridSection = (typeof GRID_SECTIONS)[number];
 const FIELDS_BY_SECTION: Record<GridSection, readonly FieldKey[]> = {
   appearance: ['clarity', 'colourIntensity', 'colour'],
   nose: ['noseIntensity', 'aromaNotes', 'development'],
-  palate: ['sweetness', 'acidity', 'tannin', 'alcohol', 'body', 'flavourIntensity', 'finish'],
+  palate: [
+    'sweetness',
+    'acidity',
+    'tannin',
+    'alcohol',
+    'body',
+    'flavourIntensity',
+    'flavourNotes',
+    'finish',
+  ],
   conclusions: ['quality', 'readiness', 'grapeGuess', 'regionGuess', 'vintageGuess'],
 };
+
+/** The fields that hold a list of descriptors. */
+export function isDescriptorField(field: FieldKey): field is 'aromaNotes' | 'flavourNotes' {
+  return field === 'aromaNotes' || field === 'flavourNotes';
+}
 
 export function hasField(level: Level, field: FieldKey): boolean {
   if (isScaleField(field)) return getScale(field, level).length > 0;

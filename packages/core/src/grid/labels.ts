@@ -21,6 +21,7 @@ export const FIELD_LABELS: Record<FieldKey, string> = {
   alcohol: 'Alcohol',
   body: 'Body',
   flavourIntensity: 'Flavour intensity',
+  flavourNotes: 'Flavours',
   finish: 'Finish',
   quality: 'Quality',
   readiness: 'Readiness',

@@ -24,6 +24,7 @@ export const gridValuesSchema = z
     abvGuess: z.number().min(0).max(MAX_ABV),
     body: z.enum(FULL_SCALES.body),
     flavourIntensity: z.enum(FULL_SCALES.flavourIntensity),
+    flavourNotes: z.array(nameSchema).max(MAX_AROMA_COUNT),
     finish: z.enum(FULL_SCALES.finish),
     quality: z.enum(FULL_SCALES.quality),
     readiness: z.enum(FULL_SCALES.readiness),

@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+import { addDays, countDaysBetween, createMoment, formatDay, getWeekStart } from './calendar';
+
+test.each([
+  ['Europe/London', '2027-01-08'],
+  ['Pacific/Auckland', '2027-01-09'],
+])('the day of an instant in %s is %s', (zone, expected) => {
+  expect(createMoment(new Date('2027-01-08T20:00:00Z'), zone).day).toBe(expected);
+});
+
+test('adding days crosses a leap day', () => {
+  expect(addDays('2028-02-28', 2)).toBe('2028-03-01');
+});
+
+test('days are whole across a change of clocks', () => {
+  expect(countDaysBetween('2027-03-27', '2027-03-29')).toBe(2);
+});
+
+test('a Sunday belongs to the week of the Monday before it', () => {
+  expect(getWeekStart('2027-01-10')).toBe('2027-01-04');
+});
+
+test('a day is formatted in British order', () => {
+  expect(formatDay('2027-01-08')).toBe('8 Jan 2027');
+});

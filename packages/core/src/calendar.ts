@@ -1,0 +1,48 @@
+import { DateTime } from 'luxon';
+
+/** A calendar day as `YYYY-MM-DD`. It has no zone, so it sorts and compares as a string. */
+export type Day = string;
+
+/** An instant as a UTC ISO string, with the student's calendar day at that instant. */
+export interface Moment {
+  instant: string;
+  day: Day;
+}
+
+const DAY_FORMAT = 'yyyy-MM-dd';
+
+// Day arithmetic runs in UTC, where no day has 23 or 25 hours. The fixed locale keeps the digits
+// and the calendar the same on every phone.
+const DAY_OPTIONS = { zone: 'utc', locale: 'en-GB' };
+
+function parseDay(day: Day): DateTime {
+  return DateTime.fromISO(day, DAY_OPTIONS);
+}
+
+export function createMoment(date: Date, zone: string): Moment {
+  const day = DateTime.fromJSDate(date, { ...DAY_OPTIONS, zone }).toFormat(DAY_FORMAT);
+  return { instant: date.toISOString(), day };
+}
+
+export function addDays(day: Day, dayCount: number): Day {
+  return parseDay(day).plus({ days: dayCount }).toFormat(DAY_FORMAT);
+}
+
+/** Negative when `end` is before `start`. */
+export function countDaysBetween(start: Day, end: Day): number {
+  return parseDay(end).diff(parseDay(start)).as('days');
+}
+
+/** The Monday on or before `day`. */
+export function getWeekStart(day: Day): Day {
+  return parseDay(day).startOf('week').toFormat(DAY_FORMAT);
+}
+
+export function getYear(day: Day): number {
+  return parseDay(day).year;
+}
+
+/** `format` takes Luxon's tokens; the default gives "8 Jan 2027". */
+export function formatDay(day: Day, format = 'd LLL yyyy'): string {
+  return parseDay(day).toFormat(format);
+}

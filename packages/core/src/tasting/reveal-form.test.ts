@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { wineRevealSchema } from '../wine';
+import { createRevealDraft, createRevealFormSchema, formatWineTitle } from '.';
+import { PAUILLAC } from './test';
+
+function parseDraft(overrides) {
+  return createRevealFormSchema(2027).safeParse({ ...createRevealDraft(PAUILLAC), ...overrides });
+}
+
+function getInvalidFields(overrides) {
+  return parseDraft(overrides).error.issues.map((issue) => issue.path[0]);
+}
+
+test('a wine survives the round trip through the form', () => {
+  expect(wineRevealSchema.parse(parseDraft({}).data)).toMatchObject(PAUILLAC);
+});
+
+test.each(['13,5', '13.5 %', ' 13.5% vol ', 'Alc. 13,5% Vol.'])('alcohol "%s" is 13.5', (abv) => {
+  expect(parseDraft({ abv }).data.abv).toBe(13.5);
+});
+
+test.each(['strong', '135', '40', '-1'])('alcohol "%s" is refused', (abv) => {
+  expect(getInvalidFields({ abv })).toEqual(['abv']);
+});
+
+test.each(['NV', 'n.v.', 'N/V', 'non-vintage', ' '])('vintage "%s" is no vintage', (vintage) => {
+  expect(parseDraft({ vintage }).data.vintage).toBeNull();
+});
+
+test.each(['1899', '2028', '19', '2019.5', 'old'])('vintage "%s" is refused', (vintage) => {
+  expect(getInvalidFields({ vintage })).toEqual(['vintage']);
+});
+
+test('a blank country is taken from the region', () => {
+  expect(parseDraft({ region: 'barolo docg', country: '' }).data.country).toBe('Italy');
+});
+
+test('unknown names are kept as typed', () => {
+  const { data } = parseDraft({ grapes: 'Zorblat', region: 'Upper Nowhere', country: 'Atlantis' });
+  expect(data).toMatchObject({ grapes: ['Zorblat'], region: 'Upper Nowhere', country: 'Atlantis' });
+});
+
+test('an empty form asks for a grape or a region', () => {
+  expect(getInvalidFields(createRevealDraft())).toEqual(['grapes']);
+});
+
+test('a grape that the region implies is filled in', () => {
+  expect(parseDraft({ grapes: '', region: 'Chablis' }).data.grapes).toEqual(['Chardonnay']);
+});
+
+test('the type is asked for when it cannot be told', () => {
+  expect(getInvalidFields({ grapes: '', region: 'Burgundy' })).toEqual(['type']);
+});
+
+test.each([
+  ['Reserva', 'Rioja Reserva 2018'],
+  ['Rioja Gran Reserva', 'Rioja Gran Reserva 2018'],
+])('the title of a Rioja named "%s" is "%s"', (name, expected) => {
+  expect(formatWineTitle({ ...PAUILLAC, region: 'Rioja', name })).toBe(expected);
+});

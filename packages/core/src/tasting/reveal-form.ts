@@ -1,0 +1,132 @@
+import { z } from 'zod';
+import { MAX_ABV, MAX_NAME_LENGTH, MIN_VINTAGE, WINE_COLOURS } from '../grid';
+import {
+  findPlace,
+  getImpliedGrapes,
+  getPossibleWineTypes,
+  MAX_GRAPE_COUNT,
+  parseBlend,
+  WINE_TYPES,
+  type WineReveal,
+  type WineType,
+} from '../wine';
+
+/** The Reveal form as typed, valid or not. */
+export const revealDraftSchema = z.object({
+  grapes: z.string(),
+  region: z.string(),
+  country: z.string(),
+  vintage: z.string(),
+  producer: z.string(),
+  name: z.string(),
+  abv: z.string(),
+  type: z.enum(WINE_TYPES).nullable(),
+  colour: z.enum(WINE_COLOURS).nullable(),
+  source: z.enum(['typed', 'label']),
+});
+export type RevealDraft = z.infer<typeof revealDraftSchema>;
+
+const NON_VINTAGE_PATTERN = /^(|n[./ ]?v\.?|non?[- ]?vintage)$/i;
+const ABV_PATTERN = /^(?:alc\.?)?\s*(\d{1,2}(?:[.,]\d{1,2})?)\s*[%°]?\s*(?:(?:by )?vol\.?|abv)?$/i;
+
+const nameTextSchema = z
+  .string()
+  .trim()
+  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+
+const grapesTextSchema = z
+  .string()
+  .transform((text) =>
+    parseBlend([text]).map(({ name, share }) => (share === undefined ? name : `${name} ${share}%`)),
+  )
+  .refine((grapes) => grapes.length <= MAX_GRAPE_COUNT, `Name ${MAX_GRAPE_COUNT} grapes or fewer.`)
+  .refine(
+    (grapes) => grapes.every((grape) => grape.length <= MAX_NAME_LENGTH),
+    'Put a comma between grapes.',
+  );
+
+const abvTextSchema = z
+  .string()
+  .trim()
+  .transform((text) =>
+    text === '' ? null : Number(ABV_PATTERN.exec(text)?.[1]?.replace(',', '.')),
+  )
+  .refine(
+    (abv) => abv === null || abv <= MAX_ABV,
+    `Enter a figure up to ${MAX_ABV}, such as 13.5.`,
+  );
+
+export function isValidVintage(year: number, currentYear: number): boolean {
+  return Number.isInteger(year) && year >= MIN_VINTAGE && year <= currentYear;
+}
+
+/** Sparkling, sweet and fortified wines carry a colour beside their type. */
+export function hasSeparateColour(type: WineType | null): boolean {
+  return type === 'sparkling' || type === 'sweet' || type === 'fortified';
+}
+
+/** The first field that must be filled before the wine can be told from others. */
+function findIdentityProblem(wine: WineReveal) {
+  if (wine.grapes.length === 0 && wine.region === '') {
+    return { field: 'grapes', message: 'Name a grape, a region or both.' };
+  }
+  if (wine.country === '') return { field: 'country', message: 'Name the country.' };
+  if (getPossibleWineTypes(wine).length <= 1) return undefined;
+  if (!wine.type)
+    return { field: 'type', message: 'This wine is made in several types. Which is yours?' };
+  if (hasSeparateColour(wine.type) && !wine.colour) {
+    return { field: 'colour', message: 'This wine is made in several colours. Which is yours?' };
+  }
+  return undefined;
+}
+
+/** Parses a RevealDraft into a WineReveal, with a message for each field that is invalid. */
+export function createRevealFormSchema(currentYear: number) {
+  const vintageTextSchema = z
+    .string()
+    .trim()
+    .transform((text) => (NON_VINTAGE_PATTERN.test(text) ? null : Number(text)))
+    .refine(
+      (year) => year === null || isValidVintage(year, currentYear),
+      `Enter a year from ${MIN_VINTAGE} to ${currentYear}, or NV.`,
+    );
+
+  return revealDraftSchema
+    .extend({
+      grapes: grapesTextSchema,
+      region: nameTextSchema,
+      country: nameTextSchema,
+      vintage: vintageTextSchema,
+      producer: nameTextSchema,
+      name: nameTextSchema,
+      abv: abvTextSchema,
+    })
+    .transform((wine): WineReveal => ({
+      ...wine,
+      grapes: wine.grapes.length > 0 ? wine.grapes : getImpliedGrapes(wine),
+      country: wine.country || (findPlace(wine.region)?.country ?? ''),
+      producer: wine.producer || null,
+      name: wine.name || null,
+      colour: hasSeparateColour(wine.type) ? wine.colour : null,
+    }))
+    .superRefine((wine, context) => {
+      const problem = findIdentityProblem(wine);
+      if (problem)
+        context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
+    });
+}
+
+export function createRevealDraft(wine?: Partial<WineReveal>): RevealDraft {
+  return {
+    grapes: wine?.grapes?.join(', ') ?? '',
+    region: wine?.region ?? '',
+    country: wine?.country ?? '',
+    vintage: String(wine?.vintage ?? ''),
+    producer: wine?.producer ?? '',
+    name: wine?.name ?? '',
+    abv: String(wine?.abv ?? ''),
+    type: wine?.type ?? null,
+    colour: wine?.colour ?? null,
+    source: wine?.source ?? 'typed',
+  };
+}

@@ -1,0 +1,100 @@
+import { describe, expect, test } from 'vitest';
+import {
+  createRevealDraft,
+  editTasting,
+  getBlindScore,
+  markUngraded,
+  requestGrading,
+  revealWine,
+  setMisheard,
+  setRevealDraft,
+  gradeTasting,
+} from '.';
+import {
+  buildDraftTasting,
+  buildGradedTasting,
+  buildWaitingTasting,
+  GRADING_REPLY,
+  LATER,
+  PAUILLAC,
+  PERFECT_GRID,
+} from './test';
+
+function setBody(tasting, value) {
+  return editTasting(tasting, { type: 'setField', field: 'body', value }, LATER);
+}
+
+describe('editing calls', () => {
+  test('an edit before the reveal is a blind call', () => {
+    expect(setBody(buildDraftTasting(), 'light').blindGrid).toBeUndefined();
+  });
+
+  test('an edit after typing the wine is not a blind call', () => {
+    const tasting = setRevealDraft(buildDraftTasting(), createRevealDraft(PAUILLAC));
+    expect(setBody(tasting, 'light').blindGrid).toEqual(PERFECT_GRID);
+  });
+
+  test('a graded tasting is marked again with the same key', () => {
+    expect(setBody(buildGradedTasting(), 'light').grade).toMatchObject({
+      totalEarned: 28,
+      answerKey: GRADING_REPLY.answerKey,
+    });
+  });
+
+  test('the focus points follow the edited calls', () => {
+    expect(setBody(buildGradedTasting(), 'light').grade.focusPoints[0]).toMatch(
+      /^Body: you called “light”, and the key is “full”\. Acidity makes/,
+    );
+  });
+
+  test('the blind score ignores the edit', () => {
+    expect(getBlindScore(setBody(buildGradedTasting(), 'light')).totalEarned).toBe(30);
+  });
+
+  test('the blind score takes an edit that corrects a mis-hearing', () => {
+    const tasting = setMisheard(setBody(buildGradedTasting(), 'light'), true, LATER);
+    expect(getBlindScore(tasting).totalEarned).toBe(28);
+  });
+
+  test('restoring the blind calls removes the edited mark', () => {
+    expect(setBody(setBody(buildGradedTasting(), 'light'), 'full').blindGrid).toBeUndefined();
+  });
+
+  test('an edit takes a waiting tasting out of the queue', () => {
+    expect(setBody(buildWaitingTasting(), 'light').status).toBe('revealed');
+  });
+});
+
+describe('revealing again', () => {
+  test('the same wine in another spelling keeps its grade', () => {
+    const tasting = buildGradedTasting();
+    const revealed = revealWine(
+      tasting,
+      { ...PAUILLAC, region: 'PAUILLAC', source: 'label' },
+      LATER,
+    );
+    expect(requestGrading(revealed, LATER)).toMatchObject({
+      status: 'graded',
+      grade: tasting.grade,
+    });
+  });
+
+  test('a different wine needs a new key', () => {
+    const revealed = revealWine(buildGradedTasting(), { ...PAUILLAC, vintage: 1990 }, LATER);
+    expect([revealed.status, revealed.grade]).toEqual(['revealed', undefined]);
+  });
+
+  test('correcting the wine marks the blind calls again', () => {
+    const revealed = revealWine(
+      setBody(buildGradedTasting(), 'light'),
+      { ...PAUILLAC, vintage: 1990 },
+      LATER,
+    );
+    expect(getBlindScore(gradeTasting(revealed, GRADING_REPLY, LATER)).totalEarned).toBe(29);
+  });
+});
+
+test('an ungraded tasting can be queued later', () => {
+  const queued = requestGrading(markUngraded(buildWaitingTasting(), 'noConsent', LATER), LATER);
+  expect([queued.status, queued.ungradedReason]).toEqual(['waiting', undefined]);
+});

@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import type { Moment } from '../calendar';
+import { gridValuesSchema, type GridValues, type Level } from '../grid';
+import { wineRevealSchema, type WineReveal } from '../wine';
+import { createGrade, gradeSchema, type SourcedKey } from './grade';
+import { ungradedReasonSchema, waitingReasonSchema, type UngradedReason } from './grading-state';
+import { createNote, editNote, noteSchema, type NoteEdit } from './note';
+import { revealDraftSchema, type RevealDraft } from './reveal-form';
+import { scoreTasting, type Score } from './score';
+import { isSameWine } from './wine-identity';
+
+export const tastingSchema = noteSchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  /** The student's calendar day at `createdAt`. */
+  day: z.iso.date(),
+  status: z.enum(['draft', 'revealed', 'waiting', 'graded', 'ungraded']),
+  /** Absent from a waiting tasting until an attempt to send it has failed. */
+  waitingReason: waitingReasonSchema.optional(),
+  ungradedReason: ungradedReasonSchema.optional(),
+  revealDraft: revealDraftSchema.optional(),
+  wine: wineRevealSchema.optional(),
+  grade: gradeSchema.optional(),
+  /** The calls as they stood at the reveal; present only while `grid` differs from them. */
+  blindGrid: gridValuesSchema.optional(),
+  /** The student says that the edits after the reveal only correct what the app misheard. */
+  wasMisheard: z.boolean().optional(),
+});
+export type Tasting = z.infer<typeof tastingSchema>;
+
+export function createTasting(
+  id: string,
+  user: { id: string; level: Level },
+  now: Moment,
+): Tasting {
+  return {
+    ...createNote(user.level),
+    id,
+    userId: user.id,
+    createdAt: now.instant,
+    updatedAt: now.instant,
+    day: now.day,
+    status: 'draft',
+  };
+}
+
+function setStatus(tasting: Tasting, status: Tasting['status'], now: Moment): Tasting {
+  const { waitingReason, ungradedReason, ...rest } = tasting;
+  return { ...rest, status, updatedAt: now.instant };
+}
+
+/** A student who has begun to type the wine's details has seen the label. */
+function hasSeenWine({ wine, revealDraft }: Tasting): boolean {
+  return wine !== undefined || Boolean(revealDraft?.grapes) || Boolean(revealDraft?.region);
+}
+
+function isSameGrid(first: GridValues, second: GridValues): boolean {
+  const fields = gridValuesSchema.keyof().options;
+  return fields.every((field) => String(first[field]) === String(second[field]));
+}
+
+/** A graded tasting is marked again at once against the key that it holds. */
+export function editTasting(tasting: Tasting, edit: NoteEdit, now: Moment): Tasting {
+  const edited: Tasting = { ...tasting, ...editNote(tasting, edit), updatedAt: now.instant };
+  if (!hasSeenWine(tasting) || isSameGrid(tasting.grid, edited.grid)) return edited;
+
+  const blindGrid = tasting.blindGrid ?? tasting.grid;
+  edited.blindGrid = isSameGrid(blindGrid, edited.grid) ? undefined : blindGrid;
+  edited.wasMisheard = undefined;
+
+  const { level, grid, wine, grade } = edited;
+  if (wine && grade) {
+    const key = { ...grade, focusPoints: undefined };
+    return { ...edited, grade: createGrade({ level, grid, wine }, key, now.instant) };
+  }
+  return edited.status === 'waiting' ? setStatus(edited, 'revealed', now) : edited;
+}
+
+/** Leaves `updatedAt` alone: a form that is not submitted yet must not restart a grading request. */
+export function setRevealDraft(tasting: Tasting, revealDraft: RevealDraft): Tasting {
+  return { ...tasting, revealDraft };
+}
+
+/** An unchanged wine keeps its key and grade; a changed one needs a new key. */
+export function revealWine(tasting: Tasting, wine: WineReveal, now: Moment): Tasting {
+  const { revealDraft, grade, ...rest } = tasting;
+  const keepsGrade = grade && tasting.wine && isSameWine(tasting.wine, wine);
+  return keepsGrade
+    ? setStatus({ ...rest, wine, grade }, 'graded', now)
+    : setStatus({ ...rest, wine }, 'revealed', now);
+}
+
+export function requestGrading(tasting: Tasting, now: Moment): Tasting {
+  return tasting.wine && !tasting.grade ? setStatus(tasting, 'waiting', now) : tasting;
+}
+
+export function markUngraded(tasting: Tasting, reason: UngradedReason, now: Moment): Tasting {
+  if (tasting.grade) return tasting;
+  return { ...setStatus(tasting, 'ungraded', now), ungradedReason: reason };
+}
+
+export function gradeTasting(tasting: Tasting, key: SourcedKey, now: Moment): Tasting {
+  const { level, grid, wine } = tasting;
+  if (!wine) throw new Error(`tasting ${tasting.id} cannot be graded: wine is undefined`);
+  const grade = createGrade({ level, grid, wine }, key, now.instant);
+  return { ...setStatus(tasting, 'graded', now), grade };
+}
+
+export function setMisheard(tasting: Tasting, wasMisheard: boolean, now: Moment): Tasting {
+  return { ...tasting, wasMisheard, updatedAt: now.instant };
+}
+
+/** The calls that measure the student's palate. */
+export function getBlindGrid({ grid, blindGrid, wasMisheard }: Tasting): GridValues {
+  return blindGrid && !wasMisheard ? blindGrid : grid;
+}
+
+/** The score of the blind calls against the current wine and key; undefined until graded. */
+export function getBlindScore(tasting: Tasting): Score | undefined {
+  const { level, wine, grade } = tasting;
+  const grid = getBlindGrid(tasting);
+  if (!wine || !grade || grid === tasting.grid) return grade;
+  return scoreTasting({ level, grid, wine, answerKey: grade.answerKey });
+}
