@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { mcqSchema, writtenQuestionSchema } from '../content';
+import { ungradedReasonSchema, waitingReasonSchema } from '../tasting/grading-state';
+
+// Each item holds its own copy of the question, so that its review survives a new content pack.
+
+export const quizItemSchema = z.object({
+  /** With its options in the order that they were shown. */
+  question: mcqSchema,
+  /** An index into `question.options`; null while unanswered. */
+  answer: z.int().nullable(),
+});
+export type QuizItem = z.infer<typeof quizItemSchema>;
+
+const attemptBaseSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  /** The student's calendar day when the attempt began. */
+  day: z.iso.date(),
+  /** As listed in the archive, such as the chapter's title or "Evening quiz". */
+  title: z.string(),
+});
+
+const quizAttemptSchema = attemptBaseSchema.extend({
+  kind: z.enum(['mcq', 'daily']),
+  status: z.literal('graded'),
+  items: z.array(quizItemSchema),
+  scorePercent: z.number(),
+});
+export type QuizAttempt = z.infer<typeof quizAttemptSchema>;
+
+const writtenMarkSchema = z.object({
+  score: z.int(),
+  madePointIndexes: z.array(z.int()),
+  /** What marked it, as the grading service names it; null when self-marked. */
+  source: z.object({ modelVersion: z.string(), sourceLabel: z.string() }).nullable(),
+});
+
+const writtenAttemptSchema = attemptBaseSchema.extend({
+  kind: z.literal('written'),
+  status: z.enum(['waiting', 'graded', 'ungraded']),
+  waitingReason: waitingReasonSchema.optional(),
+  ungradedReason: ungradedReasonSchema.optional(),
+  question: writtenQuestionSchema,
+  answer: z.string(),
+  mark: writtenMarkSchema.optional(),
+  scorePercent: z.number().optional(),
+});
+export type WrittenAttempt = z.infer<typeof writtenAttemptSchema>;
+
+export const attemptSchema = z.discriminatedUnion('kind', [
+  quizAttemptSchema,
+  writtenAttemptSchema,
+]);
+export type Attempt = z.infer<typeof attemptSchema>;

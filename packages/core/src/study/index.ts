@@ -1,0 +1,5 @@
+export * from './attempt';
+export * from './attempt-summary';
+export * from './daily';
+export * from './quiz';
+export * from './theory';

@@ -1,0 +1,31 @@
+import type { Moment } from '../calendar';
+import type { Mcq } from '../content';
+import { shuffleItems, type Random } from '../random';
+import { calculatePercent } from '../tasting/percent';
+import type { QuizAttempt, QuizItem } from './attempt';
+
+/** An unanswered item with the question's options shuffled. */
+export function createQuizItem(question: Mcq, random: Random): QuizItem {
+  const entries = shuffleItems([...question.options.entries()], random);
+  const options = entries.map(([, option]) => option);
+  const correctIndex = entries.findIndex(([index]) => index === question.correctIndex);
+  return { question: { ...question, options, correctIndex }, answer: null };
+}
+
+export function isAnswerCorrect({ question, answer }: QuizItem): boolean {
+  return answer === question.correctIndex;
+}
+
+export function createQuizAttempt(
+  quiz: Pick<QuizAttempt, 'id' | 'userId' | 'kind' | 'title' | 'day' | 'items'>,
+  now: Moment,
+): QuizAttempt {
+  const correctCount = quiz.items.filter(isAnswerCorrect).length;
+  return {
+    ...quiz,
+    createdAt: now.instant,
+    updatedAt: now.instant,
+    status: 'graded',
+    scorePercent: calculatePercent(correctCount, quiz.items.length),
+  };
+}
