@@ -1,0 +1,35 @@
+import { createContext, use } from 'react';
+import type { AuthService } from './auth';
+import type { ConnectivityService } from './connectivity';
+import type { ContentService, PackCache } from './content';
+import type { FlagService } from './flags';
+import type { GradingService } from './grading';
+import type { SpeechService } from './speech';
+import type { DatabaseService, KeyValueStore } from './storage';
+
+/** What differs between a phone and a browser. */
+export interface DeviceServices {
+  connectivity: ConnectivityService;
+  databases: DatabaseService;
+  packCache: PackCache;
+  preferences: KeyValueStore;
+  speech: SpeechService;
+}
+
+/** What talks to the server in production, and has a stand-in in the dev entry. */
+export interface BackendServices {
+  auth: AuthService;
+  content: ContentService;
+  flags: FlagService;
+  grading: GradingService;
+}
+
+export type Services = DeviceServices & BackendServices;
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

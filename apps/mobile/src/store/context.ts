@@ -1,0 +1,47 @@
+import { useFocusEffect } from 'expo-router';
+import { createContext, use, useCallback, useMemo, useState } from 'react';
+import type { Observable } from 'rxjs';
+import type { Database } from './database';
+
+export const DatabaseContext = createContext<Database | null>(null);
+
+export function useDatabase(): Database {
+  const database = use(DatabaseContext);
+  if (!database) throw new Error('useDatabase was called outside DatabaseContext');
+  return database;
+}
+
+/**
+ * The latest result of a live query, or undefined while it loads. A failed query is thrown to the
+ * screen's error boundary. `observe` and `argument` must keep their identity between renders.
+ * The query pauses while its screen is covered, so that hidden screens cost a write nothing.
+ */
+export function useLiveQuery<Result>(
+  observe: (database: Database) => Observable<Result>,
+): Result | undefined;
+export function useLiveQuery<Result, Argument>(
+  observe: (database: Database, argument: Argument) => Observable<Result>,
+  argument: Argument,
+): Result | undefined;
+export function useLiveQuery<Result>(
+  observe: (database: Database, argument: unknown) => Observable<Result>,
+  argument?: unknown,
+): Result | undefined {
+  const database = useDatabase();
+  const query = useMemo(() => observe(database, argument), [observe, database, argument]);
+  const [latest, setLatest] = useState<{ query: unknown; result?: Result; error?: unknown }>();
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = query.subscribe({
+        next: (result) => setLatest({ query, result }),
+        error: (error: unknown) => setLatest({ query, error }),
+      });
+      return () => subscription.unsubscribe();
+    }, [query]),
+  );
+
+  if (latest?.query !== query) return undefined;
+  if (latest.error) throw new Error('a live query failed', { cause: latest.error });
+  return latest.result;
+}

@@ -1,0 +1,103 @@
+import { RxError, type MangoQuery, type RxDocument } from 'rxdb/plugins/core';
+import { map, type Observable } from 'rxjs';
+import { MAX_SORT_KEY, type CollectionName, type Database, type Envelope } from './database';
+
+interface IndexKeys {
+  /** The ISO instant by which records are listed, newest first. */
+  instant: string;
+  group?: string;
+}
+
+export interface ListOptions {
+  group?: string;
+  limit?: number;
+}
+
+function createListQuery({ group, limit }: ListOptions): MangoQuery<Envelope> {
+  return {
+    selector: group === undefined ? {} : { group },
+    index: group === undefined ? ['sortKey'] : ['group', 'sortKey'],
+    sort: [{ sortKey: 'asc' }],
+    limit,
+  };
+}
+
+/** Typed reads and writes for the records of one collection. */
+export function createRepository<Record extends { id: string }>(
+  name: CollectionName,
+  getIndexKeys: (record: Record) => IndexKeys,
+) {
+  function wrapRecord(record: Record): Envelope<Record> {
+    const { instant, group = '' } = getIndexKeys(record);
+    return { id: record.id, group, sortKey: MAX_SORT_KEY - Date.parse(instant), record };
+  }
+
+  function unwrapRecord(document: RxDocument<Envelope>): Record {
+    return document.toJSON(true).record as Record;
+  }
+
+  async function findById(database: Database, id: string): Promise<Record | null> {
+    const document = await database[name].findOne(id).exec();
+    return document && unwrapRecord(document);
+  }
+
+  function observeById(database: Database, id: string): Observable<Record | null> {
+    return database[name].findOne(id).$.pipe(map((document) => document && unwrapRecord(document)));
+  }
+
+  async function findNewest(database: Database, options: ListOptions = {}): Promise<Record[]> {
+    const documents = await database[name].find(createListQuery(options)).exec();
+    return documents.map(unwrapRecord);
+  }
+
+  function observeNewest(database: Database, options: ListOptions = {}): Observable<Record[]> {
+    const query = database[name].find(createListQuery(options));
+    return query.$.pipe(map((documents) => documents.map(unwrapRecord)));
+  }
+
+  /** Inserts in one transaction, and skips each record whose id is already stored. */
+  async function insertRecords(database: Database, records: Record[]): Promise<void> {
+    await database[name].bulkInsert(records.map(wrapRecord));
+  }
+
+  /**
+   * Stores `getNext(current)`, unless that is null or `current` itself, and resolves to whether it
+   * wrote. `getNext` runs again after a write conflict, so no concurrent change is lost.
+   */
+  async function upsertRecord(
+    database: Database,
+    id: string,
+    getNext: (current: Record | null) => Record | null,
+  ): Promise<boolean> {
+    const document = await database[name].findOne(id).exec();
+    const current = document && unwrapRecord(document);
+    const next = getNext(current);
+    if (next === null || next === current) return false;
+    try {
+      await (document ? document.patch(wrapRecord(next)) : database[name].insert(wrapRecord(next)));
+      return true;
+    } catch (error) {
+      if (!(error instanceof RxError && error.code === 'CONFLICT')) throw error;
+      return upsertRecord(database, id, getNext);
+    }
+  }
+
+  /** Like `upsertRecord`, but does nothing when the record does not exist. */
+  function updateRecord(database: Database, id: string, getNext: (current: Record) => Record) {
+    return upsertRecord(database, id, (current) => current && getNext(current));
+  }
+
+  return {
+    name,
+    wrapRecord,
+    findById,
+    observeById,
+    findNewest,
+    observeNewest,
+    insertRecords,
+    upsertRecord,
+    updateRecord,
+  };
+}
+
+export type Repository<Record extends { id: string }> = ReturnType<typeof createRepository<Record>>;

@@ -1,0 +1,146 @@
+import { normalizeMangoQuery, prepareQuery } from 'rxdb/plugins/core';
+import { concatMap, distinctUntilChanged, startWith, type Observable } from 'rxjs';
+import type { CollectionName, Database } from './database';
+import { createRepository, type Repository } from './repository';
+
+/** The cache is rewritten once this many records have changed since it was stored. */
+const MAX_UNCACHED_COUNT = 25;
+
+/** Covers a write that was stamped before a read began and committed after it. */
+const WRITE_OVERLAP_MS = 5000;
+
+// Typed as any string, because RxDB's selector type lists only top-level fields.
+const WRITE_TIME_PATH: string = '_meta.lwt';
+
+interface SummaryCache {
+  id: CollectionName;
+  version: number;
+  syncedAtMs: number;
+  /** One string, which both storages read far faster than thousands of objects. */
+  entriesJson: string;
+}
+
+const summaryCaches = createRepository<SummaryCache>('summaryCaches', (cache) => ({
+  instant: new Date(cache.syncedAtMs).toISOString(),
+}));
+
+/** Includes deleted documents, which RxDB's own queries hide. */
+async function findDocumentsWrittenSince(database: Database, name: CollectionName, timeMs: number) {
+  const { storageInstance } = database[name];
+  const query = normalizeMangoQuery(storageInstance.schema, {
+    selector: { [WRITE_TIME_PATH]: { $gte: timeMs } },
+    sort: [{ [WRITE_TIME_PATH]: 'asc' }],
+  });
+  return (await storageInstance.query(prepareQuery(storageInstance.schema, query))).documents;
+}
+
+/**
+ * A small summary of every record in a collection, oldest first, for features that need a whole
+ * history. It loads from a cache and reads only the records written since, and rebuilds itself
+ * when the cache cannot be trusted. Raise `version` whenever `summarise` changes.
+ */
+export function createSummaryView<
+  Record extends { id: string },
+  Summary extends { createdAt: string },
+>({ name }: Repository<Record>, version: number, summarise: (record: Record) => Summary | null) {
+  interface ViewState {
+    entries: Map<string, Summary | null>;
+    syncedAtMs: number;
+    uncachedCount: number;
+    /** Undefined when `entries` has changed since it was sorted. */
+    summaries?: Summary[];
+  }
+
+  const statesByDatabase = new WeakMap<Database, Promise<ViewState | undefined>>();
+
+  async function applyWrites(database: Database, state: ViewState): Promise<ViewState> {
+    const startedAtMs = Date.now();
+    const sinceMs = state.syncedAtMs - WRITE_OVERLAP_MS;
+    for (const { id, record, _deleted } of await findDocumentsWrittenSince(
+      database,
+      name,
+      sinceMs,
+    )) {
+      const summary = _deleted ? null : summarise(record as Record);
+      if (JSON.stringify(summary) !== JSON.stringify(state.entries.get(id) ?? null)) {
+        state.summaries = undefined;
+        state.uncachedCount += 1;
+      }
+      if (_deleted) state.entries.delete(id);
+      else state.entries.set(id, summary);
+    }
+    return { ...state, syncedAtMs: startedAtMs };
+  }
+
+  function createEmptyState(): ViewState {
+    return { entries: new Map(), syncedAtMs: 0, uncachedCount: 0 };
+  }
+
+  async function readCache(database: Database): Promise<ViewState> {
+    const cache = await summaryCaches.findById(database, name);
+    if (cache?.version !== version) return createEmptyState();
+    const entries = new Map(JSON.parse(cache.entriesJson) as [string, Summary | null][]);
+    return { entries, syncedAtMs: cache.syncedAtMs, uncachedCount: 0 };
+  }
+
+  async function writeCache(database: Database, state: ViewState): Promise<void> {
+    state.uncachedCount = 0;
+    const cache = {
+      id: name,
+      version,
+      syncedAtMs: state.syncedAtMs,
+      entriesJson: JSON.stringify([...state.entries]),
+    };
+    await summaryCaches.upsertRecord(database, name, () => cache);
+  }
+
+  async function updateState(database: Database, previous?: ViewState): Promise<ViewState> {
+    const baseState = previous ?? (await readCache(database));
+    const state = await applyWrites(database, baseState);
+    // Writes are found by their time, so a clock that was set back can hide some.
+    const hasClockGoneBack = state.syncedAtMs < baseState.syncedAtMs - WRITE_OVERLAP_MS;
+    const isCacheIncomplete =
+      !previous && state.entries.size !== (await database[name].count().exec());
+    return hasClockGoneBack || isCacheIncomplete
+      ? applyWrites(database, createEmptyState())
+      : state;
+  }
+
+  /** Updates run one after another; after a failed one, the next starts again from the cache. */
+  function syncState(database: Database): Promise<ViewState> {
+    const state = Promise.resolve(statesByDatabase.get(database)).then((previous) =>
+      updateState(database, previous),
+    );
+    statesByDatabase.set(
+      database,
+      state.catch(() => undefined),
+    );
+    return state;
+  }
+
+  async function findAll(database: Database): Promise<Summary[]> {
+    const state = await syncState(database);
+    // A cache that cannot be written only makes the next launch read more records.
+    if (state.uncachedCount >= MAX_UNCACHED_COUNT)
+      writeCache(database, state).catch(() => undefined);
+    state.summaries ??= [...state.entries.values()]
+      .filter((summary) => summary !== null)
+      .sort((a, b) => (a.createdAt < b.createdAt ? -1 : Number(a.createdAt > b.createdAt)));
+    return state.summaries;
+  }
+
+  function observeAll(database: Database): Observable<Summary[]> {
+    return database[name].eventBulks$.pipe(
+      startWith(null),
+      concatMap(() => findAll(database)),
+      distinctUntilChanged(),
+    );
+  }
+
+  /** Call before purging deleted records: the view learns of a deletion from its tombstone. */
+  async function flushCache(database: Database): Promise<void> {
+    await writeCache(database, await syncState(database));
+  }
+
+  return { findAll, observeAll, flushCache };
+}

@@ -1,0 +1,23 @@
+import 'react-native-gesture-handler/jestSetup';
+import { resetFakeRecogniser } from './fake-recogniser';
+
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: jest.requireActual('./fake-recogniser').fakeRecogniser,
+}));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('../src/adapters/speech/locale', () => ({
+  ...jest.requireActual('../src/adapters/speech/locale'),
+  getDeviceLocale: () => 'en-GB',
+}));
+
+beforeEach(resetFakeRecogniser);

@@ -1,0 +1,56 @@
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { phoneSpeechService } from '../src/adapters/phone/speech';
+import { AppFrame } from '../src/features/shell/app-frame';
+import { ServicesContext } from '../src/services/context';
+import { openDatabase } from '../src/store/database';
+import { createTestServices } from './services';
+
+/**
+ * Renders the app's real routes at `url`, with Jest's fake timers. `records` is a list of
+ * [repository, records] pairs to store first; the other options go to createTestServices.
+ */
+export async function renderApp(url, { records = [], ...options } = {}) {
+  const services = createTestServices({ speech: phoneSpeechService, ...options });
+  if (records.length > 0) {
+    jest.useRealTimers();
+    const database = await openDatabase(services.databases, services.auth.getSession().user.id);
+    for (const [repository, items] of records) await repository.insertRecords(database, items);
+    await database.close();
+  }
+  renderRouter('./src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <AppFrame>
+        <ServicesContext value={services}>{children}</ServicesContext>
+      </AppFrame>
+    ),
+  });
+  await advanceTime();
+  return services;
+}
+
+/** Runs the timers and promises that fall due, such as database writes. */
+export function advanceTime(durationMs = 50) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceTime();
+}
+
+export async function pressButton(name) {
+  await pressElement(await screen.findByRole('button', { name }));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+// Unmounting closes the database through timers, and the next test cannot open it until they run.
+afterEach(async () => {
+  cleanup();
+  await advanceTime();
+});

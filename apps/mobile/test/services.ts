@@ -1,0 +1,52 @@
+import { BehaviorSubject, of, Subject } from 'rxjs';
+import { createLocalAuthService, SAMPLE_USER } from '../../../dev/app/local-auth';
+import { localGradingService } from '../../../dev/app/local-grading';
+import { createSqliteStorage } from '../src/adapters/phone/sqlite/storage';
+import { openNodeConnection } from './node-sqlite';
+
+export function createMemoryStore() {
+  const values = new Map();
+  return {
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => values.set(key, value),
+    removeItem: (key) => values.delete(key),
+  };
+}
+
+/** The phone's storage on in-memory SQLite. Data outlives a close; `disk.isFull` fails writes. */
+export function createTestDatabaseService() {
+  const connections = new Map();
+  const disk = { isFull: false };
+  const storage = createSqliteStorage((databaseName) => {
+    const connection = connections.get(databaseName) ?? openNodeConnection();
+    connections.set(databaseName, connection);
+    return {
+      ...connection,
+      runSync(source, parameters) {
+        if (disk.isFull) throw new Error('SQLITE_FULL: database or disk is full');
+        return connection.runSync(source, parameters);
+      },
+      closeSync: () => undefined,
+    };
+  });
+  return { options: { storage, multiInstance: false }, acquireLock: () => of(undefined), disk };
+}
+
+/** Every service that needs no React Native module, so that Vitest can use them too. */
+export function createTestServices({ user = {}, ...overrides } = {}) {
+  const preferences = createMemoryStore();
+  return {
+    auth: createLocalAuthService(preferences, { ...SAMPLE_USER, ...user }),
+    connectivity: { isOnline$: new BehaviorSubject(true), foreground$: new Subject() },
+    databases: createTestDatabaseService(),
+    content: { downloadPack: async () => null },
+    flags: { sendFlag: async () => undefined },
+    grading: localGradingService,
+    packCache: {
+      readPack: async () => preferences.getItem('pack'),
+      writePack: async (json) => preferences.setItem('pack', json),
+    },
+    preferences,
+    ...overrides,
+  };
+}
