@@ -1,0 +1,29 @@
+import { flagRequestSchema } from '@coach/core/api';
+import { concatMap, filter, merge, type Subscription } from 'rxjs';
+import type { Services } from '../services/context';
+import type { Database } from '../store/database';
+import { flags, type Flag } from '../store/flags';
+
+const WAITING_QUERY = { group: 'waiting' };
+
+/** Sends waiting flags. One that fails stays waiting until the next trigger. */
+export function startFlagSender(services: Services, database: Database): Subscription {
+  async function sendFlag(flag: Flag) {
+    await services.flags.sendFlag(flagRequestSchema.parse(flag));
+    await flags.updateRecord(database, flag.id, (current) => ({ ...current, status: 'sent' }));
+  }
+
+  async function sendWaitingFlags() {
+    const waitingFlags = await flags.findNewest(database, WAITING_QUERY);
+    await Promise.allSettled(waitingFlags.map(sendFlag));
+  }
+
+  return merge(
+    flags.observeNewest(database, WAITING_QUERY),
+    services.auth.session$.pipe(filter(Boolean)),
+    services.connectivity.isOnline$.pipe(filter(Boolean)),
+    services.connectivity.foreground$,
+  )
+    .pipe(concatMap(sendWaitingFlags))
+    .subscribe();
+}
