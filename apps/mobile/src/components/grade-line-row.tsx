@@ -1,0 +1,57 @@
+import { FIELD_LABELS, formatValue, getScale, isScaleField, type Level } from '@coach/core/grid';
+import { describeLine, getLineOutcome, type GradeLine } from '@coach/core/tasting';
+import { Column, Row } from '../ui/layout';
+import { StepTrack } from '../ui/step-track';
+import { Text } from '../ui/text';
+
+interface CallAndKeyProps {
+  call: string;
+  expected: string;
+}
+
+/** Two formatted values side by side. An empty string is a blank. */
+export function CallAndKey({ call, expected }: CallAndKeyProps) {
+  return (
+    <Row gap="lg" align="flex-start">
+      {[
+        ['You', call],
+        ['Key', expected],
+      ].map(([label, value]) => (
+        <Text key={label} variant="detail" colour="muted" style={{ flex: 1 }}>
+          {label}: <Text variant="detail">{value === '' ? '–' : value}</Text>
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+export function GradeLineRow({ line, level }: { line: GradeLine; level: Level }) {
+  const { fieldKey, userValue, keyValue, earned, possible } = line;
+  const outcome = getLineOutcome(line);
+  const scale: readonly unknown[] = isScaleField(fieldKey) ? getScale(fieldKey, level) : [];
+  const steps = scale.filter((step) => step !== 'faulty');
+  return (
+    <Column gap="xs" role="group" aria-label={FIELD_LABELS[fieldKey]}>
+      <Row gap="sm" align="baseline" wraps>
+        <Text variant="strong" style={{ flexGrow: 1 }}>
+          {FIELD_LABELS[fieldKey]}
+        </Text>
+        <Text variant="detail" colour={outcome}>
+          {describeLine(line, level)}
+        </Text>
+        <Text variant="strong" colour={outcome}>
+          {earned} / {possible}
+        </Text>
+      </Row>
+      {steps.length > 0 && (
+        <StepTrack
+          stepCount={steps.length}
+          ringIndex={steps.indexOf(userValue)}
+          dotIndex={steps.indexOf(keyValue)}
+          ringColour={outcome}
+        />
+      )}
+      <CallAndKey call={formatValue(userValue)} expected={formatValue(keyValue)} />
+    </Column>
+  );
+}

@@ -1,0 +1,62 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
+import { Linking, Platform } from 'react-native';
+import type { SpeechFailure } from '../../services/speech';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+
+const IS_BROWSER = Platform.OS === 'web';
+
+const FAILURE_MESSAGES: Record<Exclude<SpeechFailure, 'remoteNotAllowed'>, string> = {
+  denied:
+    'Microphone or speech access is off. You can still fill in the grid by hand, or type your note.',
+  unavailable:
+    "Speech recognition isn't available here. You can fill in the grid by hand, or type your note.",
+  network:
+    'Speech recognition needs a connection here. You can fill in the grid by hand, or type your note.',
+  interrupted: 'Listening stopped, and your note is safe. Tap the microphone to carry on.',
+};
+
+const REMOTE_EXPLANATION = IS_BROWSER
+  ? "Your browser may send what you say to the browser's maker, to turn it into text."
+  : 'This phone has no offline English speech model that we can rely on, so it may send what you say to its speech provider, to turn it into text. Adding English for offline dictation in the phone’s settings keeps it on the phone.';
+
+interface SpeechNoticeProps {
+  failure: SpeechFailure;
+  onAllowRemote: () => void;
+  onDismiss: () => void;
+}
+
+export function SpeechNotice({ failure, onAllowRemote, onDismiss }: SpeechNoticeProps) {
+  if (failure === 'remoteNotAllowed') {
+    return (
+      <Sheet
+        title="Your voice may leave this device"
+        onClose={onDismiss}
+        footer={
+          <>
+            <Button label="Allow and listen" onPress={onAllowRemote} />
+            <Button label="Not now" variant="secondary" onPress={onDismiss} />
+          </>
+        }
+      >
+        <Text>{REMOTE_EXPLANATION}</Text>
+        <Text colour="muted">We never receive the audio. Typing and tapping work without it.</Text>
+      </Sheet>
+    );
+  }
+  const canOpenSettings = failure === 'denied' && !IS_BROWSER;
+  return (
+    <Banner
+      tone="warning"
+      icon={MicOff}
+      message={FAILURE_MESSAGES[failure]}
+      action={
+        canOpenSettings
+          ? { label: 'Open phone settings', onPress: () => void Linking.openSettings() }
+          : undefined
+      }
+    />
+  );
+}

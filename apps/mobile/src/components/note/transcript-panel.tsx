@@ -1,0 +1,130 @@
+import { MAX_NOTE_LENGTH, type NoteSpan } from '@coach/core/notes';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, Text as InlineText } from 'react-native';
+import { IconButton } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { RADIUS, SPACE, usePalette } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+/** Three lines of body text. The height is fixed, so that the grid never moves under a thumb. */
+const PANEL_HEIGHT = 96;
+
+interface TranscriptPanelProps {
+  transcript: string;
+  spans: NoteSpan[];
+  isListening: boolean;
+  isEditing: boolean;
+  onEditingChange: (isEditing: boolean) => void;
+  onChange: (transcript: string) => void;
+}
+
+function UnderlinedTranscript({ transcript, spans }: TranscriptPanelProps) {
+  const underlineStyle = [styles.underline, { color: usePalette().accent }];
+  return (
+    <Text>
+      {spans.flatMap(({ start, end }, index) => [
+        transcript.slice(spans[index - 1]?.end ?? 0, start),
+        <InlineText key={start} style={underlineStyle}>
+          {transcript.slice(start, end)}
+        </InlineText>,
+      ])}
+      {transcript.slice(spans.at(-1)?.end ?? 0)}
+    </Text>
+  );
+}
+
+function TranscriptEditor({ transcript, onChange, onEditingChange }: TranscriptPanelProps) {
+  const [oversizedText, setOversizedText] = useState<string>();
+
+  function handleChangeText(text: string) {
+    const isOversized = text.length > MAX_NOTE_LENGTH;
+    setOversizedText(isOversized ? text : undefined);
+    if (!isOversized) onChange(text);
+  }
+
+  return (
+    <Row align="flex-start">
+      <Column fills>
+        <TextField
+          label="Tasting note"
+          isLabelHidden
+          autoFocus
+          multiline
+          value={oversizedText ?? transcript}
+          onChangeText={handleChangeText}
+          error={
+            oversizedText &&
+            `Shorten the note to ${MAX_NOTE_LENGTH.toLocaleString('en-GB')} characters to save it.`
+          }
+          style={styles.panel}
+        />
+      </Column>
+      <IconButton
+        label="Finish typing"
+        icon={Check}
+        colour="accent"
+        onPress={() => onEditingChange(false)}
+      />
+    </Row>
+  );
+}
+
+export function TranscriptPanel(props: TranscriptPanelProps) {
+  const { transcript, isListening, isEditing, onEditingChange } = props;
+  const palette = usePalette();
+  const scrollRef = useRef<ScrollView>(null);
+  if (isEditing) return <TranscriptEditor {...props} />;
+
+  const panelStyle = [styles.panel, { backgroundColor: palette.surface }];
+  if (transcript === '') {
+    return (
+      <Touchable
+        aria-label="Type or paste a note"
+        onPress={() => onEditingChange(true)}
+        style={panelStyle}
+      >
+        <Row gap="md" style={styles.content}>
+          <Text variant="quote" colour="muted" numberOfLines={3} style={styles.prompt}>
+            {isListening
+              ? 'Listening. Try “pale lemon, medium plus acidity”.'
+              : 'Speak your note, or tap here to type or paste it.'}
+          </Text>
+          <Icon glyph={Pencil} colour="muted" size={18} />
+        </Row>
+      </Touchable>
+    );
+  }
+  return (
+    <Row align="stretch" style={[panelStyle, styles.content, styles.besideButton]}>
+      <ScrollView
+        ref={scrollRef}
+        role="group"
+        aria-label="Transcript"
+        tabIndex={0}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      >
+        <UnderlinedTranscript {...props} />
+      </ScrollView>
+      <IconButton
+        label="Edit the note"
+        icon={Pencil}
+        colour="muted"
+        size={18}
+        onPress={() => onEditingChange(true)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { height: PANEL_HEIGHT, borderRadius: RADIUS },
+  content: { padding: SPACE.md },
+  besideButton: { paddingRight: 0 },
+  prompt: { flex: 1 },
+  underline: { textDecorationLine: 'underline' },
+});

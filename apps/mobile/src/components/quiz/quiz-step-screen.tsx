@@ -1,0 +1,58 @@
+import { isAnswerCorrect, type QuizItem } from '@coach/core/study';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { announceMessage } from '../../ui/announcer';
+import { Button } from '../../ui/button';
+import { Screen, ScreenScrollView } from '../../ui/screen';
+import { StepProgress } from '../../ui/step-progress';
+import { QuizQuestion } from './quiz-question';
+
+interface QuizStepScreenProps {
+  title: string;
+  item: QuizItem;
+  index: number;
+  itemCount: number;
+  /** The label of the last question's button. */
+  finishLabel: string;
+  banner?: ReactNode;
+  onAnswer: (optionIndex: number) => void;
+  onNext: () => void;
+}
+
+/** One question of a quiz that explains each answer as soon as it is given. */
+export function QuizStepScreen({
+  title,
+  item,
+  index,
+  itemCount,
+  finishLabel,
+  banner,
+  onAnswer,
+  onNext,
+}: QuizStepScreenProps) {
+  const scrollRef = useRef<ComponentRef<typeof ScreenScrollView>>(null);
+  const isAnswered = item.answer !== null;
+  const nextLabel = index === itemCount - 1 ? finishLabel : 'Next question';
+
+  function submitAnswer(answer: number) {
+    announceMessage(isAnswerCorrect({ ...item, answer }) ? 'Right' : 'Not quite');
+    onAnswer(answer);
+  }
+
+  function scrollToExplanation() {
+    if (isAnswered) scrollRef.current?.scrollToEnd();
+  }
+
+  return (
+    <Screen
+      title={title}
+      isScrollable={false}
+      footer={<Button label={nextLabel} isDisabled={!isAnswered} onPress={onNext} />}
+    >
+      <ScreenScrollView key={index} ref={scrollRef} onContentSizeChange={scrollToExplanation}>
+        {banner}
+        <StepProgress noun="Question" index={index} count={itemCount} />
+        <QuizQuestion item={item} isRevealed={isAnswered} onAnswer={submitAnswer} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

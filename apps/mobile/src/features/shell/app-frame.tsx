@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { MAX_COLUMN_WIDTH, usePalette } from '../../ui/theme';
+
+/** The gesture and keyboard roots, around a column that is centred on a wide screen. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const palette = usePalette();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
+      <KeyboardProvider>
+        <View role="main" style={styles.column}>
+          {children}
+        </View>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH },
+});

@@ -1,0 +1,60 @@
+import { getBlankFields, getFields, LEVEL_LABELS } from '@coach/core/grid';
+import { createTasting, editTasting, type NoteEdit } from '@coach/core/tasting';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { NoteScreen } from '../../components/note/note-screen';
+import { SaveErrorBanner } from '../../components/save-error-banner';
+import { getNow } from '../../services/clock';
+import { useUser } from '../../services/use-session';
+import { tastings } from '../../store/tastings';
+import { useRecordEditor } from '../../store/use-record-editor';
+import { Button } from '../../ui/button';
+import { LoadingScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+
+/** An id that is not stored yet is a new tasting, which is stored on its first change. */
+export function CaptureScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const user = useUser();
+  const [blankTasting] = useState(() => createTasting(id, user, getNow()));
+  const editor = useRecordEditor(tastings, id, blankTasting);
+  const { record: tasting, applyChange } = editor;
+
+  const applyEdit = useCallback(
+    (edit: NoteEdit) => {
+      const now = getNow();
+      void applyChange((current) => editTasting(current, edit, now));
+    },
+    [applyChange],
+  );
+
+  if (!tasting) return <LoadingScreen title="Tasting" />;
+  const isRevealed = tasting.wine !== undefined;
+  const fieldCount = getFields(tasting.level).length;
+  const calledCount = fieldCount - getBlankFields(tasting.grid, tasting.level).length;
+
+  async function finishNote() {
+    // An identity change stores a tasting that is still blank, so that Reveal can load it.
+    const isSaved = await applyChange((current) => current);
+    if (!isSaved) return;
+    if (isRevealed) router.dismissTo(`/tasting/${id}/result`);
+    else router.navigate(`/tasting/${id}/reveal`);
+  }
+
+  return (
+    <NoteScreen
+      title={isRevealed ? 'Edit calls' : 'Tasting'}
+      note={tasting}
+      onEdit={applyEdit}
+      banner={editor.hasSaveFailed && <SaveErrorBanner onRetry={editor.saveChanges} />}
+      action={
+        <>
+          <Text variant="detail" colour="muted" align="center">
+            {LEVEL_LABELS[tasting.level]} · {calledCount} of {fieldCount} called
+          </Text>
+          <Button label={isRevealed ? 'See result' : 'Reveal'} onPress={() => void finishNote()} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { FIELD_LABELS, formatValue, getFields } from '@coach/core/grid';
+import { getExpectedValues, isScoredField, type Grade, type Tasting } from '@coach/core/tasting';
+import type { WineReveal } from '@coach/core/wine';
+import { CallAndKey, GradeLineRow } from '../../../components/grade-line-row';
+import { AI_DISCLAIMER } from '../../../components/grading-messages';
+import { ScoreSummary } from '../../../components/score-summary';
+import { Column, Row } from '../../../ui/layout';
+import { Section } from '../../../ui/section';
+import { StepTrackLegend } from '../../../ui/step-track';
+import { Text } from '../../../ui/text';
+import { EditedNotice } from './edited-notice';
+
+interface GradeReportProps {
+  tasting: Tasting;
+  wine: WineReveal;
+  grade: Grade;
+}
+
+function FocusPoints({ points }: { points: string[] }) {
+  return (
+    <Section title="Work on next" gap="lg">
+      {points.map((point, index) => (
+        <Row key={index} gap="md" align="flex-start">
+          <Text variant="title" colour="accent">
+            {index + 1}
+          </Text>
+          <Text style={{ flex: 1 }}>{point}</Text>
+        </Row>
+      ))}
+    </Section>
+  );
+}
+
+function UnscoredCalls({ tasting: { level, grid }, wine, grade }: GradeReportProps) {
+  const expectedValues = getExpectedValues({ level, grid, wine, answerKey: grade.answerKey });
+  const fields = getFields(level).filter((field) => !isScoredField(field));
+  return (
+    <Section title="Not scored" gap="lg">
+      {fields.map((field) => (
+        <Column key={field} gap="xs" role="group" aria-label={FIELD_LABELS[field]}>
+          <Text variant="strong">{FIELD_LABELS[field]}</Text>
+          <CallAndKey
+            call={formatValue(grid[field])}
+            expected={formatValue(expectedValues[field])}
+          />
+        </Column>
+      ))}
+    </Section>
+  );
+}
+
+export function GradeReport({ tasting, wine, grade }: GradeReportProps) {
+  return (
+    <>
+      <Column gap="md">
+        <ScoreSummary
+          percent={grade.percent}
+          detail={`${grade.totalEarned} of ${grade.totalPossible} points`}
+        />
+        <Text variant="detail" colour="muted">
+          Answer key from {grade.sourceLabel}.
+        </Text>
+      </Column>
+      <EditedNotice tasting={tasting} />
+      <FocusPoints points={grade.focusPoints} />
+      <Section
+        title="Your calls"
+        gap="xl"
+        accessory={<StepTrackLegend ringLabel="You" dotLabel="Key" />}
+      >
+        {grade.lines.map((line) => (
+          <GradeLineRow key={line.fieldKey} line={line} level={tasting.level} />
+        ))}
+      </Section>
+      <UnscoredCalls tasting={tasting} wine={wine} grade={grade} />
+      <Text variant="caption" colour="muted">
+        {AI_DISCLAIMER}
+      </Text>
+    </>
+  );
+}

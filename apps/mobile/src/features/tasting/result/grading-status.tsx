@@ -1,0 +1,93 @@
+import { markUngraded, requestGrading, type Tasting } from '@coach/core/tasting';
+import { router } from 'expo-router';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { ConsentSheet } from '../../../components/consent-sheet';
+import {
+  getWaitingTitle,
+  UNGRADED_MESSAGES,
+  WAITING_MESSAGES,
+} from '../../../components/grading-messages';
+import { useUser } from '../../../services/use-session';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { Column } from '../../../ui/layout';
+import { usePalette } from '../../../ui/theme';
+import { useTastingUpdate } from './use-tasting-update';
+
+function WaitingStatus({ tasting: { id, waitingReason } }: { tasting: Tasting }) {
+  const palette = usePalette();
+  const updateTasting = useTastingUpdate(id);
+  const title = getWaitingTitle(waitingReason);
+
+  if (!waitingReason) {
+    return (
+      <EmptyState
+        icon={PenLine}
+        title={title}
+        message="You can leave this screen. The result will be kept."
+      >
+        <ActivityIndicator aria-label={title} color={palette.accent} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon={CloudOff} title={title} message={WAITING_MESSAGES[waitingReason]}>
+      <Column gap="sm">
+        {waitingReason === 'signIn' ? (
+          <Button label="Sign in" variant="secondary" onPress={() => router.navigate('/sign-in')} />
+        ) : (
+          <Button label="Retry" variant="secondary" onPress={() => updateTasting(requestGrading)} />
+        )}
+        <Button
+          label="Save ungraded"
+          variant="text"
+          onPress={() =>
+            updateTasting((current, now) => markUngraded(current, 'studentChoice', now))
+          }
+        />
+      </Column>
+    </EmptyState>
+  );
+}
+
+function UngradedStatus({ tasting }: { tasting: Tasting }) {
+  const { aiConsent } = useUser();
+  const updateTasting = useTastingUpdate(tasting.id);
+  const [isConsentOpen, setIsConsentOpen] = useState(false);
+  const startGrading = () => updateTasting(requestGrading);
+  const closeConsent = () => setIsConsentOpen(false);
+
+  return (
+    <EmptyState
+      icon={CircleDashed}
+      {...UNGRADED_MESSAGES[tasting.ungradedReason ?? 'studentChoice']}
+    >
+      <Button
+        label="Grade now"
+        variant="secondary"
+        onPress={aiConsent ? startGrading : () => setIsConsentOpen(true)}
+      />
+      {isConsentOpen && (
+        <ConsentSheet
+          declineLabel="Keep it ungraded"
+          onAllow={startGrading}
+          onDecline={closeConsent}
+          onClose={closeConsent}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+/** The state of a tasting without a grade, and what the student can do about it. */
+export function GradingStatus({ tasting }: { tasting: Tasting }) {
+  return tasting.status === 'waiting' ? (
+    <WaitingStatus tasting={tasting} />
+  ) : (
+    <UngradedStatus tasting={tasting} />
+  );
+}

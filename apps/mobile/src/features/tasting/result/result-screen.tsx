@@ -1,0 +1,59 @@
+import { formatDay } from '@coach/core/calendar';
+import { LEVEL_LABELS } from '@coach/core/grid';
+import { formatWineDetails, formatWineTitle } from '@coach/core/tasting';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
+import { useLiveQuery } from '../../../store/context';
+import { tastings } from '../../../store/tastings';
+import { Button } from '../../../ui/button';
+import { Column, Divider } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { LoadingScreen, navigateBack, Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { MissingTastingScreen } from '../missing-tasting-screen';
+import { GradeReport } from './grade-report';
+import { GradingStatus } from './grading-status';
+
+export function ResultScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const tasting = useLiveQuery(tastings.observeById, id);
+  if (tasting === undefined) return <LoadingScreen title="Result" />;
+  if (tasting === null) return <MissingTastingScreen />;
+  const { wine, grade } = tasting;
+  if (!wine) return <Redirect href={`/tasting/${id}`} />;
+
+  return (
+    <Screen title="Result" footer={<Button label="Done" onPress={navigateBack} />}>
+      <Column gap="xs">
+        <Text variant="detail" colour="muted">
+          {formatDay(tasting.day)} · {LEVEL_LABELS[tasting.level]}
+        </Text>
+        <Text variant="display" headingLevel={2}>
+          {formatWineTitle(wine)}
+        </Text>
+        <Text variant="quote" colour="muted">
+          {formatWineDetails(wine)}
+        </Text>
+      </Column>
+      {grade ? (
+        <GradeReport tasting={tasting} wine={wine} grade={grade} />
+      ) : (
+        <GradingStatus tasting={tasting} />
+      )}
+      <Column>
+        <Divider />
+        <ListRow
+          title="Edit my calls"
+          icon={Pencil}
+          onPress={() => router.navigate(`/tasting/${id}`)}
+        />
+        <ListRow
+          title="Correct the wine"
+          icon={Tag}
+          onPress={() => router.navigate(`/tasting/${id}/reveal`)}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Moment } from '@coach/core/calendar';
+import type { Tasting } from '@coach/core/tasting';
+import { getNow } from '../../../services/clock';
+import { useDatabase } from '../../../store/context';
+import { tastings } from '../../../store/tastings';
+import { showSaveError } from '../../../ui/toast';
+
+export function useTastingUpdate(id: string) {
+  const database = useDatabase();
+  return function updateTasting(getNext: (current: Tasting, now: Moment) => Tasting) {
+    tastings
+      .updateRecord(database, id, (current) => getNext(current, getNow()))
+      .catch(showSaveError);
+  };
+}

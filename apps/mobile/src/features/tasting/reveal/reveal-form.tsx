@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui/button';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { DetailFields } from './detail-fields';
+import { IdentityFields } from './identity-fields';
+import { TypeFields } from './type-fields';
+import { useRevealForm, type RevealFormOptions } from './use-reveal-form';
+
+interface RevealFormProps extends RevealFormOptions {
+  /** Shown above the fields. */
+  children: ReactNode;
+}
+
+export function RevealForm({ children, ...options }: RevealFormProps) {
+  const form = useRevealForm(options);
+  const footer = (
+    <>
+      {/* The invalid field may be scrolled out of view, so its message is repeated here. */}
+      <form.Subscribe selector={(state) => Object.values(state.errors[0] ?? {})[0]?.[0]?.message}>
+        {(message) =>
+          message && (
+            <Text variant="detail" colour="miss">
+              {message}
+            </Text>
+          )
+        }
+      </form.Subscribe>
+      <Button label="Grade" onPress={() => void form.handleSubmit()} />
+    </>
+  );
+  return (
+    <Screen title="Reveal" footer={footer}>
+      {children}
+      <IdentityFields form={form} />
+      <TypeFields form={form} />
+      <DetailFields form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,159 @@
+import {
+  buildDraftTasting,
+  buildGradedTasting,
+  GRADING_REPLY,
+  PERFECT_GRID,
+} from '@coach/core/tasting/test';
+import { act, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { fakeRecogniser } from '../../../test/fake-recogniser';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  renderApp,
+  typeText,
+} from '../../../test/render-app';
+import { tastings } from '../../store/tastings';
+
+function getStep(field, name) {
+  return within(screen.getByLabelText(field)).getByRole('radio', { name });
+}
+
+async function speakPhrase(phrase) {
+  act(() => void fakeRecogniser.emitFinal(phrase));
+  await advanceTime();
+}
+
+function renderTasting(route, tasting, options) {
+  return renderApp(`/tasting/${tasting.id}${route}`, {
+    records: [[tastings, [tasting]]],
+    ...options,
+  });
+}
+
+describe('capture', () => {
+  test('a spoken call selects its step and is marked as spoken', async () => {
+    await renderApp('/tasting/new-id');
+    await pressButton('Start listening');
+    await speakPhrase('high acidity');
+    expect(getStep('Acidity', 'high')).toBeChecked();
+    expect(screen.getByLabelText('Acidity set by voice')).toBeOnTheScreen();
+  });
+
+  test('one tap on the padlock hands a field back to the voice', async () => {
+    await renderApp('/tasting/new-id');
+    await pressElement(getStep('Acidity', 'low'));
+    await pressButton('Unlock Acidity');
+    await pressButton('Start listening');
+    await speakPhrase('high acidity');
+    expect(getStep('Acidity', 'high')).toBeChecked();
+  });
+
+  test('a tasting keeps its own level after the student changes theirs', async () => {
+    await renderTasting('', buildDraftTasting({ level: 'L2', grid: {} }));
+    expect(within(screen.getByLabelText('Acidity')).getAllByRole('radio')).toHaveLength(3);
+  });
+
+  test('a denied permission offers the phone settings', async () => {
+    fakeRecogniser.getPermissionsAsync.mockResolvedValue({ status: 'denied' });
+    await renderApp('/tasting/new-id');
+    expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+  });
+
+  test('leaving the screen stops listening', async () => {
+    await renderApp('/tasting/new-id');
+    await pressButton('Start listening');
+    await pressButton('Reveal');
+    expect(fakeRecogniser.stop).toHaveBeenCalledTimes(1);
+  });
+
+  test('leaving the app stops listening', async () => {
+    AppState.addEventListener.mockClear();
+    await renderApp('/tasting/new-id');
+    await pressButton('Start listening');
+    act(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+    expect(fakeRecogniser.stop).toHaveBeenCalledTimes(1);
+  });
+
+  test('a call that cannot be saved stays on screen, with an error', async () => {
+    const { databases } = await renderApp('/tasting/new-id');
+    databases.disk.isFull = true;
+    await pressElement(getStep('Body', 'full'));
+    expect(screen.getByRole('alert', { name: /aren't saved yet/ })).toBeOnTheScreen();
+    expect(getStep('Body', 'full')).toBeChecked();
+  });
+
+  test('Save again stores a call whose write failed', async () => {
+    const { databases } = await renderApp('/tasting/new-id');
+    databases.disk.isFull = true;
+    await pressElement(getStep('Body', 'full'));
+    databases.disk.isFull = false;
+    await pressButton('Save again');
+    await pressButton('Back');
+    expect(await screen.findByText('Unfinished tasting')).toBeOnTheScreen();
+  });
+});
+
+describe('reveal', () => {
+  test('it says which scored calls are blank', async () => {
+    await renderTasting(
+      '/reveal',
+      buildDraftTasting({ grid: { ...PERFECT_GRID, body: undefined } }),
+    );
+    expect(screen.getByText(/^1 scored call is blank: body\./)).toBeOnTheScreen();
+  });
+
+  test('a suggested region fills the country', async () => {
+    await renderTasting('/reveal', buildDraftTasting());
+    await typeText('Region', 'barol');
+    await pressButton(/^Barolo/);
+    expect(screen.getByLabelText('Country')).toHaveDisplayValue('Italy');
+  });
+
+  test('a suggestion completes only the last grape of a blend', async () => {
+    await renderTasting('/reveal', buildDraftTasting());
+    await typeText('Grapes', 'Merlot 60%, malb');
+    await pressButton(/^Malbec$/);
+    expect(screen.getByLabelText('Grapes')).toHaveDisplayValue('Merlot 60%, Malbec');
+  });
+
+  test('an impossible vintage gets an error beside its field', async () => {
+    await renderTasting('/reveal', buildGradedTasting());
+    await typeText('Vintage', '1850');
+    await pressButton('Grade');
+    expect(screen.getByRole('alert', { name: /^Enter a year from 1900/ })).toBeOnTheScreen();
+  });
+
+  test('declining consent saves the tasting ungraded, and it can be graded later', async () => {
+    const grading = { gradeTasting: jest.fn(async () => GRADING_REPLY) };
+    await renderTasting('/reveal', buildDraftTasting(), { grading });
+    await typeText('Grapes', 'Cabernet Sauvignon');
+    await typeText('Region', 'Pauillac');
+    await pressButton('Grade');
+    await pressButton('Save ungraded');
+    expect(grading.gradeTasting).not.toHaveBeenCalled();
+
+    await pressButton('Grade now');
+    await pressButton('Allow AI marking');
+    expect(await screen.findByText('29 of 29 points')).toBeOnTheScreen();
+  });
+});
+
+describe('result', () => {
+  test('it says where the key came from', async () => {
+    await renderTasting('/result', buildGradedTasting());
+    expect(screen.getByText('Answer key from a test examiner.')).toBeOnTheScreen();
+  });
+
+  test('an edit after the reveal shows the new score and the blind one', async () => {
+    await renderTasting('/result', buildGradedTasting());
+    await pressButton('Edit my calls');
+    await pressElement(getStep('Body', 'light'));
+    await pressButton('See result');
+    expect(screen.getByText('28 of 30 points')).toBeOnTheScreen();
+    expect(screen.getByText(/blind calls, which scored 100\.0%/)).toBeOnTheScreen();
+  });
+});

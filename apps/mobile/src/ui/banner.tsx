@@ -1,0 +1,33 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { Button } from './button';
+import { Icon, type IconGlyph } from './icon';
+import { Column, Panel, Row } from './layout';
+import { Text } from './text';
+import { SPACE } from './theme';
+
+interface BannerProps {
+  message: string;
+  tone?: 'info' | 'warning' | 'error';
+  icon?: IconGlyph;
+  action?: { label: string; onPress: () => void };
+}
+
+const ICON_COLOURS = { info: 'muted', warning: 'near', error: 'miss' } as const;
+
+export function Banner({ message, tone = 'info', icon, action }: BannerProps) {
+  const isInfo = tone === 'info';
+  return (
+    <Panel style={{ padding: SPACE.md, paddingBottom: action ? 0 : SPACE.md }}>
+      <Row gap="md" align="flex-start">
+        <Icon glyph={icon ?? (isInfo ? Info : CircleAlert)} colour={ICON_COLOURS[tone]} size={20} />
+        <Column fills align="flex-start">
+          <Text variant="detail" role={isInfo ? undefined : 'alert'}>
+            {message}
+          </Text>
+          {action && <Button variant="text" {...action} />}
+        </Column>
+      </Row>
+    </Panel>
+  );
+}

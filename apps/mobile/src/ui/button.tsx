@@ -1,0 +1,90 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconGlyph } from './icon';
+import { Text } from './text';
+import { CONTROL_HEIGHT, RADIUS, SPACE, usePalette, type ColourRole } from './theme';
+import { Touchable } from './touchable';
+
+interface ButtonColours {
+  label: ColourRole;
+  fill?: ColourRole;
+  border?: ColourRole;
+}
+
+const VARIANTS = {
+  primary: { label: 'onAccent', fill: 'accent', border: 'accent' },
+  secondary: { label: 'accent', border: 'outline' },
+  destructive: { label: 'miss', border: 'miss' },
+  text: { label: 'accent' },
+} satisfies Record<string, ButtonColours>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconGlyph;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  /** Shares the width of a Row with its siblings. */
+  fills?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isBusy,
+  fills,
+}: ButtonProps) {
+  const palette = usePalette();
+  const colours: ButtonColours = VARIANTS[variant];
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={Boolean(isDisabled) || isBusy}
+      aria-label={label}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        fills && styles.fill,
+        colours.border && [styles.bordered, { borderColor: palette[colours.border] }],
+        colours.fill && { backgroundColor: palette[colours.fill] },
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={palette[colours.label]} />}
+      {icon && !isBusy && <Icon glyph={icon} colour={colours.label} size={20} />}
+      <Text variant="strong" colour={colours.label} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: IconGlyph;
+  onPress: () => void;
+  colour?: ColourRole;
+  size?: number;
+}
+
+export function IconButton({ label, icon, onPress, colour, size }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon glyph={icon} colour={colour} size={size} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, borderRadius: RADIUS },
+  bordered: {
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+  },
+  fill: { flex: 1 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconGlyph } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { SPACE, usePalette } from './theme';
+
+interface EmptyStateProps {
+  icon: IconGlyph;
+  title: string;
+  message?: string;
+  /** What the student can do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const palette = usePalette();
+  return (
+    <Column gap="lg" justify="center" style={styles.container}>
+      <Column gap="sm" align="center" aria-live="polite">
+        <Column style={[styles.medallion, { backgroundColor: palette.accentTint }]}>
+          <Icon glyph={icon} colour="accent" size={28} />
+        </Column>
+        <Text variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="detail" colour="muted" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: SPACE.xl, paddingHorizontal: SPACE.lg },
+  medallion: { padding: SPACE.lg, marginBottom: SPACE.sm, borderRadius: 999 },
+});

@@ -1,0 +1,64 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconGlyph } from './icon';
+import { Column, Divider } from './layout';
+import { Text } from './text';
+import { CONTROL_HEIGHT, SPACE, useLayoutMetrics, type ColourRole } from './theme';
+import { Touchable } from './touchable';
+
+/** From this text size on, the trailing content moves under the title. */
+const STACKED_FONT_SCALE = 1.4;
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: IconGlyph;
+  iconColour?: ColourRole;
+  trailing?: ReactNode;
+  /** Shown under the detail, such as a progress bar. */
+  children?: ReactNode;
+  onPress: () => void;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  iconColour = 'accent',
+  trailing,
+  children,
+  onPress,
+}: ListRowProps) {
+  const isStacked = useLayoutMetrics().fontScale >= STACKED_FONT_SCALE;
+  return (
+    <Column>
+      <Touchable onPress={onPress} style={styles.row}>
+        {icon && <Icon glyph={icon} colour={iconColour} />}
+        <Column fills>
+          <Text>{title}</Text>
+          {detail ? (
+            <Text variant="detail" colour="muted">
+              {detail}
+            </Text>
+          ) : null}
+          {children}
+          {isStacked && <Column align="flex-start">{trailing}</Column>}
+        </Column>
+        {!isStacked && trailing}
+        <Icon glyph={ChevronRight} colour="outline" size={18} />
+      </Touchable>
+      <Divider />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: SPACE.md,
+  },
+});

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Divider, Row } from './layout';
+import { Text } from './text';
+import { CONTROL_HEIGHT, GUTTER, SPACE, usePalette } from './theme';
+
+/** Room under a focused input for its error or suggestions, and for the footer above the keyboard. */
+const KEYBOARD_CLEARANCE = 170;
+
+interface ScreenProps {
+  title: string;
+  /** A `tab` screen has a large title, no Back button, and the tab bar under it. */
+  kind?: 'stack' | 'tab';
+  /** Replaces the default of going back; null hides the Back button. */
+  onBack?: (() => void) | null;
+  headerAction?: ReactNode;
+  /** The main action, docked at the bottom and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the children bring their own list or ScreenScrollView. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+/** A deep link has no history, so Back leads to Home. */
+export function navigateBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({
+  title,
+  kind = 'stack',
+  onBack = kind === 'stack' ? navigateBack : null,
+  headerAction,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps) {
+  const backgroundColor = usePalette().background;
+  const insets = useSafeAreaInsets();
+  const bottomInset = kind === 'tab' ? 0 : insets.bottom;
+  return (
+    <Column fills style={{ backgroundColor, paddingTop: insets.top, paddingBottom: bottomInset }}>
+      <Row style={[styles.header, kind === 'tab' && styles.tabHeader, onBack && styles.backHeader]}>
+        {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
+        <Text variant={kind === 'tab' ? 'display' : 'title'} headingLevel={1} style={styles.title}>
+          {title}
+        </Text>
+        {headerAction}
+      </Row>
+      {isScrollable ? (
+        <ScreenScrollView>{children}</ScreenScrollView>
+      ) : (
+        <Column fills>{children}</Column>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={{ backgroundColor }}>
+          <Divider />
+          <View style={styles.footer}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </Column>
+  );
+}
+
+export function ScreenScrollView(props: React.ComponentProps<typeof KeyboardAwareScrollView>) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+export function LoadingScreen({ title, kind }: Pick<ScreenProps, 'title' | 'kind'>) {
+  const palette = usePalette();
+  return (
+    <Screen title={title} kind={kind} isScrollable={false}>
+      <ActivityIndicator aria-label="Loading" color={palette.muted} style={styles.spinner} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: CONTROL_HEIGHT, paddingLeft: GUTTER, paddingRight: SPACE.xs },
+  tabHeader: { paddingTop: SPACE.lg, paddingBottom: SPACE.xs },
+  backHeader: { paddingLeft: SPACE.xs },
+  // Newsreader sits high in its line box; the padding centres it on the icons beside it.
+  title: { flex: 1, paddingTop: SPACE.xs },
+  content: { flexGrow: 1, gap: SPACE.xl, padding: GUTTER, paddingBottom: SPACE.xxl },
+  footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
+  spinner: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import { estimateSegmentWidth, splitIntoRows } from './segment-rows';
+import { Text } from './text';
+import { CONTROL_HEIGHT, RADIUS, SPACE, useLayoutMetrics, usePalette } from './theme';
+import { Touchable } from './touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  swatch?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  /** A list of options, or a list of groups that each start a new row. */
+  options: readonly SegmentOption<Value>[] | SegmentOption<Value>[][];
+  value: Value | null | undefined;
+  /** Also called when the selected option is pressed again. */
+  onSelect: (value: Value) => void;
+}
+
+function isGrouped<Option>(options: readonly Option[] | Option[][]): options is Option[][] {
+  return Array.isArray(options[0]);
+}
+
+/** A radio group of joined segments across the content width, in more rows when labels need them. */
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onSelect,
+}: SegmentedControlProps<Value>) {
+  const palette = usePalette();
+  const { contentWidth, fontScale } = useLayoutMetrics();
+  const groups = isGrouped(options) ? options : [options];
+  const rows = groups.flatMap((group) => splitIntoRows(group, contentWidth, fontScale));
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.frame, { borderColor: palette.outline, backgroundColor: palette.divider }]}
+    >
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <Touchable
+                key={option.value}
+                role="radio"
+                aria-checked={isSelected}
+                onPress={() => onSelect(option.value)}
+                style={[
+                  styles.segment,
+                  { minWidth: estimateSegmentWidth(option.label, fontScale) },
+                  { backgroundColor: isSelected ? palette.accent : palette.background },
+                ]}
+              >
+                {option.swatch && (
+                  <View
+                    style={[
+                      styles.swatch,
+                      { backgroundColor: option.swatch },
+                      { borderColor: isSelected ? palette.onAccent : palette.outline },
+                    ]}
+                  />
+                )}
+                <Text variant="caption" colour={isSelected ? 'onAccent' : 'text'} align="center">
+                  {option.label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 1, borderWidth: 1, borderRadius: RADIUS, overflow: 'hidden' },
+  row: { flexDirection: 'row', gap: 1 },
+  segment: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: CONTROL_HEIGHT,
+    padding: SPACE.xs,
+    // The frame clips a focus ring that is drawn outside the segment.
+    outlineOffset: -3,
+  },
+  swatch: { width: 18, height: 18, borderRadius: 9, borderWidth: 1 },
+});
