@@ -1,7 +1,48 @@
+import { readdirSync } from 'node:fs';
 import eslint from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const APP_SOURCE = 'apps/mobile/src';
+
+/** What each layer of the app may import, besides itself and core. */
+const ALLOWED_IMPORTS_BY_LAYER = {
+  app: ['features'],
+  features: ['components', 'jobs', 'store', 'services', 'ui'],
+  components: ['jobs', 'store', 'services', 'ui'],
+  jobs: ['store', 'services'],
+  store: ['services'],
+  adapters: ['services', 'ui'],
+  services: [],
+  ui: [],
+};
+
+const layerZones = Object.entries(ALLOWED_IMPORTS_BY_LAYER).map(([layer, allowedLayers]) => ({
+  target: `${APP_SOURCE}/${layer}`,
+  from: APP_SOURCE,
+  except: [layer, ...allowedLayers],
+  message: `${layer}/ may import only: ${['core', ...allowedLayers].join(', ')}.`,
+}));
+
+const featureZones = readdirSync(`${import.meta.dirname}/${APP_SOURCE}/features`).map(
+  (feature) => ({
+    target: `${APP_SOURCE}/features/${feature}`,
+    from: `${APP_SOURCE}/features`,
+    except: [feature],
+    message: 'A feature never imports another. Move the shared part to components/.',
+  }),
+);
+
+const workspaceZones = [
+  { target: ['apps', 'packages', 'content'], from: ['dev', 'e2e', 'bench'] },
+  { target: 'packages', from: ['apps', 'content'] },
+  { target: 'apps/mobile', from: 'apps/server' },
+  { target: 'apps/server', from: 'apps/mobile' },
+];
 
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'test-results/'] },
@@ -16,9 +57,70 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{js,cjs,mjs}', '**/*.{test,spec,config}.{ts,tsx}', '**/test/**', 'e2e/**'],
+    files: ['{apps,packages,content}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { 'import-x': importX },
+    settings: { 'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx'] })] },
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [...workspaceZones, ...layerZones, ...featureZones],
+        },
+      ],
+    },
+  },
+  {
+    files: ['packages/core/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'import-x/no-nodejs-modules': 'error',
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react|expo|rxdb|drizzle|pg$)' }] },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Core takes the time as an argument.' },
+        { object: 'Math', property: 'random', message: 'Core takes randomness as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['{apps/mobile,dev/app}/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import lucide-react-native/icons/<name>; the index bundles every icon.',
+        },
+      ],
+    },
+  },
+  {
+    files: [`${APP_SOURCE}/**/*.{ts,tsx}`],
+    ignores: [`${APP_SOURCE}/jobs/grading/**`, ...TEST_FILES],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'grading',
+          message: 'Only jobs/grading calls GradingService, after checking consent.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{js,cjs,mjs}', '**/*.config.ts', ...TEST_FILES],
     extends: [typescriptEslint.configs.disableTypeChecked],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
-    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
   },
 );

@@ -1,0 +1,17 @@
+import '@expo/metro-runtime';
+import { ApiError } from '@coach/core/api';
+import { loadDeviceServices } from '@coach/mobile/src/adapters/device';
+import { Root } from '@coach/mobile/src/root';
+import { registerRootComponent } from 'expo';
+import { createLocalAuthService } from './local-auth';
+import { localGradingService } from './local-grading';
+
+const servicesPromise = loadDeviceServices().then((device) => ({
+  ...device,
+  auth: createLocalAuthService(device.preferences),
+  content: { downloadPack: () => Promise.resolve(null) },
+  flags: { sendFlag: () => Promise.reject(new ApiError('service_unavailable')) },
+  grading: localGradingService,
+}));
+
+registerRootComponent(() => <Root servicesPromise={servicesPromise} />);

@@ -1,0 +1,27 @@
+import { ApiError } from '@coach/core/api';
+import { completeAnswerKeySchema } from '@coach/core/grid';
+import { writeFocusPoints } from '@coach/core/tasting';
+import { referenceKey } from '@coach/core/wine';
+import { getCurrentYear } from '@coach/mobile/src/services/clock';
+import type { GradingService } from '@coach/mobile/src/services/grading';
+
+const SOURCE = {
+  modelVersion: 'development-stand-in',
+  sourceLabel: 'a development stand-in, not an AI',
+};
+
+/** Answers from the reference styles with no network, and refuses what they do not cover. */
+export const localGradingService: GradingService = {
+  gradeTasting(request) {
+    const reference = referenceKey(request.wine, getCurrentYear());
+    if (!reference) return Promise.reject(new ApiError('model_refused'));
+    const answerKey = completeAnswerKeySchema.parse(reference.answerKey);
+    return Promise.resolve({
+      ...SOURCE,
+      answerKey,
+      focusPoints: writeFocusPoints({ ...request, answerKey }),
+    });
+  },
+  readLabel: () => Promise.reject(new ApiError('label_unreadable')),
+  markWritten: () => Promise.reject(new ApiError('model_refused')),
+};

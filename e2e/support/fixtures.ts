@@ -1,0 +1,21 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { installRecogniser } from './recogniser';
+
+/** Runs against the offline dev entry, and fails on any uncaught exception or console error. */
+export const test = baseTest.extend({
+  baseURL: process.env.OFFLINE_APP_URL,
+  context: async ({ context }, runTest) => {
+    const errors = [];
+    context.on('weberror', (webError) => errors.push(webError.error().message));
+    context.on('console', (message) => {
+      // Chromium itself logs every failed request, including the ones that a test causes.
+      const isNetworkLog = message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isNetworkLog) errors.push(message.text());
+    });
+    await installRecogniser(context);
+    await runTest(context);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
