@@ -52,3 +52,9 @@ export function isBlankValue(value: GridValues[FieldKey] | null): boolean {
 export function getBlankFields(grid: GridValues, level: Level): FieldKey[] {
   return getFields(level).filter((field) => isBlankValue(grid[field]));
 }
+
+/** Keeps the values of `fields`, and the figure behind `alcohol` with it. */
+export function pickFields(grid: GridValues, fields: readonly FieldKey[]): GridValues {
+  const keys: readonly string[] = fields.includes('alcohol') ? [...fields, 'abvGuess'] : fields;
+  return Object.fromEntries(Object.entries(grid).filter(([key]) => keys.includes(key)));
+}

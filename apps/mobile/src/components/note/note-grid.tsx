@@ -1,4 +1,4 @@
-import { getSectionFields, GRID_SECTIONS, SECTION_LABELS } from '@coach/core/grid';
+import { getSectionFields, GRID_SECTIONS, SECTION_LABELS, type FieldKey } from '@coach/core/grid';
 import { getFieldSource, type Note, type NoteEdit } from '@coach/core/tasting';
 import { View } from 'react-native';
 import { ScreenScrollView } from '../../ui/screen';
@@ -9,17 +9,22 @@ import { useSpokenFieldFocus } from './use-spoken-field-focus';
 
 interface NoteGridProps {
   note: Note;
+  fields: readonly FieldKey[];
   onEdit: (edit: NoteEdit) => void;
 }
 
-export function NoteGrid({ note, onEdit }: NoteGridProps) {
+export function NoteGrid({ note, fields, onEdit }: NoteGridProps) {
   const { scrollRef, contentRef, measureViewport, registerField } = useSpokenFieldFocus(note);
+  const sections = GRID_SECTIONS.map((section) => ({
+    section,
+    sectionFields: getSectionFields(section, note.level).filter((field) => fields.includes(field)),
+  })).filter(({ sectionFields }) => sectionFields.length > 0);
   return (
     <ScreenScrollView ref={scrollRef} onLayout={measureViewport}>
       <View ref={contentRef} collapsable={false} style={{ gap: SPACE.xxl }}>
-        {GRID_SECTIONS.map((section) => (
+        {sections.map(({ section, sectionFields }) => (
           <Section key={section} title={SECTION_LABELS[section]} gap="xs">
-            {getSectionFields(section, note.level).map((field) => (
+            {sectionFields.map((field) => (
               <View key={field} ref={(view) => registerField(field, view)} collapsable={false}>
                 <FieldRow
                   field={field}

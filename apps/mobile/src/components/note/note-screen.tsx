@@ -1,9 +1,9 @@
-import { MAX_NOTE_LENGTH, readNote } from '@coach/core/notes';
+import { getFields, type FieldKey } from '@coach/core/grid';
+import { MAX_NOTE_LENGTH } from '@coach/core/notes';
 import type { Note, NoteEdit } from '@coach/core/tasting';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { getCurrentYear } from '../../services/clock';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { GUTTER, SPACE } from '../../ui/theme';
@@ -13,12 +13,15 @@ import { NoteGrid } from './note-grid';
 import { SpeechNotice } from './speech-notice';
 import { TranscriptPanel } from './transcript-panel';
 import { useDictation } from './use-dictation';
+import { useNoteReader } from './use-note-reader';
 
 interface NoteScreenProps {
   title: string;
   note: Note;
   /** Must keep its identity between renders, or every row renders on every phrase. */
   onEdit: (edit: NoteEdit) => void;
+  /** The fields to show and to take calls for; by default, the level's. Must keep its identity. */
+  fields?: readonly FieldKey[];
   headerAction?: ReactNode;
   /** Shown above the transcript. */
   banner?: ReactNode;
@@ -26,24 +29,19 @@ interface NoteScreenProps {
   action: ReactNode;
 }
 
-function readTranscript(transcript: string, level: Note['level']) {
-  return readNote(transcript, level, { currentYear: getCurrentYear() });
-}
-
 /** A screen that takes a note by voice, by typing and by tapping the grid. */
-export function NoteScreen({ title, note, onEdit, headerAction, banner, action }: NoteScreenProps) {
+export function NoteScreen(props: NoteScreenProps) {
+  const { title, note, onEdit, headerAction, banner, action } = props;
   const { transcript, level } = note;
+  const fields = useMemo(() => props.fields ?? getFields(level), [props.fields, level]);
+  const readTranscript = useNoteReader(level, fields);
   const dictation = useDictation();
   const [isEditing, setIsEditing] = useState(false);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { spans } = useMemo(() => readTranscript(transcript, level), [transcript, level]);
+  const { spans } = useMemo(() => readTranscript(transcript), [readTranscript, transcript]);
 
   function setTranscript(text: string) {
-    onEdit({
-      type: 'setTranscript',
-      transcript: text,
-      spokenGrid: readTranscript(text, level).grid,
-    });
+    onEdit({ type: 'setTranscript', transcript: text, spokenGrid: readTranscript(text).grid });
   }
 
   function startDictation() {
@@ -107,7 +105,7 @@ export function NoteScreen({ title, note, onEdit, headerAction, banner, action }
           onChange={setTranscript}
         />
       </Column>
-      <NoteGrid note={note} onEdit={onEdit} />
+      <NoteGrid note={note} fields={fields} onEdit={onEdit} />
     </Screen>
   );
 }
