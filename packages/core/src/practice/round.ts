@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { gridValuesSchema, levelSchema } from '../grid';
+import { calculatePercent, noteSchema, scoreSchema } from '../tasting';
+
+const namingItemSchema = z.object({
+  styleId: z.string(),
+  /** The note that the student reads. */
+  grid: gridValuesSchema,
+  /** Style ids in the order shown, `styleId` among them. */
+  optionIds: z.array(z.string()),
+  /** The index in GRID_SECTIONS of the last section shown before the answer. */
+  sectionIndex: z.int().min(0),
+  answerId: z.string().optional(),
+});
+export type NamingItem = z.infer<typeof namingItemSchema>;
+
+const structureItemSchema = z.object({
+  styleId: z.string(),
+  note: noteSchema,
+  /** Absent until the student asks for the calls to be marked. */
+  score: scoreSchema.optional(),
+});
+export type StructureItem = z.infer<typeof structureItemSchema>;
+
+const roundBaseSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  /** The student's calendar day at `createdAt`. */
+  day: z.iso.date(),
+  level: levelSchema,
+  /** The item on screen; the number of items once the round is finished. */
+  itemIndex: z.int().min(0),
+});
+
+const namingRoundSchema = roundBaseSchema.extend({
+  kind: z.literal('naming'),
+  items: z.array(namingItemSchema),
+});
+export type NamingRound = z.infer<typeof namingRoundSchema>;
+
+const structureRoundSchema = roundBaseSchema.extend({
+  kind: z.literal('structure'),
+  items: z.array(structureItemSchema),
+});
+export type StructureRound = z.infer<typeof structureRoundSchema>;
+
+export const practiceRoundSchema = z.discriminatedUnion('kind', [
+  namingRoundSchema,
+  structureRoundSchema,
+]);
+export type PracticeRound = z.infer<typeof practiceRoundSchema>;
+export type DrillKind = PracticeRound['kind'];
+
+export const DRILL_TITLES: Record<DrillKind, string> = {
+  naming: 'Name the wine',
+  structure: 'Call the structure',
+};
+
+/** For a right answer after the first section. Each further section costs one point. */
+export const MAX_NAMING_POINTS = 5;
+
+export function getAvailablePoints({ sectionIndex }: NamingItem): number {
+  return MAX_NAMING_POINTS - sectionIndex;
+}
+
+export function getItemPoints(item: NamingItem | StructureItem) {
+  if ('optionIds' in item) {
+    const earned = item.answerId === item.styleId ? getAvailablePoints(item) : 0;
+    return { earned, possible: MAX_NAMING_POINTS };
+  }
+  return { earned: item.score?.totalEarned ?? 0, possible: item.score?.totalPossible ?? 0 };
+}
+
+export function getRoundScore({ items }: PracticeRound) {
+  const points = items.map(getItemPoints);
+  const earned = points.reduce((sum, item) => sum + item.earned, 0);
+  const possible = points.reduce((sum, item) => sum + item.possible, 0);
+  return { earned, possible, percent: calculatePercent(earned, possible) };
+}
+
+export function isRoundFinished({ itemIndex, items }: PracticeRound): boolean {
+  return itemIndex >= items.length;
+}
