@@ -22,6 +22,10 @@ function createListQuery({ group, limit }: ListOptions): MangoQuery<Envelope> {
   };
 }
 
+export function isWriteConflict(error: unknown): boolean {
+  return error instanceof RxError && error.code === 'CONFLICT';
+}
+
 /** Typed reads and writes for the records of one collection. */
 export function createRepository<Record extends { id: string }>(
   name: CollectionName,
@@ -43,6 +47,13 @@ export function createRepository<Record extends { id: string }>(
 
   function observeById(database: Database, id: string): Observable<Record | null> {
     return database[name].findOne(id).$.pipe(map((document) => document && unwrapRecord(document)));
+  }
+
+  /** In the order of `ids`, without those that are not stored. */
+  function observeByIds(database: Database, ids: string[]): Observable<Record[]> {
+    return database[name]
+      .findByIds(ids)
+      .$.pipe(map((documents) => ids.flatMap((id) => documents.get(id) ?? []).map(unwrapRecord)));
   }
 
   async function findNewest(database: Database, options: ListOptions = {}): Promise<Record[]> {
@@ -77,7 +88,7 @@ export function createRepository<Record extends { id: string }>(
       await (document ? document.patch(wrapRecord(next)) : database[name].insert(wrapRecord(next)));
       return true;
     } catch (error) {
-      if (!(error instanceof RxError && error.code === 'CONFLICT')) throw error;
+      if (!isWriteConflict(error)) throw error;
       return upsertRecord(database, id, getNext);
     }
   }
@@ -92,6 +103,7 @@ export function createRepository<Record extends { id: string }>(
     wrapRecord,
     findById,
     observeById,
+    observeByIds,
     findNewest,
     observeNewest,
     insertRecords,

@@ -13,7 +13,8 @@ const WRITE_OVERLAP_MS = 5000;
 const WRITE_TIME_PATH: string = '_meta.lwt';
 
 interface SummaryCache {
-  id: CollectionName;
+  id: string;
+  collectionName: CollectionName;
   version: number;
   syncedAtMs: number;
   /** One string, which both storages read far faster than thousands of objects. */
@@ -22,7 +23,24 @@ interface SummaryCache {
 
 const summaryCaches = createRepository<SummaryCache>('summaryCaches', (cache) => ({
   instant: new Date(cache.syncedAtMs).toISOString(),
+  group: cache.collectionName,
 }));
+
+/** Rewrites each cache of the collection that holds a summary of one of `ids`. */
+export async function removeCachedSummaries(
+  database: Database,
+  name: CollectionName,
+  ids: string[],
+) {
+  for (const { id: cacheId } of await summaryCaches.findNewest(database, { group: name })) {
+    await summaryCaches.updateRecord(database, cacheId, (cache) => {
+      const entries = JSON.parse(cache.entriesJson) as [string, unknown][];
+      const keptEntries = entries.filter(([id]) => !ids.includes(id));
+      if (keptEntries.length === entries.length) return cache;
+      return { ...cache, entriesJson: JSON.stringify(keptEntries) };
+    });
+  }
+}
 
 /** Includes deleted documents, which RxDB's own queries hide. */
 async function findDocumentsWrittenSince(database: Database, name: CollectionName, timeMs: number) {
@@ -37,12 +55,18 @@ async function findDocumentsWrittenSince(database: Database, name: CollectionNam
 /**
  * A small summary of every record in a collection, oldest first, for features that need a whole
  * history. It loads from a cache and reads only the records written since, and rebuilds itself
- * when the cache cannot be trusted. Raise `version` whenever `summarise` changes.
+ * when the cache cannot be trusted. Raise `version` whenever `summarise` changes. A second view
+ * of one collection needs its own `viewName`.
  */
 export function createSummaryView<
   Record extends { id: string },
   Summary extends { createdAt: string },
->({ name }: Repository<Record>, version: number, summarise: (record: Record) => Summary | null) {
+>(
+  { name }: Repository<Record>,
+  version: number,
+  summarise: (record: Record) => Summary | null,
+  viewName = 'summaries',
+) {
   interface ViewState {
     entries: Map<string, Summary | null>;
     syncedAtMs: number;
@@ -51,6 +75,7 @@ export function createSummaryView<
     summaries?: Summary[];
   }
 
+  const cacheId = `${name}-${viewName}`;
   const statesByDatabase = new WeakMap<Database, Promise<ViewState | undefined>>();
 
   async function applyWrites(database: Database, state: ViewState): Promise<ViewState> {
@@ -77,7 +102,7 @@ export function createSummaryView<
   }
 
   async function readCache(database: Database): Promise<ViewState> {
-    const cache = await summaryCaches.findById(database, name);
+    const cache = await summaryCaches.findById(database, cacheId);
     if (cache?.version !== version) return createEmptyState();
     const entries = new Map(JSON.parse(cache.entriesJson) as [string, Summary | null][]);
     return { entries, syncedAtMs: cache.syncedAtMs, uncachedCount: 0 };
@@ -86,12 +111,13 @@ export function createSummaryView<
   async function writeCache(database: Database, state: ViewState): Promise<void> {
     state.uncachedCount = 0;
     const cache = {
-      id: name,
+      id: cacheId,
+      collectionName: name,
       version,
       syncedAtMs: state.syncedAtMs,
       entriesJson: JSON.stringify([...state.entries]),
     };
-    await summaryCaches.upsertRecord(database, name, () => cache);
+    await summaryCaches.upsertRecord(database, cacheId, () => cache);
   }
 
   async function updateState(database: Database, previous?: ViewState): Promise<ViewState> {
@@ -137,7 +163,7 @@ export function createSummaryView<
     );
   }
 
-  /** Call before purging deleted records: the view learns of a deletion from its tombstone. */
+  /** Stores the cache now, as after a bulk insert, so that the next launch does not rebuild it. */
   async function flushCache(database: Database): Promise<void> {
     await writeCache(database, await syncState(database));
   }
