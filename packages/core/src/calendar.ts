@@ -10,6 +10,7 @@ export interface Moment {
 }
 
 const DAY_FORMAT = 'yyyy-MM-dd';
+const DAY_MS = 86_400_000;
 
 // Day arithmetic runs in UTC, where no day has 23 or 25 hours. The fixed locale keeps the digits
 // and the calendar the same on every phone.
@@ -24,8 +25,9 @@ export function createMoment(date: Date, zone: string): Moment {
   return { instant: date.toISOString(), day };
 }
 
+/** Avoids Luxon, because scheduling a deck calls it for each of thousands of cards. */
 export function addDays(day: Day, dayCount: number): Day {
-  return parseDay(day).plus({ days: dayCount }).toFormat(DAY_FORMAT);
+  return new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().slice(0, DAY_FORMAT.length);
 }
 
 /** Negative when `end` is before `start`. */

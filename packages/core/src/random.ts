@@ -15,3 +15,18 @@ export function shuffleItems<Item>(items: readonly Item[], random: Random): Item
     .sort((a, b) => a.sortKey - b.sortKey)
     .map(({ item }) => item);
 }
+
+/**
+ * A random order in which an item's chance of coming next is proportional to its weight, which
+ * must be positive. This is Efraimidis and Spirakis's weighted sampling without replacement.
+ */
+export function shuffleByWeight<Item>(
+  items: readonly Item[],
+  getWeight: (item: Item) => number,
+  random: Random,
+): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: random() ** (1 / getWeight(item)) }))
+    .sort((a, b) => b.sortKey - a.sortKey)
+    .map(({ item }) => item);
+}
