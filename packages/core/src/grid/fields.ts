@@ -30,6 +30,11 @@ export function isDescriptorField(field: FieldKey): field is 'aromaNotes' | 'fla
   return field === 'aromaNotes' || field === 'flavourNotes';
 }
 
+/** The fields that name the wine instead of describing it. */
+export function isIdentificationField(field: FieldKey): boolean {
+  return field === 'grapeGuess' || field === 'regionGuess' || field === 'vintageGuess';
+}
+
 export function hasField(level: Level, field: FieldKey): boolean {
   if (isScaleField(field)) return getScale(field, level).length > 0;
   return field !== 'vintageGuess' || level !== 'L2';

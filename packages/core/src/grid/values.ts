@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_ABV } from './alcohol';
-import { FULL_SCALES } from './scales';
+import { FULL_SCALES, SCALE_FIELDS, type ScaleField, type ScaleValue } from './scales';
 
 export const MIN_VINTAGE = 1900;
 export const MAX_NAME_LENGTH = 120;
@@ -38,9 +38,20 @@ export type GridValues = z.infer<typeof gridValuesSchema>;
 /** Tannin is scored only when the key's `wineType` is `red`. */
 export const KEY_WINE_TYPES = ['red', 'white', 'rosé', 'sweet'] as const;
 
+const rangeSchemas = Object.fromEntries(
+  SCALE_FIELDS.map((field): [ScaleField, z.ZodType<ScaleValue[]>] => [
+    field,
+    z.array(z.enum(FULL_SCALES[field])),
+  ]),
+) as Record<ScaleField, z.ZodType<ScaleValue[], ScaleValue[]>>;
+
+/** For each scale, every Level 3 step that earns the exam-style mark. */
+export const acceptedRangesSchema = z.object(rangeSchemas).partial();
+export type AcceptedRanges = z.infer<typeof acceptedRangesSchema>;
+
 export const answerKeySchema = gridValuesSchema
   .omit({ abvGuess: true })
-  .extend({ wineType: z.enum(KEY_WINE_TYPES) });
+  .extend({ wineType: z.enum(KEY_WINE_TYPES), acceptedRanges: acceptedRangesSchema.optional() });
 export type AnswerKey = z.infer<typeof answerKeySchema>;
 
 /** A key from a grading service: on the Level 3 scales, with a value for every scored scale. */

@@ -5,7 +5,10 @@ export type LineOutcome = 'exact' | 'near' | 'miss';
 
 const COUNT_WORDS = ['no', 'one', 'two', 'three', 'four', 'five'];
 
-export function getLineOutcome({ earned, possible }: GradeLine): LineOutcome {
+export function getLineOutcome({
+  earned,
+  possible,
+}: Pick<GradeLine, 'earned' | 'possible'>): LineOutcome {
   if (earned === possible) return 'exact';
   return earned > 0 ? 'near' : 'miss';
 }

@@ -1,4 +1,5 @@
 export * from './describe-line';
+export * from './exam-mark/exam-mark';
 export * from './field-advice';
 export * from './focus-points';
 export * from './grade';

@@ -6,6 +6,7 @@ import {
   gridValuesSchema,
   isBlankValue,
   isDescriptorField,
+  isIdentificationField,
   isScaleField,
   levelSchema,
   MAX_AROMA_COUNT,
@@ -22,6 +23,10 @@ export const noteSchema = z.object({
   /** What the transcript alone says, including calls on locked fields. */
   spokenGrid: gridValuesSchema,
   lockedFields: z.array(fieldKeySchema),
+  /** Present when the wine is one of a flight. `number` counts from 1. */
+  glass: z.object({ flightId: z.string(), number: z.int().min(1) }).optional(),
+  /** Grape, region and vintage are neither asked for nor scored. */
+  skipsIdentification: z.boolean().optional(),
 });
 export type Note = z.infer<typeof noteSchema>;
 
@@ -34,6 +39,14 @@ export type FieldSource = 'manual' | 'spoken';
 
 export function createNote(level: Level): Note {
   return { level, transcript: '', grid: {}, spokenGrid: {}, lockedFields: [] };
+}
+
+/** The fields that apply to a note, in tasting order. */
+export function getNoteFields(note: Pick<Note, 'level' | 'skipsIdentification'>): FieldKey[] {
+  const fields = getFields(note.level);
+  return note.skipsIdentification
+    ? fields.filter((field) => !isIdentificationField(field))
+    : fields;
 }
 
 export function getFieldSource(note: Note, field: FieldKey): FieldSource | undefined {

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import {
   fieldKeySchema,
   getAlcoholStep,
-  getFields,
   getStepOffset,
   isBlankValue,
   isScaleField,
@@ -15,6 +14,7 @@ import {
   type WineColour,
 } from '../grid';
 import { isFortifiedWine, isGrapeGuessCorrect, matchRegionGuess, type WineReveal } from '../wine';
+import { getNoteFields } from './note';
 import { calculatePercent, PASS_PERCENT } from './percent';
 
 export const VINTAGE_TOLERANCE_YEARS = 2;
@@ -67,7 +67,11 @@ export interface ScoringInput {
   grid: GridValues;
   wine: WineReveal;
   answerKey: AnswerKey;
+  skipsIdentification?: boolean;
 }
+
+/** Without `wine`, nothing overrules the key. */
+export type MarkingInput = Omit<ScoringInput, 'wine'> & { wine?: WineReveal };
 
 export function isScoredField(field: FieldKey): boolean {
   return field in POSSIBLE_POINTS;
@@ -81,24 +85,30 @@ function projectGrid(grid: GridValues, level: Level, wineColour?: WineColour): G
   return { ...grid, ...Object.fromEntries(projectedEntries) };
 }
 
-/** The values that calls are marked against: the key on the level's scales, overruled by the reveal. */
-export function getExpectedValues({ level, wine, answerKey }: ScoringInput): GridValues {
-  const isRed = answerKey.wineType === 'red';
-  const values: GridValues = {
-    ...answerKey,
-    tannin: isRed ? answerKey.tannin : undefined,
-    alcohol: wine.abv == null ? answerKey.alcohol : getAlcoholStep(wine.abv, isFortifiedWine(wine)),
+function getRevealedValues(wine: WineReveal): GridValues {
+  return {
+    ...(wine.abv != null && { alcohol: getAlcoholStep(wine.abv, isFortifiedWine(wine)) }),
     grapeGuess: wine.grapes.join(', '),
     regionGuess: wine.region || wine.country,
     vintageGuess: wine.vintage ?? undefined,
   };
-  return projectGrid(values, level, isRed ? 'red' : (wine.colour ?? undefined));
+}
+
+/** The values that calls are marked against: the key on the level's scales, overruled by the reveal. */
+export function getExpectedValues({ level, wine, answerKey }: MarkingInput): GridValues {
+  const isRed = answerKey.wineType === 'red';
+  const values: GridValues = {
+    ...answerKey,
+    tannin: isRed ? answerKey.tannin : undefined,
+    ...(wine && getRevealedValues(wine)),
+  };
+  return projectGrid(values, level, isRed ? 'red' : (wine?.colour ?? undefined));
 }
 
 /** The student's calls, with an alcohol figure put on the bands of the revealed wine. */
-export function getCalledValues({ level, grid, wine }: ScoringInput): GridValues {
+export function getCalledValues({ level, grid, wine }: MarkingInput): GridValues {
   const alcohol =
-    grid.abvGuess === undefined
+    grid.abvGuess === undefined || !wine
       ? grid.alcohol
       : getAlcoholStep(grid.abvGuess, isFortifiedWine(wine));
   return projectGrid({ ...grid, alcohol }, level);
@@ -136,7 +146,7 @@ export function sumLines(lines: GradeLine[]): Score {
 export function scoreTasting(input: ScoringInput): Score {
   const calledValues = getCalledValues(input);
   const expectedValues = getExpectedValues(input);
-  const lines = getFields(input.level).flatMap((fieldKey) => {
+  const lines = getNoteFields(input).flatMap((fieldKey) => {
     const possible = POSSIBLE_POINTS[fieldKey];
     const keyValue = getLineValue(expectedValues[fieldKey]);
     if (possible === undefined || keyValue === null) return [];

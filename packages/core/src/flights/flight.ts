@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import type { Moment } from '../calendar';
+import { levelSchema, type Level } from '../grid';
+import { createTasting, type Tasting } from '../tasting';
+
+export const MAX_GLASS_COUNT = 6;
+
+const MS_PER_MINUTE = 60_000;
+
+export const flightSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  /** The student's calendar day at `createdAt`. */
+  day: z.iso.date(),
+  level: levelSchema,
+  /** One for each glass, in order. An id stays here after its tasting is deleted. */
+  tastingIds: z.array(z.string()).min(1).max(MAX_GLASS_COUNT),
+  isBlankPage: z.boolean(),
+  /** Absent from an untimed flight. */
+  deadline: z.iso.datetime().optional(),
+  /** When the notes were handed in; never after `deadline`. */
+  endedAt: z.iso.datetime().optional(),
+});
+export type Flight = z.infer<typeof flightSchema>;
+
+export interface FlightFormat {
+  glassCount: number;
+  /** For the whole flight. Undefined for an untimed one. */
+  durationMinutes?: number;
+}
+
+/** Level 2 has no tasting paper. */
+export const EXAM_FLIGHT_FORMATS: Partial<Record<Level, Required<FlightFormat>>> = {
+  L3: { glassCount: 2, durationMinutes: 30 },
+  DIP: { glassCount: 3, durationMinutes: 45 },
+};
+
+export interface FlightWithGlasses {
+  flight: Flight;
+  /** The flight's tastings that still exist, in order. */
+  glasses: Tasting[];
+}
+
+/** The clock starts at `now`. */
+export function createFlight(
+  { glassCount, durationMinutes, isBlankPage }: FlightFormat & { isBlankPage: boolean },
+  user: { id: string; level: Level },
+  now: Moment,
+  createId: () => string,
+): FlightWithGlasses {
+  if (!Number.isInteger(glassCount) || glassCount < 1 || glassCount > MAX_GLASS_COUNT) {
+    throw new RangeError(`glassCount must be from 1 to ${MAX_GLASS_COUNT}, not ${glassCount}`);
+  }
+  const id = createId();
+  const glasses = Array.from({ length: glassCount }, (_, index) => ({
+    ...createTasting(createId(), user, now),
+    glass: { flightId: id, number: index + 1 },
+    // The Level 3 paper does not ask what the wine is.
+    skipsIdentification: user.level === 'L3',
+  }));
+  const flight: Flight = {
+    id,
+    userId: user.id,
+    createdAt: now.instant,
+    updatedAt: now.instant,
+    day: now.day,
+    level: user.level,
+    tastingIds: glasses.map((glass) => glass.id),
+    isBlankPage,
+  };
+  if (durationMinutes !== undefined) {
+    const deadlineMs = Date.parse(now.instant) + durationMinutes * MS_PER_MINUTE;
+    flight.deadline = new Date(deadlineMs).toISOString();
+  }
+  return { flight, glasses };
+}
+
+export function isPastDeadline({ deadline }: Pick<Flight, 'deadline'>, now: Moment): boolean {
+  return deadline !== undefined && Date.parse(now.instant) >= Date.parse(deadline);
+}
+
+/** Calls can be made only while the flight runs, and wines revealed only afterwards. */
+export function isFlightRunning(flight: Flight, now: Moment): boolean {
+  return flight.endedAt === undefined && !isPastDeadline(flight, now);
+}
+
+export function endFlight(flight: Flight, now: Moment): Flight {
+  if (flight.endedAt !== undefined) return flight;
+  const endedAt = isPastDeadline(flight, now) ? flight.deadline : now.instant;
+  return { ...flight, endedAt, updatedAt: now.instant };
+}
+
+/** Rounded up; undefined until the flight has ended. */
+export function getMinutesTaken({ createdAt, endedAt }: Flight): number | undefined {
+  if (endedAt === undefined) return undefined;
+  return Math.max(1, Math.ceil((Date.parse(endedAt) - Date.parse(createdAt)) / MS_PER_MINUTE));
+}
+
+/** For example "Wine 2". A glass keeps its number when an earlier one is deleted. */
+export function formatGlassName({ glass }: Pick<Tasting, 'glass'>): string {
+  return glass ? `Wine ${glass.number}` : 'Wine';
+}
