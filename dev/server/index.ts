@@ -10,4 +10,5 @@ export {
   readAllRows,
   runQuery,
 } from './postgres';
+export { readSettings } from './settings';
 export { startDevServer, type DevServer, type DevServerOptions } from './start-dev-server';

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { getRootMessage } from '@coach/server/error-causes';
 import pg from 'pg';
+import { readSettings } from './settings';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
@@ -10,7 +11,7 @@ const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 export const DEFAULT_DATABASE_URL = `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/wine_coach`;
 
 export function getDatabaseUrl(): string {
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  return readSettings().DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {

@@ -52,6 +52,8 @@ export async function runTransaction<Result>(
   }
 }
 
+/** A connection failure, a shutdown, too many clients, or a database closed to connections. */
+const CONNECTION_SQLSTATE_PATTERN = /^(08|57P|53300|55000)/;
 /** pg gives these errors no code. */
 const CONNECTION_ERROR_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
@@ -60,7 +62,7 @@ const CONNECTION_ERROR_PATTERN =
 export function isConnectionError(error: unknown): boolean {
   return listCauses(error).some((cause) =>
     cause instanceof pg.DatabaseError
-      ? cause.severity === 'FATAL'
+      ? CONNECTION_SQLSTATE_PATTERN.test(cause.code ?? '')
       : 'syscall' in cause || CONNECTION_ERROR_PATTERN.test(cause.message),
   );
 }

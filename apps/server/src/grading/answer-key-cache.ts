@@ -67,10 +67,10 @@ export function createAnswerKeyCache(database: Database, timeoutMs: number): Ans
 
   async function resolveKey(keyId: string, createKey: CreateKey, signal: AbortSignal) {
     while (!signal.aborted) {
-      const [row] = await selectKeyQuery.execute({ keyId });
-      if (row?.answerKey) return row.answerKey;
       const { rowCount } = await acquireLeaseQuery.execute({ keyId });
       if (rowCount === 1) return createAndStoreKey(keyId, createKey);
+      const [row] = await selectKeyQuery.execute({ keyId });
+      if (row?.answerKey) return row.answerKey;
       await sleep(POLL_INTERVAL_MS);
     }
     throw new ApiError('model_timeout');

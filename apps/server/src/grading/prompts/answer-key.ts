@@ -1,9 +1,9 @@
 import {
   ALCOHOL_BANDS,
-  answerKeySchema,
   completeAnswerKeySchema,
   FULL_SCALES,
   getColourScale,
+  KEY_WINE_TYPES,
   WINE_COLOURS,
 } from '@coach/core/grid';
 import { z } from 'zod';
@@ -29,11 +29,26 @@ You are a senior examiner writing the answer key for a blind tasting exam. Descr
 - aromaNotes holds 6 to 10 specific descriptors in lower-case British English, such as "blackcurrant". Include those from oak, yeast or age only if this bottle would show them.
 `;
 
-const outputSchema = answerKeySchema
-  // The app marks these three against the reveal.
-  .omit({ grapeGuess: true, regionGuess: true, vintageGuess: true })
-  .extend({ sweetness: z.enum(FULL_SCALES.sweetness), aromaNotes: z.array(z.string()) })
-  .required()
+/** Leaves out grape, region and vintage, which the app marks against the reveal. */
+const outputSchema = z
+  .object({
+    wineType: z.enum(KEY_WINE_TYPES),
+    clarity: z.enum(FULL_SCALES.clarity),
+    colourIntensity: z.enum(FULL_SCALES.colourIntensity),
+    colour: z.enum(FULL_SCALES.colour),
+    noseIntensity: z.enum(FULL_SCALES.noseIntensity),
+    aromaNotes: z.array(z.string()),
+    development: z.enum(FULL_SCALES.development),
+    sweetness: z.enum(FULL_SCALES.sweetness),
+    acidity: z.enum(FULL_SCALES.acidity),
+    tannin: z.enum(FULL_SCALES.tannin),
+    alcohol: z.enum(FULL_SCALES.alcohol),
+    body: z.enum(FULL_SCALES.body),
+    flavourIntensity: z.enum(FULL_SCALES.flavourIntensity),
+    finish: z.enum(FULL_SCALES.finish),
+    quality: z.enum(FULL_SCALES.quality),
+    readiness: z.enum(FULL_SCALES.readiness),
+  })
   .refine((key) => completeAnswerKeySchema.safeParse(key).success)
   // PostgreSQL's jsonb cannot hold a null character or a lone surrogate.
   .refine((key) => !key.aromaNotes.some((note) => /[\p{Cc}\p{Cs}]/u.test(note)));

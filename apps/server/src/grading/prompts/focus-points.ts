@@ -43,6 +43,8 @@ export function buildFocusPointsPrompt(input: ScoringInput): Prompt<z.infer<type
     level: LEVEL_LABELS[input.level],
     wine,
     lines: lines.sort((a, b) => b.pointsLost - a.pointsLost),
-    aromas: { called: input.grid.aromaNotes ?? [], key: input.answerKey.aromaNotes ?? [] },
+    calledAromas: input.grid.aromaNotes,
+    calledFlavours: input.grid.flavourNotes,
+    keyAromas: input.answerKey.aromaNotes,
   });
 }
