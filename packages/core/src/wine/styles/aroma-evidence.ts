@@ -1,3 +1,4 @@
+import type { GridValues } from '../../grid';
 import { type Aroma, findAroma } from '../aromas';
 import { STYLES } from '../data/styles';
 import { memoiseByKey } from './memoise';
@@ -7,9 +8,9 @@ import type { WineStyle } from './types';
 const FAMILY_MATCH_FRACTION = 0.35;
 const WEIGHT_PER_LOG_RARITY = 0.6;
 
-/** The distinct lexicon entries among `descriptors`. Free text outside the lexicon is dropped. */
-export function resolveAromas(descriptors: readonly string[] = []): Aroma[] {
-  const aromas = descriptors.flatMap((text) => findAroma(text) ?? []);
+/** The distinct lexicon entries on the nose and palate. Free text outside the lexicon is dropped. */
+export function resolveAromas({ aromaNotes = [], flavourNotes = [] }: GridValues): Aroma[] {
+  const aromas = [...aromaNotes, ...flavourNotes].flatMap((text) => findAroma(text) ?? []);
   return [...new Map(aromas.map((aroma) => [aroma.name, aroma])).values()];
 }
 

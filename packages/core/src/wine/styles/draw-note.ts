@@ -19,7 +19,8 @@ function drawValue<Value>(
 export function drawStyleNote(style: WineStyle, level: Level, random: () => number): GridValues {
   const ranges = getStyleRanges(style);
   const development = drawValue(ranges.development, random);
-  const note: GridValues = { aromaNotes: listStyleAromas(style, development) };
+  const aromas = listStyleAromas(style, development);
+  const note: GridValues = { aromaNotes: aromas, flavourNotes: [...aromas] };
   for (const field of SCALE_FIELDS) {
     if (field === 'tannin' && !style.profile.tannin) continue;
     const fullScaleValue =

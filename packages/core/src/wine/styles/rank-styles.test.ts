@@ -26,6 +26,13 @@ describe('rankStyles', () => {
     ).toEqual([]);
   });
 
+  it('reads a flavour as it reads an aroma', () => {
+    const { aromaNotes, ...calls } = NEBBIOLO_NOTE;
+    expect(rankStyles({ ...calls, flavourNotes: aromaNotes }, 'L3')).toEqual(
+      rankStyles(NEBBIOLO_NOTE, 'L3'),
+    );
+  });
+
   it('ignores the conclusions', () => {
     const grid: GridValues = {
       ...NEBBIOLO_NOTE,

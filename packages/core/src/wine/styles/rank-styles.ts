@@ -15,7 +15,7 @@ export interface RankedStyle {
  * are never read. Empty for a grid with no such call.
  */
 export function rankStyles(grid: GridValues, level: Level): RankedStyle[] {
-  const aromas = resolveAromas(grid.aromaNotes);
+  const aromas = resolveAromas(grid);
   const calledFields = EVIDENCE_FIELDS.filter((field) => grid[field] !== undefined);
   const callCount = calledFields.length + aromas.length;
   if (callCount === 0) return [];

@@ -5,6 +5,7 @@ import {
   type ScaleField,
   type ScaleValue,
 } from '../../grid';
+import { findAroma } from '../aromas';
 import { getAromaPenalty, resolveAromas } from './aroma-evidence';
 import { EVIDENCE_FIELDS, getCallPenalty } from './call-evidence';
 import { getStyleRanges } from './ranges';
@@ -55,7 +56,7 @@ export function getTellingCalls(
     .sort((first, second) => second.gain - first.gain)
     .map(({ gain, ...call }) => call);
 
-  const namedAromas = resolveAromas(grid.aromaNotes).map(({ name }) => name);
+  const namedAromas = resolveAromas(grid).map(({ name }) => name);
   const unnamedAromas = listStyleAromas(trueStyle, trueRanges.development.typical).filter(
     (name) => !namedAromas.includes(name),
   );
@@ -72,7 +73,8 @@ function selectDistinctiveAromas(
   style: WineStyle,
   otherStyle: WineStyle,
 ): string[] {
-  return resolveAromas(names)
+  return names
+    .flatMap((name) => findAroma(name) ?? [])
     .filter(
       (aroma) => getAromaPenalty(aroma, style) === 0 && getAromaPenalty(aroma, otherStyle) > 0,
     )
