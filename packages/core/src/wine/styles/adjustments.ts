@@ -45,6 +45,8 @@ const RED_STEPS_PER_ABV_POINT = {
 /** Without skin extract, ripeness adds less weight, and a lower figure often only means sugar. */
 const WHITE_AND_ROSE_STEPS_PER_ABV_POINT = { body: 0.3, acidity: -0.2, flavourIntensity: 0.2 };
 const MAX_ABV_DIFFERENCE = 2.5;
+/** A red with this much more alcohol than a fine style is no high-yield wine, however broad its origin. */
+const MIN_LOW_YIELD_ABV_EXCESS = 0.5;
 
 /** The tier on the label, unless the style already describes that tier. */
 export function findLabelTier(
@@ -76,7 +78,11 @@ export function findOriginAdjustment(bottle: Bottle, style: WineStyle): Adjustme
   if (isNamedOnLabel(bottle, style)) return undefined;
   const isHighVolume = place !== undefined && HIGH_VOLUME_PLACES.includes(place.name);
   const isBroad = !place || isHighVolume || isBroadOrigin(place, style);
-  if (isFineStyle(style)) return isBroad && style.places.length > 0 ? BROAD_ORIGIN : undefined;
+  if (isFineStyle(style)) {
+    const isLowYield =
+      style.type === 'red' && (bottle.abv ?? 0) >= style.abv + MIN_LOW_YIELD_ABV_EXCESS;
+    return isBroad && !isLowYield && style.places.length > 0 ? BROAD_ORIGIN : undefined;
+  }
   if (isBroad) return isHighVolume ? HIGH_VOLUME_ORIGIN : undefined;
   const isInsideStylePlace = getStylePlaces(style).some(
     (outer) => outer !== place && isWithinPlace(place, outer),

@@ -20,6 +20,8 @@ const LIFETIME_SHIFTS = {
   rosé: { colour: 1.2, colourIntensity: 0 },
   red: { colour: 1.45, colourIntensity: -0.7 },
 } as const;
+/** Colour changes at its own rate, however soon the fruit of a simple wine fades. */
+const MIN_COLOUR_CHANGE_YEARS = { white: 10, rosé: 4, red: 10 } as const;
 const LIFETIME_TANNIN_SHIFT = -1.3;
 /** Tannin softens at its own rate, however soon the fruit of a simple wine fades. */
 const MIN_TANNIN_SOFTENING_YEARS = 15;
@@ -79,11 +81,17 @@ export function getAgeShifts(
   const { years } = style.ageing;
   if (!years || age === undefined) return {};
   const tiredAge = years.tired * longevity;
-  const lifeFraction = clamp((age - years.typicalAge) / (tiredAge - years.typicalAge), -0.4, 1.4);
+  const remainingYears = tiredAge - years.typicalAge;
+  const getElapsedFraction = (spanYears: number) =>
+    clamp((age - years.typicalAge) / spanYears, -0.4, 1.4);
+  const lifeFraction = getElapsedFraction(remainingYears);
+  const colourFraction = getElapsedFraction(
+    Math.max(remainingYears, MIN_COLOUR_CHANGE_YEARS[style.colour]),
+  );
   const { colour, colourIntensity } = LIFETIME_SHIFTS[style.colour];
   return {
-    colour: colour * lifeFraction,
-    colourIntensity: colourIntensity * lifeFraction,
+    colour: colour * colourFraction,
+    colourIntensity: colourIntensity * colourFraction,
     tannin:
       LIFETIME_TANNIN_SHIFT * lifeFraction * Math.min(1, tiredAge / MIN_TANNIN_SOFTENING_YEARS),
     ...(age >= tiredAge && TIRED_SHIFTS),

@@ -12,7 +12,7 @@ import type { WineType } from '../reveal';
 import { isStillType } from './key-wine-type';
 import { toLabelText } from './label';
 import { readLabelColour } from './label-colour';
-import { findAppellationGrape, findGrapesInText } from './label-grapes';
+import { findAppellationGrape, findCustomaryGrape, findGrapesInText } from './label-grapes';
 import type { WineDetails } from './types';
 
 export interface BottleGrape {
@@ -30,6 +30,10 @@ export interface Bottle {
   place?: Place;
   /** The name, the region and the grapes, as a result of `toLabelText`. */
   labelText: string;
+  /** The name and the region as label text, two spaces apart and without the names of places. */
+  descriptionText: string;
+  /** The grapes as label text, with any words beside them: "Dry Riesling". */
+  grapeText: string;
   type?: WineType;
   /** As stated, or as printed on the label. */
   colour?: WineColour;
@@ -52,13 +56,19 @@ export function readBottle(wine: WineDetails, year?: number): Bottle {
       : readLabelGrapes(descriptionText, place);
   const labelText = toLabelText([title, place?.name, ...(wine.grapes ?? [])].join(' '));
   const statedColour = isStillType(wine.type) ? wine.type : wine.colour;
+  const colour =
+    statedColour ?? readLabelColour(title, { blend, place, labelText, descriptionText });
+  const namesNoGrape = components.length === 0 && blend.length === 0;
+  const customaryGrape = namesNoGrape && place ? findCustomaryGrape(place, colour) : undefined;
   return {
-    blend,
+    blend: customaryGrape ? [{ grape: customaryGrape }] : blend,
     hasUnknownGrape: components.some(({ grape }) => !grape),
     place,
     labelText: labelText.replace(' non vintage ', ' '),
+    descriptionText,
+    grapeText: toLabelText((wine.grapes ?? []).join(' ')),
     type: wine.type ?? undefined,
-    colour: statedColour ?? readLabelColour(title, { blend, place, labelText, descriptionText }),
+    colour,
     // Catalogues write 0 for a figure that they lack.
     abv: wine.abv != null && wine.abv > 0 ? wine.abv : undefined,
     age: wine.vintage && year !== undefined ? Math.max(0, year - wine.vintage) : undefined,
@@ -111,6 +121,6 @@ function removePlaceNames(labelText: string, place: Place | undefined): string {
 
 function readLabelGrapes(descriptionText: string, place: Place | undefined): BottleGrape[] {
   const appellationGrape = place && findAppellationGrape(place);
-  const grapes = appellationGrape ? [appellationGrape] : findGrapesInText(descriptionText);
+  const grapes = appellationGrape ? [appellationGrape] : findGrapesInText(descriptionText, place);
   return grapes.map((grape) => ({ grape }));
 }

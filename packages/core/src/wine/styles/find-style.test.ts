@@ -56,6 +56,15 @@ describe('the style of a bottle', () => {
     ['muller-thurgau', { region: 'Rheinhessen', name: 'Liebfraumilch' }],
     ['dry-furmint', { region: 'Rust', country: 'Austria', grapes: ['Furmint'] }],
     ['amarone', { region: 'Valpolicella Classico', name: 'Amarone della Valpolicella' }],
+    ['northern-french-pinot', { region: 'Coteaux Champenois', name: 'Rouge', vintage: 2018 }],
+    ['beaujolais', { region: 'Mâcon', name: 'Rouge' }],
+    ['swiss-chasselas', { region: 'Dézaley' }],
+    ['etna-rosso', { region: 'Cirò', type: 'red' }],
+    ['pays-d-oc-white', { country: 'France', grapes: ['Chardonnay'], abv: 13 }],
+    ['oloroso', { region: 'Jerez', grapes: ['Palomino'], abv: 20 }],
+    ['fruity-rose', { country: 'Portugal', name: 'Rosé' }],
+    ['english-sparkling', { country: 'England', type: 'sparkling' }],
+    ['prosecco', { country: 'Italy', type: 'sparkling' }],
     ['tokaji-aszu', { region: 'Tokaj', name: 'Aszú 5 Puttonyos' }],
     ['oloroso', { region: 'Jerez', name: 'Dry Oloroso' }],
     ['amontillado', { region: 'Jerez', name: 'Medium Dry Amontillado' }],
@@ -65,6 +74,7 @@ describe('the style of a bottle', () => {
     ['vintage-port', { region: 'Porto', vintage: 2003 }],
     ['vintage-port', { region: 'Douro', type: 'fortified', name: 'Vintage', vintage: 2003 }],
     ['ruby-port', { region: 'Douro', type: 'fortified', colour: 'red' }],
+    ['ruby-port', { region: 'Porto', abv: 22 }],
     ['white-port', { region: 'Porto', grapes: ['Malvasia Fina'] }],
     ['douro-red', { region: 'Douro', name: 'Colheita', grapes: ['Touriga Nacional'], vintage: 2018 }],
     ['orange-wine', { region: 'Kakheti', grapes: ['Rkatsiteli'], name: 'Qvevri' }],
@@ -78,6 +88,15 @@ describe('the style of a bottle', () => {
     ['left-bank-classed-growth', { region: 'Pauillac', name: 'Château La Rose' }],
     ['california-chardonnay', { region: 'Sonoma Coast', name: 'Red Barn Chardonnay' }],
   ])('is %s despite a colour word in the name of %j', (expectedId, wine) => {
+    expect(referenceKey(wine, YEAR)?.style.id).toBe(expectedId);
+  });
+
+  it.each<[string, WineDetails]>([
+    ['franciacorta', { region: 'Franciacorta', name: "Ca' del Bosco" }],
+    ['mendoza-malbec', { region: 'Mendoza', name: 'Norton Malbec' }],
+    ['niagara-chardonnay', { region: 'Okanagan Valley', name: 'Mission Hill Chardonnay' }],
+    ['cote-rotie', { region: 'Côte-Rôtie', name: 'Vidal-Fleury' }],
+  ])("is %s despite a grape's name in the producer of %j", (expectedId, wine) => {
     expect(referenceKey(wine, YEAR)?.style.id).toBe(expectedId);
   });
 

@@ -10,6 +10,9 @@ import { getTypicalIndex, isFineStyle } from './ranges';
 import { selectBest } from './select-best';
 import type { WineStyle, WineTypeAndColour } from './types';
 
+/** In percentage points above a fortified style's alcohol. */
+const MIN_REFORTIFIED_ABV_EXCESS = 2;
+
 export type StyleMatchLevel = 'appellation' | 'region' | 'country' | 'grape';
 
 export interface StyleMatch {
@@ -25,7 +28,10 @@ export function findStyle(bottle: Bottle, wineType: WineTypeAndColour): StyleMat
     ({ type, colour }) => type === wineType.type && colour === wineType.colour,
   );
   const style =
-    findByOrigin(bottle, styles) ?? findByLeadGrape(assumeLocalGrapes(bottle), wineType, styles);
+    findByFortification(bottle, styles) ??
+    findByOrigin(bottle, styles) ??
+    findByLeadGrape(assumeLocalGrapes(bottle), wineType, styles) ??
+    findByTypeAlone(bottle, wineType, styles);
   return (
     style && {
       style,
@@ -48,6 +54,46 @@ function findByLeadGrape(
     findByGrapeAlone(bottle, leadGrape, styles) ??
     styles.find(({ id }) => id === DEFAULT_STYLE_IDS[type][colour])
   );
+}
+
+/** Rosé and sparkling wine often name no grape, and their method says more than the grape does. */
+function findByTypeAlone(
+  bottle: Bottle,
+  { type, colour }: WineTypeAndColour,
+  styles: readonly WineStyle[],
+): WineStyle | undefined {
+  const { place, hasUnknownGrape } = bottle;
+  if (!place || hasUnknownGrape || (type !== 'rosé' && type !== 'sparkling')) return undefined;
+  const nationalStyles = styles.filter(
+    (style) => style.country === place.country && style.identifiedBy !== 'label',
+  );
+  const defaultStyles = styles.filter(({ id }) => id === DEFAULT_STYLE_IDS[type][colour]);
+  return selectBest(
+    type === 'sparkling' && nationalStyles.length > 0 ? nationalStyles : defaultStyles,
+    [
+      (style) => Math.trunc(getAlcoholFit(bottle, style)),
+      (style) => -getTypicalIndex(style, 'quality'),
+      (style) => -getTypicalIndex(style, 'sweetness'),
+    ],
+  )[0];
+}
+
+/** Where a dry fortified wine names no style, its strength does: a Sherry of 19% is no Fino. */
+function findByFortification(bottle: Bottle, styles: readonly WineStyle[]): WineStyle | undefined {
+  const fortifiedStyles = styles.filter(({ type }) => type === 'fortified');
+  const usualStyle = findByOrigin(bottle, fortifiedStyles);
+  if (usualStyle?.profile.sweetness !== 'dry' || getLabelFit(bottle, usualStyle) > 0)
+    return undefined;
+  if ((bottle.abv ?? 0) - usualStyle.abv < MIN_REFORTIFIED_ABV_EXCESS) return undefined;
+  const localStyles = fortifiedStyles.filter(
+    (style) =>
+      style.grapes[0] === usualStyle.grapes[0] && getPlaceDistance(bottle.place, style) < Infinity,
+  );
+  return selectBest(localStyles, [
+    (style) => -getTypicalIndex(style, 'sweetness'),
+    (style) => getAlcoholFit(bottle, style),
+    (style) => -getTypicalIndex(style, 'quality'),
+  ])[0];
 }
 
 function findByOrigin(bottle: Bottle, styles: readonly WineStyle[]): WineStyle | undefined {
@@ -95,6 +141,8 @@ function findInCountry(
     (style) => Number(getFallbackStyles(grape).includes(style)),
     (style) => -getTypicalIndex(style, 'quality'),
     (style) => -getTypicalIndex(style, 'finish'),
+    // A varietal style is a safer guess than an appellation: French Chardonnay is not Chablis.
+    (style) => Number(style.hasAlternativeGrapes === true),
   ])[0];
 }
 

@@ -3,7 +3,7 @@ import { findStyle } from './find-style';
 import { isNamedOnLabel } from './origin-styles';
 import { getPlaceDistance, isTopLevelRegion } from './place-distance';
 import type { WineDetails, WineStyle } from './types';
-import { getBottleTypes } from './wine-types';
+import { getLikelyTypes } from './wine-types';
 
 /**
  * The principal grapes that the wine's place, type and label imply, most usual first: Chardonnay
@@ -12,7 +12,7 @@ import { getBottleTypes } from './wine-types';
 export function getImpliedGrapes(wine: WineDetails): string[] {
   const bottle = readBottle({ ...wine, grapes: [] });
   if (bottle.blend.length > 0) return bottle.blend.map(({ grape }) => grape.name);
-  const [firstGrapes = [], ...otherGrapeLists] = getBottleTypes(bottle).map((wineType) => {
+  const [firstGrapes = [], ...otherGrapeLists] = getLikelyTypes(bottle).map((wineType) => {
     const match = findStyle(bottle, wineType);
     return match && !match.isApproximate && impliesGrapes(bottle, match.style)
       ? match.style.grapes

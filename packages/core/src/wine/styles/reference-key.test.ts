@@ -97,6 +97,13 @@ describe('referenceKey', () => {
     ['dry', { region: 'Jerez', name: 'Extra Dry Fino' }],
     ['off-dry', { region: 'Porto', name: 'Dry White Port' }],
     ['medium-dry', { grapes: ['Riesling'], abv: 8.5 }],
+    ['dry', { region: 'Finger Lakes', grapes: ['Dry Riesling'] }],
+    ['off-dry', { region: 'Arroyo Seco', grapes: ['Riesling'] }],
+    ['dry', { region: 'Pfalz', name: 'Riesling Spätlese', abv: 13 }],
+    ['medium-sweet', { region: 'Blanquette de Limoux', abv: 6.5 }],
+    ['sweet', { region: "Moscato d'Asti", abv: 5 }],
+    ['luscious', { region: 'Tokaj', name: 'Eszencia' }],
+    ['dry', { region: 'Marsala', name: 'Vergine' }],
     ['dry', { region: 'Hunter Valley', grapes: ['Semillon'], abv: 10 }],
   ])('sets sweetness to %s for %j', (expectedSweetness, wine) => {
     expect(getAnswerKey(wine).sweetness).toBe(expectedSweetness);
@@ -119,6 +126,9 @@ describe('referenceKey', () => {
     ['tannin', { grapes: ['Cabernet Sauvignon'] }, { region: 'Stellenbosch', grapes: ['Merlot'] }],
     ['finish', { name: 'Riserva' }, { region: 'Chianti' }],
     ['quality', { name: 'Premier Cru' }, { region: 'Meursault' }],
+    ['quality', { name: 'Crianza' }, { region: 'Ribera del Duero', name: 'Roble' }],
+    ['finish', { name: 'Grand Cru Classé' }, { region: 'Saint-Émilion Grand Cru' }],
+    ['quality', { abv: 15 }, { region: 'Toscana', grapes: ['Merlot'], abv: 13.5 }],
     ['quality', { region: 'Chambertin' }, { region: 'Gevrey-Chambertin' }],
     ['quality', { region: 'Carneros' }, { region: 'California', grapes: ['Chardonnay'] }],
     ['tannin', { grapes: ['Merlot 55%', 'Tannat 45%'] }, { grapes: ['Merlot'] }],
@@ -143,6 +153,19 @@ describe('referenceKey', () => {
     [1950, { development: 'tired', readiness: 'too old' }],
   ])('ages a Pauillac of %i to %j', (vintage, expected) => {
     expect(getAnswerKey({ region: 'Pauillac', vintage })).toMatchObject(expected);
+  });
+
+  it('does not turn a simple white amber as soon as it tires', () => {
+    expect(getAnswerKey({ region: 'Entre-Deux-Mers', vintage: 2019 })).toMatchObject({
+      development: 'tired',
+      colour: 'gold',
+    });
+  });
+
+  it('gives a Rioja Joven no oak aromas', () => {
+    expect(getAnswerKey({ region: 'Rioja', type: 'red', name: 'Joven' }).aromaNotes).not.toContain(
+      'vanilla',
+    );
   });
 
   it('does not tire a wine that was aged before bottling', () => {

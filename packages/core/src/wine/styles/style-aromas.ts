@@ -1,5 +1,5 @@
 import { findAroma } from '../aromas';
-import { type LabelTier, UNOAKED_TERMS } from '../data/styles/label-terms';
+import { BRIEF_OAK_TERMS, type LabelTier, UNOAKED_TERMS } from '../data/styles/label-terms';
 import { hasTerm } from './label';
 import type { FullScaleValue, WineStyle } from './types';
 
@@ -33,7 +33,8 @@ export function applyOakTerms(
   tier: LabelTier | undefined,
 ): string[] {
   const isOakAroma = (name: string) => findAroma(name)?.family === 'oak';
-  if (hasTerm(labelText, UNOAKED_TERMS)) return aromas.filter((name) => !isOakAroma(name));
+  const isUnoaked = hasTerm(labelText, UNOAKED_TERMS) && !hasTerm(labelText, BRIEF_OAK_TERMS);
+  if (isUnoaked) return aromas.filter((name) => !isOakAroma(name));
   const isOaked = tier?.oak === 'always' || tier?.oak === style.type;
   return isOaked && !aromas.some(isOakAroma) ? [...aromas, ...OAK_AROMAS] : aromas;
 }

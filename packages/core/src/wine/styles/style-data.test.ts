@@ -1,9 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { completeAnswerKeySchema, getAlcoholStep, SCALE_FIELDS } from '../../grid';
 import { AROMA_CLUSTERS, findAroma } from '../aromas';
+import {
+  AMBIGUOUS_GRAPE_NAMES,
+  APPELLATION_GRAPES,
+  COMMON_ORIGIN_TYPES,
+} from '../data/styles/appellation-facts';
 import { DEFAULT_STYLE_IDS, GRAPES_BY_FALLBACK_STYLE } from '../data/styles/grape-styles';
 import { HIGH_VOLUME_PLACES, LABEL_TIERS } from '../data/styles/label-terms';
-import { findCountry, GRAPES, PLACES } from '../names';
+import { findCountry, findGrape, GRAPES, PLACES } from '../names';
 import { getStyle, getStyleKey, getStyleRanges, STYLES, type WineStyle } from '.';
 import { isStillType } from './key-wine-type';
 import { getStylePlaces } from './lookup';
@@ -153,5 +158,27 @@ describe('fallback tables', () => {
   it('names only existing places in the label terms', () => {
     const names = [...HIGH_VOLUME_PLACES, ...LABEL_TIERS.flatMap(({ places = [] }) => places)];
     expect(names.filter((name) => !PLACES.some((place) => place.name === name))).toEqual([]);
+  });
+});
+
+describe('appellation facts', () => {
+  it('names only existing places', () => {
+    const names = [
+      ...Object.keys(APPELLATION_GRAPES),
+      ...COMMON_ORIGIN_TYPES.flatMap(({ places }) => places),
+    ];
+    expect(names.filter((name) => !PLACES.some((place) => place.name === name))).toEqual([]);
+  });
+
+  it('names grapes by their canonical names', () => {
+    const names = [
+      ...Object.values(APPELLATION_GRAPES).flat(),
+      ...COMMON_ORIGIN_TYPES.flatMap(({ grapes = [] }) => grapes),
+    ];
+    expect(names.filter((name) => !GRAPE_NAMES.has(name))).toEqual([]);
+  });
+
+  it('lists only names of grapes as ambiguous', () => {
+    expect(AMBIGUOUS_GRAPE_NAMES.filter((name) => !findGrape(name))).toEqual([]);
   });
 });

@@ -6,6 +6,7 @@ import type { Bottle } from './bottle';
 import { isStillType } from './key-wine-type';
 import { hasTerm } from './label';
 import { findOriginStyles, getLabelFit } from './origin-styles';
+import { isLabelledDry } from './sweetness';
 import type { WineStyle } from './types';
 
 export type SpecialType = Exclude<WineType, WineColour>;
@@ -26,6 +27,7 @@ export function isEvident(bottle: Bottle, style: WineStyle): boolean {
   }
   if (!bottle.colour && style.type === 'white' && bottle.blend[0]?.grape.colour === 'black')
     return false;
+  if (style.type === 'sweet' && isLabelledDry(bottle)) return false;
   if (style.identifiedBy === 'place') return true;
   if (style.colour === 'rosé' && !bottle.colour) return false;
   if (getLabelFit(bottle, style) > 0) return true;
@@ -58,7 +60,9 @@ export function inferSpecialType(bottle: Bottle): SpecialType | undefined {
 
 function isOnlyTypeOfOrigin(bottle: Bottle, type: SpecialType): boolean {
   const anyColourBottle = { ...bottle, colour: undefined };
-  const styles = findStylesWhere(anyColourBottle, (style) => isEvident(anyColourBottle, style));
+  const styles = findStylesWhere(anyColourBottle, (style) =>
+    isEvident(style.colour === bottle.colour ? bottle : anyColourBottle, style),
+  );
   return styles.length > 0 && styles.every((style) => style.type === type);
 }
 

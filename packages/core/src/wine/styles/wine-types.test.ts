@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getPossibleWineTypes, isFortifiedWine, type WineDetails } from '.';
+import type { WineType } from '../reveal';
+import { getPossibleWineTypes, isFortifiedWine, referenceKey, type WineDetails } from '.';
 
 describe('getPossibleWineTypes', () => {
   it.each<[string[], WineDetails]>([
@@ -24,6 +25,61 @@ describe('getPossibleWineTypes', () => {
   ])('is %j for %j', (expectedTypes, wine) => {
     const types = getPossibleWineTypes(wine).map(({ type, colour }) => `${type} ${colour}`);
     expect(types.sort()).toEqual(expectedTypes);
+  });
+});
+
+describe('a wine with no stated type', () => {
+  // prettier-ignore
+  const unclearWines: [WineType, WineDetails][] = [
+    ['white', { region: 'Willamette Valley', name: 'White Pinot Noir' }],
+    ['white', { region: 'Bordeaux', name: 'Pavillon Blanc du Château Margaux' }],
+    ['red', { region: 'Swartland', name: 'Red Blend', grapes: ['Viognier'] }],
+    ['rosé', { region: 'Ahr', name: 'Spätburgunder Blanc de Noir' }],
+    ['sparkling', { region: 'North Coast', name: 'Blanc de Noirs', grapes: ['Pinot Noir'] }],
+    ['white', { region: 'Bekaa Valley', name: 'Blanc de Blancs', grapes: ['Chardonnay'] }],
+    ['sparkling', { region: 'Niagara Peninsula', name: 'Sparkling Vidal Icewine' }],
+    ['sweet', { region: 'Burgenland', name: 'Chardonnay Auslese' }],
+    ['sweet', { region: 'Marlborough', name: 'Noble Sauvignon Blanc' }],
+    ['sweet', { region: 'Columbia Valley', name: 'Sweet Riesling' }],
+    ['sweet', { region: 'Mosel', name: 'Riesling Spätlese', abv: 7.5 }],
+    ['fortified', { region: 'Lodi', name: 'Zinfandel Port' }],
+    ['fortified', { region: 'Douro', grapes: ['Touriga Nacional'], abv: 17 }],
+    ['sparkling', { region: 'Bugey', grapes: ['Gamay'], abv: 8 }],
+    ['red', { region: 'Kent', grapes: ['Pinot Noir'] }],
+    ['red', { region: 'Bordeaux', name: 'Château Cheval Blanc' }],
+    ['rosé', { region: 'Bandol' }],
+    ['red', { region: "Coteaux d'Aix-en-Provence", grapes: ['Cabernet Sauvignon', 'Syrah'] }],
+    ['sweet', { region: 'Ramandolo' }],
+  ];
+
+  it.each(unclearWines)('may be %s for %j', (expectedType, wine) => {
+    expect(getPossibleWineTypes(wine).map(({ type }) => type)).toContain(expectedType);
+  });
+
+  it.each(unclearWines)('has no key while it may be %s: %j', (_, wine) => {
+    expect(referenceKey(wine, 2026)).toBeUndefined();
+  });
+
+  // prettier-ignore
+  it.each<[WineType, WineDetails]>([
+    ['red', { region: 'Napa Valley', grapes: ['Cabernet Sauvignon'] }],
+    ['red', { region: 'Napa Valley', name: 'White Oak Cabernet Sauvignon', abv: 15.5 }],
+    ['red', { region: 'Lodi', grapes: ['Zinfandel'], abv: 16.5 }],
+    ['red', { region: 'Amarone della Valpolicella', abv: 17 }],
+    ['red', { region: 'Mornington Peninsula', name: 'Port Phillip Pinot Noir' }],
+    ['red', { region: 'Bandol', name: 'Rouge' }],
+    ['red', { region: 'Coteaux Champenois', name: 'Rouge' }],
+    ['white', { region: 'Mercurey', name: 'Mercurey Blanc' }],
+    ['white', { region: 'Mosel', name: 'Riesling Kabinett', abv: 8 }],
+    ['white', { region: 'Pfalz', name: 'Riesling Auslese trocken' }],
+    ['white', { region: 'Vinho Verde', abv: 9 }],
+    ['rosé', { region: 'Côtes de Provence' }],
+    ['rosé', { region: 'Sonoma Coast', name: 'Rose of Pinot Noir' }],
+    ['sparkling', { region: 'Champagne', name: 'Cordon Rouge' }],
+    ['sparkling', { region: 'Champagne', name: 'Blanc de Blancs' }],
+    ['sweet', { region: 'Dry Creek Valley', name: 'Late Harvest Zinfandel' }],
+  ])('is only %s for %j', (expectedType, wine) => {
+    expect(getPossibleWineTypes(wine).map(({ type }) => type)).toEqual([expectedType]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { MAX_ABV, type WineColour } from '../../grid';
 import { TYPE_TERMS } from '../data/styles/label-terms';
 import type { WineType } from '../reveal';
+import { listAlternativeTypes } from './alternative-types';
 import { type Bottle, readBottle } from './bottle';
 import { getKeyWineType, isStillType } from './key-wine-type';
 import { hasTerm } from './label';
@@ -27,17 +28,29 @@ export function getPossibleWineTypes(wine: WineDetails): WineTypeAndColour[] {
 
 export function isFortifiedWine(wine: WineDetails): boolean {
   if (wine.type === 'fortified' || wine.type === 'sparkling') return wine.type === 'fortified';
-  const statedTypes = getPossibleWineTypes(wine);
+  const statedTypes = getLikelyTypes(readBottle(wine));
   // A stated type that the origin contradicts, as "red" for a Port, is set aside.
   const possibleTypes =
-    statedTypes.length > 0 ? statedTypes : getPossibleWineTypes({ ...wine, type: null });
+    statedTypes.length > 0 ? statedTypes : getLikelyTypes(readBottle({ ...wine, type: null }));
   return possibleTypes.length > 0 && possibleTypes.every(({ type }) => type === 'fortified');
 }
 
+/** The likely types and, without a stated type, any other that there is a reason to suspect. */
 export function getBottleTypes(bottle: Bottle): WineTypeAndColour[] {
+  const likelyTypes = getLikelyTypes(bottle);
+  if (bottle.type !== undefined) return likelyTypes;
+  const alternativeTypes = likelyTypes.flatMap((type) => listAlternativeTypes(bottle, type));
+  return deduplicateTypes([...likelyTypes, ...alternativeTypes]);
+}
+
+/** The types that the bottle's details point to most directly. Its age is no evidence of type. */
+export function getLikelyTypes(bottle: Bottle): WineTypeAndColour[] {
+  return deduplicateTypes(resolveTypes({ ...bottle, age: undefined }));
+}
+
+function deduplicateTypes(wineTypes: readonly WineTypeAndColour[]): WineTypeAndColour[] {
   const types = new Map<string, WineTypeAndColour>();
-  for (const { type, colour } of resolveTypes(bottle))
-    types.set(`${type} ${colour}`, { type, colour });
+  for (const { type, colour } of wineTypes) types.set(`${type} ${colour}`, { type, colour });
   return [...types.values()];
 }
 

@@ -65,7 +65,9 @@ export const PORTUGAL: PlaceDetails = {
       ],
     },
     { name: 'Algarve', places: ['Lagoa', 'Tavira'] },
-    { name: 'Madeira', places: ['Madeirense'] },
+    'Madeira',
+    // The islands' unfortified wines, which are kept apart from the fortified appellation.
+    { name: 'Madeirense', synonyms: ['Terras Madeirenses'] },
     { name: 'Azores', synonyms: ['Açores'], places: ['Pico'] },
   ],
 };

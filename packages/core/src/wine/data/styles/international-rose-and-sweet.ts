@@ -119,7 +119,7 @@ export const INTERNATIONAL_ROSE_AND_SWEET_STYLES: readonly WineStyle[] = [
       sweetness: 'sweet or medium-sweet',
       acidity: 'medium+ or medium',
       alcohol: 'medium',
-      body: 'medium+ or medium',
+      body: 'medium or medium+',
       flavourIntensity: 'medium+ or pronounced',
       finish: 'medium or medium+',
       quality: 'good or very good',

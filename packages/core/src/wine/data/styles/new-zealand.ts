@@ -20,7 +20,7 @@ export const NEW_ZEALAND_STYLES: readonly WineStyle[] = [
       sweetness: 'dry',
       acidity: 'high',
       alcohol: 'medium',
-      body: 'medium- or medium',
+      body: 'medium or medium-',
       flavourIntensity: 'pronounced',
       finish: 'medium or medium+',
       quality: 'good or very good',

@@ -251,7 +251,10 @@ export const PIEDMONT_LOMBARDY_STYLES: readonly WineStyle[] = [
       'It ripens early on cooler slopes, with plenty of colour and tannin but modest acidity for Piedmont.',
     lookAlikes: [
       { styleId: 'barbera', difference: 'Barbera is sharper and smoother.' },
-      { styleId: 'montepulciano-d-abruzzo', difference: 'Montepulciano is fuller and earthier.' },
+      {
+        styleId: 'montepulciano-d-abruzzo',
+        difference: 'Montepulciano is earthier, with less violet and no bitter finish.',
+      },
     ],
   },
   {

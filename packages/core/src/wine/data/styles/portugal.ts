@@ -316,7 +316,7 @@ export const PORTUGAL_STYLES: readonly WineStyle[] = [
       acidity: 'medium or medium-',
       tannin: 'medium or medium+',
       alcohol: 'high or medium',
-      body: 'full or medium+',
+      body: 'medium+ or full',
       flavourIntensity: 'medium+ or medium',
       finish: 'medium or medium+',
       quality: 'good or very good',

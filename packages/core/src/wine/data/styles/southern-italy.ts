@@ -288,7 +288,10 @@ export const SOUTHERN_ITALY_STYLES: readonly WineStyle[] = [
       'It thrives in Sicilian heat without losing all its acidity, giving plump fruit and smooth tannins.',
     lookAlikes: [
       { styleId: 'australian-shiraz', difference: 'Shiraz is jammier, with more vanilla.' },
-      { styleId: 'montepulciano-d-abruzzo', difference: 'Montepulciano is more tannic.' },
+      {
+        styleId: 'montepulciano-d-abruzzo',
+        difference: 'Montepulciano is darker and more rustic.',
+      },
     ],
   },
   {
