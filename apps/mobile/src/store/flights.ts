@@ -14,12 +14,11 @@ export async function insertFlight(database: Database, { flight, glasses }: Flig
   await flights.insertRecords(database, [flight]);
 }
 
-/** Emits null when there is no such flight, or no `id`. */
+/** Emits null when there is no such flight. */
 export function observeFlightWithGlasses(
   database: Database,
-  id: string | undefined,
+  id: string,
 ): Observable<FlightWithGlasses | null> {
-  if (id === undefined) return of(null);
   return flights.observeById(database, id).pipe(
     switchMap((flight) => {
       if (!flight) return of(null);

@@ -5,6 +5,7 @@ import {
   hasExamMark,
   sumMarks,
   type ExamMark,
+  type Marks,
   type MarkTotal,
   type Tasting,
 } from '../tasting';
@@ -16,28 +17,18 @@ export function getBlindExamMark(tasting: Tasting): ExamMark | undefined {
   return examMark({ level, grid: getBlindGrid(tasting), wine, answerKey: grade.answerKey });
 }
 
-function getBlindPoints(tasting: Tasting): MarkTotal | undefined {
+function getGlassMarks(tasting: Tasting): Marks | undefined {
+  if (hasExamMark(tasting.level)) return getBlindExamMark(tasting);
   const score = getBlindScore(tasting);
-  return score && sumMarks([{ earned: score.totalEarned, possible: score.totalPossible }]);
+  return score && { earned: score.totalEarned, possible: score.totalPossible };
 }
 
-/** What a glass adds to its flight: its exam-style mark, or its score at Level 2. */
-export function getGlassMark(tasting: Tasting): MarkTotal | undefined {
-  return getBlindExamMark(tasting) ?? getBlindPoints(tasting);
-}
-
-/** A total of some of the glasses would pass or fail the student on part of the paper. */
-function sumWhenComplete(marks: (MarkTotal | undefined)[]): MarkTotal | undefined {
+/**
+ * The sum of the exam-style marks, or of the tasting scores at Level 2. Undefined until every
+ * glass is graded, since part of a paper can neither pass nor fail.
+ */
+export function getFlightMark(glasses: Tasting[]): MarkTotal | undefined {
+  const marks = glasses.map(getGlassMarks);
   const isComplete = marks.length > 0 && marks.every((mark) => mark !== undefined);
   return isComplete ? sumMarks(marks) : undefined;
-}
-
-/** Undefined until every glass is graded. */
-export function getFlightMark(glasses: Tasting[]): MarkTotal | undefined {
-  return sumWhenComplete(glasses.map(getGlassMark));
-}
-
-/** The sum of the tasting scores. Undefined until every glass is graded. */
-export function getFlightScore(glasses: Tasting[]): MarkTotal | undefined {
-  return sumWhenComplete(glasses.map(getBlindPoints));
 }

@@ -86,6 +86,22 @@ export function isFlightRunning(flight: Flight, now: Moment): boolean {
   return flight.endedAt === undefined && !isPastDeadline(flight, now);
 }
 
+export type GlassAction = 'edit' | 'reveal';
+
+/**
+ * Whether `flight` forbids `action` on one of its tastings outside the flight's own screen. Once
+ * revealed, a glass is edited like any tasting, which keeps its blind calls.
+ */
+export function isGlassLocked(
+  flight: Flight,
+  glass: Tasting,
+  action: GlassAction,
+  now: Moment,
+): boolean {
+  if (glass.wine) return false;
+  return action === 'edit' || isFlightRunning(flight, now);
+}
+
 export function endFlight(flight: Flight, now: Moment): Flight {
   if (flight.endedAt !== undefined) return flight;
   const endedAt = isPastDeadline(flight, now) ? flight.deadline : now.instant;
@@ -96,6 +112,11 @@ export function endFlight(flight: Flight, now: Moment): Flight {
 export function getMinutesTaken({ createdAt, endedAt }: Flight): number | undefined {
   if (endedAt === undefined) return undefined;
   return Math.max(1, Math.ceil((Date.parse(endedAt) - Date.parse(createdAt)) / MS_PER_MINUTE));
+}
+
+/** The glass at which a flight resumes: the first one, until another is edited. */
+export function getLastEditedGlass(glasses: Tasting[]): Tasting | undefined {
+  return glasses.find((glass) => glasses.every(({ updatedAt }) => updatedAt <= glass.updatedAt));
 }
 
 /** For example "Wine 2". A glass keeps its number when an earlier one is deleted. */

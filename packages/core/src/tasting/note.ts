@@ -49,6 +49,10 @@ export function getNoteFields(note: Pick<Note, 'level' | 'skipsIdentification'>)
     : fields;
 }
 
+export function isEmptyNote({ transcript, grid }: Note): boolean {
+  return transcript.trim() === '' && Object.values(grid).every(isBlankValue);
+}
+
 export function getFieldSource(note: Note, field: FieldKey): FieldSource | undefined {
   if (note.lockedFields.includes(field)) return 'manual';
   return isBlankValue(note.spokenGrid[field]) ? undefined : 'spoken';

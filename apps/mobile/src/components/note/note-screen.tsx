@@ -1,6 +1,6 @@
-import { getFields, type FieldKey } from '@coach/core/grid';
+import type { FieldKey } from '@coach/core/grid';
 import { MAX_NOTE_LENGTH } from '@coach/core/notes';
-import type { Note, NoteEdit } from '@coach/core/tasting';
+import { getNoteFields, type Note, type NoteEdit } from '@coach/core/tasting';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -20,8 +20,10 @@ interface NoteScreenProps {
   note: Note;
   /** Must keep its identity between renders, or every row renders on every phrase. */
   onEdit: (edit: NoteEdit) => void;
-  /** The fields to show and to take calls for; by default, the level's. Must keep its identity. */
+  /** The fields to show and to take calls for; by default, the note's. Must keep its identity. */
   fields?: readonly FieldKey[];
+  /** Hides the grid and every sign of what was understood. The calls are still taken. */
+  isBlankPage?: boolean;
   headerAction?: ReactNode;
   /** Shown above the transcript. */
   banner?: ReactNode;
@@ -31,13 +33,17 @@ interface NoteScreenProps {
 
 /** A screen that takes a note by voice, by typing and by tapping the grid. */
 export function NoteScreen(props: NoteScreenProps) {
-  const { title, note, onEdit, headerAction, banner, action } = props;
-  const { transcript, level } = note;
-  const fields = useMemo(() => props.fields ?? getFields(level), [props.fields, level]);
+  const { title, note, onEdit, isBlankPage = false, headerAction, banner, action } = props;
+  const { transcript, level, skipsIdentification } = note;
+  const fields = useMemo(
+    () => props.fields ?? getNoteFields({ level, skipsIdentification }),
+    [props.fields, level, skipsIdentification],
+  );
   const readTranscript = useNoteReader(level, fields);
   const dictation = useDictation();
   const [isEditing, setIsEditing] = useState(false);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const { spans } = useMemo(() => readTranscript(transcript), [readTranscript, transcript]);
 
   function setTranscript(text: string) {
@@ -84,11 +90,19 @@ export function NoteScreen(props: NoteScreenProps) {
       isScrollable={false}
       footer={!isKeyboardVisible && footer}
     >
-      <Column gap="sm" style={styles.pinned}>
+      <Column
+        gap="sm"
+        fills={isBlankPage}
+        style={[
+          styles.pinned,
+          isBlankPage && isKeyboardVisible && { marginBottom: keyboardHeight },
+        ]}
+      >
         {banner}
         {dictation.failure && (
           <SpeechNotice
             failure={dictation.failure}
+            hasGrid={!isBlankPage}
             onDismiss={dictation.dismissFailure}
             onAllowRemote={() => {
               dictation.allowRemoteRecognition();
@@ -98,14 +112,15 @@ export function NoteScreen(props: NoteScreenProps) {
         )}
         <TranscriptPanel
           transcript={transcript}
-          spans={spans}
+          spans={isBlankPage ? [] : spans}
+          isBlankPage={isBlankPage}
           isListening={dictation.isListening}
           isEditing={isEditing}
           onEditingChange={handleEditingChange}
           onChange={setTranscript}
         />
       </Column>
-      <NoteGrid note={note} fields={fields} onEdit={onEdit} />
+      {!isBlankPage && <NoteGrid note={note} fields={fields} onEdit={onEdit} />}
     </Screen>
   );
 }

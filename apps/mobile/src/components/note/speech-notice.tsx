@@ -9,13 +9,10 @@ import { Text } from '../../ui/text';
 const IS_BROWSER = Platform.OS === 'web';
 
 const FAILURE_MESSAGES: Record<Exclude<SpeechFailure, 'remoteNotAllowed'>, string> = {
-  denied:
-    'Microphone or speech access is off. You can still fill in the grid by hand, or type your note.',
-  unavailable:
-    "Speech recognition isn't available here. You can fill in the grid by hand, or type your note.",
-  network:
-    'Speech recognition needs a connection here. You can fill in the grid by hand, or type your note.',
-  interrupted: 'Listening stopped, and your note is safe. Tap the microphone to carry on.',
+  denied: 'Microphone or speech access is off.',
+  unavailable: "Speech recognition isn't available here.",
+  network: 'Speech recognition needs a connection here.',
+  interrupted: 'Listening stopped, and your note is safe.',
 };
 
 const REMOTE_EXPLANATION = IS_BROWSER
@@ -24,11 +21,19 @@ const REMOTE_EXPLANATION = IS_BROWSER
 
 interface SpeechNoticeProps {
   failure: SpeechFailure;
+  hasGrid: boolean;
   onAllowRemote: () => void;
   onDismiss: () => void;
 }
 
-export function SpeechNotice({ failure, onAllowRemote, onDismiss }: SpeechNoticeProps) {
+function getAdvice(failure: SpeechFailure, hasGrid: boolean): string {
+  if (failure === 'interrupted') return 'Tap the microphone to carry on.';
+  return hasGrid
+    ? 'You can still fill in the grid by hand, or type your note.'
+    : 'You can still type your note.';
+}
+
+export function SpeechNotice({ failure, hasGrid, onAllowRemote, onDismiss }: SpeechNoticeProps) {
   if (failure === 'remoteNotAllowed') {
     return (
       <Sheet
@@ -51,7 +56,7 @@ export function SpeechNotice({ failure, onAllowRemote, onDismiss }: SpeechNotice
     <Banner
       tone="warning"
       icon={MicOff}
-      message={FAILURE_MESSAGES[failure]}
+      message={`${FAILURE_MESSAGES[failure]} ${getAdvice(failure, hasGrid)}`}
       action={
         canOpenSettings
           ? { label: 'Open phone settings', onPress: () => void Linking.openSettings() }

@@ -17,6 +17,8 @@ const PANEL_HEIGHT = 96;
 interface TranscriptPanelProps {
   transcript: string;
   spans: NoteSpan[];
+  /** Fills the screen, and suggests no wording. */
+  isBlankPage: boolean;
   isListening: boolean;
   isEditing: boolean;
   onEditingChange: (isEditing: boolean) => void;
@@ -38,7 +40,14 @@ function UnderlinedTranscript({ transcript, spans }: TranscriptPanelProps) {
   );
 }
 
-function TranscriptEditor({ transcript, onChange, onEditingChange }: TranscriptPanelProps) {
+function getPrompt({ isListening, isBlankPage }: TranscriptPanelProps): string {
+  if (!isListening) return 'Speak your note, or tap here to type or paste it.';
+  return isBlankPage ? 'Listening.' : 'Listening. Try “pale lemon, medium plus acidity”.';
+}
+
+function TranscriptEditor(props: TranscriptPanelProps) {
+  const { transcript, isBlankPage, onChange, onEditingChange } = props;
+  const [pageHeight, setPageHeight] = useState(PANEL_HEIGHT);
   const [oversizedText, setOversizedText] = useState<string>();
 
   function handleChangeText(text: string) {
@@ -48,7 +57,11 @@ function TranscriptEditor({ transcript, onChange, onEditingChange }: TranscriptP
   }
 
   return (
-    <Row align="flex-start">
+    <Row
+      align="flex-start"
+      fills={isBlankPage}
+      onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
+    >
       <Column fills>
         <TextField
           label="Tasting note"
@@ -61,7 +74,7 @@ function TranscriptEditor({ transcript, onChange, onEditingChange }: TranscriptP
             oversizedText &&
             `Shorten the note to ${MAX_NOTE_LENGTH.toLocaleString('en-GB')} characters to save it.`
           }
-          style={styles.panel}
+          style={{ height: isBlankPage ? pageHeight : PANEL_HEIGHT }}
         />
       </Column>
       <IconButton
@@ -75,12 +88,15 @@ function TranscriptEditor({ transcript, onChange, onEditingChange }: TranscriptP
 }
 
 export function TranscriptPanel(props: TranscriptPanelProps) {
-  const { transcript, isListening, isEditing, onEditingChange } = props;
+  const { transcript, isBlankPage, isEditing, onEditingChange } = props;
   const palette = usePalette();
   const scrollRef = useRef<ScrollView>(null);
   if (isEditing) return <TranscriptEditor {...props} />;
 
-  const panelStyle = [styles.panel, { backgroundColor: palette.surface }];
+  const panelStyle = [
+    isBlankPage ? styles.page : styles.panel,
+    { backgroundColor: palette.surface },
+  ];
   if (transcript === '') {
     return (
       <Touchable
@@ -90,9 +106,7 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
       >
         <Row gap="md" style={styles.content}>
           <Text variant="quote" colour="muted" numberOfLines={3} style={styles.prompt}>
-            {isListening
-              ? 'Listening. Try “pale lemon, medium plus acidity”.'
-              : 'Speak your note, or tap here to type or paste it.'}
+            {getPrompt(props)}
           </Text>
           <Icon glyph={Pencil} colour="muted" size={18} />
         </Row>
@@ -123,6 +137,7 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
 
 const styles = StyleSheet.create({
   panel: { height: PANEL_HEIGHT, borderRadius: RADIUS },
+  page: { flex: 1, justifyContent: 'flex-start', borderRadius: RADIUS },
   content: { padding: SPACE.md },
   besideButton: { paddingRight: 0 },
   prompt: { flex: 1 },

@@ -5,6 +5,7 @@ import { useSharedValue, withSequence, withTiming } from 'react-native-reanimate
 import { useServices } from '../../services/context';
 import type { ListeningSession, SpeechFailure } from '../../services/speech';
 import { useUser } from '../../services/use-session';
+import { listenExclusively } from './listen-exclusively';
 
 const VOLUME_RISE_MS = 90;
 const VOLUME_DECAY_MS = 500;
@@ -33,7 +34,7 @@ export function useDictation() {
   function startListening(onTranscript: (heardText: string) => void) {
     setFailure(undefined);
     setIsListening(true);
-    const session = speech.listen({
+    const session = listenExclusively(speech, {
       isRemoteAllowed: preferences.getItem(remoteAllowedKey) !== null,
       onTranscript(heardText) {
         if (currentSession.current === session) onTranscript(heardText);

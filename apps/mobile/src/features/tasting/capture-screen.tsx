@@ -1,7 +1,8 @@
-import { getBlankFields, getFields, LEVEL_LABELS } from '@coach/core/grid';
 import { createTasting, editTasting, type NoteEdit } from '@coach/core/tasting';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { FlightGate } from '../../components/flight-gate';
+import { CalledCount } from '../../components/note/called-count';
 import { NoteScreen } from '../../components/note/note-screen';
 import { SaveErrorBanner } from '../../components/save-error-banner';
 import { getNow } from '../../services/clock';
@@ -10,7 +11,6 @@ import { tastings } from '../../store/tastings';
 import { useRecordEditor } from '../../store/use-record-editor';
 import { Button } from '../../ui/button';
 import { LoadingScreen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 
 /** An id that is not stored yet is a new tasting, which is stored on its first change. */
 export function CaptureScreen() {
@@ -30,8 +30,6 @@ export function CaptureScreen() {
 
   if (!tasting) return <LoadingScreen title="Tasting" />;
   const isRevealed = tasting.wine !== undefined;
-  const fieldCount = getFields(tasting.level).length;
-  const calledCount = fieldCount - getBlankFields(tasting.grid, tasting.level).length;
 
   async function finishNote() {
     // An identity change stores a tasting that is still blank, so that Reveal can load it.
@@ -42,19 +40,22 @@ export function CaptureScreen() {
   }
 
   return (
-    <NoteScreen
-      title={isRevealed ? 'Edit calls' : 'Tasting'}
-      note={tasting}
-      onEdit={applyEdit}
-      banner={editor.hasSaveFailed && <SaveErrorBanner onRetry={editor.saveChanges} />}
-      action={
-        <>
-          <Text variant="detail" colour="muted" align="center">
-            {LEVEL_LABELS[tasting.level]} · {calledCount} of {fieldCount} called
-          </Text>
-          <Button label={isRevealed ? 'See result' : 'Reveal'} onPress={() => void finishNote()} />
-        </>
-      }
-    />
+    <FlightGate tasting={tasting} action="edit">
+      <NoteScreen
+        title={isRevealed ? 'Edit calls' : 'Tasting'}
+        note={tasting}
+        onEdit={applyEdit}
+        banner={editor.hasSaveFailed && <SaveErrorBanner onRetry={editor.saveChanges} />}
+        action={
+          <>
+            <CalledCount note={tasting} />
+            <Button
+              label={isRevealed ? 'See result' : 'Reveal'}
+              onPress={() => void finishNote()}
+            />
+          </>
+        }
+      />
+    </FlightGate>
   );
 }

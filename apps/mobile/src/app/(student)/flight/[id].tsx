@@ -1,0 +1,1 @@
+export { FlightScreen as default } from '../../../features/flights/flight-screen';

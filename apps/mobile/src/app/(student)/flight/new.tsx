@@ -1,0 +1,1 @@
+export { NewFlightScreen as default } from '../../../features/flights/new-flight-screen';

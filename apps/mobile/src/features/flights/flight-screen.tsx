@@ -1,0 +1,34 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import WineOff from 'lucide-react-native/icons/wine-off';
+import { useLiveQuery } from '../../store/context';
+import { observeFlightWithGlasses } from '../../store/flights';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { LoadingScreen, Screen } from '../../ui/screen';
+import { FlightResultScreen } from './result/flight-result-screen';
+import { RunningFlight } from './running/running-flight';
+
+/** Shows the stage that the flight has reached: its notes, then its reveal and result. */
+export function FlightScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const stored = useLiveQuery(observeFlightWithGlasses, id);
+  if (stored === undefined) return <LoadingScreen title="Flight" />;
+  if (stored === null || stored.glasses.length === 0) {
+    return (
+      <Screen title="Flight">
+        <EmptyState
+          icon={WineOff}
+          title="This flight isn't here"
+          message="Its wines were deleted, or it was made on another phone."
+        >
+          <Button
+            label="New flight"
+            variant="secondary"
+            onPress={() => router.replace('/flight/new')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return stored.flight.endedAt ? <FlightResultScreen {...stored} /> : <RunningFlight {...stored} />;
+}
