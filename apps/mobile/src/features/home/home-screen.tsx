@@ -1,25 +1,44 @@
+import { formatDay } from '@coach/core/calendar';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
-import Wine from 'lucide-react-native/icons/wine';
-import { TastingRow } from '../../components/tasting-row';
+import { useCallback, useRef } from 'react';
 import { useToday } from '../../components/use-today';
 import { useUser } from '../../services/use-session';
 import { useLiveQuery } from '../../store/context';
-import { tastings } from '../../store/tastings';
+import { dailyGoals } from '../../store/daily-goals';
 import { Button, IconButton } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { GUTTER } from '../../ui/theme';
 import { ExamCountdown } from './exam-countdown';
+import { GoalPanel } from './goal-panel';
+import { observeRecentWork } from './observe-recent-work';
+import { RecentWork } from './recent-work';
 
-const RECENT_QUERY = { limit: 3 };
+function NewTastingButton() {
+  // One id for each visit to Home, so that a double tap opens one tasting.
+  const tastingId = useRef('');
+  useFocusEffect(
+    useCallback(() => {
+      tastingId.current = randomUUID();
+    }, []),
+  );
+  return (
+    <Button
+      label="New tasting"
+      icon={Mic}
+      onPress={() => router.navigate(`/tasting/${tastingId.current}`)}
+    />
+  );
+}
 
 export function HomeScreen() {
   const today = useToday();
   const { examDate } = useUser();
-  const recentTastings = useLiveQuery(tastings.observeNewest, RECENT_QUERY);
+  const goal = useLiveQuery(dailyGoals.observeById, today);
+  const recentWork = useLiveQuery(observeRecentWork);
   return (
     <Screen
       kind="tab"
@@ -27,23 +46,21 @@ export function HomeScreen() {
       headerAction={
         <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
       }
-      footer={
-        <Button
-          label="New tasting"
-          icon={Mic}
-          onPress={() => router.navigate(`/tasting/${randomUUID()}`)}
-        />
-      }
+      footer={<NewTastingButton />}
     >
-      {examDate && <ExamCountdown today={today} examDate={examDate} />}
-      <Section title="Recent">
-        {recentTastings?.length === 0 && (
-          <EmptyState icon={Wine} title="No tastings yet — start your first." />
-        )}
-        {recentTastings?.map((tasting) => (
-          <TastingRow key={tasting.id} tasting={tasting} />
-        ))}
-      </Section>
+      {examDate ? (
+        <ExamCountdown today={today} examDate={examDate} />
+      ) : (
+        <Text variant="quote" colour="muted" style={{ marginTop: -GUTTER }}>
+          {formatDay(today, 'cccc d LLLL')}
+        </Text>
+      )}
+      {goal !== undefined && recentWork && (
+        <>
+          <GoalPanel today={today} goal={goal} />
+          <RecentWork {...recentWork} />
+        </>
+      )}
     </Screen>
   );
 }

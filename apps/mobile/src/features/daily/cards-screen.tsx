@@ -1,0 +1,39 @@
+import { getStepProgress } from '@coach/core/study';
+import { useEffect, useState } from 'react';
+import { useCourse } from '../../components/course';
+import { GOAL_STEP_LABELS } from '../../components/goal-steps';
+import { getNow } from '../../services/clock';
+import { useDatabase } from '../../store/context';
+import { dailyGoals } from '../../store/daily-goals';
+import { LoadingScreen, navigateBack } from '../../ui/screen';
+import { ExtraRoundScreen } from './cards/extra-round-screen';
+import { GoalStepScreen } from './goal-step-screen';
+import { useErrorBoundary } from './use-error-boundary';
+
+const GOAL_ROUND_INDEX = 0;
+
+/** Round after round of cards. The daily goal's five come first if they are not done yet. */
+export function CardsScreen() {
+  const database = useDatabase();
+  const course = useCourse();
+  const throwError = useErrorBoundary();
+  const [day] = useState(() => getNow().day);
+  const [roundIndex, setRoundIndex] = useState<number>();
+
+  useEffect(() => {
+    dailyGoals.findById(database, day).then((goal) => {
+      setRoundIndex(
+        getStepProgress(goal, 'cards').isDone ? GOAL_ROUND_INDEX + 1 : GOAL_ROUND_INDEX,
+      );
+    }, throwError);
+  }, [database, day, throwError]);
+
+  if (!course || roundIndex === undefined)
+    return <LoadingScreen title={GOAL_STEP_LABELS.cards.title} />;
+  const startNextRound = () => setRoundIndex(roundIndex + 1);
+  return roundIndex === GOAL_ROUND_INDEX ? (
+    <GoalStepScreen day={day} step="cards" onFinish={navigateBack} onKeepGoing={startNextRound} />
+  ) : (
+    <ExtraRoundScreen key={roundIndex} course={course} onKeepGoing={startNextRound} />
+  );
+}

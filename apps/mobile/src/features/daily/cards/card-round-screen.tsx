@@ -1,0 +1,112 @@
+import { countAnsweredCards, type CardItem, type CardResult } from '@coach/core/study';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { FlagButton } from '../../../components/flag-button';
+import { announceMessage } from '../../../ui/announcer';
+import { Button, IconButton } from '../../../ui/button';
+import { Row } from '../../../ui/layout';
+import { Screen, ScreenScrollView } from '../../../ui/screen';
+import { StepProgress } from '../../../ui/step-progress';
+import { Text } from '../../../ui/text';
+import { RecapScreen } from '../recap-screen';
+import type { StepFrame } from '../step-frame';
+import { FlashCard } from './flash-card';
+
+interface CardRoundScreenProps extends StepFrame {
+  items: CardItem[];
+  /** Receives an item with its new result, which is null for an undo. */
+  onChange: (item: CardItem) => void;
+  onKeepGoing: () => void;
+}
+
+export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: CardRoundScreenProps) {
+  const [revealedIndex, setRevealedIndex] = useState<number>();
+  const index = countAnsweredCards(items);
+  const item = items[index];
+  const previousItem = items[index - 1];
+  // Only the last answer can be undone, so a double tap on Undo goes back one card.
+  const [undoneIndex, setUndoneIndex] = useState<number>();
+
+  function undoAnswer(answeredItem: CardItem) {
+    setUndoneIndex(index - 1);
+    setRevealedIndex(index - 1);
+    onChange({ ...answeredItem, result: null });
+  }
+
+  function answerCard(currentItem: CardItem, result: CardResult) {
+    onChange({ ...currentItem, result });
+    announceMessage(items[index + 1]?.card.front ?? 'That was the last card');
+  }
+
+  const undoButton = previousItem && index !== undoneIndex && (
+    <IconButton
+      label="Undo last answer"
+      icon={Undo2}
+      colour="muted"
+      size={20}
+      onPress={() => undoAnswer(previousItem)}
+    />
+  );
+
+  if (!item) {
+    const lines = items.map(({ card, result }) => ({
+      question: card.front,
+      answer: card.back,
+      isCorrect: result === 'knew',
+    }));
+    return (
+      <RecapScreen
+        {...frame}
+        lines={lines}
+        headerAction={undoButton}
+        otherAction={{ label: 'Keep going', onPress: onKeepGoing }}
+      >
+        <Text variant="display" headingLevel={2}>
+          You knew {lines.filter(({ isCorrect }) => isCorrect).length} of {lines.length}
+        </Text>
+      </RecapScreen>
+    );
+  }
+
+  const isRevealed = index === revealedIndex;
+  return (
+    <Screen
+      title={frame.title}
+      isScrollable={false}
+      headerAction={
+        <>
+          {undoButton}
+          <FlagButton isIconOnly kind="card" itemId={item.card.id} />
+        </>
+      }
+      // The answers keep their space while disabled, so they never appear where the card was tapped.
+      footer={
+        <Row gap="sm" align="stretch">
+          <Button
+            fills
+            variant="secondary"
+            label="Didn't"
+            isDisabled={!isRevealed}
+            onPress={() => answerCard(item, 'missed')}
+          />
+          <Button
+            fills
+            label="Knew"
+            isDisabled={!isRevealed}
+            onPress={() => answerCard(item, 'knew')}
+          />
+        </Row>
+      }
+    >
+      <ScreenScrollView key={item.reviewId}>
+        {frame.banner}
+        <StepProgress noun="Card" index={index} count={items.length} />
+        <FlashCard
+          card={item.card}
+          isRevealed={isRevealed}
+          onReveal={() => setRevealedIndex(index)}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ContentPack } from '@coach/core/content';
+import { replaceCardItem, type CardItem } from '@coach/core/study';
+import { useEffect, useState } from 'react';
+import { GOAL_STEP_LABELS } from '../../../components/goal-steps';
+import { SaveErrorBanner } from '../../../components/save-error-banner';
+import { useUser } from '../../../services/use-session';
+import { useDatabase } from '../../../store/context';
+import { Banner } from '../../../ui/banner';
+import { LoadingScreen, navigateBack } from '../../../ui/screen';
+import { drawCardRound, type CardRound } from '../draw-step';
+import { useErrorBoundary } from '../use-error-boundary';
+import { CardRoundScreen } from './card-round-screen';
+import { useReviewLog } from './use-review-log';
+
+const ROUND_CARD_COUNT = 10;
+
+interface ExtraRoundScreenProps {
+  course: ContentPack;
+  onKeepGoing: () => void;
+}
+
+/** One round of cards beyond the daily goal. Only its reviews are stored. */
+export function ExtraRoundScreen({ course, onKeepGoing }: ExtraRoundScreenProps) {
+  const database = useDatabase();
+  const { examDate } = useUser();
+  const throwError = useErrorBoundary();
+  const { logItem, saveItems, hasSaveFailed } = useReviewLog();
+  // Held in state, so that a new content pack does not draw the round again.
+  const [drawContext] = useState({ database, course, examDate });
+  const [round, setRound] = useState<CardRound>();
+
+  useEffect(() => {
+    drawCardRound(drawContext, ROUND_CARD_COUNT).then(setRound, throwError);
+  }, [drawContext, throwError]);
+
+  function changeCard(item: CardItem) {
+    logItem(item);
+    setRound((current) => current && { ...current, items: replaceCardItem(current.items, item) });
+  }
+
+  async function runOnceSaved(action: () => void) {
+    if (await saveItems()) action();
+  }
+
+  const { title } = GOAL_STEP_LABELS.cards;
+  if (!round) return <LoadingScreen title={title} />;
+  return (
+    <CardRoundScreen
+      title={title}
+      items={round.items}
+      banner={
+        <>
+          {round.isAhead && (
+            <Banner message="You're up to date, so these cards come early. Open another chapter to add its cards." />
+          )}
+          {hasSaveFailed && <SaveErrorBanner onRetry={saveItems} />}
+        </>
+      }
+      finishAction={{ label: 'Done', onPress: () => void runOnceSaved(navigateBack) }}
+      onChange={changeCard}
+      onKeepGoing={() => void runOnceSaved(onKeepGoing)}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { Day } from '@coach/core/calendar';
+import type { ContentPack } from '@coach/core/content';
+import {
+  buildCardQueues,
+  createCardItems,
+  drawCards,
+  drawEveningQuiz,
+  drawFacts,
+  getStudiedChapterIds,
+  GOAL_ITEM_COUNTS,
+  type CardItem,
+  type DailyGoal,
+  type GoalStep,
+  type GoalStepState,
+} from '@coach/core/study';
+import { randomUUID } from 'expo-crypto';
+import { getNow } from '../../services/clock';
+import { attemptSummaries } from '../../store/attempts';
+import { cardReviewSummaries } from '../../store/card-reviews';
+import { chapterReads } from '../../store/chapter-reads';
+import { dailyGoalSummaries } from '../../store/daily-goals';
+import type { Database } from '../../store/database';
+
+interface DrawContext {
+  database: Database;
+  course: ContentPack;
+  examDate: Day | null;
+}
+
+async function findStudiedChapterIds({ database, course }: DrawContext) {
+  const openedChapterIds = (await chapterReads.findNewest(database)).map(({ id }) => id);
+  return getStudiedChapterIds(course.chapters, openedChapterIds);
+}
+
+export interface CardRound {
+  items: CardItem[];
+  /** No card is due or new, so the round reviews cards early. */
+  isAhead: boolean;
+}
+
+export async function drawCardRound(context: DrawContext, cardCount: number): Promise<CardRound> {
+  const queues = buildCardQueues({
+    cards: context.course.cards,
+    reviews: await cardReviewSummaries.findAll(context.database),
+    studiedChapterIds: await findStudiedChapterIds(context),
+    today: getNow().day,
+    examDate: context.examDate,
+  });
+  return {
+    items: createCardItems(drawCards(queues, cardCount, Math.random), randomUUID),
+    isAhead: queues.due.length === 0 && queues.newStudied.length === 0,
+  };
+}
+
+export async function drawStep(
+  context: DrawContext,
+  goal: DailyGoal,
+  step: GoalStep,
+): Promise<GoalStepState<GoalStep>> {
+  const { database, course } = context;
+  const startedAt = getNow().instant;
+  if (step === 'cards') {
+    const { items } = await drawCardRound(context, GOAL_ITEM_COUNTS.cards);
+    return { startedAt, items };
+  }
+
+  const studiedChapterIds = await findStudiedChapterIds(context);
+  if (step === 'quiz') {
+    const attempts = await attemptSummaries.findAll(database);
+    const items = drawEveningQuiz({ mcqs: course.mcqs, attempts, studiedChapterIds }, Math.random);
+    return { startedAt, items, index: 0, attemptId: randomUUID(), isSubmitted: false };
+  }
+
+  const pastGoals = await dailyGoalSummaries.findAll(database);
+  const source = { facts: course.facts, goal, pastGoals, studiedChapterIds };
+  return { startedAt, items: drawFacts(source, step, Math.random), readCount: 0 };
+}

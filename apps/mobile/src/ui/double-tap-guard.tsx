@@ -1,0 +1,27 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from './layout';
+
+export const DOUBLE_TAP_MS = 300;
+
+interface DoubleTapGuardProps {
+  /** Identifies what the buttons act on, such as the index of the item on screen. */
+  contentKey?: string | number;
+  children: ReactNode;
+}
+
+/** Ignores touches just after it appears or `contentKey` changes: they were meant for what was there. */
+export function DoubleTapGuard({ contentKey = '', children }: DoubleTapGuardProps) {
+  const [enabledKey, setEnabledKey] = useState<string | number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setEnabledKey(contentKey), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [contentKey]);
+  return (
+    <Column gap="sm" style={enabledKey !== contentKey && styles.blocked}>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ blocked: { pointerEvents: 'box-only' } });
