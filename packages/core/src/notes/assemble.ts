@@ -1,6 +1,7 @@
 import {
   getAlcoholStep,
   hasField,
+  isDescriptorField,
   isScaleField,
   MAX_AROMA_COUNT,
   projectOntoScale,
@@ -25,11 +26,10 @@ export interface NoteReading {
   spans: NoteSpan[];
 }
 
-function addAroma(grid: GridValues, name: string): boolean {
-  grid.aromaNotes ??= [];
-  if (grid.aromaNotes.includes(name)) return true;
-  if (grid.aromaNotes.length === MAX_AROMA_COUNT) return false;
-  grid.aromaNotes.push(name);
+function addDescriptor(names: string[], name: string): boolean {
+  if (names.includes(name)) return true;
+  if (names.length === MAX_AROMA_COUNT) return false;
+  names.push(name);
   return true;
 }
 
@@ -37,7 +37,10 @@ function addAroma(grid: GridValues, name: string): boolean {
 function applyCall(grid: GridValues, call: Call, level: Level, wineColour?: WineColour): boolean {
   const { field } = call;
   if (!hasField(level, field)) return false;
-  if (field === 'aromaNotes') return addAroma(grid, String(call.value));
+  if (isDescriptorField(field)) {
+    grid[field] ??= [];
+    return addDescriptor(grid[field], String(call.value));
+  }
 
   const abv = field === 'alcohol' && typeof call.value === 'number' ? call.value : undefined;
   const fullScaleValue = abv === undefined ? String(call.value) : getAlcoholStep(abv);
@@ -60,7 +63,7 @@ function mergeSpans(spans: NoteSpan[], text: string): NoteSpan[] {
     const last = merged.at(-1);
     if (last && span.start < last.end) continue;
     if (text[span.end] === ')' && text.slice(span.start, span.end).includes('(')) span.end += 1;
-    const isJoinable = last?.field === span.field && span.field !== 'aromaNotes';
+    const isJoinable = last?.field === span.field && !isDescriptorField(span.field);
     if (isJoinable && /^[ -]?$/.test(text.slice(last.end, span.start))) last.end = span.end;
     else merged.push(span);
   }

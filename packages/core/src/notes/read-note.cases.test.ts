@@ -1,13 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { readNote } from '.';
-import { parseNoteCases, stripPunctuation, type NoteCase } from './test/note-cases';
+import { hasDescriptors, parseNoteCases, stripPunctuation, type NoteCase } from './test/note-cases';
 
 const CASES_DIRECTORY = new URL('./test/cases/', import.meta.url);
 
 function readComparedFields(text: string, noteCase: NoteCase) {
   const { grid } = readNote(text, noteCase.level, { currentYear: 2026 });
-  if (!noteCase.expect.aromaNotes) delete grid.aromaNotes;
+  if (!hasDescriptors(noteCase)) {
+    delete grid.aromaNotes;
+    delete grid.flavourNotes;
+  }
   if (!noteCase.expect.abvGuess) delete grid.abvGuess;
   return grid;
 }

@@ -1,7 +1,7 @@
 import type { Level } from '../grid';
 import { assembleReading, type NoteReading } from './assemble';
 import { applyContext } from './context';
-import { readAromas } from './fields/aromas';
+import { readDescriptors } from './fields/descriptors';
 import { readIdentity } from './fields/identity';
 import { readNamedValues } from './fields/named-values';
 import { readReadiness } from './fields/readiness';
@@ -24,7 +24,7 @@ export function readNote(text: string, level: Level, options: ReadNoteOptions = 
   const calls = [
     ...readStructure(terms),
     ...readNamedValues(terms),
-    ...readAromas(terms),
+    ...readDescriptors(terms),
     ...readReadiness(terms),
     ...readIdentity(terms, options.currentYear),
   ];

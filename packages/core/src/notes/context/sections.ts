@@ -21,6 +21,7 @@ const PROSE_KINDS: TermKind[] = [
 /** Distances in terms, which stand in for sentences where there is no punctuation. */
 const MAX_PROSE_DISTANCE = 8;
 const MAX_CORRECTION_DISTANCE = 12;
+const MAX_HEADING_DISTANCE = 30;
 
 function startsConclusions(term: Term): boolean {
   if (term.isExcluded) return false;
@@ -34,13 +35,18 @@ function startsConclusions(term: Term): boolean {
   return isKind(term, ['quality', 'readiness', 'grape', 'place']);
 }
 
+/** Whether `term` continues a sentence about the palate. */
+function isAfterPalateHeading(term: Term): boolean {
+  return listPreceding(term, MAX_HEADING_DISTANCE).some((earlier) => isSubject(earlier, 'palate'));
+}
+
 function getNextSection(term: Term, current: GridSection | undefined): GridSection | undefined {
   if (current === 'palate' && startsConclusions(term)) return 'conclusions';
   const isBeforeNose = current === undefined || current === 'appearance';
   switch (term.kind) {
     case 'subject':
       // Tasters also speak of aromas in the mouth.
-      if (term.value === 'aromas' && !isBeforeNose && !startsSentence(term)) return current;
+      if (term.value === 'aromas' && !isBeforeNose && isAfterPalateHeading(term)) return current;
       return SUBJECTS[term.value].section ?? current;
     case 'label': {
       // "Clean" opens the nose, except in "Appearance: clean".

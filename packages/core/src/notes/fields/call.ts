@@ -6,7 +6,7 @@ export interface Call {
   field: FieldKey;
   /** A value of the field's full scale, a name, a year, or a figure for `alcohol`. */
   value: string | number;
-  /** The term that gives the value. Its `section` tells an aroma from a flavour. */
+  /** The term that gives the value. */
   source: Term;
   /** The term that names the field, if one does. */
   label: Term | undefined;

@@ -5,12 +5,17 @@ const noteCaseSchema = z.object({
   kind: z.string(),
   level: levelSchema.default('L3'),
   text: z.string(),
-  /** A field that is absent must stay unset, except for `aromaNotes` and `abvGuess`. */
+  /** A field that is absent must stay unset, except for `abvGuess` and unlisted descriptors. */
   expect: gridValuesSchema,
   /** The text means something else, or nothing, without its punctuation. */
   needsPunctuation: z.boolean().default(false),
 });
 export type NoteCase = z.infer<typeof noteCaseSchema>;
+
+/** A case that lists aromas or flavours is checked on both. */
+export function hasDescriptors({ expect }: NoteCase): boolean {
+  return expect.aromaNotes !== undefined || expect.flavourNotes !== undefined;
+}
 
 export function parseNoteCases(jsonLines: string): NoteCase[] {
   return jsonLines
