@@ -91,6 +91,20 @@ describe('grading a tasting', () => {
     expect(data.nearestReferenceStyle.name).toContain('Riesling');
   });
 
+  test('asks the model for flavours and accepted ranges', async () => {
+    await callApi('gradeTasting', createTastingRequest());
+    const { schema } = model.listRequests('answer_key')[0]!.response_format.json_schema;
+    expect(schema.required).toEqual(expect.arrayContaining(['flavourNotes', 'acceptedRanges']));
+  });
+
+  test("returns the model's flavours, and its ranges narrowed to the key", async () => {
+    const acceptedRanges = { acidity: ['low', 'medium', 'medium+'] };
+    const output = { ...ANSWER_KEY, flavourNotes: ['lime'], acceptedRanges };
+    model.respondOnce('answer_key', respondWithOutput(output));
+    const { answerKey } = await callApi('gradeTasting', createTastingRequest());
+    expect(answerKey).toEqual({ ...output, acceptedRanges: { acidity: ['medium+', 'high'] } });
+  });
+
   test('gives a classmate who types the wine differently the cached key', async () => {
     const classmate = await server.signUpWithConsent();
     const first = await callApi('gradeTasting', createTastingRequest({ producer: 'Weingut Süd' }));
@@ -166,6 +180,16 @@ describe('model faults', () => {
       'a null character',
       'model_invalid_output',
       respondWithOutput({ ...ANSWER_KEY, aromaNotes: ['\0'] }),
+    ],
+    [
+      'a null character in a flavour',
+      'model_invalid_output',
+      respondWithOutput({ ...ANSWER_KEY, flavourNotes: ['\0'] }),
+    ],
+    [
+      'a range off the scale',
+      'model_invalid_output',
+      respondWithOutput({ ...ANSWER_KEY, acceptedRanges: { acidity: ['racy'] } }),
     ],
     ['a cut-off reply', 'model_invalid_output', respondWithOutput(ANSWER_KEY, 'length')],
     ['a refusal', 'model_refused', respondWithMessage({ content: null, refusal: 'No.' })],

@@ -1,3 +1,4 @@
+export * from './accepted-ranges';
 export * from './alcohol';
 export * from './fields';
 export * from './labels';

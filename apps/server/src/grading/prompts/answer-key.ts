@@ -1,9 +1,11 @@
 import {
+  acceptedRangesSchema,
   ALCOHOL_BANDS,
   completeAnswerKeySchema,
   FULL_SCALES,
   getColourScale,
   KEY_WINE_TYPES,
+  narrowAcceptedRanges,
   WINE_COLOURS,
 } from '@coach/core/grid';
 import { z } from 'zod';
@@ -26,34 +28,45 @@ You are a senior examiner writing the answer key for a blind tasting exam. Descr
 - tannin is "low" for a wine with none.
 - alcohol is medium from ${unfortified.medium}% and high from ${unfortified.high}%. For a fortified wine it is medium from ${fortified.medium}% and high from ${fortified.high}%.
 - readiness: "can age" means good now, and will improve; "drink now" means that it will not improve.
-- aromaNotes holds 6 to 10 specific descriptors in lower-case British English, such as "blackcurrant". Include those from oak, yeast or age only if this bottle would show them.
+- aromaNotes holds 8 to 12 specific descriptors in lower-case British English, such as "blackcurrant". Include those from oak, yeast or age only if this bottle would show them, because a student who names none of them loses a mark.
+- flavourNotes holds the 4 to 8 descriptors that show most on the palate, by the same rules.
+- acceptedRanges lists, for each scale, every step that earns the mark: your own value, and one step next to it where good tasters would disagree.
 `;
 
 /** Leaves out grape, region and vintage, which the app marks against the reveal. */
-const outputSchema = z
-  .object({
-    wineType: z.enum(KEY_WINE_TYPES),
-    clarity: z.enum(FULL_SCALES.clarity),
-    colourIntensity: z.enum(FULL_SCALES.colourIntensity),
-    colour: z.enum(FULL_SCALES.colour),
-    noseIntensity: z.enum(FULL_SCALES.noseIntensity),
-    aromaNotes: z.array(z.string()),
-    development: z.enum(FULL_SCALES.development),
-    sweetness: z.enum(FULL_SCALES.sweetness),
-    acidity: z.enum(FULL_SCALES.acidity),
-    tannin: z.enum(FULL_SCALES.tannin),
-    alcohol: z.enum(FULL_SCALES.alcohol),
-    body: z.enum(FULL_SCALES.body),
-    flavourIntensity: z.enum(FULL_SCALES.flavourIntensity),
-    finish: z.enum(FULL_SCALES.finish),
-    quality: z.enum(FULL_SCALES.quality),
-    readiness: z.enum(FULL_SCALES.readiness),
-  })
+const requestedSchema = z.object({
+  wineType: z.enum(KEY_WINE_TYPES),
+  clarity: z.enum(FULL_SCALES.clarity),
+  colourIntensity: z.enum(FULL_SCALES.colourIntensity),
+  colour: z.enum(FULL_SCALES.colour),
+  noseIntensity: z.enum(FULL_SCALES.noseIntensity),
+  aromaNotes: z.array(z.string()),
+  development: z.enum(FULL_SCALES.development),
+  sweetness: z.enum(FULL_SCALES.sweetness),
+  acidity: z.enum(FULL_SCALES.acidity),
+  tannin: z.enum(FULL_SCALES.tannin),
+  alcohol: z.enum(FULL_SCALES.alcohol),
+  body: z.enum(FULL_SCALES.body),
+  flavourIntensity: z.enum(FULL_SCALES.flavourIntensity),
+  flavourNotes: z.array(z.string()),
+  finish: z.enum(FULL_SCALES.finish),
+  quality: z.enum(FULL_SCALES.quality),
+  readiness: z.enum(FULL_SCALES.readiness),
+  acceptedRanges: acceptedRangesSchema.omit({ clarity: true }).required(),
+});
+
+/** A key without flavours or some ranges can still mark a tasting, so it is not refused. */
+const outputSchema = requestedSchema
+  .partial({ flavourNotes: true })
+  .extend({ acceptedRanges: acceptedRangesSchema.optional() })
   .refine((key) => completeAnswerKeySchema.safeParse(key).success)
   // PostgreSQL's jsonb cannot hold a null character or a lone surrogate.
-  .refine((key) => !key.aromaNotes.some((note) => /[\p{Cc}\p{Cs}]/u.test(note)));
+  .refine((key) => !/[\p{Cc}\p{Cs}]/u.test([key.aromaNotes, key.flavourNotes].join()))
+  .transform((key) =>
+    key.acceptedRanges ? { ...key, acceptedRanges: narrowAcceptedRanges(key) } : key,
+  );
 
-const buildPrompt = definePrompt('answer_key', INSTRUCTIONS, outputSchema);
+const buildPrompt = definePrompt('answer_key', INSTRUCTIONS, requestedSchema);
 
 export function buildAnswerKeyPrompt({
   wine,
@@ -61,7 +74,7 @@ export function buildAnswerKeyPrompt({
   reference,
 }: AnswerKeyInput): Prompt<CompleteAnswerKey> {
   const { source, ...wineDetails } = wine;
-  return buildPrompt({
+  const prompt = buildPrompt({
     wine: wineDetails,
     currentYear: year,
     ageInYears: wine.vintage ? year - wine.vintage : null,
@@ -71,4 +84,5 @@ export function buildAnswerKeyPrompt({
       profile: reference.answerKey,
     },
   });
+  return { ...prompt, outputSchema };
 }

@@ -6,7 +6,10 @@ export type Descriptor = Pick<Aroma, 'name'> & Partial<Aroma>;
 
 /** Takes the longest run of words that the lexicon knows, the last first: "ripe black cherry". */
 function parseDescriptor(text: string): Descriptor {
-  const words = text.trim().toLowerCase().split(/[\s-]+/);
+  const words = text
+    .trim()
+    .toLowerCase()
+    .split(/[\s-]+/);
   for (let length = words.length; length > 0; length -= 1) {
     for (let start = words.length - length; start >= 0; start -= 1) {
       const aroma = findAroma(words.slice(start, start + length).join(' '));
@@ -26,9 +29,13 @@ export function isGenericDescriptor({ name }: Descriptor): boolean {
   return GENERIC_DESCRIPTORS.includes(name);
 }
 
-function isNearKin(called: Descriptor, expected: Descriptor): boolean {
-  if (isGenericDescriptor(expected)) return called.family === expected.family;
-  return KIN_GROUPS.some((group) => group.includes(called.name) && group.includes(expected.name));
+/** The descriptors of `called` that are accepted for `target`, the exact one first. */
+function listCandidates(called: Descriptor[], target: Descriptor): Descriptor[] {
+  const kinNames = new Set(KIN_GROUPS.filter((group) => group.includes(target.name)).flat());
+  const kin = isGenericDescriptor(target)
+    ? called.filter(({ family }) => family === target.family)
+    : called.filter(({ name }) => kinNames.has(name));
+  return [...called.filter(({ name }) => name === target.name), ...kin];
 }
 
 /**
@@ -42,11 +49,7 @@ export function matchDescriptors(
   const expectedByCalled = new Map<Descriptor, Descriptor>();
 
   function assignCall(target: Descriptor, visited: Set<Descriptor>): boolean {
-    const candidates = [
-      ...called.filter(({ name }) => name === target.name),
-      ...called.filter((call) => isNearKin(call, target)),
-    ];
-    for (const call of candidates) {
+    for (const call of listCandidates(called, target)) {
       if (visited.has(call)) continue;
       visited.add(call);
       const previousTarget = expectedByCalled.get(call);

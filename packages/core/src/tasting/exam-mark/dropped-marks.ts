@@ -1,4 +1,5 @@
 import { FIELD_LABELS } from '../../grid';
+import { findAroma } from '../../wine';
 import type { DescriptorLine } from './descriptor-line';
 import type { ScaleLine } from './scale-line';
 
@@ -12,8 +13,13 @@ export function listDroppedMarks(line: ScaleLine | DescriptorLine): string[] {
   }
   const noun = DESCRIPTOR_NOUNS[line.fieldKey];
   if (line.called.length === 0) return [`no ${noun}s named`];
+  const calledClusters = line.called.map((name) => findAroma(name)?.cluster);
   return [
-    ...line.missingClusters.map((cluster) => `no ${cluster} ${noun}`),
+    ...line.missingClusters.map((cluster) =>
+      calledClusters.includes(cluster)
+        ? `no ${cluster} ${noun} that matches`
+        : `no ${cluster} ${noun}`,
+    ),
     ...(line.called.length < line.possible ? [`fewer than ${line.possible} ${noun}s`] : []),
     ...(line.penalty > 0 ? [`too many ${noun}s`] : []),
     ...line.tooGeneral.map((name) => `“${name}” is too general`),

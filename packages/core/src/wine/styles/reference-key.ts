@@ -1,4 +1,4 @@
-import { type AnswerKey, getAlcoholStep } from '../../grid';
+import { type AcceptedRanges, type AnswerKey, getAlcoholStep, SCALE_FIELDS } from '../../grid';
 import type { LabelTier } from '../data/styles/label-terms';
 import { findLabelTier, findOriginAdjustment, getAlcoholShifts } from './adjustments';
 import { getAgeShifts } from './ageing';
@@ -65,6 +65,11 @@ function getBottleRanges(bottle: Bottle, style: WineStyle, tier?: LabelTier): St
   return ranges;
 }
 
+function getAcceptedRanges(style: WineStyle, ranges: StyleRanges): AcceptedRanges {
+  const fields = SCALE_FIELDS.filter((field) => field !== 'tannin' || style.colour === 'red');
+  return Object.fromEntries(fields.map((field) => [field, [...ranges[field].accepted]]));
+}
+
 function buildAnswerKey(style: WineStyle, ranges: StyleRanges, aromaNotes: string[]): AnswerKey {
   return {
     wineType: getKeyWineType(style, ranges.sweetness.typical),
@@ -80,8 +85,10 @@ function buildAnswerKey(style: WineStyle, ranges: StyleRanges, aromaNotes: strin
     alcohol: ranges.alcohol.typical,
     body: ranges.body.typical,
     flavourIntensity: ranges.flavourIntensity.typical,
+    flavourNotes: [...aromaNotes],
     finish: ranges.finish.typical,
     quality: ranges.quality.typical,
     readiness: ranges.readiness.typical,
+    acceptedRanges: getAcceptedRanges(style, ranges),
   };
 }
