@@ -37,9 +37,11 @@ const writtenMarkSchema = z.object({
   /** What marked it, as the grading service names it; null when self-marked. */
   source: z.object({ modelVersion: z.string(), sourceLabel: z.string() }).nullable(),
 });
+export type WrittenMark = z.infer<typeof writtenMarkSchema>;
 
-const writtenAttemptSchema = attemptBaseSchema.extend({
-  kind: z.literal('written'),
+/** An answer to one written question, and the state of its marking. */
+export const markableAnswerSchema = z.object({
+  updatedAt: z.iso.datetime(),
   status: z.enum(['waiting', 'graded', 'ungraded']),
   waitingReason: waitingReasonSchema.optional(),
   ungradedReason: ungradedReasonSchema.optional(),
@@ -47,6 +49,12 @@ const writtenAttemptSchema = attemptBaseSchema.extend({
   answer: z.string(),
   mark: writtenMarkSchema.optional(),
   scorePercent: z.number().optional(),
+});
+export type MarkableAnswer = z.infer<typeof markableAnswerSchema>;
+
+const writtenAttemptSchema = attemptBaseSchema.extend({
+  ...markableAnswerSchema.shape,
+  kind: z.literal('written'),
 });
 export type WrittenAttempt = z.infer<typeof writtenAttemptSchema>;
 

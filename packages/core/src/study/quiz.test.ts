@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createQuizItem, summariseAttempt } from '.';
+import { createQuizItem, findMostMissedChapterId, summariseAttempt } from '.';
 import { createSeededRandom } from '../random';
 import { buildQuizAttempt, VOUVRAY_QUESTION } from './test';
 
@@ -25,4 +25,15 @@ test('an unanswered question counts as wrong', () => {
 
 test('a summary holds the result of each question', () => {
   expect(summariseAttempt(buildQuizAttempt()).results).toEqual([['loire-q01', 'loire', 1]]);
+});
+
+test('the chapter to reread is the one with the most wrong answers', () => {
+  const items = [
+    ['port', 1],
+    ['loire', 0],
+    ['loire', 0],
+    ['rhone', 1],
+    ['rhone', 2],
+  ].map(([chapterId, answer]) => ({ question: { ...VOUVRAY_QUESTION, chapterId }, answer }));
+  expect(findMostMissedChapterId(items)).toBe('rhone');
 });

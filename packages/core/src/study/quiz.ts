@@ -29,3 +29,13 @@ export function createQuizAttempt(
     scorePercent: calculatePercent(correctCount, quiz.items.length),
   };
 }
+
+/** Undefined when every answer is correct. */
+export function findMostMissedChapterId(items: QuizItem[]): string | undefined {
+  const missCounts = new Map<string, number>();
+  for (const { question } of items.filter((item) => !isAnswerCorrect(item))) {
+    missCounts.set(question.chapterId, (missCounts.get(question.chapterId) ?? 0) + 1);
+  }
+  const [chapterId] = [...missCounts].sort(([, a], [, b]) => b - a)[0] ?? [];
+  return chapterId;
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { quizItemSchema } from '../attempt';
+
+// A submitted draft is emptied instead of deleted, because a deleted row would keep its text.
+
+const draftBaseSchema = z.object({
+  id: z.string(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+/** Its `id` is the question's id. */
+const writtenDraftSchema = draftBaseSchema.extend({
+  kind: z.literal('written'),
+  answer: z.string(),
+});
+export type WrittenDraft = z.infer<typeof writtenDraftSchema>;
+
+const quizDraftSchema = draftBaseSchema.extend({
+  kind: z.literal('quiz'),
+  /** Fixed when the quiz is drawn, so that submitting it twice stores one attempt. */
+  attemptId: z.string(),
+  items: z.array(quizItemSchema),
+  itemIndex: z.int(),
+});
+export type QuizDraft = z.infer<typeof quizDraftSchema>;
+
+export const answerDraftSchema = z.discriminatedUnion('kind', [
+  writtenDraftSchema,
+  quizDraftSchema,
+]);
+export type AnswerDraft = z.infer<typeof answerDraftSchema>;

@@ -1,0 +1,50 @@
+import { findTerm, foldText } from './search-terms';
+
+const SNIPPET_WORD_COUNT = 20;
+const LEADING_WORD_COUNT = 6;
+const WORD_PATTERN = /([A-Za-z0-9\u00c0-\u036f]+)/;
+
+export interface TextRun {
+  text: string;
+  isMatch: boolean;
+}
+
+function countMatchedTerms(text: string, terms: string[]): number {
+  const foldedText = foldText(text);
+  return terms.filter((term) => findTerm(foldedText, term) >= 0).length;
+}
+
+/** Splits `text` into the words that match one of `terms` and the runs between them. */
+export function splitAtMatches(text: string, terms: string[]): TextRun[] {
+  const runs: TextRun[] = [];
+  for (const part of text.split(WORD_PATTERN).filter(Boolean)) {
+    const isMatch = countMatchedTerms(part, terms) > 0;
+    const lastRun = runs.at(-1);
+    if (lastRun?.isMatch === isMatch) lastRun.text += part;
+    else runs.push({ text: part, isMatch });
+  }
+  return runs;
+}
+
+function removeMarkup(line: string): string {
+  return line
+    .replace(/^\s*(>|[-+*] |\d+\. )/, '')
+    .replace(/[*_`\\]/g, '')
+    .split('|')
+    .map((cell) => cell.trim())
+    .filter((cell) => !/^[-:]*$/.test(cell))
+    .join(' · ');
+}
+
+/** A few words of plain text around the first match in the line that has most of `terms`. */
+export function createSnippet(markdown: string, terms: string[]): string {
+  const lines = markdown.split('\n').map(removeMarkup).filter(Boolean);
+  const matchCounts = lines.map((line) => countMatchedTerms(line, terms));
+  const words = lines[matchCounts.indexOf(Math.max(...matchCounts))]?.split(' ') ?? [];
+
+  const matchIndex = words.findIndex((word) => countMatchedTerms(word, terms) > 0);
+  const lastStartIndex = words.length - SNIPPET_WORD_COUNT;
+  const startIndex = Math.max(0, Math.min(matchIndex - LEADING_WORD_COUNT, lastStartIndex));
+  const excerpt = words.slice(startIndex, startIndex + SNIPPET_WORD_COUNT).join(' ');
+  return `${startIndex > 0 ? '… ' : ''}${excerpt}${startIndex < lastStartIndex ? ' …' : ''}`;
+}
