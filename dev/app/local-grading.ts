@@ -1,9 +1,11 @@
 import { ApiError } from '@coach/core/api';
 import { completeAnswerKeySchema } from '@coach/core/grid';
+import { sumMadeMarks } from '@coach/core/study';
 import { writeFocusPoints } from '@coach/core/tasting';
 import { referenceKey } from '@coach/core/wine';
 import { getCurrentYear } from '@coach/mobile/src/services/clock';
 import type { GradingService } from '@coach/mobile/src/services/grading';
+import { findPointsByKeyTerms } from '../server/stand-in/key-terms';
 
 const SOURCE = {
   modelVersion: 'development-stand-in',
@@ -23,5 +25,17 @@ export const localGradingService: GradingService = {
     });
   },
   readLabel: () => Promise.reject(new ApiError('label_unreadable')),
-  markWritten: () => Promise.reject(new ApiError('model_refused')),
+  markWritten(request) {
+    const madePointIndexes = findPointsByKeyTerms(request);
+    const missedPoints = request.points.filter(
+      (_point, index) => !madePointIndexes.includes(index),
+    );
+    return Promise.resolve({
+      ...SOURCE,
+      score: sumMadeMarks(request.points, madePointIndexes),
+      madePointIndexes,
+      missed: missedPoints.map((point) => point.text),
+      modelAnswer: request.modelAnswer,
+    });
+  },
 };

@@ -4,6 +4,7 @@ import type { Database } from '../store/database';
 import { startFlagSender } from './flags';
 import { startQueue } from './grading/queue';
 import { tastingQueue } from './grading/tasting-queue';
+import { writtenQueue } from './grading/written-queue';
 
 /** Starts the work that outlives a screen. Of several browser tabs, only one runs it. */
 export function startJobs(
@@ -15,6 +16,7 @@ export function startJobs(
   jobs.add(
     services.databases.acquireLock(database.name).subscribe(() => {
       jobs.add(startQueue(tastingQueue, services, database, notifyStudent));
+      jobs.add(startQueue(writtenQueue, services, database, notifyStudent));
       jobs.add(startFlagSender(services, database));
     }),
   );
