@@ -23,14 +23,23 @@ const LABELS: Record<FlagKind, string> = {
   feedback: 'Flag this feedback as wrong',
 };
 
-type FlagTarget = Pick<FlagRequest, 'kind' | 'itemId' | 'feedback'>;
+interface FlagTarget extends Pick<FlagRequest, 'kind' | 'itemId' | 'feedback'> {
+  /** Tells the student what `feedback` contains, as a noun phrase. */
+  feedbackDescription?: string;
+}
 
-function FlagSheet({ kind, itemId, feedback, onClose }: FlagTarget & { onClose: () => void }) {
+function FlagSheet({
+  kind,
+  itemId,
+  feedback,
+  feedbackDescription = 'the text that you were shown',
+  onClose,
+}: FlagTarget & { onClose: () => void }) {
   const database = useDatabase();
   const [id] = useState(randomUUID);
   const [comment, setComment] = useState('');
   const [error, setError] = useState<string>();
-  const sentParts = [itemId && "the item's id", feedback && 'the text that you were shown'];
+  const sentParts = [itemId && "the item's id", feedback && feedbackDescription];
 
   async function saveFlag() {
     const flag: Flag = {

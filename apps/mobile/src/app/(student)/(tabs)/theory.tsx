@@ -1,0 +1,1 @@
+export { TheoryScreen as default } from '../../../features/theory/contents/theory-screen';

@@ -1,0 +1,1 @@
+export { ChapterQuizScreen as default } from '../../../../features/theory/quiz/chapter-quiz-screen';

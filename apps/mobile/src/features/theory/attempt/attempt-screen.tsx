@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import { FlagButton } from '../../../components/flag-button';
+import { attempts } from '../../../store/attempts';
+import { useLiveQuery } from '../../../store/context';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { LoadingScreen, navigateBack, Screen } from '../../../ui/screen';
+import { QuizResult } from './quiz-result';
+import { WrittenResult } from './written-result';
+
+export function AttemptScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const attempt = useLiveQuery(attempts.observeById, id);
+  if (attempt === undefined) return <LoadingScreen title="Result" />;
+  if (attempt === null) {
+    return (
+      <Screen title="Result">
+        <EmptyState
+          icon={FileX}
+          title="This result isn't here"
+          message="It was deleted, or belongs to another phone. Go back to take a new quiz."
+        />
+      </Screen>
+    );
+  }
+
+  const isWritten = attempt.kind === 'written';
+  return (
+    <Screen
+      key={id}
+      title="Result"
+      headerAction={
+        isWritten && <FlagButton isIconOnly kind="question" itemId={attempt.question.id} />
+      }
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
+      {isWritten ? <WrittenResult attempt={attempt} /> : <QuizResult attempt={attempt} />}
+    </Screen>
+  );
+}

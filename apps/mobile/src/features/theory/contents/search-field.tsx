@@ -1,0 +1,50 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../ui/button';
+import { Icon } from '../../../ui/icon';
+import { TextField } from '../../../ui/text-field';
+import { MIN_TARGET_SIZE, SPACE } from '../../../ui/theme';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (value: string) => void;
+}
+
+export function SearchField(props: SearchFieldProps) {
+  return (
+    <View style={styles.container}>
+      <TextField
+        {...props}
+        isLabelHidden
+        placeholder={props.label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      <View style={styles.icon}>
+        <Icon glyph={Search} colour="muted" size={20} />
+      </View>
+      {props.value !== '' && (
+        <View style={styles.clearButton}>
+          <IconButton
+            label="Clear search"
+            icon={X}
+            colour="muted"
+            size={20}
+            onPress={() => props.onChangeText('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center' },
+  input: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: MIN_TARGET_SIZE },
+  icon: { position: 'absolute', left: SPACE.lg, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0 },
+});
