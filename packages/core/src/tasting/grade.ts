@@ -3,12 +3,23 @@ import { answerKeySchema } from '../grid';
 import { writeFocusPoints } from './focus-points';
 import { scoreSchema, scoreTasting, type ScoringInput } from './score';
 
+const keyStyleSchema = z.object({
+  id: z.string(),
+  matchedBy: z.enum(['appellation', 'region', 'country', 'grape']),
+  isApproximate: z.boolean(),
+});
+export type KeyStyle = z.infer<typeof keyStyleSchema>;
+
 /** An answer key and where it came from. */
 const sourcedKeySchema = z.object({
   answerKey: answerKeySchema,
   modelVersion: z.string(),
   sourceLabel: z.string(),
   keyId: z.string().optional(),
+  /** Absent for a key from the grading service. */
+  localSource: z.enum(['styleGuide', 'tutor']).optional(),
+  /** The style behind a key from the style guide. */
+  keyStyle: keyStyleSchema.optional(),
 });
 export type SourcedKey = z.infer<typeof sourcedKeySchema> & { focusPoints?: string[] };
 
@@ -16,6 +27,8 @@ export const gradeSchema = z.object({
   ...sourcedKeySchema.shape,
   ...scoreSchema.shape,
   focusPoints: z.array(z.string()),
+  /** True while `focusPoints` are the grading service's, and not written by rule. */
+  hasServiceFeedback: z.boolean().optional(),
   gradedAt: z.iso.datetime(),
 });
 export type Grade = z.infer<typeof gradeSchema>;
@@ -28,5 +41,6 @@ export function createGrade(
 ): Grade {
   const input = { ...calls, answerKey: key.answerKey };
   const focusPoints = key.focusPoints ?? writeFocusPoints(input);
-  return { ...key, ...scoreTasting(input), focusPoints, gradedAt };
+  const hasServiceFeedback = key.focusPoints !== undefined;
+  return { ...key, ...scoreTasting(input), focusPoints, hasServiceFeedback, gradedAt };
 }

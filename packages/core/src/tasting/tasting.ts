@@ -19,10 +19,13 @@ export const tastingSchema = noteSchema.extend({
   status: z.enum(['draft', 'revealed', 'waiting', 'graded', 'ungraded']),
   /** Absent from a waiting tasting until an attempt to send it has failed. */
   waitingReason: waitingReasonSchema.optional(),
+  /** On a graded tasting, why the grading service's key did not replace the style guide's. */
   ungradedReason: ungradedReasonSchema.optional(),
   revealDraft: revealDraftSchema.optional(),
   wine: wineRevealSchema.optional(),
   grade: gradeSchema.optional(),
+  /** The tutor's key as entered so far. It marks nothing until the student applies it. */
+  tutorNote: noteSchema.optional(),
   /** The calls as they stood at the reveal; present only while `grid` differs from them. */
   blindGrid: gridValuesSchema.optional(),
   /** The student says that the edits after the reveal only correct what the app misheard. */
@@ -70,11 +73,7 @@ export function editTasting(tasting: Tasting, edit: NoteEdit, now: Moment): Tast
   edited.blindGrid = isSameGrid(blindGrid, edited.grid) ? undefined : blindGrid;
   edited.wasMisheard = undefined;
 
-  const { level, grid, wine, grade } = edited;
-  if (wine && grade) {
-    const key = { ...grade, focusPoints: undefined };
-    return { ...edited, grade: createGrade({ level, grid, wine }, key, now.instant) };
-  }
+  if (edited.grade) return gradeTasting(edited, { ...edited.grade, focusPoints: undefined }, now);
   return edited.status === 'waiting' ? setStatus(edited, 'revealed', now) : edited;
 }
 
@@ -96,9 +95,16 @@ export function requestGrading(tasting: Tasting, now: Moment): Tasting {
   return tasting.wine && !tasting.grade ? setStatus(tasting, 'waiting', now) : tasting;
 }
 
+/** Asks the grading service to replace a style-guide grade, which stands until a reply arrives. */
+export function requestServiceKey(tasting: Tasting, now: Moment): Tasting {
+  return tasting.grade?.localSource === 'styleGuide' ? setStatus(tasting, 'waiting', now) : tasting;
+}
+
+/** Ends the wait for the grading service. A tasting that has a grade keeps it. */
 export function markUngraded(tasting: Tasting, reason: UngradedReason, now: Moment): Tasting {
-  if (tasting.grade) return tasting;
-  return { ...setStatus(tasting, 'ungraded', now), ungradedReason: reason };
+  if (tasting.status === 'graded') return tasting;
+  const status = tasting.grade ? 'graded' : 'ungraded';
+  return { ...setStatus(tasting, status, now), ungradedReason: reason };
 }
 
 export function gradeTasting(tasting: Tasting, key: SourcedKey, now: Moment): Tasting {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { gridValuesSchema, levelSchema } from '../grid';
-import { calculatePercent, noteSchema, scoreSchema } from '../tasting';
+import { gridValuesSchema, levelSchema } from '../../grid';
+import { calculatePercent, noteSchema, scoreSchema } from '../../tasting';
 
 const namingItemSchema = z.object({
   styleId: z.string(),
@@ -82,4 +82,9 @@ export function getRoundScore({ items }: PracticeRound) {
 
 export function isRoundFinished({ itemIndex, items }: PracticeRound): boolean {
   return itemIndex >= items.length;
+}
+
+/** Takes the index that is being left, so that replaying the change skips no item. */
+export function finishItem(round: PracticeRound, itemIndex: number): PracticeRound {
+  return { ...round, itemIndex: Math.max(round.itemIndex, itemIndex + 1) };
 }

@@ -1,0 +1,47 @@
+import { FIELD_LABELS, formatValue, type GridValues, type Level, type ScaleField } from '../grid';
+import { getTellingCalls, type WineStyle } from '../wine';
+
+const MAX_CLUES_PER_KIND = 2;
+
+/** A call as it reads inside a sentence: "high acidity", "a dry palate". */
+export function formatCall(field: ScaleField, value: string): string {
+  if (field === 'development') return `a ${value} nose`;
+  if (field === 'sweetness' && value !== 'medium') {
+    return `${value === 'off-dry' ? 'an' : 'a'} ${value} palate`;
+  }
+  const phrase = `${formatValue(value)} ${FIELD_LABELS[field].toLowerCase()}`;
+  return field === 'finish' ? `a ${phrase}` : phrase;
+}
+
+/** The reference reads only `aromaNotes`, and a flavour is as good evidence as an aroma. */
+export function mergeDescriptors(grid: GridValues): GridValues {
+  const descriptors = new Set([...(grid.aromaNotes ?? []), ...(grid.flavourNotes ?? [])]);
+  return { ...grid, aromaNotes: [...descriptors] };
+}
+
+/** The most decisive calls and aromas in `grid` that fit `style` and speak against `rivalStyle`. */
+export function listClues(
+  grid: GridValues,
+  level: Level,
+  style: WineStyle,
+  rivalStyle: WineStyle,
+): string[] {
+  // What would have misled a taster of the rival is what points to `style`.
+  const { calls, misleadingAromas } = getTellingCalls(
+    mergeDescriptors(grid),
+    level,
+    rivalStyle,
+    style,
+  );
+  const callClues = calls.flatMap(({ field, call }) => (call ? formatCall(field, call) : []));
+  return [callClues, misleadingAromas].flatMap((clues) => clues.slice(0, MAX_CLUES_PER_KIND));
+}
+
+/** What either style's entry says about telling it from the other, `first`'s entry first. */
+export function getLookAlikeTips(first: WineStyle, second: WineStyle): string[] {
+  const lookAlikes = [
+    ...first.lookAlikes.filter(({ styleId }) => styleId === second.id),
+    ...second.lookAlikes.filter(({ styleId }) => styleId === first.id),
+  ];
+  return [...new Set(lookAlikes.map(({ difference }) => difference))];
+}

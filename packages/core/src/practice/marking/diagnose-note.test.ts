@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { diagnoseNote, explainDiagnosis, isStyleAtLevel } from '..';
+import { createSeededRandom } from '../../random';
+import {
+  buildDraftTasting,
+  buildGradedTasting,
+  buildWaitingTasting,
+  GRADING_REPLY,
+} from '../../tasting/test';
+import { drawStyleNote, getStyle, getStyleKey } from '../../wine';
+
+const CHABLIS = {
+  grapes: ['Chardonnay'],
+  country: 'France',
+  region: 'Chablis',
+  vintage: 2025,
+  source: 'typed',
+};
+const CHABLIS_NOTE = getStyleKey(getStyle('chablis'));
+const CONDRIEU_NOTE = getStyleKey(getStyle('condrieu'));
+
+function diagnoseChablis(grid, overrides = {}) {
+  return diagnoseNote(buildWaitingTasting({ wine: CHABLIS, grid, ...overrides }));
+}
+
+test('it is silent before the reveal', () => {
+  expect(diagnoseNote(buildDraftTasting({ grid: CHABLIS_NOTE }))).toBeUndefined();
+});
+
+test('it is silent for a note with too few calls', () => {
+  expect(
+    diagnoseChablis({ colour: 'lemon', acidity: 'high', sweetness: 'dry', aromaNotes: ['lemon'] }),
+  ).toBeUndefined();
+});
+
+test.each([
+  ['sound', CHABLIS_NOTE, 'Chardonnay', 'Chablis'],
+  ['originMissed', CHABLIS_NOTE, 'Chardonnay', 'Napa Valley'],
+  ['noConclusion', CHABLIS_NOTE, undefined, undefined],
+  ['reasoningError', CHABLIS_NOTE, 'Viognier', 'Condrieu'],
+  ['unsupportedAnswer', CONDRIEU_NOTE, 'Chardonnay', 'Chablis'],
+  ['palateError', CONDRIEU_NOTE, 'Viognier', 'Condrieu'],
+  ['palateAndConclusionError', CONDRIEU_NOTE, 'Riesling', 'Mosel'],
+])('it reaches the verdict %s', (verdict, note, grapeGuess, regionGuess) => {
+  expect(diagnoseChablis({ ...note, grapeGuess, regionGuess }).assessment.verdict).toBe(verdict);
+});
+
+test("a reasoning error is shown from the student's own calls", () => {
+  const diagnosis = diagnoseChablis({
+    ...CHABLIS_NOTE,
+    grapeGuess: 'Viognier',
+    regionGuess: 'Condrieu',
+  });
+  expect(explainDiagnosis(diagnosis).message).toMatch(
+    /You found high acidity.*wouldn't expect of Condrieu\./,
+  );
+});
+
+test('a palate error names the calls that would have led to the wine', () => {
+  expect(
+    explainDiagnosis(diagnoseChablis({ ...CONDRIEU_NOTE, acidity: 'low' })).corrections[0],
+  ).toEqual({
+    label: 'Acidity',
+    text: 'high, where you called low',
+  });
+});
+
+test("calls that agree with the tasting's own key are never blamed", () => {
+  const tasting = buildGradedTasting(
+    { wine: CHABLIS, grid: CONDRIEU_NOTE },
+    { ...GRADING_REPLY, answerKey: CONDRIEU_NOTE },
+  );
+  expect(explainDiagnosis(diagnoseNote(tasting)).corrections).toEqual([]);
+});
+
+test('it reads the blind calls, not later edits', () => {
+  expect(diagnoseChablis(CHABLIS_NOTE, { blindGrid: CONDRIEU_NOTE }).bestFits[0].id).toBe(
+    'condrieu',
+  );
+});
+
+test('flavours count as aromas do', () => {
+  const grid = { ...CHABLIS_NOTE, aromaNotes: undefined, flavourNotes: CHABLIS_NOTE.aromaNotes };
+  expect(diagnoseChablis(grid)).toEqual(diagnoseChablis(CHABLIS_NOTE));
+});
+
+test('a Level 2 note points only to Level 2 styles', () => {
+  const grid = drawStyleNote(getStyle('txakoli'), 'L2', createSeededRandom(1));
+  const { bestFits } = diagnoseChablis(grid, { level: 'L2' });
+  expect(bestFits.map((style) => isStyleAtLevel(style, 'L2'))).toEqual([true, true, true]);
+});
+
+test('it gives no verdict on a wine that the guide lacks', () => {
+  const wine = { ...CHABLIS, grapes: ['Zorblat'], country: 'Atlantis', region: '', type: 'white' };
+  expect(diagnoseChablis(CHABLIS_NOTE, { wine }).assessment).toBeUndefined();
+});

@@ -1,0 +1,161 @@
+import { getYear } from '../../calendar';
+import { projectOntoScale, SCALE_FIELDS, type GridValues } from '../../grid';
+import { getBlindGrid, getCalledValues, getExpectedValues, type Tasting } from '../../tasting';
+import {
+  getTellingCalls,
+  isGrapeGuessCorrect,
+  matchRegionGuess,
+  parseBlend,
+  rankStyles,
+  referenceKey,
+  type ReferenceKey,
+  type TellingCalls,
+  type WineReveal,
+  type WineStyle,
+} from '../../wine';
+import { resolveAromas } from '../../wine/styles/aroma-evidence';
+import { EVIDENCE_FIELDS } from '../../wine/styles/call-evidence';
+import { listClues, mergeDescriptors } from '../clues';
+import { isStyleAtLevel } from '../level-styles';
+import { getTastingReference } from './style-guide-key';
+
+const BEST_FIT_COUNT = 3;
+const MIN_SCALE_CALL_COUNT = 5;
+/** Scale calls and aromas together. Dozens of styles fit a shorter note equally well. */
+const MIN_EVIDENCE_COUNT = 8;
+
+export type Verdict =
+  /** The note fits the wine, and grape and region were right. */
+  | 'sound'
+  /** The note fits the wine, and only the grape was right. */
+  | 'originMissed'
+  /** The note fits the wine, and no grape was called. */
+  | 'noConclusion'
+  /** The note fits the wine, and also the wrong grape that was called. */
+  | 'closeCall'
+  /** The note fits the wine better than the grape that was called. */
+  | 'reasoningError'
+  /** The grape was right, although the note fits other wines better. */
+  | 'unsupportedAnswer'
+  /** Wrong calls led to another wine, and the conclusion followed them. */
+  | 'palateError'
+  /** Wrong calls led to another wine, and the conclusion was a third one or absent. */
+  | 'palateAndConclusionError'
+  /** No wrong call led away from the wine, but the note lacks what singles it out. */
+  | 'missingEvidence';
+
+export interface Assessment {
+  verdict: Verdict;
+  trueStyle: WineStyle;
+  /** The style that the note fits best, which may be `trueStyle`. */
+  bestFit: WineStyle;
+  /** What separates `trueStyle` from `bestFit`. */
+  tellingCalls: TellingCalls;
+  /** The style of a wrong conclusion, and what in the student's own note speaks against it. */
+  guess?: { style: WineStyle; clues: string[] };
+}
+
+export interface NoteDiagnosis {
+  /** Best first. */
+  bestFits: WineStyle[];
+  /** Absent where the guide has no style for the wine, or only an approximate one. */
+  assessment?: Assessment;
+}
+
+type RevealedTasting = Tasting & { wine: WineReveal };
+
+function hasEnoughEvidence(grid: GridValues): boolean {
+  const scaleCallCount = EVIDENCE_FIELDS.filter((field) => grid[field] !== undefined).length;
+  const evidenceCount = scaleCallCount + resolveAromas(grid.aromaNotes).length;
+  return scaleCallCount >= MIN_SCALE_CALL_COUNT && evidenceCount >= MIN_EVIDENCE_COUNT;
+}
+
+/** The tasting's own key overrules the guide, so that the advice never contradicts the marks. */
+function findTellingCalls(
+  { level, wine, grade }: RevealedTasting,
+  grid: GridValues,
+  reference: ReferenceKey,
+  rivalStyle: WineStyle,
+): TellingCalls {
+  const { style } = reference;
+  const input = { level, grid, wine, answerKey: (grade ?? reference).answerKey };
+  const key = mergeDescriptors(getExpectedValues(input));
+  const ranges = { ...reference.ranges };
+  for (const field of SCALE_FIELDS) {
+    const value = key[field];
+    if (value && value !== projectOntoScale(field, ranges[field].typical, level, style.colour)) {
+      Object.assign(ranges, { [field]: { typical: value, accepted: [value] } });
+    }
+  }
+
+  const telling = getTellingCalls(getCalledValues(input), level, style, rivalStyle, ranges);
+  const keyAromas = resolveAromas(key.aromaNotes).map(({ name }) => name);
+  return {
+    calls: telling.calls.filter(({ field, call }) => call ?? key[field]),
+    missedAromas: telling.missedAromas.filter(
+      (name) => keyAromas.length === 0 || keyAromas.includes(name),
+    ),
+    misleadingAromas: telling.misleadingAromas.filter((name) => !keyAromas.includes(name)),
+  };
+}
+
+function findGuessedStyle({ day }: Tasting, grid: GridValues, { type, colour }: WineStyle) {
+  const grape = parseBlend([grid.grapeGuess ?? ''])[0]?.grape;
+  if (!grape) return undefined;
+  const guessedWine = { grapes: [grape.name], region: grid.regionGuess, type, colour };
+  const reference = referenceKey(guessedWine, getYear(day));
+  return reference?.isApproximate ? undefined : reference?.style;
+}
+
+function decideVerdict(
+  wine: WineReveal,
+  { grapeGuess = '', regionGuess = '' }: GridValues,
+  bestFits: WineStyle[],
+  { trueStyle, tellingCalls, guess }: Omit<Assessment, 'verdict'>,
+): Verdict {
+  const trueIndex = bestFits.indexOf(trueStyle);
+  const betterFits = trueIndex === -1 ? bestFits : bestFits.slice(0, trueIndex);
+  const isGrapeRight = isGrapeGuessCorrect(grapeGuess, wine.grapes);
+  const followsNote = betterFits.some(({ grapes }) => isGrapeGuessCorrect(grapeGuess, grapes));
+
+  if (trueIndex !== -1) {
+    const isRegionRight = matchRegionGuess(regionGuess, wine) === 'region';
+    if (isGrapeRight) return isRegionRight ? 'sound' : 'originMissed';
+    if (grapeGuess.trim() === '') return 'noConclusion';
+    return followsNote || guess?.clues.length === 0 ? 'closeCall' : 'reasoningError';
+  }
+  if (isGrapeRight) return 'unsupportedAnswer';
+  const hasWrongCall =
+    tellingCalls.calls.some(({ call }) => call) || tellingCalls.misleadingAromas.length > 0;
+  if (!hasWrongCall) return 'missingEvidence';
+  return followsNote ? 'palateError' : 'palateAndConclusionError';
+}
+
+/**
+ * Traces the blind calls to the styles that they fit, among those of the tasting's level.
+ * Undefined before the reveal, and for a note with too few calls to point anywhere.
+ */
+export function diagnoseNote(tasting: Tasting): NoteDiagnosis | undefined {
+  const { wine, level } = tasting;
+  const grid = mergeDescriptors(getBlindGrid(tasting));
+  if (!wine || !hasEnoughEvidence(grid)) return undefined;
+
+  const reference = getTastingReference(tasting);
+  const bestFits = rankStyles(grid, level)
+    .map(({ style }) => style)
+    .filter((style) => style === reference?.style || isStyleAtLevel(style, level))
+    .slice(0, BEST_FIT_COUNT);
+  const [bestFit] = bestFits;
+  if (!bestFit || !reference || reference.isApproximate) return { bestFits };
+
+  const trueStyle = reference.style;
+  const tellingCalls = findTellingCalls({ ...tasting, wine }, grid, reference, bestFit);
+  const guessedStyle = findGuessedStyle(tasting, grid, trueStyle);
+  const guess =
+    guessedStyle && guessedStyle !== trueStyle
+      ? { style: guessedStyle, clues: listClues(grid, level, trueStyle, guessedStyle) }
+      : undefined;
+  const findings = { trueStyle, bestFit, tellingCalls, guess };
+  const verdict = decideVerdict(wine, grid, bestFits, findings);
+  return { bestFits, assessment: { ...findings, verdict } };
+}
