@@ -1,4 +1,5 @@
 import { FIELD_LABELS, formatValue, getScale, isScaleField, type Level } from '@coach/core/grid';
+import { formatRange, type LevelRange } from '@coach/core/practice';
 import { describeLine, getLineOutcome, type GradeLine } from '@coach/core/tasting';
 import { Column, Row } from '../ui/layout';
 import { StepTrack } from '../ui/step-track';
@@ -25,7 +26,14 @@ export function CallAndKey({ call, expected }: CallAndKeyProps) {
   );
 }
 
-export function GradeLineRow({ line, level }: { line: GradeLine; level: Level }) {
+interface GradeLineRowProps {
+  line: GradeLine;
+  level: Level;
+  /** For a call that was marked against a range instead of one value. */
+  range?: LevelRange;
+}
+
+export function GradeLineRow({ line, level, range }: GradeLineRowProps) {
   const { fieldKey, userValue, keyValue, earned, possible } = line;
   const outcome = getLineOutcome(line);
   const scale: readonly unknown[] = isScaleField(fieldKey) ? getScale(fieldKey, level) : [];
@@ -47,11 +55,15 @@ export function GradeLineRow({ line, level }: { line: GradeLine; level: Level })
         <StepTrack
           stepCount={steps.length}
           ringIndex={steps.indexOf(userValue)}
-          dotIndex={steps.indexOf(keyValue)}
+          dotIndex={steps.indexOf(range?.typical ?? keyValue)}
+          bandIndexes={range?.accepted.map((step) => steps.indexOf(step))}
           ringColour={outcome}
         />
       )}
-      <CallAndKey call={formatValue(userValue)} expected={formatValue(keyValue)} />
+      <CallAndKey
+        call={formatValue(userValue)}
+        expected={range ? formatRange(range.accepted) : formatValue(keyValue)}
+      />
     </Column>
   );
 }

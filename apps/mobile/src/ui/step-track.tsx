@@ -12,7 +12,7 @@ interface MarkerProps {
   ringColour?: ColourRole;
 }
 
-function StepMarker({ hasRing, hasDot, ringColour = 'muted' }: MarkerProps) {
+export function StepMarker({ hasRing, hasDot, ringColour = 'muted' }: MarkerProps) {
   const palette = usePalette();
   const ringStyle = { borderColor: palette[ringColour], backgroundColor: palette.background };
   return (
@@ -26,17 +26,45 @@ function StepMarker({ hasRing, hasDot, ringColour = 'muted' }: MarkerProps) {
 interface StepTrackProps {
   stepCount: number;
   /** An index outside the track, such as -1, draws no marker. */
-  ringIndex: number;
+  ringIndex?: number;
   dotIndex: number;
-  ringColour: ColourRole;
+  ringColour?: ColourRole;
+  /** Adjacent steps to shade as a range. */
+  bandIndexes?: number[];
 }
 
-/** Two positions on one scale. Decorative: the caller states both values in text. */
-export function StepTrack({ stepCount, ringIndex, dotIndex, ringColour }: StepTrackProps) {
+function RangeBand({ indexes, stepCount }: { indexes: number[]; stepCount: number }) {
+  const palette = usePalette();
+  const stepPercent = 100 / (stepCount - 1);
+  return (
+    <View style={styles.bandArea}>
+      <View
+        style={[
+          styles.band,
+          {
+            left: `${Math.min(...indexes) * stepPercent}%`,
+            right: `${100 - Math.max(...indexes) * stepPercent}%`,
+            backgroundColor: palette.accent,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+/** Two positions and a range on one scale. Decorative: the caller states the values in text. */
+export function StepTrack({
+  stepCount,
+  ringIndex,
+  dotIndex,
+  ringColour,
+  bandIndexes,
+}: StepTrackProps) {
   const palette = usePalette();
   return (
     <Row aria-hidden justify="space-between">
       <View style={[styles.line, { backgroundColor: palette.divider }]} />
+      {bandIndexes && <RangeBand indexes={bandIndexes} stepCount={stepCount} />}
       {Array.from({ length: stepCount }, (_, index) => (
         <StepMarker
           key={index}
@@ -70,6 +98,14 @@ export function StepTrackLegend({ ringLabel, dotLabel }: { ringLabel: string; do
 
 const styles = StyleSheet.create({
   line: { position: 'absolute', left: RING_SIZE / 2, right: RING_SIZE / 2, height: 2 },
+  bandArea: { position: 'absolute', left: RING_SIZE / 2, right: RING_SIZE / 2, height: RING_SIZE },
+  band: {
+    position: 'absolute',
+    height: RING_SIZE,
+    marginHorizontal: -RING_SIZE / 2,
+    borderRadius: RING_SIZE / 2,
+    opacity: 0.18,
+  },
   marker: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { borderWidth: 2, borderRadius: RING_SIZE / 2 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },

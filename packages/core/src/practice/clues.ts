@@ -13,12 +13,6 @@ export function formatCall(field: ScaleField, value: string): string {
   return field === 'finish' ? `a ${phrase}` : phrase;
 }
 
-/** The reference reads only `aromaNotes`, and a flavour is as good evidence as an aroma. */
-export function mergeDescriptors(grid: GridValues): GridValues {
-  const descriptors = new Set([...(grid.aromaNotes ?? []), ...(grid.flavourNotes ?? [])]);
-  return { ...grid, aromaNotes: [...descriptors] };
-}
-
 /** The most decisive calls and aromas in `grid` that fit `style` and speak against `rivalStyle`. */
 export function listClues(
   grid: GridValues,
@@ -27,12 +21,7 @@ export function listClues(
   rivalStyle: WineStyle,
 ): string[] {
   // What would have misled a taster of the rival is what points to `style`.
-  const { calls, misleadingAromas } = getTellingCalls(
-    mergeDescriptors(grid),
-    level,
-    rivalStyle,
-    style,
-  );
+  const { calls, misleadingAromas } = getTellingCalls(grid, level, rivalStyle, style);
   const callClues = calls.flatMap(({ field, call }) => (call ? formatCall(field, call) : []));
   return [callClues, misleadingAromas].flatMap((clues) => clues.slice(0, MAX_CLUES_PER_KIND));
 }

@@ -3,6 +3,7 @@ export * from './drills/history';
 export * from './drills/naming';
 export * from './drills/round';
 export * from './drills/structure';
+export * from './drills/write-note';
 export * from './guide/compare';
 export * from './guide/describe-style';
 export * from './guide/search';

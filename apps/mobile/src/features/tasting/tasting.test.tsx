@@ -1,6 +1,7 @@
 import {
   buildDraftTasting,
   buildGradedTasting,
+  buildWaitingTasting,
   GRADING_REPLY,
   PERFECT_GRID,
 } from '@coach/core/tasting/test';
@@ -156,4 +157,54 @@ describe('result', () => {
     expect(screen.getByText('28 of 30 points')).toBeOnTheScreen();
     expect(screen.getByText(/blind calls, which scored 100\.0%/)).toBeOnTheScreen();
   });
+});
+
+describe('marking without AI', () => {
+  test("a style-guide mark names its style, and later gives way to the AI's", async () => {
+    const grading = { gradeTasting: jest.fn(async () => GRADING_REPLY) };
+    await renderTasting('/result', buildWaitingTasting(), { grading });
+    await pressButton(/^Mark against the style guide/);
+    expect(
+      screen.getByText(/from the style guide\. The style is .+, matched by appellation/),
+    ).toBeOnTheScreen();
+
+    await pressButton('Mark with AI instead');
+    expect(grading.gradeTasting).not.toHaveBeenCalled();
+    await pressButton('Allow AI marking');
+    expect(await screen.findByText('Answer key from a test examiner.')).toBeOnTheScreen();
+  });
+
+  test("a half-entered tutor's key survives leaving, and says what is missing", async () => {
+    await renderTasting('/result', buildGradedTasting());
+    await pressButton(/^Enter my tutor's key/);
+    await pressElement(getStep('Colour intensity', 'deep'));
+    await pressButton('Back');
+    await pressButton(/^Enter my tutor's key/);
+    expect(
+      screen.getByText('Still missing: nose intensity, sweetness and 8 more'),
+    ).toBeOnTheScreen();
+  });
+
+  test("a spoken tutor's key replaces the AI's", async () => {
+    await renderTasting('/tutor-key', buildGradedTasting());
+    await pressButton('Start listening');
+    await speakPhrase(
+      'deep ruby, pronounced nose, dry, high acidity, high tannin, medium alcohol, full body, pronounced flavour intensity, long finish, outstanding quality, can drink now but has potential for ageing',
+    );
+    await pressButton('Mark with this key');
+    expect(await screen.findByText('Answer key from your tutor.')).toBeOnTheScreen();
+    expect(screen.getByText('29 of 30 points')).toBeOnTheScreen();
+  });
+});
+
+test("a flag on the answer key carries the key's id", async () => {
+  const flags = { sendFlag: jest.fn(async () => undefined) };
+  await renderTasting('/result', buildGradedTasting({}, { ...GRADING_REPLY, keyId: 'key-1' }), {
+    flags,
+  });
+  await pressButton('Flag this key as wrong');
+  await pressButton('Send flag');
+  expect(flags.sendFlag).toHaveBeenCalledWith(
+    expect.objectContaining({ kind: 'answer-key', itemId: 'key-1' }),
+  );
 });

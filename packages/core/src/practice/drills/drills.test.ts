@@ -14,12 +14,12 @@ import {
   practiceRoundSchema,
   scoreStructure,
   showSection,
+  writeNoteSection,
 } from '..';
-import { LEVELS } from '../../grid';
+import { GRID_SECTIONS, LEVELS } from '../../grid';
 import { createSeededRandom } from '../../random';
-import { NOW } from '../../tasting/test';
+import { NOW, RED_STRUCTURE } from '../../tasting/test';
 import { drawStyleNote, getStyle, rankStyles, STYLES } from '../../wine';
-import { mergeDescriptors } from '../clues';
 
 function buildRound(kind) {
   const request = { id: 'round-1', userId: 'sample', level: 'L3', kind };
@@ -57,7 +57,7 @@ describe.each(LEVELS)('the options of Name the wine at %s', (level) => {
 
   test('hold no rival that fits the whole note better than the answer', () => {
     const findBestOption = ({ grid, optionIds }) =>
-      rankStyles(mergeDescriptors(grid), level).find(({ style }) => optionIds.includes(style.id));
+      rankStyles(grid, level).find(({ style }) => optionIds.includes(style.id));
     expect(items.filter((item) => findBestOption(item).style.id !== item.styleId)).toEqual([]);
   });
 
@@ -70,6 +70,16 @@ describe.each(LEVELS)('the options of Name the wine at %s', (level) => {
     });
     expect(mixedItems).toEqual([]);
   });
+});
+
+test('a note is written out a section at a time', () => {
+  const grid = { ...RED_STRUCTURE, aromaNotes: ['blackcurrant', 'cedar'], flavourNotes: ['mint'] };
+  expect(GRID_SECTIONS.map((section) => writeNoteSection(grid, section))).toEqual([
+    'Deep ruby.',
+    'Aromas of blackcurrant and cedar, pronounced in intensity.',
+    'Dry, medium (+) acidity, high tannin, medium alcohol, full body, a long finish. Flavours of mint, pronounced in intensity.',
+    'Outstanding quality, ready now, and can age.',
+  ]);
 });
 
 describe('answering Name the wine', () => {

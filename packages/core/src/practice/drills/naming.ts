@@ -1,7 +1,7 @@
 import { GRID_SECTIONS, type GridValues, type Level } from '../../grid';
 import { shuffleItems, type Random } from '../../random';
 import { drawStyleNote, getStyle, rankStyles, type WineStyle } from '../../wine';
-import { getLookAlikeTips, listClues, mergeDescriptors } from '../clues';
+import { getLookAlikeTips, listClues } from '../clues';
 import { formatList } from '../format-list';
 import { isStyleAtLevel } from '../level-styles';
 import type { NamingItem, PracticeRound } from './round';
@@ -28,7 +28,7 @@ function drawNamingGrid(style: WineStyle, level: Level, random: Random): GridVal
 function drawRivals(style: WineStyle, grid: GridValues, level: Level, random: Random): WineStyle[] {
   const isLookAlike = (rival: WineStyle) =>
     rival.colour === style.colour && style.lookAlikes.some(({ styleId }) => styleId === rival.id);
-  const nearestStyles = rankStyles(mergeDescriptors(grid), level)
+  const nearestStyles = rankStyles(grid, level)
     .map((ranked) => ranked.style)
     .filter((rival) => rival !== style && isStyleAtLevel(rival, level))
     .sort((a, b) => Number(isLookAlike(b)) - Number(isLookAlike(a)));

@@ -15,7 +15,7 @@ import {
 } from '../../wine';
 import { resolveAromas } from '../../wine/styles/aroma-evidence';
 import { EVIDENCE_FIELDS } from '../../wine/styles/call-evidence';
-import { listClues, mergeDescriptors } from '../clues';
+import { listClues } from '../clues';
 import { isStyleAtLevel } from '../level-styles';
 import { getTastingReference } from './style-guide-key';
 
@@ -66,7 +66,7 @@ type RevealedTasting = Tasting & { wine: WineReveal };
 
 function hasEnoughEvidence(grid: GridValues): boolean {
   const scaleCallCount = EVIDENCE_FIELDS.filter((field) => grid[field] !== undefined).length;
-  const evidenceCount = scaleCallCount + resolveAromas(grid.aromaNotes).length;
+  const evidenceCount = scaleCallCount + resolveAromas(grid).length;
   return scaleCallCount >= MIN_SCALE_CALL_COUNT && evidenceCount >= MIN_EVIDENCE_COUNT;
 }
 
@@ -79,7 +79,7 @@ function findTellingCalls(
 ): TellingCalls {
   const { style } = reference;
   const input = { level, grid, wine, answerKey: (grade ?? reference).answerKey };
-  const key = mergeDescriptors(getExpectedValues(input));
+  const key = getExpectedValues(input);
   const ranges = { ...reference.ranges };
   for (const field of SCALE_FIELDS) {
     const value = key[field];
@@ -89,7 +89,7 @@ function findTellingCalls(
   }
 
   const telling = getTellingCalls(getCalledValues(input), level, style, rivalStyle, ranges);
-  const keyAromas = resolveAromas(key.aromaNotes).map(({ name }) => name);
+  const keyAromas = resolveAromas(key).map(({ name }) => name);
   return {
     calls: telling.calls.filter(({ field, call }) => call ?? key[field]),
     missedAromas: telling.missedAromas.filter(
@@ -137,7 +137,7 @@ function decideVerdict(
  */
 export function diagnoseNote(tasting: Tasting): NoteDiagnosis | undefined {
   const { wine, level } = tasting;
-  const grid = mergeDescriptors(getBlindGrid(tasting));
+  const grid = getBlindGrid(tasting);
   if (!wine || !hasEnoughEvidence(grid)) return undefined;
 
   const reference = getTastingReference(tasting);

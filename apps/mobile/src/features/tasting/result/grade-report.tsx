@@ -1,6 +1,8 @@
 import { FIELD_LABELS, formatValue, getFields } from '@coach/core/grid';
 import { getExpectedValues, isScoredField, type Grade, type Tasting } from '@coach/core/tasting';
 import type { WineReveal } from '@coach/core/wine';
+import { ExamMarkReport } from '../../../components/exam-mark-report';
+import { FlagButton } from '../../../components/flag-button';
 import { CallAndKey, GradeLineRow } from '../../../components/grade-line-row';
 import { AI_DISCLAIMER } from '../../../components/grading-messages';
 import { ScoreSummary } from '../../../components/score-summary';
@@ -9,6 +11,8 @@ import { Section } from '../../../ui/section';
 import { StepTrackLegend } from '../../../ui/step-track';
 import { Text } from '../../../ui/text';
 import { EditedNotice } from './edited-notice';
+import { KeySource } from './key-source';
+import { NoteDiagnosis } from './note-diagnosis';
 
 interface GradeReportProps {
   tasting: Tasting;
@@ -16,10 +20,18 @@ interface GradeReportProps {
   grade: Grade;
 }
 
-function FocusPoints({ points }: { points: string[] }) {
+function FocusPoints({ grade: { focusPoints, hasServiceFeedback } }: { grade: Grade }) {
   return (
-    <Section title="Work on next" gap="lg">
-      {points.map((point, index) => (
+    <Section
+      title="Work on next"
+      gap="lg"
+      accessory={
+        hasServiceFeedback && (
+          <FlagButton isIconOnly kind="feedback" feedback={focusPoints.join('\n')} />
+        )
+      }
+    >
+      {focusPoints.map((point, index) => (
         <Row key={index} gap="md" align="flex-start">
           <Text variant="title" colour="accent">
             {index + 1}
@@ -33,6 +45,8 @@ function FocusPoints({ points }: { points: string[] }) {
 
 function UnscoredCalls({ tasting: { level, grid }, wine, grade }: GradeReportProps) {
   const expectedValues = getExpectedValues({ level, grid, wine, answerKey: grade.answerKey });
+  // Most keys give one list for the nose and the palate.
+  expectedValues.flavourNotes ??= expectedValues.aromaNotes;
   const fields = getFields(level).filter((field) => !isScoredField(field));
   return (
     <Section title="Not scored" gap="lg">
@@ -57,12 +71,12 @@ export function GradeReport({ tasting, wine, grade }: GradeReportProps) {
           percent={grade.percent}
           detail={`${grade.totalEarned} of ${grade.totalPossible} points`}
         />
-        <Text variant="detail" colour="muted">
-          Answer key from {grade.sourceLabel}.
-        </Text>
+        <KeySource tasting={tasting} wine={wine} grade={grade} />
+        <ExamMarkReport tasting={tasting} />{' '}
       </Column>
       <EditedNotice tasting={tasting} />
-      <FocusPoints points={grade.focusPoints} />
+      <FocusPoints grade={grade} />
+      <NoteDiagnosis tasting={tasting} />
       <Section
         title="Your calls"
         gap="xl"

@@ -3,19 +3,17 @@ import { router } from 'expo-router';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { ConsentSheet } from '../../../components/consent-sheet';
 import {
   getWaitingTitle,
   UNGRADED_MESSAGES,
   WAITING_MESSAGES,
 } from '../../../components/grading-messages';
-import { useUser } from '../../../services/use-session';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Column } from '../../../ui/layout';
 import { usePalette } from '../../../ui/theme';
+import { AiGradingButton } from './ai-grading-button';
 import { useTastingUpdate } from './use-tasting-update';
 
 function WaitingStatus({ tasting: { id, waitingReason } }: { tasting: Tasting }) {
@@ -55,30 +53,18 @@ function WaitingStatus({ tasting: { id, waitingReason } }: { tasting: Tasting })
 }
 
 function UngradedStatus({ tasting }: { tasting: Tasting }) {
-  const { aiConsent } = useUser();
   const updateTasting = useTastingUpdate(tasting.id);
-  const [isConsentOpen, setIsConsentOpen] = useState(false);
-  const startGrading = () => updateTasting(requestGrading);
-  const closeConsent = () => setIsConsentOpen(false);
-
   return (
     <EmptyState
       icon={CircleDashed}
       {...UNGRADED_MESSAGES[tasting.ungradedReason ?? 'studentChoice']}
     >
-      <Button
+      <AiGradingButton
         label="Grade now"
         variant="secondary"
-        onPress={aiConsent ? startGrading : () => setIsConsentOpen(true)}
+        declineLabel="Keep it ungraded"
+        onStart={() => updateTasting(requestGrading)}
       />
-      {isConsentOpen && (
-        <ConsentSheet
-          declineLabel="Keep it ungraded"
-          onAllow={startGrading}
-          onDecline={closeConsent}
-          onClose={closeConsent}
-        />
-      )}
     </EmptyState>
   );
 }

@@ -7,13 +7,16 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useLiveQuery } from '../../../store/context';
 import { tastings } from '../../../store/tastings';
 import { Button } from '../../../ui/button';
-import { Column, Divider } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { LoadingScreen, navigateBack, Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { MissingTastingScreen } from '../missing-tasting-screen';
 import { GradeReport } from './grade-report';
 import { GradingStatus } from './grading-status';
+import { LocalMarking, TutorKeyRow } from './local-marking';
+import { StudyLinks } from './study-links';
 
 export function ResultScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -23,8 +26,13 @@ export function ResultScreen() {
   const { wine, grade } = tasting;
   if (!wine) return <Redirect href={`/tasting/${id}`} />;
 
+  // A key from another source remounts the screen, so that its score is read from the top.
   return (
-    <Screen title="Result" footer={<Button label="Done" onPress={navigateBack} />}>
+    <Screen
+      key={grade?.sourceLabel}
+      title="Result"
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
       <Column gap="xs">
         <Text variant="detail" colour="muted">
           {formatDay(tasting.day)} · {LEVEL_LABELS[tasting.level]}
@@ -39,10 +47,14 @@ export function ResultScreen() {
       {grade ? (
         <GradeReport tasting={tasting} wine={wine} grade={grade} />
       ) : (
-        <GradingStatus tasting={tasting} />
+        <>
+          <GradingStatus tasting={tasting} />
+          <LocalMarking tasting={tasting} />
+        </>
       )}
-      <Column>
-        <Divider />
+      <StudyLinks tasting={tasting} />
+      <Section title="Make a change">
+        {grade && <TutorKeyRow tasting={tasting} />}
         <ListRow
           title="Edit my calls"
           icon={Pencil}
@@ -53,7 +65,7 @@ export function ResultScreen() {
           icon={Tag}
           onPress={() => router.navigate(`/tasting/${id}/reveal`)}
         />
-      </Column>
+      </Section>
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { StyleGuideScreen as default } from '../../../features/practice/guide/style-guide-screen';

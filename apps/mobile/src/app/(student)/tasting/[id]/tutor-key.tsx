@@ -1,0 +1,1 @@
+export { TutorKeyScreen as default } from '../../../../features/tasting/tutor-key-screen';

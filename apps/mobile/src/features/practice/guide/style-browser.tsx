@@ -1,0 +1,149 @@
+import { LEVEL_LABELS } from '@coach/core/grid';
+import { isStyleAtLevel, searchStyles } from '@coach/core/practice';
+import { capitaliseText, formatCount } from '@coach/core/text';
+import { WINE_TYPES, type WineStyle, type WineType } from '@coach/core/wine';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView, SectionList, StyleSheet } from 'react-native';
+import { StyleRow } from '../../../components/style-row';
+import { useUser } from '../../../services/use-session';
+import { Chip } from '../../../ui/chip';
+import { EmptyState } from '../../../ui/empty-state';
+import { Column } from '../../../ui/layout';
+import { Section } from '../../../ui/section';
+import { TextField } from '../../../ui/text-field';
+import { GUTTER, SPACE } from '../../../ui/theme';
+
+const MAX_QUERY_LENGTH = 80;
+/** In screen heights. The default of 21 would mount most of the guide at once. */
+const RENDER_WINDOW_SIZE = 7;
+
+interface StyleFilter {
+  query: string;
+  type?: WineType;
+  isLevelOnly: boolean;
+}
+
+interface StyleBrowserProps {
+  excludedStyle?: WineStyle;
+  /** By default, opens the style. */
+  onSelect?: (wineStyle: WineStyle) => void;
+}
+
+const MemoisedStyleRow = memo(StyleRow);
+
+function groupByCountry(wineStyles: WineStyle[]) {
+  // `sort` puts undefined, for the styles that have no country, last.
+  const countries = [...new Set(wineStyles.map(({ country }) => country))].sort();
+  return countries.map((country) => ({
+    title: country ?? 'Made in many countries',
+    data: wineStyles.filter((wineStyle) => wineStyle.country === country),
+  }));
+}
+
+const StyleList = memo(function StyleList({
+  filter,
+  excludedStyle,
+  onSelect,
+}: StyleBrowserProps & { filter: StyleFilter }) {
+  const { level } = useUser();
+  const matches = useMemo(
+    () =>
+      searchStyles(filter.query)
+        .filter((wineStyle) => wineStyle !== excludedStyle)
+        .filter((wineStyle) => !filter.type || wineStyle.type === filter.type)
+        .filter((wineStyle) => !filter.isLevelOnly || isStyleAtLevel(wineStyle, level)),
+    [filter, excludedStyle, level],
+  );
+
+  if (matches.length === 0) {
+    return (
+      <Column>
+        <EmptyState
+          icon={SearchX}
+          title="No style matches"
+          message="Try a grape, a region or an aroma, or turn a filter off."
+        />
+      </Column>
+    );
+  }
+  const sections = filter.query.trim()
+    ? [{ title: formatCount(matches.length, 'style'), data: matches }]
+    : groupByCountry(matches);
+  // The key returns the list to its top whenever the filter changes.
+  return (
+    <SectionList
+      key={JSON.stringify(filter)}
+      sections={sections}
+      renderItem={({ item }) => <MemoisedStyleRow wineStyle={item} onSelect={onSelect} />}
+      renderSectionHeader={({ section }) => (
+        <Column style={styles.sectionHeader}>
+          <Section title={section.title} />
+        </Column>
+      )}
+      stickySectionHeadersEnabled={false}
+      windowSize={RENDER_WINDOW_SIZE}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.gutters, styles.list]}
+    />
+  );
+});
+
+export function StyleBrowser(props: StyleBrowserProps) {
+  const { level } = useUser();
+  const [filter, setFilter] = useState<StyleFilter>({ query: '', isLevelOnly: false });
+  // A key press or a tap paints first, and the list follows.
+  const deferredFilter = useDeferredValue(filter);
+
+  return (
+    <>
+      <Column style={styles.gutters}>
+        <TextField
+          label="Search styles"
+          isLabelHidden
+          placeholder="Wine, grape, region or aroma"
+          autoCorrect={false}
+          clearButtonMode="always"
+          enterKeyHint="search"
+          maxLength={MAX_QUERY_LENGTH}
+          value={filter.query}
+          onChangeText={(query) => setFilter({ ...filter, query })}
+        />
+      </Column>
+      <Column>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={[styles.gutters, styles.chips]}
+        >
+          <Chip
+            label={LEVEL_LABELS[level]}
+            isSelected={filter.isLevelOnly}
+            onPress={() => setFilter({ ...filter, isLevelOnly: !filter.isLevelOnly })}
+          />
+          {WINE_TYPES.map((type) => (
+            <Chip
+              key={type}
+              label={capitaliseText(type)}
+              isSelected={type === filter.type}
+              onPress={() =>
+                setFilter({ ...filter, type: type === filter.type ? undefined : type })
+              }
+            />
+          ))}
+        </ScrollView>
+      </Column>
+      <StyleList filter={deferredFilter} {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutters: { paddingHorizontal: GUTTER },
+  chips: { gap: SPACE.sm, paddingVertical: SPACE.sm },
+  list: { paddingBottom: SPACE.xxl },
+  sectionHeader: { paddingTop: SPACE.xl },
+});

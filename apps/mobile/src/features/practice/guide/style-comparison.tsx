@@ -1,0 +1,130 @@
+import { FIELD_LABELS, getScale, type Level } from '@coach/core/grid';
+import {
+  compareStyles,
+  formatRange,
+  type ComparedField,
+  type LevelRange,
+} from '@coach/core/practice';
+import type { WineStyle } from '@coach/core/wine';
+import { StyleSheet } from 'react-native';
+import { StyleRow } from '../../../components/style-row';
+import { useUser } from '../../../services/use-session';
+import { Column, Divider, Row } from '../../../ui/layout';
+import { ScreenScrollView } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
+import { StepMarker, StepTrack } from '../../../ui/step-track';
+import { Text } from '../../../ui/text';
+import { GUTTER, SPACE } from '../../../ui/theme';
+import { FactList } from './fact-list';
+
+interface StylePair {
+  first: WineStyle;
+  second: WineStyle;
+}
+
+function describeRange({ abv }: WineStyle, range?: LevelRange): string {
+  if (!range) return 'none';
+  return formatRange(range.accepted) + (range.field === 'alcohol' ? `, about ${abv}%` : '');
+}
+
+interface ComparedFieldRowProps {
+  compared: ComparedField;
+  pair: StylePair;
+  level: Level;
+}
+
+function ComparedFieldRow({
+  compared: { field, first, second },
+  pair,
+  level,
+}: ComparedFieldRowProps) {
+  const steps: readonly unknown[] = getScale(field, level);
+  const firstText = describeRange(pair.first, first);
+  const secondText = describeRange(pair.second, second);
+  return (
+    <Column
+      gap="xs"
+      accessible
+      role="group"
+      aria-label={`${FIELD_LABELS[field]}. ${pair.first.name}: ${firstText}. ${pair.second.name}: ${secondText}`}
+    >
+      <Text variant="label">{FIELD_LABELS[field]}</Text>
+      <StepTrack
+        stepCount={steps.length}
+        ringIndex={steps.indexOf(first?.typical)}
+        dotIndex={steps.indexOf(second?.typical)}
+        ringColour="accent"
+      />
+      <Row gap="lg" align="flex-start">
+        <Text variant="caption" colour="accent" style={styles.fill}>
+          {firstText}
+        </Text>
+        <Text variant="caption" style={styles.fill}>
+          {secondText}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+/** Stays above the tracks, and heads the two columns of values under each. */
+function PairLegend({ first, second }: StylePair) {
+  return (
+    <Row gap="lg" style={styles.legend}>
+      <Row fills gap="sm">
+        <StepMarker hasRing ringColour="accent" />
+        <Text variant="label" colour="accent" numberOfLines={3} style={styles.fill}>
+          {first.name}
+        </Text>
+      </Row>
+      <Row fills>
+        <StepMarker hasDot />
+        <Text variant="label" numberOfLines={3} style={styles.fill}>
+          {second.name}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+export function StyleComparison(pair: StylePair) {
+  const { first, second } = pair;
+  const { level } = useUser();
+  const comparison = compareStyles(first, second, level);
+  return (
+    <>
+      <PairLegend {...pair} />
+      <Divider />
+      <ScreenScrollView>
+        <Section title="How to tell them apart" gap="md">
+          {comparison.tips.map((tip) => (
+            <Text key={tip}>{tip}</Text>
+          ))}
+        </Section>
+        <Section title="Structure" gap="lg">
+          {comparison.fields.map((compared) => (
+            <ComparedFieldRow key={compared.field} compared={compared} pair={pair} level={level} />
+          ))}
+        </Section>
+        <Section title="Aromas" gap="md">
+          <FactList
+            facts={[
+              [`Only ${first.name}`, comparison.firstOnlyAromas],
+              [`Only ${second.name}`, comparison.secondOnlyAromas],
+              ['Both', comparison.sharedAromas],
+            ]}
+          />
+        </Section>
+        <Section title="Each in full">
+          <StyleRow wineStyle={first} />
+          <StyleRow wineStyle={second} />
+        </Section>
+      </ScreenScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import { FIELD_LABELS, type ScaleField } from '@coach/core/grid';
+import { formatRange, getLevelRanges } from '@coach/core/practice';
+import { getStyle, type WineStyle } from '@coach/core/wine';
+import { router, useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { openComparison } from '../../../components/compare-styles-row';
+import { FlagButton } from '../../../components/flag-button';
+import { StyleChapterRow } from '../../../components/style-row';
+import { useUser } from '../../../services/use-session';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { ListRow } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { StyleHeading } from '../style-heading';
+import { FactList } from './fact-list';
+import { StyleStructure } from './style-structure';
+
+const TITLE = 'Style guide';
+
+function StyleCharacter({ wineStyle }: { wineStyle: WineStyle }) {
+  const { level } = useUser();
+  const { aromas, ageing } = wineStyle;
+  const describeField = (field: ScaleField) =>
+    getLevelRanges(wineStyle, level, [field]).map(({ accepted }) => formatRange(accepted));
+  return (
+    <Section title="In the glass" gap="md">
+      <FactList
+        facts={[
+          [FIELD_LABELS.colour, describeField('colour')],
+          ['Primary aromas', aromas.primary],
+          ['Secondary aromas', aromas.secondary],
+          ['Tertiary aromas', aromas.tertiary],
+          [FIELD_LABELS.quality, describeField('quality')],
+          ['With age', [ageing.description]],
+        ]}
+      />
+    </Section>
+  );
+}
+
+function LookAlikes({ wineStyle }: { wineStyle: WineStyle }) {
+  return (
+    <Section title="Often mistaken for">
+      {wineStyle.lookAlikes.map(({ styleId, difference }) => {
+        const lookAlike = getStyle(styleId);
+        return (
+          lookAlike && (
+            <ListRow
+              key={styleId}
+              title={lookAlike.name}
+              detail={difference}
+              onPress={() => openComparison(wineStyle, lookAlike)}
+            />
+          )
+        );
+      })}
+    </Section>
+  );
+}
+
+export function StyleScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const wineStyle = getStyle(id);
+  if (!wineStyle) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState icon={SearchX} title="This style isn't in the guide">
+          <Button label="Browse the styles" onPress={() => router.replace('/styles')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      headerAction={<FlagButton isIconOnly kind="answer-key" itemId={id} />}
+      footer={
+        <Button
+          label="Compare with another"
+          onPress={() => router.navigate(`/styles/compare?first=${id}`)}
+        />
+      }
+    >
+      <StyleHeading wineStyle={wineStyle} />
+      <Text>{wineStyle.explanation}</Text>
+      <StyleStructure wineStyle={wineStyle} />
+      <StyleCharacter wineStyle={wineStyle} />
+      <LookAlikes wineStyle={wineStyle} />
+      <Section title="Where it comes from" gap="md">
+        <FactList
+          facts={[
+            ['Grapes', wineStyle.grapes],
+            ['Blended with', wineStyle.blendingGrapes ?? []],
+            ['Places', wineStyle.places],
+          ]}
+        />
+        <StyleChapterRow wineStyle={wineStyle} />
+      </Section>
+    </Screen>
+  );
+}
