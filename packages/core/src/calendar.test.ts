@@ -23,3 +23,23 @@ test('a Sunday belongs to the week of the Monday before it', () => {
 test('a day is formatted in British order', () => {
   expect(formatDay('2027-01-08')).toBe('8 Jan 2027');
 });
+
+test.each([
+  ['a 23-hour day', 'Europe/London', '2027-03-28T23:00Z', '2027-03-28', '2027-03-29'],
+  ['a 25-hour day', 'Europe/London', '2027-11-01T00:00Z', '2027-10-31', '2027-11-01'],
+  [
+    'a day with no midnight after it',
+    'America/Santiago',
+    '2027-09-05T04:00Z',
+    '2027-09-04',
+    '2027-09-05',
+  ],
+])('%s ends when the local date changes', (_, zone, endInstant, day, nextDay) => {
+  const endMs = Date.parse(endInstant);
+  const days = [endMs - 1, endMs].map((timeMs) => createMoment(new Date(timeMs), zone).day);
+  expect(days).toEqual([day, nextDay]);
+});
+
+test('subtracting days crosses a new year', () => {
+  expect(addDays('2027-01-01', -1)).toBe('2026-12-31');
+});
