@@ -6,10 +6,10 @@ import { ListRow } from '../ui/list-row';
 import { ExamMarkSheet } from './exam-mark-sheet';
 import { MarkText } from './mark-text';
 
-const MAX_NAMED_DROP_COUNT = 3;
+const MAX_NAMED_DROP_COUNT = 2;
 
 function summariseMark({ passed, droppedMarks }: ExamMark): string {
-  const verdict = passed ? 'A pass.' : 'Below the pass mark.';
+  const verdict = passed ? 'Pass.' : 'Not yet.';
   if (droppedMarks.length === 0) return `${verdict} No easy marks dropped.`;
   const namedDrops = droppedMarks.slice(0, MAX_NAMED_DROP_COUNT).join(', ');
   const otherCount = droppedMarks.length - MAX_NAMED_DROP_COUNT;

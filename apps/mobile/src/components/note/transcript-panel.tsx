@@ -8,11 +8,12 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { RADIUS, SPACE, usePalette } from '../../ui/theme';
+import { RADIUS, SPACE, useLayoutMetrics, usePalette } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-/** Three lines of body text. The height is fixed, so that the grid never moves under a thumb. */
+/** The height is fixed, so that the grid never moves under a thumb. */
 const PANEL_HEIGHT = 96;
+const PANEL_LINE_COUNT = 3;
 
 interface TranscriptPanelProps {
   transcript: string;
@@ -74,7 +75,7 @@ function TranscriptEditor(props: TranscriptPanelProps) {
             oversizedText &&
             `Shorten the note to ${MAX_NOTE_LENGTH.toLocaleString('en-GB')} characters to save it.`
           }
-          style={{ height: isBlankPage ? pageHeight : PANEL_HEIGHT }}
+          style={{ height: isBlankPage && !oversizedText ? pageHeight : PANEL_HEIGHT }}
         />
       </Column>
       <IconButton
@@ -90,31 +91,37 @@ function TranscriptEditor(props: TranscriptPanelProps) {
 export function TranscriptPanel(props: TranscriptPanelProps) {
   const { transcript, isBlankPage, isEditing, onEditingChange } = props;
   const palette = usePalette();
+  const panelLineCount = Math.max(1, Math.floor(PANEL_LINE_COUNT / useLayoutMetrics().fontScale));
   const scrollRef = useRef<ScrollView>(null);
   if (isEditing) return <TranscriptEditor {...props} />;
 
-  const panelStyle = [
-    isBlankPage ? styles.page : styles.panel,
-    { backgroundColor: palette.surface },
-  ];
+  const sizeStyle = isBlankPage ? styles.page : styles.panel;
+  const justify = isBlankPage ? 'flex-start' : 'center';
+  const fillStyle = { backgroundColor: palette.surface, borderRadius: RADIUS };
   if (transcript === '') {
     return (
-      <Touchable
-        aria-label="Type or paste a note"
-        onPress={() => onEditingChange(true)}
-        style={panelStyle}
-      >
-        <Row gap="md" style={styles.content}>
-          <Text variant="quote" colour="muted" numberOfLines={3} style={styles.prompt}>
+      <Column justify={justify} style={sizeStyle}>
+        <Touchable
+          aria-label="Type or paste a note"
+          onPress={() => onEditingChange(true)}
+          style={[StyleSheet.absoluteFill, fillStyle]}
+        />
+        <Row gap="md" style={[styles.content, styles.overButton]}>
+          <Text
+            variant="quote"
+            colour="muted"
+            numberOfLines={isBlankPage ? undefined : panelLineCount}
+            style={styles.prompt}
+          >
             {getPrompt(props)}
           </Text>
           <Icon glyph={Pencil} colour="muted" size={18} />
         </Row>
-      </Touchable>
+      </Column>
     );
   }
   return (
-    <Row align="stretch" style={[panelStyle, styles.content, styles.besideButton]}>
+    <Row align="stretch" style={[sizeStyle, fillStyle, styles.content, styles.besideButton]}>
       <ScrollView
         ref={scrollRef}
         role="group"
@@ -124,20 +131,23 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
       >
         <UnderlinedTranscript {...props} />
       </ScrollView>
-      <IconButton
-        label="Edit the note"
-        icon={Pencil}
-        colour="muted"
-        size={18}
-        onPress={() => onEditingChange(true)}
-      />
+      <Column justify={justify}>
+        <IconButton
+          label="Edit the note"
+          icon={Pencil}
+          colour="muted"
+          size={18}
+          onPress={() => onEditingChange(true)}
+        />
+      </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { height: PANEL_HEIGHT, borderRadius: RADIUS },
-  page: { flex: 1, justifyContent: 'flex-start', borderRadius: RADIUS },
+  panel: { height: PANEL_HEIGHT },
+  page: { flex: 1 },
+  overButton: { pointerEvents: 'none' },
   content: { padding: SPACE.md },
   besideButton: { paddingRight: 0 },
   prompt: { flex: 1 },

@@ -37,6 +37,10 @@ function listClusters(descriptors: Descriptor[]): AromaCluster[] {
   return AROMA_CLUSTERS.filter((name) => descriptors.some(({ cluster }) => cluster === name));
 }
 
+function hasFamily(descriptors: Descriptor[], family: Descriptor['family']): boolean {
+  return descriptors.some((descriptor) => descriptor.family === family);
+}
+
 /** Undefined when the key has no descriptors to mark against. */
 export function markDescriptors(
   fieldKey: DescriptorLine['fieldKey'],
@@ -68,9 +72,9 @@ export function markDescriptors(
   const excessCount = Math.max(0, credited.length + wrongCount - MAX_UNPENALISED_COUNT);
   const penalty = Math.min(marks, wrongCount, excessCount);
 
-  const tooGeneral = uncredited.filter(
-    (call) => isGenericDescriptor(call) && missed.some(({ family }) => family === call.family),
-  );
+  const tooGeneral = uncredited
+    .filter(isGenericDescriptor)
+    .filter(({ family }) => hasFamily(missed, family) && !hasFamily(credited, family));
   return {
     kind: 'descriptors',
     fieldKey,
