@@ -23,6 +23,8 @@ export const gradeTastingRequestSchema = z.object({
   level: levelSchema,
   grid: gridValuesSchema,
   wine: wineRevealSchema,
+  /** The student was not asked for grape, region or vintage, so no focus point covers them. */
+  skipsIdentification: z.boolean().optional(),
   /** The key already held for this wine; a regrade reuses it and asks only for focus points. */
   answerKey: answerKeySchema.optional(),
 });

@@ -108,9 +108,9 @@ export function markUngraded(tasting: Tasting, reason: UngradedReason, now: Mome
 }
 
 export function gradeTasting(tasting: Tasting, key: SourcedKey, now: Moment): Tasting {
-  const { level, grid, wine } = tasting;
+  const { level, grid, wine, skipsIdentification } = tasting;
   if (!wine) throw new Error(`tasting ${tasting.id} cannot be graded: wine is undefined`);
-  const grade = createGrade({ level, grid, wine }, key, now.instant);
+  const grade = createGrade({ level, grid, wine, skipsIdentification }, key, now.instant);
   return { ...setStatus(tasting, 'graded', now), grade };
 }
 
@@ -125,8 +125,8 @@ export function getBlindGrid({ grid, blindGrid, wasMisheard }: Tasting): GridVal
 
 /** The score of the blind calls against the current wine and key; undefined until graded. */
 export function getBlindScore(tasting: Tasting): Score | undefined {
-  const { level, wine, grade } = tasting;
+  const { level, wine, grade, skipsIdentification } = tasting;
   const grid = getBlindGrid(tasting);
   if (!wine || !grade || grid === tasting.grid) return grade;
-  return scoreTasting({ level, grid, wine, answerKey: grade.answerKey });
+  return scoreTasting({ level, grid, wine, skipsIdentification, answerKey: grade.answerKey });
 }

@@ -5,10 +5,11 @@ import type { QueueDefinition } from './queue';
 
 export const tastingQueue: QueueDefinition<Tasting, GradeTastingResponse> = {
   repository: tastings,
-  createCall({ id, level, grid, wine }) {
+  createCall({ id, level, grid, wine, skipsIdentification }) {
     if (!wine) throw new Error(`waiting tasting ${id} has no wine`);
     // The transcript never leaves the phone.
-    return (grading, signal) => grading.gradeTasting({ level, grid, wine }, signal);
+    return (grading, signal) =>
+      grading.gradeTasting({ level, grid, wine, skipsIdentification }, signal);
   },
   applyReply: gradeTasting,
   markUngraded,
