@@ -51,7 +51,8 @@ function scoreBackward(degree: Term, target: Term, gap: Term[]): number {
   if (isDescription && !path.some((term) => term.separator === 'sentence')) {
     return introducesValue(target) || isHeading(target) ? SCORES.indirect : SCORES.weak;
   }
-  return isDistantPredicate(degree, target, gap, content) ? SCORES.distant : 0;
+  if (!isDistantPredicate(degree, target, gap, content)) return 0;
+  return introducesValue(target) && gap[0]?.kind === 'verdict' ? SCORES.concluded : SCORES.distant;
 }
 
 /** Whether `degree` concludes a remark about `target`: "the finish fades fast, so short". */

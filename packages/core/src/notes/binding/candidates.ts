@@ -9,9 +9,11 @@ import {
 import type { Term } from '../terms/term';
 import { AROMA_DEGREES } from '../vocabulary/degrees';
 import { findBackwardCandidate } from './backward';
-import { canDescribe } from './compatibility';
+import { canDescribe, isUnusualPairing } from './compatibility';
 import { findForwardCandidate } from './forward';
 import { SCORES, type Candidate } from './scores';
+
+const UNUSUAL_PAIRING_WEIGHT = 0.4;
 
 /** Whether `degree` describes something that is not on the grid: "medium legs", "light cedar". */
 export function describesOtherNoun(degree: Term): boolean {
@@ -40,7 +42,8 @@ export function listCandidates(degree: Term): Candidate[] {
   ];
   for (const candidate of [findForwardCandidate(degree), findBackwardCandidate(degree)]) {
     if (candidate?.target && candidate.score > 0 && canDescribe(degree, candidate.target)) {
-      candidates.push(candidate);
+      const weight = isUnusualPairing(degree, candidate.target) ? UNUSUAL_PAIRING_WEIGHT : 1;
+      candidates.push({ ...candidate, score: candidate.score * weight });
     }
   }
   return candidates;

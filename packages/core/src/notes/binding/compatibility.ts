@@ -1,5 +1,5 @@
 import { MAX_ABV } from '../../grid';
-import { findNext, isKind } from '../terms/navigation';
+import { findNext, isKind, isSubject, startsWithWord } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { DEGREE_VALUES } from '../vocabulary/degrees';
 import { SUBJECTS } from '../vocabulary/subjects';
@@ -12,10 +12,7 @@ export function isAlcoholFigure(term: Term): boolean {
   if (term.value < MIN_ABV || term.value > MAX_ABV) return false;
   const measured = findNext(term, ['adjective', 'of', 'place']);
   if (term.kind === 'number') return !isKind(measured, ['noun', 'unknown']);
-  return (
-    measured?.kind !== 'grape' &&
-    !/^(?:oak|wood|barrel|barrique|whole|residual|malo|stem)/.test(measured?.text ?? '')
-  );
+  return measured?.kind !== 'grape' && !startsWithWord(measured, 'winemakingShare');
 }
 
 /** Whether a degree or figure has a meaning for `target`: a finish can be long, but not a body. */
@@ -32,4 +29,11 @@ export function canDescribe(degree: Term, target: Term): boolean {
   if (target.value === 'palate') return value === 'pronounced';
   if (target.value === 'depth' && value === 'high') return false;
   return SUBJECTS[target.value].fields.some((field) => DEGREE_VALUES[field]?.[value]);
+}
+
+/** Whether `degree` is understood of `target` but is not the scale's own word: "high body". */
+export function isUnusualPairing(degree: Term, target: Term): boolean {
+  if (isSubject(target, 'body')) return degree.value === 'high' || degree.value === 'low';
+  const isBodyWord = degree.value === 'light' || degree.value === 'full';
+  return isBodyWord && isSubject(target, 'acidity', 'tannin', 'alcohol');
 }

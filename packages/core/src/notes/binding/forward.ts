@@ -1,4 +1,11 @@
-import { introducesValue, isKind, isLabel, isSubject, startsSentence } from '../terms/navigation';
+import {
+  findNext,
+  introducesValue,
+  isKind,
+  isLabel,
+  isSubject,
+  startsSentence,
+} from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 import { isJoined } from '../text/tokenize';
 import { LOOSE_DEGREES } from '../vocabulary/degrees';
@@ -10,7 +17,7 @@ const MAX_FORWARD_GAP = 6;
 // prettier-ignore
 const FORWARD_GAP_COSTS: Partial<Record<TermKind, number>> = {
   adjective: 0.5, hedge: 1, in: 0.5, of: 1, percentage: 0.5, aroma: 2, unknown: 3,
-  and: 1, contrast: 1, article: 2, development: 2,
+  and: 1, contrast: 1, article: 2, development: 2, approximation: 1,
 };
 
 function getForwardGapCost(term: Term): number | undefined {
@@ -30,7 +37,10 @@ function scoreForward(degree: Term, target: Term): number {
     return isAdjacent && !isHeading(target) ? SCORES.weak : 0;
   }
   if (isHeading(target)) return isLabel(target.next, 'condition') ? SCORES.weak : SCORES.indirect;
-  return introducesValue(target) ? SCORES.indirect : SCORES.attributive;
+  // In "finish short mousse coarse", the mousse has a description of its own.
+  const isDescribed =
+    isSubject(target, 'offGrid') && findNext(target, ['hedge'])?.kind === 'adjective';
+  return introducesValue(target) || isDescribed ? SCORES.indirect : SCORES.attributive;
 }
 
 /** Reads `degree` as describing the next subject: "high, chalky tannins". */

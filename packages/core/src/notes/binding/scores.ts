@@ -20,9 +20,11 @@ export const SCORES = {
   trailing: 9,
   /** "pronounced nose", or "sorry, medium plus" */
   indirect: 6,
+  /** "the acidity is making my mouth water, so high" */
+  concluded: 4,
   /** "crisp acidity, high": the subject already has a description */
   weak: 3,
-  /** "the acidity makes my mouth water, so high" */
+  /** "the finish fades fast, short" */
   distant: 1,
 } as const;
 

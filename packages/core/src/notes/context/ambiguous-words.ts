@@ -24,7 +24,7 @@ const CONNECTING_KINDS: TermKind[] = ['contrast', 'with', 'and', 'have', 'copula
 /** "no vanilla" is a denial; "high acid no medium plus" is a correction. */
 function classifyNo(term: Term): 'denial' | 'correction' {
   const next = getJoinedNext(term);
-  if (!next) return 'correction';
+  if (!next || isKind(next, ['verdict', 'pronoun', 'correction'])) return 'correction';
   if (next.kind === 'subject' && introducesValue(next)) return 'correction';
   if (isKind(next, DENIABLE_KINDS) || next.value === 'potential' || next.value === 'hazy') {
     return 'denial';
@@ -36,12 +36,15 @@ function classifyNo(term: Term): 'denial' | 'correction' {
 }
 
 /** "Barolo would be paler" compares; "it would improve" predicts; "acid would be high" calls. */
-function classifyWould(term: Term): 'habit' | 'modal' | 'expectation' | 'would' {
+function classifyWould(term: Term): 'habit' | 'comparison' | 'modal' | 'expectation' | 'would' {
   if (findNext(term, ['hedge', 'denial', 'copula'])?.kind === 'readiness') return 'modal';
   const preceding = listPreceding(term, 4);
   const isOwnCall = isKind(preceding[0], ['verdict', 'label']) && term.next?.kind === 'copula';
   if (isOwnCall || preceding[0]?.text === 'i') return 'would';
   if (preceding.some(isName)) return 'habit';
+  // "an amontillado would be paler"
+  const hasIndefiniteSubject = preceding.some(({ text }) => text === 'a' || text === 'an');
+  if (hasIndefiniteSubject && preceding[0]?.kind === 'unknown') return 'comparison';
   return term.next?.kind === 'have' || preceding[0]?.text === 'it' ? 'expectation' : 'would';
 }
 
@@ -73,6 +76,8 @@ export function resolveAmbiguousWords(terms: Term[]): void {
     else if (term.kind === 'would')
       setMeaning(term, { kind: classifyWould(term), value: undefined });
     else if (term.kind === 'degree') resolveDegree(term);
+    // "make it medium" corrects; "which makes it good" concludes.
+    else if (term.text === 'makes it') setMeaning(term, { kind: 'verdict', value: undefined });
     else if (isFruitModifier(term)) setMeaning(term, { kind: 'adjective', value: undefined });
   }
 }

@@ -1,4 +1,5 @@
 import {
+  findNext,
   findPrevious,
   getJoinedPrevious,
   hasOwnSubject,
@@ -14,6 +15,7 @@ import { excludeList, VALUE_KINDS } from './scope';
 
 const MAX_ASIDE_LENGTH = 14;
 const MAX_VALUE_DISTANCE = 7;
+const MAX_NAME_DISTANCE = 3;
 const CLAUSE_SUBJECT_KINDS: TermKind[] = ['grape', 'place', 'pronoun', 'deixis'];
 const RETURN_KINDS: TermKind[] = ['contrast', 'deixis', 'verdict', 'correction', 'readiness'];
 
@@ -84,14 +86,22 @@ function excludeExpectation(cue: Term): void {
   for (const term of preceding.slice(0, articleIndex)) term.isExcluded = true;
 }
 
+/** The other wine of "not as ripe as a Barossa Shiraz". */
+function findComparedName(secondAs: Term): Term | undefined {
+  if (secondAs.previous?.previous?.kind !== 'as') return undefined;
+  const name = findNext(secondAs, ['article', 'adjective', 'aroma', 'in']);
+  return isName(name) ? name : undefined;
+}
+
 /** Excludes what the student expected, and what they say of other wines. */
 export function excludeComparisons(terms: Term[]): void {
   for (const term of terms) {
     if (term.kind === 'expectation' && !looksBack(term)) excludeExpectation(term);
     else if (term.kind === 'habit') excludeHabit(term);
+    else if (term.kind === 'as') excludeList(findComparedName(term), ['or']);
     else if (term.kind === 'comparison') {
       if (isKind(term.next, ['copula', 'have', 'relative', 'would'])) excludeAside(term);
-      else excludeList(listFollowing(term, 2).find(isName), ['or']);
+      else excludeList(listFollowing(term, MAX_NAME_DISTANCE).find(isName), ['or']);
     }
   }
 }

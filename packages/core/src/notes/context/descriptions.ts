@@ -9,16 +9,49 @@ import {
   isSubject,
   LEAD_IN_KINDS,
   listFollowing,
+  listPreceding,
 } from '../terms/navigation';
 import { setMeaning, type Term } from '../terms/term';
 import { isQualityCall } from './grades';
-import { findPredicatedNoun, hasOwnValue } from './predicates';
+import { findPredicatedNoun, hasOwnValue, precedesColour } from './predicates';
+
+const MAX_SUBJECT_DISTANCE = 6;
 
 /** "sweet, ripe fruit", "sweet and sour cherry" */
 function startsAdjectiveList(term: Term): boolean {
   const noun = listFollowing(term, 4).find((later) => !isKind(later, ['adjective', 'and']));
   const isNoun = isKind(noun, ['aroma', 'noun']) || isLabel(noun, 'core');
   return isNoun && getJoinedPrevious(noun)?.kind === 'adjective';
+}
+
+/** Few aromas are "dry", and the lexicon has those. */
+function isDryCall(dry: Term, topic: Term | undefined): boolean {
+  if (isSubject(topic, 'palate') || dry.previous?.kind === 'copula') return true;
+  const next = getJoinedNext(dry);
+  if (next?.kind !== 'aroma') return next?.kind !== 'noun';
+  return listFollowing(dry, MAX_SUBJECT_DISTANCE).some((later) => isSubject(later, 'acidity'));
+}
+
+/** "Nose: clean, sweet, floral" */
+function isInNoseDescription(term: Term): boolean {
+  if (!isKind(term.next, ['aroma', 'adjective', 'and'])) return false;
+  const heading = listPreceding(term, MAX_SUBJECT_DISTANCE).find((earlier) =>
+    isSubject(earlier, 'nose', 'aromas', 'palate'),
+  );
+  const nextSubject = listFollowing(term, MAX_SUBJECT_DISTANCE).find(
+    ({ kind }) => kind === 'subject',
+  );
+  return isSubject(heading, 'nose', 'aromas') && (!nextSubject || isSubject(nextSubject, 'palate'));
+}
+
+/** Almost any aroma can be "sweet" or "luscious". */
+function isSweetCall(sweet: Term, topic: Term | undefined): boolean {
+  if (sweet.text === 'sweets' || isInNoseDescription(sweet)) return false;
+  if (isSubject(topic, 'palate') && sweet.previous?.kind === 'copula') return true;
+  const modified = findNext(sweet, ['adjective']);
+  if (isSubject(modified, 'aromas', 'flavours', 'nose')) return false;
+  if (startsAdjectiveList(sweet) && !isSubject(topic, 'palate')) return false;
+  return !isKind(modified, ['aroma', 'noun', 'unknown']) && modified?.text !== 'dark';
 }
 
 function isSweetnessCall(term: Term<'sweetness'>): boolean {
@@ -31,24 +64,13 @@ function isSweetnessCall(term: Term<'sweetness'>): boolean {
   if (topic?.text === 'tastes' && isKind(getJoinedPrevious(topic), ['noun'])) return false;
   if (isSubject(topic, 'nose') && topic === getJoinedPrevious(term)) return false;
 
-  const modified = findNext(term, ['adjective']);
-  if (modified && isSubject(modified, 'tannin', 'finish') && modified === term.next) {
-    return hasOwnValue(modified);
-  }
-  // Few aromas are "dry", and the lexicon has those. Almost any can be "sweet".
-  if (term.value === 'dry') {
-    if (isSubject(topic, 'palate') || term.previous?.kind === 'copula') return true;
-    const next = getJoinedNext(term);
-    if (next?.kind !== 'aroma') return next?.kind !== 'noun';
-    return listFollowing(term, 6).some((later) => isSubject(later, 'acidity'));
-  }
-  if (isSubject(topic, 'palate') && term.previous?.kind === 'copula') return true;
-  if (isSubject(modified, 'aromas', 'flavours', 'nose')) return false;
-  if (startsAdjectiveList(term) && !isSubject(topic, 'palate')) return false;
-  return !isKind(modified, ['aroma', 'noun', 'unknown']) && modified?.text !== 'dark';
+  const next = getJoinedNext(term);
+  if (next && isSubject(next, 'tannin', 'finish')) return hasOwnValue(next);
+  return term.value === 'dry' ? isDryCall(term, topic) : isSweetCall(term, topic);
 }
 
 function isClarityCall(term: Term): boolean {
+  if (precedesColour(term)) return true;
   const noun = findPredicatedNoun(term);
   if (noun && !isSubject(noun, 'appearance', 'colour')) return false;
   const topic = findPrevious(term, [...LEAD_IN_KINDS, 'and', 'adjective']);

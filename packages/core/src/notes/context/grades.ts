@@ -9,6 +9,7 @@ import {
   isSubject,
   LEAD_IN_KINDS,
   listFollowing,
+  startsWithWord,
 } from '../terms/navigation';
 import type { Label, Term, TermKind } from '../terms/term';
 import { findPredicatedNoun } from './predicates';
@@ -50,7 +51,8 @@ function praisesNextWord(grade: Term, topic: Term | undefined): boolean {
   if (isUncertain) return !isVerdictPosition(grade, topic);
   if (noun !== grade.next && isLabel(topic, 'conclusions')) return false;
   return (
-    isKind(noun, ['subject', 'noun', 'aroma', 'number']) || /^(?:level|amount)/.test(noun.text)
+    isKind(noun, ['subject', 'noun', 'aroma', 'number', 'comparison']) ||
+    startsWithWord(noun, 'quantityNoun')
   );
 }
 
@@ -59,11 +61,12 @@ export function isQualityCall(grade: Term<'quality'>): boolean {
   const next = getJoinedNext(grade);
   if (next && isLabel(next, 'quality')) return !qualifiesNoun(next);
   if (isLabel(next, 'wine')) return true;
-  if (next?.kind === 'readiness')
-    return !/^(?:age?ing|potential|candidate|structure)/.test(next.text);
+  if (next?.kind === 'readiness') return !startsWithWord(next, 'ageingNoun');
 
   const topic = findPrevious(grade, TOPIC_GAP_KINDS);
   if (isLabel(topic, 'quality') && topic?.previous?.kind !== 'quality') return true;
+  // "it's good to have a change"
+  if (next?.kind === 'to' && grade.value === 'good') return false;
   // "Excellent" is no word of the grid, so it needs one of the labels above.
   if (findPredicatedNoun(grade) || grade.text === 'excellent') return false;
   if (isSubject(getJoinedPrevious(grade), 'nose', 'palate')) return false;

@@ -55,6 +55,13 @@ function isNamedAsColour(hue: Term): boolean {
   return introducesValue(topic) || findPrevious(topic, ['in'])?.kind !== 'hue';
 }
 
+/** The purple of "ruby with light purple hues". */
+function isSecondaryTint(hue: Term, state: AppearanceState): boolean {
+  if (!state.isOpen || !state.hasColour || isNamedAsColour(hue) || findAroma(hue.text))
+    return false;
+  return findPrevious(hue, ['degree', 'adjective', 'article', 'hedge'])?.kind === 'with';
+}
+
 /** Whether `hue` corrects or extends the one before: "gold, no, lemon", "lemon to gold". */
 function continuesHue(hue: Term): boolean {
   const previous = findPrevious(hue, REVISION_KINDS);
@@ -129,7 +136,7 @@ export function resolveHues(terms: Term[]): void {
   const state: AppearanceState = { isOpen: true, isAnnounced: false, hasColour: false };
   for (const term of terms) {
     if (term.kind === 'hue') {
-      const isRim = describesRim(term);
+      const isRim = describesRim(term) || isSecondaryTint(term, state);
       if (isRim || !isWineColour(term, state)) {
         const isTint = isRim && (state.isAnnounced || state.hasColour) && state.isOpen;
         const aroma = isTint ? undefined : findAroma(term.text);

@@ -4,6 +4,7 @@ import { excludeComparisons } from './comparisons';
 import { excludeDenials } from './denials';
 import { resolveDescriptions } from './descriptions';
 import { resolveHues } from './hues';
+import { excludeOffTopicValues } from './off-topic';
 import { resolveRanges } from './ranges';
 import { assignSections } from './sections';
 
@@ -15,6 +16,7 @@ export function applyContext(scannedTerms: Term[]): Term[] {
   resolveDescriptions(terms);
   excludeDenials(terms);
   excludeComparisons(terms);
+  excludeOffTopicValues(terms);
   assignSections(terms);
   return terms;
 }

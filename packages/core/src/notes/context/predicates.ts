@@ -4,15 +4,18 @@ import {
   hasOwnSubject,
   introducesValue,
   isKind,
+  listFollowing,
   listPreceding,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { isJoined } from '../text/tokenize';
 
+const MAX_PREDICATE_LENGTH = 5;
+
 /** The noun that `term` is predicated of, as in "the finish is good" or "Balance: good". */
 export function findPredicatedNoun(term: Term): Term | undefined {
   let previous = term;
-  for (const candidate of listPreceding(term, 5)) {
+  for (const candidate of listPreceding(term, MAX_PREDICATE_LENGTH)) {
     if (previous.separator === 'comma') return undefined;
     if (isKind(candidate, ['subject', 'noun', 'aroma'])) {
       const isListed = previous.separator === 'dash' && !isJoined(candidate);
@@ -36,4 +39,10 @@ export function hasOwnValue(subject: Term): boolean {
     degree?.kind === 'degree' &&
     !isKind(getJoinedPrevious(subject.previous), ['degree', 'adjective'])
   );
+}
+
+/** Whether `term` is the first word of "clear and pale lemon". */
+export function precedesColour(term: Term): boolean {
+  const following = listFollowing(term, MAX_PREDICATE_LENGTH);
+  return following.find((later) => !isKind(later, ['and', 'adjective', 'degree']))?.kind === 'hue';
 }

@@ -6,12 +6,13 @@ import {
   listFollowing,
   listPreceding,
   startsSentence,
+  startsWithWord,
 } from '../terms/navigation';
 import type { Label, Term, TermKind } from '../terms/term';
 import { SUBJECTS } from '../vocabulary/subjects';
+import { precedesColour } from './predicates';
 
 const CONCLUSION_LABELS: Label[] = ['conclusions', 'readiness', 'region', 'vintage'];
-const DETERMINERS = ['the', 'a', 'its', 'such', 'that'];
 /** Words that an argument needs and a plain call ("acidity is high") does not. */
 // prettier-ignore
 const PROSE_KINDS: TermKind[] = [
@@ -36,8 +37,10 @@ function startsConclusions(term: Term): boolean {
 }
 
 /** Whether `term` continues a sentence about the palate. */
-function isAfterPalateHeading(term: Term): boolean {
-  return listPreceding(term, MAX_HEADING_DISTANCE).some((earlier) => isSubject(earlier, 'palate'));
+function continuesPalate(term: Term): boolean {
+  return listPreceding(term, MAX_HEADING_DISTANCE).some((earlier) =>
+    isSubject(earlier, 'palate', 'finish'),
+  );
 }
 
 function getNextSection(term: Term, current: GridSection | undefined): GridSection | undefined {
@@ -46,7 +49,7 @@ function getNextSection(term: Term, current: GridSection | undefined): GridSecti
   switch (term.kind) {
     case 'subject':
       // Tasters also speak of aromas in the mouth.
-      if (term.value === 'aromas' && !isBeforeNose && isAfterPalateHeading(term)) return current;
+      if (term.value === 'aromas' && !isBeforeNose && continuesPalate(term)) return current;
       return SUBJECTS[term.value].section ?? current;
     case 'label': {
       // "Clean" opens the nose, except in "Appearance: clean".
@@ -54,7 +57,7 @@ function getNextSection(term: Term, current: GridSection | undefined): GridSecti
       return isCondition && current === 'appearance' ? 'nose' : current;
     }
     case 'clarity':
-      return current ?? 'appearance';
+      return precedesColour(term) ? 'appearance' : (current ?? 'appearance');
     case 'hue':
       return 'appearance';
     case 'aroma':
@@ -69,8 +72,7 @@ function getNextSection(term: Term, current: GridSection | undefined): GridSecti
 
 function isProse(term: Term): boolean {
   if (isKind(term, PROSE_KINDS) || isSubject(term, 'offGrid', 'depth')) return true;
-  // "the long finish" refers to a call already made.
-  return DETERMINERS.includes(term.text) && findNext(term, ['hedge'])?.kind === 'degree';
+  return startsWithWord(term, 'determiner') && findNext(term, ['hedge'])?.kind === 'degree';
 }
 
 function isInArgument(term: Term): boolean {

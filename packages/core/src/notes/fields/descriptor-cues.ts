@@ -6,13 +6,18 @@ import {
   isKind,
   isSubject,
   listPreceding,
+  startsWithWord,
 } from '../terms/navigation';
-import type { Term } from '../terms/term';
+import type { Term, TermKind } from '../terms/term';
 import { LIST_GAP_KINDS, type DescriptorList } from './descriptor-lists';
 
 export type DescriptorField = 'aromaNotes' | 'flavourNotes';
 
 const MAX_CUE_DISTANCE = 14;
+// prettier-ignore
+const PREDICATE_KINDS: TermKind[] = [
+  'noun', 'adjective', 'other', 'unknown', 'to', 'in', 'hedge', 'article',
+];
 
 /** The field that a word such as "nose" or "flavours" points to. */
 export function getCueField(term: Term | undefined): DescriptorField | undefined {
@@ -35,17 +40,39 @@ export function findLeadingCue({ first }: DescriptorList): Term | undefined {
   return listPreceding(first, MAX_CUE_DISTANCE).find(getCueField);
 }
 
-/** The cue that closes `list`, unless it opens what follows: "peach flavours", "peach on the nose". */
-export function findTrailingCue({ last }: DescriptorList): Term | undefined {
-  const link = findNext(last, ['noun', 'adjective']);
-  const cue = link?.kind === 'in' ? findNext(link, ['hedge', 'article']) : link;
-  if (!cue || !getCueField(cue) || introducesValue(cue)) return undefined;
-  const isPrepositional = link?.kind === 'in' || /^(?:on|in) /.test(cue.text);
-  if (!isPrepositional && !isSubject(cue, 'aromas', 'flavours')) return undefined;
+/** Whether a partial result ends on the next heading: "on the nose cherry plum on the palate". */
+function isPendingHeading(cue: Term, list: DescriptorList): boolean {
+  const preceding = listPreceding(list.first, MAX_CUE_DISTANCE);
+  const section = preceding[0]?.section;
+  if (cue.next || (section !== 'appearance' && section !== 'nose')) return false;
+  const isPunctuated = preceding.some(({ separator }) => separator === 'comma');
+  // In "lime on the nose peach on the palate", each cue follows its list.
+  const hasTrailingCues = findLeadingCue(list)?.previous?.kind === 'aroma';
+  return !isPunctuated && !hasTrailingCues;
+}
 
+function endsClause(cue: Term): boolean {
   const next = getJoinedNext(cue);
-  if (!next || isKind(next, ['and', 'with', 'contrast', 'excess'])) return cue;
-  // The nose comes before the palate, so "on the nose" after a list opens no new section.
-  if (isPrepositional) return isSubject(cue, 'nose') && last.section === 'nose' ? cue : undefined;
-  return next.kind === 'of' || findNext(cue, LIST_GAP_KINDS)?.kind === 'aroma' ? undefined : cue;
+  return !introducesValue(cue) && (!next || isKind(next, ['and', 'with', 'contrast', 'excess']));
+}
+
+/** The noun of "peach and melon flavours", unless it starts a list of its own. */
+function findHeadNoun({ last }: DescriptorList): Term | undefined {
+  const noun = findNext(last, ['noun', 'adjective']);
+  if (!noun || !isSubject(noun, 'aromas', 'flavours') || introducesValue(noun)) return undefined;
+  const startsList = isKind(findNext(noun, LIST_GAP_KINDS), ['of', 'aroma', 'degree']);
+  return endsClause(noun) || !startsList ? noun : undefined;
+}
+
+/** The last words of "peach comes through on the palate", unless they open the next section. */
+function findLocation(list: DescriptorList): Term | undefined {
+  const cue = findNext(list.last, PREDICATE_KINDS);
+  if (!cue || !getCueField(cue)) return undefined;
+  const hasPreposition =
+    startsWithWord(cue, 'preposition') || findPrevious(cue, ['hedge', 'article'])?.kind === 'in';
+  return hasPreposition && endsClause(cue) && !isPendingHeading(cue, list) ? cue : undefined;
+}
+
+export function findTrailingCue(list: DescriptorList): Term | undefined {
+  return findHeadNoun(list) ?? findLocation(list);
 }

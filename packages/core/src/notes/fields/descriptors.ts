@@ -1,4 +1,12 @@
-import { findNext, isKind, isLabel, listFollowing, listPreceding } from '../terms/navigation';
+import {
+  findNext,
+  findPrevious,
+  isKind,
+  isLabel,
+  listFollowing,
+  listPreceding,
+  startsWithWord,
+} from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { createCall, type Call } from './call';
 import {
@@ -36,9 +44,11 @@ function followsConclusion({ first }: DescriptorList): boolean {
 }
 
 /** "the lime and petrol point to Riesling" */
-function leadsToConclusion({ last }: DescriptorList): boolean {
+function leadsToConclusion({ first, last }: DescriptorList): boolean {
+  // "aromas of lime suggest Riesling" describes the wine as well.
+  if (findPrevious(first, ['of', 'adjective'])?.kind === 'subject') return false;
   const verb = findNext(last, ['noun', 'hedge', 'subject']);
-  if (!verb || !/^(?:point|lead|take|suggest|indicate|make)/.test(verb.text)) return false;
+  if (!verb || !startsWithWord(verb, 'inferenceVerb')) return false;
   return listFollowing(verb, MAX_CONCLUSION_DISTANCE).some(isConclusion);
 }
 
@@ -46,8 +56,8 @@ function leadsToConclusion({ last }: DescriptorList): boolean {
 function isAfterthought({ first }: DescriptorList): boolean {
   const preceding = listPreceding(first, MAX_CONCLUSION_DISTANCE);
   return (
-    preceding.some(({ text }) => /^(?:get|getting|smell|smelling|taste)$/.test(text)) &&
-    preceding.some(({ text }) => text === 'also' || text === 'now')
+    preceding.some((term) => startsWithWord(term, 'perceptionVerb')) &&
+    preceding.some((term) => startsWithWord(term, 'addition'))
   );
 }
 
@@ -66,8 +76,7 @@ function findFirstCueOffset(terms: Term[]): number {
 
 function selectFields(list: DescriptorList, firstCueOffset: number): DescriptorField[] {
   const trailingCue = findTrailingCue(list);
-  const leadingCue = findLeadingCue(list);
-  const cue = trailingCue ?? leadingCue;
+  const cue = trailingCue ?? findLeadingCue(list);
   if (cue && isPairedCue(cue)) return ['aromaNotes', 'flavourNotes'];
   const isOnPalate = list.first.section !== 'nose' && list.first.start > firstCueOffset;
   return [getCueField(trailingCue) ?? (isOnPalate ? 'flavourNotes' : 'aromaNotes')];

@@ -3,14 +3,17 @@ import { containsPlace } from '../names';
 import {
   findPrevious,
   findTopic,
+  getJoinedNext,
   isKind,
   isLabel,
   listPreceding,
   startsSentence,
+  startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 import { createCall, type Call } from './call';
 
+const MAX_PHRASE_LENGTH = 5;
 const IDENTITY_KINDS: TermKind[] = [
   'grape',
   'place',
@@ -21,6 +24,7 @@ const IDENTITY_KINDS: TermKind[] = [
   'hedge',
   'adjective',
 ];
+const ANNOUNCING_KINDS: TermKind[] = ['verdict', 'copula', 'label', 'correction', 'as', 'to'];
 const BLEND_KINDS: TermKind[] = [
   'and',
   'or',
@@ -38,24 +42,35 @@ function isPossibility(term: Term): boolean {
   return findPrevious(term, IDENTITY_KINDS)?.kind === 'possibility';
 }
 
+/** Whether `grape` is being weighed up, as in "Albariño has the acid". */
+function isDiscussed(grape: Term): boolean {
+  const leadIn = listPreceding(grape, MAX_PHRASE_LENGTH).find(
+    (term) => !isKind(term, IDENTITY_KINDS),
+  );
+  const isAnnounced = isKind(leadIn, ANNOUNCING_KINDS);
+  return !isAnnounced && isKind(getJoinedNext(grape), ['have', 'unknown']);
+}
+
 /** Whether `grape` follows another in a blend. Only the first grape of a call counts. */
 function continuesBlend(grape: Term): boolean {
   if (startsSentence(grape) || isLabel(findTopic(grape), 'grape')) return false;
-  const previous = listPreceding(grape, 5).find((term) => !isKind(term, BLEND_KINDS));
+  const previous = listPreceding(grape, MAX_PHRASE_LENGTH).find(
+    (term) => !isKind(term, BLEND_KINDS),
+  );
   return previous?.kind === 'grape' && !previous.isExcluded;
 }
 
-/** "drink by 2030" and "best from 2026" give no vintage. */
-function isDrinkingDate(year: Term): boolean {
+/** "drink by 2030" and "planted in 1978" give no vintage. */
+function isOtherDate(year: Term): boolean {
   const preposition = findPrevious(year, ['hedge']);
   if (isKind(preposition, ['until', 'to'])) return preposition?.previous?.kind !== 'year';
   if (year.separator === 'hyphen' && preposition?.kind === 'readiness') return true;
-  const verb = isKind(preposition, ['in', 'from']) ? preposition?.previous : preposition;
-  return /^(?:drink|best|peak|tasted|bottled|bought|opened|disgorged)$/.test(verb?.text ?? '');
+  const cue = isKind(preposition, ['in', 'from']) ? preposition?.previous : preposition;
+  return startsWithWord(cue, 'dateCue') && cue?.kind !== 'readiness' && cue?.kind !== 'possibility';
 }
 
 function readYear(term: Term): number | undefined {
-  if (term.kind === 'year') return isDrinkingDate(term) ? undefined : term.value;
+  if (term.kind === 'year') return isOtherDate(term) ? undefined : term.value;
   // "vintage '16", but not "vintage: 10 years old".
   if (term.kind !== 'number' || !/^\d\d$/.test(term.text) || term.next?.kind === 'noun')
     return undefined;
@@ -83,7 +98,8 @@ export function readIdentity(terms: Term[], currentYear = Infinity): Call[] {
   for (const term of terms) {
     if (term.isExcluded) continue;
     if (term.kind === 'grape' && !continuesBlend(term)) {
-      calls.push(createCall('grapeGuess', term.value, term, { isTentative: isPossibility(term) }));
+      const isTentative = isPossibility(term) || isDiscussed(term);
+      calls.push(createCall('grapeGuess', term.value, term, { isTentative }));
     }
     const year = readYear(term);
     if (year !== undefined && year >= MIN_VINTAGE && year <= currentYear) {

@@ -2,12 +2,14 @@ import type { ScaleField } from '../../grid';
 import { describesOtherNoun } from '../binding';
 import {
   findNext,
+  findPrevious,
   findTopic,
   followsCorrection,
   getJoinedNext,
   isKind,
   isLabel,
   isSubject,
+  LEAD_IN_KINDS,
   listFollowing,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
@@ -73,7 +75,10 @@ export function findImpliedField(degree: Term<'degree'>): ScaleField | undefined
     const describesOneAroma =
       isKind(findNext(degree, ['adjective']), ['aroma', 'noun', 'unknown']) &&
       next?.text !== 'notes';
-    return degree.section === 'nose' && !describesOneAroma ? 'noseIntensity' : undefined;
+    const opensNose = isSubject(findPrevious(degree, [...LEAD_IN_KINDS, 'have']), 'nose');
+    return degree.section === 'nose' && (opensNose || !describesOneAroma)
+      ? 'noseIntensity'
+      : undefined;
   }
   const isDepth = degree.value === 'pale' || (degree.value === 'deep' && next?.kind !== 'unknown');
   if (!isDepth || describesOtherNoun(degree) || isLabel(findTopic(degree), 'rim')) return undefined;

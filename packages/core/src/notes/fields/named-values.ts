@@ -8,6 +8,7 @@ import {
   isKind,
   isLabel,
   isSubject,
+  startsWithWord,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { isJoined } from '../text/tokenize';
@@ -18,7 +19,10 @@ type NamedField = 'clarity' | 'development' | 'sweetness' | 'quality';
 
 /** The name of `field` directly after or before the value `term`. */
 function findLabel(term: Term, field: NamedField): Term | undefined {
-  return [getJoinedNext(term), findTopic(term)].find(
+  const topic = findTopic(term);
+  // In "very good quality, a good wine for…", the label belongs to the first value.
+  const isTopicTaken = getJoinedPrevious(topic)?.kind === field;
+  return [getJoinedNext(term), isTopicTaken ? undefined : topic].find(
     (candidate) => isKind(candidate, ['label', 'subject']) && candidate?.value === field,
   );
 }
@@ -34,13 +38,25 @@ function isAnnouncedGrade(term: Term): boolean {
     return true;
   const before = getJoinedPrevious(term);
   if (before?.kind === 'noun' || isSubject(before, 'offGrid', 'depth', 'intensity')) return false;
-  return !term.isReasoning && (!isJoined(term.next) || isLabel(term.next, 'wine'));
+  // "a good wine for a picnic" recommends it without grading it.
+  const gradesWine = isLabel(term.next, 'wine') && !isKind(getJoinedNext(term.next), ['for', 'to']);
+  return !term.isReasoning && (!isJoined(term.next) || gradesWine);
+}
+
+/** Whether a one-word value continues a description: "rich and luscious", "leaves my mouth dry". */
+function continuesDescription(term: Term): boolean {
+  if (term.text.includes(' ')) return false;
+  if (startsWithWord(findPrevious(term, ['hedge']), 'impressionVerb')) return true;
+  if (term.kind === 'sweetness' && findNext(term, ['and'])?.kind === 'aroma') return true;
+  if (term.next?.kind === 'degree' || isSubject(term.next, 'palate')) return false;
+  const before = findPrevious(term, ['hedge', 'and']);
+  const isConjoined = isJoined(term) || getJoinedNext(term)?.kind === 'and';
+  return isConjoined && isKind(before, ['adjective', 'noun', 'aroma']);
 }
 
 function isPassingMention(term: Term): boolean {
   if (term.kind === 'quality') return !isAnnouncedGrade(term);
-  const mayDescribeAroma = term.kind === 'sweetness' && findNext(term, ['and'])?.kind === 'aroma';
-  return term.isReasoning || mayDescribeAroma;
+  return term.isReasoning || continuesDescription(term);
 }
 
 function readNamedValue(term: Term<NamedField>): Call | undefined {

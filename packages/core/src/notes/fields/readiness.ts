@@ -1,11 +1,15 @@
 import type { ScaleValue } from '../../grid';
 import {
+  findNext,
   findPrevious,
+  findTopic,
   getJoinedNext,
+  getJoinedPrevious,
   isKind,
   isLabel,
   isSubject,
   listPreceding,
+  startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 import { isJoined } from '../text/tokenize';
@@ -17,13 +21,15 @@ type Statement =
   'ready' | 'willImprove' | 'willKeep' | 'willNotImprove' | 'needsTime' | 'tooYoung' | 'tooOld';
 
 const MAX_DENIAL_DISTANCE = 9;
+const MAX_DOUBT_DISTANCE = 5;
+const MAX_CORRECTION_DISTANCE = 4;
 const AUXILIARY_GAP_KINDS: TermKind[] = ['hedge', 'copula', 'verdict', 'to', 'other'];
 
 /** Whether a denial governs `term`: "doesn't have the fruit to age", "I doubt it will keep". */
 function isDenied(term: Term): boolean {
   const preceding = listPreceding(term, MAX_DENIAL_DISTANCE);
-  if (preceding.slice(0, 5).some(({ kind }) => kind === 'doubt')) return true;
-  if (/^(?:has|with|or|can|its|is|over) /.test(term.text)) return preceding[0]?.kind === 'denial';
+  if (preceding.slice(0, MAX_DOUBT_DISTANCE).some(({ kind }) => kind === 'doubt')) return true;
+  if (startsWithWord(term, 'clauseOpener')) return preceding[0]?.kind === 'denial';
   let later = term;
   for (const earlier of preceding) {
     if (!isJoined(later) && !isKind(earlier, ['subject', 'noun'])) return false;
@@ -51,7 +57,7 @@ function readAnswer({ next }: Term): Statement | undefined {
 }
 
 /** In "Ageing potential: drink now", the first phrase states nothing. */
-function isHeading({ next }: Term): boolean {
+function isReadinessHeading({ next }: Term): boolean {
   return next?.separator === 'colon' && next.kind === 'readiness';
 }
 
@@ -66,14 +72,39 @@ function isPrediction(verb: Term): boolean {
   const before = findPrevious(verb, AUXILIARY_GAP_KINDS);
   if (isLabel(before, 'readiness')) return true;
   // "the finish will last", "can't keep the glass still"
-  const hasObject = /^(?:the|my|going)\b/.test(getJoinedNext(verb)?.text ?? '');
+  const hasObject = startsWithWord(getJoinedNext(verb), 'object');
   const isOfFinish = isSubject(before?.previous, 'finish', 'flavours');
   if (verb.value === 'keep' && (hasObject || isOfFinish)) return false;
   if (verb.text === 'aged' && verb.previous?.text.endsWith('be') !== true) return false;
   if (verb.text === 'mature' && before?.kind === 'denial') return false;
-  if (/^(?:cellar|hold|keep)$/.test(verb.text) && isKind(verb.next, ['for', 'until'])) return true;
+  if (startsWithWord(verb, 'cellaringImperative') && isKind(verb.next, ['for', 'until']))
+    return true;
   const isDoubted = before?.kind === 'pronoun' && before.previous?.kind === 'doubt';
   return isDoubted || isKind(before, ['modal', 'denial', 'possibility']);
+}
+
+/** "too simple to age", "low ageing potential" */
+function isPotentialLacking(potential: Term): boolean {
+  const before = getJoinedPrevious(potential);
+  if (before?.previous?.kind === 'excess') return true;
+  return before?.value === 'low' && !isKind(findTopic(before), ['subject']);
+}
+
+/** Ageing as a subject states nothing until its predicate: "further ageing is not advised". */
+function readAgeingPredicate(verb: Term): Statement | undefined {
+  const predicate = verb.kind === 'denial' ? verb : findNext(verb, ['hedge']);
+  return predicate?.kind === 'denial' ? 'willNotImprove' : undefined;
+}
+
+function readPotential(term: Term): Statement | undefined {
+  if (isReadinessHeading(term)) return undefined;
+  // The second half of "not for keeping or further ageing" adds nothing.
+  if (findPrevious(term, ['or'])?.value === 'potential' && isJoined(term)) return undefined;
+  if (isDenied(term) || isPotentialLacking(term)) return 'willNotImprove';
+  const next = getJoinedNext(term);
+  const hasPredicate = isKind(next, ['copula', 'modal', 'would', 'denial']);
+  if (next && hasPredicate && term.text.startsWith('further')) return readAgeingPredicate(next);
+  return readAnswer(term) ?? 'willImprove';
 }
 
 function readStatement(term: Term<'readiness'>): Statement | undefined {
@@ -89,10 +120,7 @@ function readStatement(term: Term<'readiness'>): Statement | undefined {
       if (!isPrediction(term)) return undefined;
       return isDenied(term) ? 'willNotImprove' : 'willImprove';
     case 'potential':
-      if (isHeading(term)) return undefined;
-      // The second half of "not suitable for ageing or further ageing" adds nothing.
-      if (findPrevious(term, ['or'])?.value === 'potential' && isJoined(term)) return undefined;
-      return isDenied(term) ? 'willNotImprove' : (readAnswer(term) ?? 'willImprove');
+      return readPotential(term);
     case 'ready':
       if (isDirectlyDenied) return 'tooYoung';
       return hasDrinkingWindow(term) ? 'willKeep' : 'ready';
@@ -128,6 +156,7 @@ export function readReadiness(terms: Term[]): Call[] {
   const calls: Call[] = [];
   let readiness: Readiness | undefined;
   let isImprovementDenied = false;
+  let isPotentialStated = false;
   for (const term of terms) {
     let statement: Statement | undefined;
     if (term.kind === 'readiness') statement = readStatement(term);
@@ -137,9 +166,15 @@ export function readReadiness(terms: Term[]): Call[] {
       calls.push(createCall('development', 'tired', term));
       continue;
     }
-    const isCorrection = listPreceding(term, 4).some(({ kind }) => kind === 'correction');
+    const isCorrection = listPreceding(term, MAX_CORRECTION_DISTANCE).some(
+      ({ kind }) => kind === 'correction',
+    );
+    // After "suitable for ageing", "it won't last for ever" only elaborates.
+    const isVerb = term.value === 'improve' || term.value === 'keep';
+    if (isVerb && isPotentialStated && !isCorrection) continue;
     readiness = applyStatement(isCorrection ? undefined : readiness, statement);
     isImprovementDenied ||= statement === 'willNotImprove';
+    isPotentialStated ||= term.value === 'potential';
     calls.push(createCall('readiness', readiness, term));
   }
   return calls;

@@ -33,7 +33,10 @@ export function readStructure(terms: Term[]): Call[] {
   for (const { degree, target } of bindDegrees(terms)) {
     if (degree.isExcluded) continue;
     if (degree.kind === 'percentage' || (degree.kind === 'number' && target)) {
-      calls.push(createCall('alcohol', degree.value, degree, { label: target }));
+      // A percentage that names no field may be the share of a grape or of new oak.
+      const isShare = degree.previous?.kind === 'grape' || degree.next?.kind === 'adjective';
+      const isTentative = !target && isShare && !followsCorrection(degree);
+      calls.push(createCall('alcohol', degree.value, degree, { label: target, isTentative }));
     }
     if (degree.kind !== 'degree') continue;
 

@@ -5,11 +5,15 @@ import { AMBIGUOUS_NAMES, NAME_ALIASES } from '../vocabulary/names';
 import { findRequiredKind, suggestsName } from './evidence';
 import { findEntries } from './spelling-index';
 
+/** In letters. A shorter name may be an ordinary word by chance. */
+const MIN_DISTINCTIVE_LENGTH = 6;
+
 /** "French oak", "a hint of sherry" and "port-like" describe the wine without placing it. */
 function isDescriptive(name: Term): boolean {
   const next = getJoinedNext(name);
   if (name.previous?.kind === 'trace' || next?.value === 'oak') return true;
   if (next?.text === 'like' || next?.text === 'style') return true;
+  if (next?.kind === 'in' && next.next?.text === 'style') return true;
   if (!Object.hasOwn(NAME_ALIASES.place, name.text) && !AMBIGUOUS_NAMES.has(name.text))
     return false;
   const modified = isKind(next, ['and', 'or']) ? next?.next?.next : next;
@@ -29,7 +33,7 @@ function isUsedAsName(name: Term): boolean {
   const isEndOfClause = !isJoined(name.next);
   return (
     isEndOfClause ||
-    name.text.length > 5 ||
+    name.text.length >= MIN_DISTINCTIVE_LENGTH ||
     findEntries(name.text).some((entry) => entry.isWellKnown)
   );
 }

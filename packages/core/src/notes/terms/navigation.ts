@@ -1,5 +1,6 @@
 import { isJoined } from '../text/tokenize';
 import type { Subject } from '../vocabulary/subjects';
+import { WORD_CLASSES, type WordClass } from '../vocabulary/word-classes';
 import type { Label, Term, TermKind } from './term';
 
 /** Every search from a term is bounded, which keeps the reader linear in the note's length. */
@@ -19,6 +20,11 @@ export function isLabel(term: Term | undefined, label: Label): boolean {
 
 export function isName(term: Term | undefined): boolean {
   return term?.kind === 'grape' || term?.kind === 'place';
+}
+
+export function startsWithWord(term: Term | undefined, wordClass: WordClass): boolean {
+  const [firstWord = ''] = term?.text.split(' ', 1) ?? [];
+  return WORD_CLASSES[wordClass].includes(firstWord);
 }
 
 export function startsSentence(term: Term): boolean {
@@ -98,5 +104,5 @@ export function introducesValue(term: Term): boolean {
 
 /** Whether a copula includes a pronoun ("it's", "they are") and so may start a new clause. */
 export function hasOwnSubject(copula: Term): boolean {
-  return /^(?:it|they|that|which)/.test(copula.text);
+  return startsWithWord(copula, 'subjectPronoun');
 }

@@ -50,6 +50,8 @@ function classifySeparator(gap: string, previous: Token | undefined): Separator 
   if (!previous) return 'sentence';
   // Commas around a dropped hesitation mark no pause in the sense.
   if (gap === ' ' || /^, [a-z]+, $/i.test(gap)) return 'none';
+  // The question mark of "medium (stalky?) tannins" ends no sentence.
+  if (/^ ?\(?\?\) $/.test(gap)) return 'none';
   if (gap === '-' || gap === '–' || gap === '·') return 'hyphen';
   if (/[:=]/.test(gap)) return 'colon';
   if (/\.\.|…/.test(gap)) return 'comma';

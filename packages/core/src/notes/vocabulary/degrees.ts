@@ -52,6 +52,6 @@ export const DEGREE_VALUES: { [Field in ScaleField]?: Partial<Record<Degree, Sca
   acidity: { low: 'low', light: 'low', ...FIVE_STEPS, high: 'high', pronounced: 'high' },
   tannin: { low: 'low', light: 'low', ...FIVE_STEPS, high: 'high', pronounced: 'high', full: 'high' },
   alcohol: { low: 'low', light: 'low', ...THREE_STEPS, high: 'high' },
-  body: { light: 'light', low: 'light', ...FIVE_STEPS, full: 'full' },
+  body: { light: 'light', low: 'light', ...FIVE_STEPS, full: 'full', high: 'full' },
   finish: { short: 'short', ...FIVE_STEPS, long: 'long' },
 };

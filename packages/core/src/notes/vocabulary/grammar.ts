@@ -33,7 +33,7 @@ export const GRAMMAR_PHRASES = {
   for: ['for'],
   between: ['between'],
   until: ['until|till|by|before|after|beyond'],
-  trace: ['hint|touch|touches|trace|shade|tinge|flash|flashes of', 'a hint|touch|bit of', 'fading|turning|tending|moving|shading to|towards|into'],
+  trace: ['hint|touch|touches|trace|tinge|flash|flashes of', 'a hint|touch|bit of', 'fading|turning|tending|moving|shading to|towards|into'],
   contrast: ['but|though|although|however|yet|whereas|while|instead'],
 
   /** A denial before an aroma, a correction between two calls. */
@@ -45,6 +45,7 @@ export const GRAMMAR_PHRASES = {
     'lack|lacking of|in?', 'absence|short|instead|free of', 'far from', 'nowhere near', 'anything but', 'rather than', 'than', 'as opposed to',
     'unlikely to', 'is|are|seems unlikely to', 'no need|reason|point', 'misses|missed out on', 'not|isnt yet', 'yet to', 'little|limited|insufficient|unsuitable|unsuited', 'from being', 'missing',
     'rule|ruling|ruled out', 'eliminate|eliminating|exclude|excluding|discount|discounting', 'away from', 'against', 'unlike',
+    'will|would only|just|soon? fade|lose|decline|deteriorate',
   ],
   /** Puts the next value near the call without being the call. */
   approximation: ['almost|nearly|approaching|above|below|under|less', 'bordering|verging on', 'close to'],
@@ -57,7 +58,7 @@ export const GRAMMAR_PHRASES = {
   ],
   correction: [
     'sorry|actually|wait|correction|nope|oops', 'i mean|meant', 'make that|it', 'scratch|scrap|strike that', 'or rather', 'hang|hold on',
-    'change|changing|revise|correct|upgrade|downgrade|bump that|it? up|down? to?', 'on second thoughts', 'on reflection', 'more like', 'go|going|coming back to?', 'back to',
+    'change|changing|changed|revise|revised|correct|corrected|upgrade|downgrade|bump that|it? up|down? to?', 'on second thoughts', 'on reflection', 'more like', 'go|going|coming back to?', 'back to',
   ],
   expectation: [
     'expect|expected|expecting|anticipated|hoping|hoped|wanted|assumed|wish', 'thought it|this|they would|might', 'thought itd|theyd', 'thought it d',
@@ -65,7 +66,7 @@ export const GRAMMAR_PHRASES = {
   ],
   /** Starts talk of another wine. */
   comparison: [
-    'last|previous|other|earlier wine|one|glass|bottle|sample', 'compared to|with', 'yesterday', 'last week|night|time',
+    'last|previous|other|earlier wine|one|glass|bottle|sample', 'compared to|with', 'similar|comparable|akin|alternative in? colour|color|style|weight? to', 'yesterday', 'last week|night|time',
   ],
   habit: ['usually|typically|normally|generally|often|always|tend', 'has|have more|less|higher|lower', 'is|are paler|darker|deeper|lighter|fuller|softer|riper'],
   /** Announces a call. */

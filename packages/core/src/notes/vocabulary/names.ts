@@ -4,7 +4,9 @@ export const NAME_ALIASES = {
   grape: {
     'sav blanc': 'Sauvignon Blanc', 'sauv blanc': 'Sauvignon Blanc', 'cab sav': 'Cabernet Sauvignon',
     'cab sauv': 'Cabernet Sauvignon', 'cab franc': 'Cabernet Franc', 'cab frank': 'Cabernet Franc',
-    gsm: 'Grenache', sarah: 'Syrah', sara: 'Syrah', sirah: 'Syrah',
+    gsm: 'Grenache', sarah: 'Syrah', sara: 'Syrah', sirah: 'Syrah', wrestling: 'Riesling',
+    ganache: 'Grenache', nebula: 'Nebbiolo', gamey: 'Gamay', infidel: 'Zinfandel',
+    'carbonate sauvignon': 'Cabernet Sauvignon', 'cabinet sauvignon': 'Cabernet Sauvignon',
   },
   place: {
     french: 'France', italian: 'Italy', spanish: 'Spain', german: 'Germany', portuguese: 'Portugal',
@@ -29,7 +31,8 @@ export const AMBIGUOUS_NAMES = new Set([
   'orange', 'melon', 'cassis', 'sultana', 'chard', 'pecorino', 'concord', 'mission', 'baroque',
   'regent', 'phoenix', 'rust', 'robe', 'hunter', 'drama', 'darling', 'vulture', 'marches',
   'hilltops', 'turkey', 'china', 'chili', 'chilli', 'chilly', 'us', 'sarah', 'sara', 'cab',
-  'ives', 'palette', 'port', 'sherry', 'madeira',
+  'ives', 'palette', 'port', 'sherry', 'madeira', 'wrestling', 'ganache', 'nebula', 'gamey',
+  'infidel',
 ]);
 
 /** Rewrites, in order, that turn a name's spelling into how an English speaker says it. */

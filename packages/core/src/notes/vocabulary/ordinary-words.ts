@@ -7,7 +7,7 @@ export const ORDINARY_PHRASES = {
     'firm|grippy|gripping|chewy|coarse|rough|rustic|harsh|hard|astringent|drying|stalky|bitter|tight|angular|aggressive|muscular',
     'integrated|resolved|structured|refined|elegant|gentle|mellow|dense|rich|bold|big|lean|thin|thick|broad|sturdy|gritty',
     'crisp|fresh|refreshing|zesty|zippy|zingy|racy|lively|bright|vibrant|tart|sharp|juicy|bracing|searing|piercing|tangy|sour|steely|linear|natural',
-    'slightly sweet', 'a bit|little|touch sweet',
+    'shade of', 'slightly sweet', 'a bit|little|touch sweet',
     'mouthwatering', 'mouth watering|coating|filling|drying|puckering', 'finely|fine grained', 'well integrated|balanced|defined|made',
     'warm|warming|hot|burning|creamy|oily|savoury|savory|fruity|fruited|lingering|persistent|lasting|complex|simple|balanced|concentrated|layered|driven',
     'nice|lovely|pleasant|beautiful|great|decent|delicious|gorgeous|attractive|satisfying|pure|generous|noticeable|obvious|real|slight|overt|discernible',
@@ -23,6 +23,8 @@ export const ORDINARY_PHRASES = {
     'barrel|barrique|cask|bottle|glass|skin|contact|malo|malolactic|fermentation|maceration|ageing|aging|fault',
     'time|year|month|day|term|way|side|end|sign|idea|thing|question|chance|deal|bit|range|point|match|pairing|food|dish|meal|lunch|dinner|morning|evening|luck|job',
     'mid palate|palette|pallet', 'oak|barrel|bottle|lees age|aged', 'aged|matured in|on', 'my|your mouth|nose|eye',
+    'rose|violet hue|tint|tinge|rim|highlight|reflection',
+    'to age|mature in|on new|french|american|the|its? oak|barrel|barrique|cask|lees|tank',
   ],
   /** Idioms that hide a wine word, and common words that sound like a name. */
   other: [
@@ -30,9 +32,17 @@ export const ORDINARY_PHRASES = {
     'good|fine with food|fish|steak|lamb|cheese|chicken|seafood', 'good to go|know', 'a good few|while|many|couple', 'okay|ok|right|all|sounds|looks good',
     'match|matches|matching|echo|echoing|mirror|mirroring|follow|following|reflect|confirm|repeat|like|than|from|with|to the nose|aromas',
     'as|than on|per|for? the? nose', 'im|am getting|so? tired', 'i m tired', 'clear that|to|from|cut', 'dry|drying out|my', 'to date',
+    'more|less than that', 'sweet|good of you', 'im|am good', 'is that|this clear', 'a bit|little chilly',
     'what|when|where|why|how|who|do|does|did|been|up|down|out|off|over|into|within|next|first|second|final|another|few|other',
     'north|south|east|west|northern|southern|central|inland|lower|hills|river|forest|gravel|province|provenance|heritage',
     'barely|merely|ideally|widely|chilled|ferment|fermented|fermenting|favourite|favorite|priority|primitive|company|progress|presence|model|save|corner|bracket|taint|shares',
     'somewhere|anywhere|anything|everything|sure|certain|serious|tricky|difficult|easy|different|similar|interesting|made|coming|comes|goes|going|done|continue',
   ],
 } as const;
+
+/** Values that are as common in conversation as in a tasting note. */
+// prettier-ignore
+export const EVERYDAY_VALUE_PHRASES = new Set([
+  'dry', 'sweet', 'suite', 'tired', 'developing', 'too young', 'too old', 'is ready', 'its ready',
+  'improve', 'get better', 'keep', 'last', 'hold',
+]);

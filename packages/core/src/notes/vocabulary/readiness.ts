@@ -1,5 +1,5 @@
 const AGEING = 'ageing|aging|age|cellaring|keeping|maturation';
-const FURTHER = 'further|more|some|extended|long|longer|additional? term? bottle?';
+const FURTHER = 'further|more|some|extended|long|longer|additional? term? bottle|btl?';
 const NOW = 'now|today|tonight|immediately';
 const SEVERAL = 'five|six|seven|eight|ten|fifteen|twenty|5|6|7|8|10|15|20|decade';
 
@@ -20,17 +20,17 @@ export const READINESS_PHRASES = {
     `potential|suitable|suited|built|made|meant|intended|structure|candidate|capacity|ability|room|scope|one for|to ${FURTHER} ${AGEING}|keep|cellar|improve|develop|development|improvement|evolve`,
     `${AGEING}|cellar potential`, 'has|have|with the|some|good|great|real? potential',
     `benefit|gain|profit anything|much? from|with ${FURTHER} ${AGEING}|time|years`,
-    `for|worth|support|reward|allow ${FURTHER} ageing|aging|cellaring|keeping`, `capable of ${FURTHER} ${AGEING}`,
+    `for|worth|support|reward|repay|allow ${FURTHER} ageing|aging|cellaring|keeping`, `capable of ${FURTHER} ${AGEING}`,
     'further bottle? ageing|aging', 'age|cellar worthy', 'ageworthy|ageable', 'to age|improve|cellar|evolve|last', 'to develop further|in|over|with|more|for',
     'lay|laid|laying it|this|some? down', 'or be? hold|held|keep|kept|cellar|cellared|age|aged', 'drink or hold|keep|cellar|age', 'for the cellar',
     'hold|keep|cellar it|this? for another', 'cellar|age it|this',
-    `over the next ${SEVERAL}`, 'years|life|future ahead|left', `better in a? few|couple|two|three|${SEVERAL}`, 'better with time|age',
+    `over the next ${SEVERAL}`, 'years|life|future ahead|left', 'of improvement|development ahead|left', 'see|help|let it improve|develop|evolve|age', `better in a? few|couple|two|three|${SEVERAL}`, 'better with time|age',
     `go|good for? another ${SEVERAL}`,
   ],
   /** A verb, which counts only after a modal or a denial: "will improve", "won't keep". */
   improve: [
     'improve', 'age|aged', 'develop', 'evolve', 'mature', 'cellar|cellared', 'get|getting even|any? better',
-    'benefit from', 'gain',
+    'benefit from', 'gain', 'keep|continue|go|carry on? developing|improving|evolving',
   ],
   /** Like `improve`, but a wine may keep without improving. */
   keep: ['keep|kept|hold|last'],

@@ -69,5 +69,5 @@ export const LABEL_PHRASES = {
   grape: ['grape', 'variety|varietal', 'grape|great|gray|grey variety|varietal'],
   region: ['region', 'origin', 'country', 'appellation', 'region|country|place of origin'],
   vintage: ['vintage', 'the year', 'harvest'],
-  wine: ['wine', 'whine', 'example', 'stuff', 'effort', 'red|white|rose|rosé|sparkling|dessert|fortified|orange wine', 'rosé', 'a rose', 'blend'],
+  wine: ['wine', 'whine', 'example', 'sample', 'stuff', 'effort', 'red|white|rose|rosé|sparkling|dessert|fortified|orange wine', 'rosé', 'a rose', 'rose from', 'blend'],
 } as const;

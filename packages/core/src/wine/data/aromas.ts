@@ -115,7 +115,7 @@ export const AROMA_SYNONYMS: Readonly<Record<string, readonly string[]>> = {
   rose: ['rose petal', 'rose water', 'dried rose'],
   'green fruit': ['orchard fruit', 'pome fruit'],
   'green apple': ['granny smith', 'granny smith apple'],
-  'yellow apple': ['golden apple', 'golden delicious'],
+  'yellow apple': ['golden apple', 'golden delicious', 'golden delicious apple'],
   grape: ['grapey'],
   citrus: ['citrus fruit', 'citrusy', 'citrus peel', 'citrus zest'],
   lemon: ['lemony', 'lemon juice'],
