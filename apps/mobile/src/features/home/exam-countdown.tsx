@@ -6,6 +6,8 @@ import { Banner } from '../../ui/banner';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
+const NON_BREAKING_DATE_FORMAT = 'cccc d\u00a0LLLL';
+
 export function ExamCountdown({ today, examDate }: { today: Day; examDate: Day }) {
   const countdown = formatCountdown(today, examDate);
   if (countdown === null) {
@@ -25,7 +27,7 @@ export function ExamCountdown({ today, examDate }: { today: Day; examDate: Day }
       <Text variant="quote" colour="muted">
         {today === examDate
           ? 'Good luck. Take your time over each answer.'
-          : `until your exam on ${formatDay(examDate, 'cccc d LLLL')}`}
+          : `until your exam on ${formatDay(examDate, NON_BREAKING_DATE_FORMAT)}`}
       </Text>
     </Column>
   );

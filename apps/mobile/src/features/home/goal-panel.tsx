@@ -20,9 +20,19 @@ import { SPACE, useLayoutMetrics } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const RING_SIZE = 104;
+const COMPACT_RING_SIZE = 84;
 
-/** Under this width, at the default text size, the ring moves above the checklist. */
-const MIN_SIDE_BY_SIDE_WIDTH = 310;
+// Content widths at the default text size.
+const MIN_REGULAR_WIDTH = 335;
+const MIN_COMPACT_WIDTH = 280;
+
+/** In the stacked layout, the ring is above the checklist instead of beside it. */
+function usePanelLayout() {
+  const { contentWidth, fontScale } = useLayoutMetrics();
+  const width = contentWidth / fontScale;
+  const isStacked = width < MIN_COMPACT_WIDTH;
+  return { isStacked, isCompact: !isStacked && width < MIN_REGULAR_WIDTH };
+}
 
 interface ChecklistItemProps {
   goal: DailyGoal | null;
@@ -31,6 +41,7 @@ interface ChecklistItemProps {
 }
 
 function ChecklistItem({ goal, step, isNext }: ChecklistItemProps) {
+  const { isCompact } = usePanelLayout();
   const { title } = GOAL_STEP_LABELS[step];
   const { isDone, doneCount, itemCount } = getStepProgress(goal, step);
   const status = isDone ? 'done' : `${doneCount} of ${itemCount}`;
@@ -55,7 +66,7 @@ function ChecklistItem({ goal, step, isNext }: ChecklistItemProps) {
             </Text>
           )}
         </Column>
-        {isNext && <Icon glyph={ChevronRight} colour="accent" size={18} />}
+        {isNext && !isCompact && <Icon glyph={ChevronRight} colour="accent" size={18} />}
       </Row>
     </Touchable>
   );
@@ -63,22 +74,21 @@ function ChecklistItem({ goal, step, isNext }: ChecklistItemProps) {
 
 /** `goal` is null until a step of the day is begun. */
 export function GoalPanel({ today, goal }: { today: Day; goal: DailyGoal | null }) {
-  const { contentWidth, fontScale } = useLayoutMetrics();
-  const isStacked = contentWidth / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const { isStacked, isCompact } = usePanelLayout();
   const Layout = isStacked ? Column : Row;
   const unfinishedSteps = getUnfinishedSteps(goal);
   return (
-    <Panel gap="xs" style={{ paddingBottom: SPACE.sm }}>
+    <Panel gap={isStacked ? 'lg' : 'xs'} style={{ paddingBottom: SPACE.sm }}>
       <Row gap="sm" justify="space-between" wraps>
         <Text variant="title" headingLevel={2}>
           Daily goal
         </Text>
         <GoalStreak today={today} emptyText="About 10 minutes" />
       </Row>
-      <Layout gap={isStacked ? 'sm' : 'xl'}>
+      <Layout gap={isCompact || isStacked ? 'lg' : 'xl'}>
         <ProgressRing
           label="Daily goal"
-          size={RING_SIZE}
+          size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}
           count={GOAL_STEPS.length}
           doneCount={GOAL_STEPS.length - unfinishedSteps.length}
         />
