@@ -76,6 +76,18 @@ describe('changes of mind', () => {
   });
 });
 
+describe('partial results', () => {
+  it('keeps the aromas when the note so far ends on the next heading', () => {
+    expect(readGrid('on the nose cherry and plum on the palate')).toEqual({
+      aromaNotes: ['cherry', 'plum'],
+    });
+  });
+
+  it('sets nothing from a degree whose field is still to come', () => {
+    expect(readGrid('high acidity medium plus')).toEqual({ acidity: 'high' });
+  });
+});
+
 describe('alcohol', () => {
   it('sets medium for "medium plus"', () => {
     expect(readGrid('medium plus alcohol')).toEqual({ alcohol: 'medium' });

@@ -78,6 +78,8 @@ function isDistantPredicate(degree: Term, target: Term, gap: Term[], content: Te
 
 /** Reads `degree` as describing the previous subject: "the tannins are high". */
 export function findBackwardCandidate(degree: Term): Candidate | undefined {
+  // "lots of" can only describe what follows it.
+  if (degree.text.endsWith(' of')) return undefined;
   const gap: Term[] = [];
   for (let term = degree.previous; term && gap.length <= MAX_BACKWARD_GAP; term = term.previous) {
     if (isTarget(term)) {

@@ -14,6 +14,7 @@ import {
 import type { Label, Term, TermKind } from '../terms/term';
 import { findPredicatedNoun } from './predicates';
 
+const MAX_FOOD_DISTANCE = 5;
 const TOPIC_GAP_KINDS: TermKind[] = [...LEAD_IN_KINDS, 'denial'];
 const PRAISABLE_LABELS: Label[] = ['clarity', 'core', 'development'];
 
@@ -56,6 +57,14 @@ function praisesNextWord(grade: Term, topic: Term | undefined): boolean {
   );
 }
 
+/** "outstanding with roast lamb" */
+function praisesPairing(grade: Term): boolean {
+  return (
+    getJoinedNext(grade)?.kind === 'with' &&
+    listFollowing(grade, MAX_FOOD_DISTANCE).some((term) => startsWithWord(term, 'food'))
+  );
+}
+
 /** Whether `grade` judges the wine, as opposed to praising a part of it: "good length". */
 export function isQualityCall(grade: Term<'quality'>): boolean {
   const next = getJoinedNext(grade);
@@ -65,6 +74,7 @@ export function isQualityCall(grade: Term<'quality'>): boolean {
 
   const topic = findPrevious(grade, TOPIC_GAP_KINDS);
   if (isLabel(topic, 'quality') && topic?.previous?.kind !== 'quality') return true;
+  if (praisesPairing(grade)) return false;
   // "it's good to have a change"
   if (next?.kind === 'to' && grade.value === 'good') return false;
   // "Excellent" is no word of the grid, so it needs one of the labels above.

@@ -108,7 +108,7 @@ function readPotential(term: Term): Statement | undefined {
 }
 
 function readStatement(term: Term<'readiness'>): Statement | undefined {
-  if (term.isExcluded) return undefined;
+  if (term.isExcluded || getJoinedPrevious(term)?.text === 'if') return undefined;
   const isDirectlyDenied =
     isJoined(term) &&
     isKind(findPrevious(term, ['hedge', 'contrast', 'copula']), ['denial', 'doubt']);
@@ -166,12 +166,12 @@ export function readReadiness(terms: Term[]): Call[] {
       calls.push(createCall('development', 'tired', term));
       continue;
     }
-    const isCorrection = listPreceding(term, MAX_CORRECTION_DISTANCE).some(
-      ({ kind }) => kind === 'correction',
-    );
+    const precedingKinds = listPreceding(term, MAX_CORRECTION_DISTANCE).map(({ kind }) => kind);
+    const isCorrection = precedingKinds.includes('correction');
     // After "suitable for ageing", "it won't last for ever" only elaborates.
     const isVerb = term.value === 'improve' || term.value === 'keep';
-    if (isVerb && isPotentialStated && !isCorrection) continue;
+    const isException = statement === 'willImprove' && precedingKinds.includes('contrast');
+    if (isVerb && isPotentialStated && !isCorrection && !isException) continue;
     readiness = applyStatement(isCorrection ? undefined : readiness, statement);
     isImprovementDenied ||= statement === 'willNotImprove';
     isPotentialStated ||= term.value === 'potential';

@@ -18,6 +18,7 @@ function isDescriptive(name: Term): boolean {
     return false;
   const modified = isKind(next, ['and', 'or']) ? next?.next?.next : next;
   return (
+    (next?.kind === 'unknown' && !findRequiredKind(name, name)) ||
     isKind(modified, ['aroma', 'noun', 'hue']) ||
     isLabel(modified, 'rim') ||
     modified?.value === 'colour'

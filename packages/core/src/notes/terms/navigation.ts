@@ -23,7 +23,9 @@ export function isName(term: Term | undefined): boolean {
 }
 
 export function startsWithWord(term: Term | undefined, wordClass: WordClass): boolean {
-  const [firstWord = ''] = term?.text.split(' ', 1) ?? [];
+  if (!term) return false;
+  const spaceIndex = term.text.indexOf(' ');
+  const firstWord = spaceIndex === -1 ? term.text : term.text.slice(0, spaceIndex);
   return WORD_CLASSES[wordClass].includes(firstWord);
 }
 

@@ -16,7 +16,7 @@ export const DEGREE_PHRASES = {
   'medium+': [`${MEDIUM} plus|pluss|plush|positive plus?`],
   high: ['high', 'highly', 'hi', 'highish', 'sky high', 'on the high|higher side|end', 'lots|loads|tons|bags of', 'through the roof'],
   full: ['full', 'fullish', 'fool', 'fully', 'heavy', 'on the full|fuller side|end'],
-  deep: ['deep', 'deeply', 'dark', 'inky', 'opaque', 'almost|nearly opaque', 'on the deep|deeper side'],
+  deep: ['deep', 'deeply', 'dark', 'inky', 'impenetrable', 'opaque', 'almost|nearly opaque', 'on the deep|deeper side'],
   long: ['long', 'long lasting', 'longish', 'lengthy', 'on the long|longer side', 'goes on and on', 'goes|lasts on? forever'],
   pronounced: ['pronounced', 'pronounce', 'pron'],
   intense: ['intense', 'powerful', 'strong'],

@@ -7,7 +7,8 @@ export const ORDINARY_PHRASES = {
     'firm|grippy|gripping|chewy|coarse|rough|rustic|harsh|hard|astringent|drying|stalky|bitter|tight|angular|aggressive|muscular',
     'integrated|resolved|structured|refined|elegant|gentle|mellow|dense|rich|bold|big|lean|thin|thick|broad|sturdy|gritty',
     'crisp|fresh|refreshing|zesty|zippy|zingy|racy|lively|bright|vibrant|tart|sharp|juicy|bracing|searing|piercing|tangy|sour|steely|linear|natural',
-    'shade of', 'slightly sweet', 'a bit|little|touch sweet',
+    'high|deep|low toned|pitched|key', 'long|short lived', 'full blown|throttle', 'light footed|hearted',
+    'shade of', 'sweet and sour', 'slightly sweet', 'a bit|little|touch sweet',
     'mouthwatering', 'mouth watering|coating|filling|drying|puckering', 'finely|fine grained', 'well integrated|balanced|defined|made',
     'warm|warming|hot|burning|creamy|oily|savoury|savory|fruity|fruited|lingering|persistent|lasting|complex|simple|balanced|concentrated|layered|driven',
     'nice|lovely|pleasant|beautiful|great|decent|delicious|gorgeous|attractive|satisfying|pure|generous|noticeable|obvious|real|slight|overt|discernible',
@@ -16,7 +17,7 @@ export const ORDINARY_PHRASES = {
   ],
   /** Things that take a degree or praise of their own: "high altitude", "good balance". */
   noun: [
-    'bubble|bead|effervescence|sediment|extract|extraction',
+    'bubble|bead|effervescence|sediment|pigment|staining|extract|extraction',
     'priced|value|cost|altitude|elevation|climate|temperature|yield|site|slope|vineyard|vine|area|producer|world',
     'fruit|berry|note|character|characteristic|perfume|ripeness|freshness|purity|balance|structure|texture|mouthfeel|grip',
     'integration|definition|typicity|expression|precision|richness|bitterness|astringency|heat|warmth|influence|use|impression',
@@ -29,7 +30,7 @@ export const ORDINARY_PHRASES = {
   /** Idioms that hide a wine word, and common words that sound like a name. */
   other: [
     'as long as', 'how long|high|sweet|dry|good|deep|full', 'in short', 'full of', 'in|against|under|to the|this light', 'so far so good',
-    'good|fine with food|fish|steak|lamb|cheese|chicken|seafood', 'good to go|know', 'a good few|while|many|couple', 'okay|ok|right|all|sounds|looks good',
+    'good to go|know', 'a good few|while|many|couple', 'okay|ok|right|all|sounds|looks good',
     'match|matches|matching|echo|echoing|mirror|mirroring|follow|following|reflect|confirm|repeat|like|than|from|with|to the nose|aromas',
     'as|than on|per|for? the? nose', 'im|am getting|so? tired', 'i m tired', 'clear that|to|from|cut', 'dry|drying out|my', 'to date',
     'more|less than that', 'sweet|good of you', 'im|am good', 'is that|this clear', 'a bit|little chilly',

@@ -33,6 +33,10 @@ export const WORD_CLASSES = {
   ],
   perceptionVerb: ['get', 'getting', 'smell', 'smelling', 'taste'],
   quantityNoun: ['level', 'levels', 'amount', 'amounts'],
+  food: [
+    'food', 'dinner', 'fish', 'seafood', 'shellfish', 'oysters', 'steak', 'beef', 'lamb', 'pork',
+    'chicken', 'duck', 'cheese', 'pasta', 'pizza', 'salad', 'curry', 'dessert', 'grilled', 'roast',
+  ],
   addition: ['also', 'now'],
   preposition: ['on', 'in'],
 } satisfies Record<string, string[]>;
