@@ -1,0 +1,51 @@
+import { expect, test } from 'vitest';
+import { STYLES } from '../wine';
+import { suggestNextPair } from './next-pair';
+import { buildTastingSummary } from './test';
+
+const SANCERRE = {
+  grapes: ['Sauvignon Blanc'],
+  country: 'France',
+  region: 'Sancerre',
+  source: 'typed',
+};
+
+function buildSancerre(grapeGuess) {
+  return buildTastingSummary({ wine: SANCERRE, calls: { grapeGuess } });
+}
+
+function buildTastingsOfStyles(styles) {
+  const summary = buildTastingSummary();
+  return styles.map(({ id }) => ({ ...summary, styleId: id }));
+}
+
+test('a mistaken wine is paired with its look-alike of the grape that was called', () => {
+  expect(suggestNextPair([buildSancerre('Chardonnay')])).toMatchObject({
+    first: { id: 'sancerre' },
+    second: { id: 'chablis' },
+    difference: expect.any(String),
+  });
+});
+
+test('without such a look-alike, it is paired with a wine of that grape and the same type', () => {
+  expect(suggestNextPair([buildSancerre('Gewürztraminer')])).toMatchObject({
+    first: { id: 'sancerre' },
+    second: { id: 'alsace-gewurztraminer' },
+  });
+});
+
+test('a confusion that the student has since got right is passed over', () => {
+  expect(
+    suggestNextPair([buildSancerre('Chardonnay'), buildSancerre('Sauvignon Blanc')]).confusion,
+  ).toBeUndefined();
+});
+
+test('without a confusion, tasting the pair leads to two other styles', () => {
+  const { first, second } = suggestNextPair([]);
+  const next = suggestNextPair(buildTastingsOfStyles([first, second]));
+  expect(new Set([first, second, next.first, next.second]).size).toBe(4);
+});
+
+test('a student who has tasted every style still gets a pair', () => {
+  expect(suggestNextPair(buildTastingsOfStyles(STYLES)).untastedCount).toBe(0);
+});
