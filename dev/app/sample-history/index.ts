@@ -1,0 +1,2 @@
+export * from './generate-history';
+export * from './store-history';
