@@ -27,6 +27,15 @@ export function useLiveQuery<Result>(
   observe: (database: Database, argument: unknown) => Observable<Result>,
   argument?: unknown,
 ): Result | undefined {
+  const { result, isStale } = useRetainedLiveQuery(observe, argument);
+  return isStale ? undefined : result;
+}
+
+/** Like `useLiveQuery`, but keeps the previous argument's result while the next one loads. */
+export function useRetainedLiveQuery<Result, Argument>(
+  observe: (database: Database, argument: Argument) => Observable<Result>,
+  argument: Argument,
+) {
   const database = useDatabase();
   const query = useMemo(() => observe(database, argument), [observe, database, argument]);
   const [latest, setLatest] = useState<{ query: unknown; result?: Result; error?: unknown }>();
@@ -41,7 +50,7 @@ export function useLiveQuery<Result>(
     }, [query]),
   );
 
-  if (latest?.query !== query) return undefined;
-  if (latest.error) throw new Error('a live query failed', { cause: latest.error });
-  return latest.result;
+  const isStale = latest?.query !== query;
+  if (!isStale && latest.error) throw new Error('a live query failed', { cause: latest.error });
+  return { result: latest?.result, isStale };
 }

@@ -11,11 +11,23 @@ interface IndexKeys {
 export interface ListOptions {
   group?: string;
   limit?: number;
+  /** Only the records older than this ISO instant. */
+  before?: string;
+  /** Only the records of this ISO instant or newer. */
+  since?: string;
 }
 
-function createListQuery({ group, limit }: ListOptions): MangoQuery<Envelope> {
+function getSortKey(instant: string): number {
+  return MAX_SORT_KEY - Date.parse(instant);
+}
+
+function createListQuery({ group, limit, before, since }: ListOptions): MangoQuery<Envelope> {
+  const sortKey = {
+    $gte: before === undefined ? 0 : getSortKey(before) + 1,
+    $lte: since === undefined ? MAX_SORT_KEY : getSortKey(since),
+  };
   return {
-    selector: group === undefined ? {} : { group },
+    selector: group === undefined ? { sortKey } : { group, sortKey },
     index: group === undefined ? ['sortKey'] : ['group', 'sortKey'],
     sort: [{ sortKey: 'asc' }],
     limit,
@@ -33,7 +45,7 @@ export function createRepository<Record extends { id: string }>(
 ) {
   function wrapRecord(record: Record): Envelope<Record> {
     const { instant, group = '' } = getIndexKeys(record);
-    return { id: record.id, group, sortKey: MAX_SORT_KEY - Date.parse(instant), record };
+    return { id: record.id, group, sortKey: getSortKey(instant), record };
   }
 
   function unwrapRecord(document: RxDocument<Envelope>): Record {

@@ -1,4 +1,5 @@
 import { buildQuizAttempt } from '@coach/core/study/test';
+import { firstValueFrom } from 'rxjs';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createTestDatabaseService } from '../../test/services';
 import { attempts } from './attempts';
@@ -82,4 +83,18 @@ test('a cache that disagrees with the record count is rebuilt', async () => {
   await database.attempts.bulkRemove(['first']);
   await database.attempts.storageInstance.cleanup(0);
   expect(await listTitles(createView())).toEqual(['second']);
+});
+
+test('a bulk insert just before the cache was stored is reread by one launch only', async () => {
+  const records = Array.from({ length: 30 }, (_, index) =>
+    buildQuizAttempt({ id: `bulk-${index}` }),
+  );
+  await attempts.insertRecords(database, records);
+  await createView().flushCache(database);
+  advanceClock();
+  await createView().findAll(database);
+  await firstValueFrom(database.summaryCaches.eventBulks$);
+  summarise.mockClear();
+  await createView().findAll(database);
+  expect(summarise).not.toHaveBeenCalled();
 });

@@ -81,16 +81,14 @@ export function createSummaryView<
   async function applyWrites(database: Database, state: ViewState): Promise<ViewState> {
     const startedAtMs = Date.now();
     const sinceMs = state.syncedAtMs - WRITE_OVERLAP_MS;
-    for (const { id, record, _deleted } of await findDocumentsWrittenSince(
-      database,
-      name,
-      sinceMs,
-    )) {
+    const documents = await findDocumentsWrittenSince(database, name, sinceMs);
+    for (const { id, record, _deleted, _meta } of documents) {
       const summary = _deleted ? null : summarise(record as Record);
-      if (JSON.stringify(summary) !== JSON.stringify(state.entries.get(id) ?? null)) {
-        state.summaries = undefined;
-        state.uncachedCount += 1;
-      }
+      const hasChanged = JSON.stringify(summary) !== JSON.stringify(state.entries.get(id) ?? null);
+      if (hasChanged) state.summaries = undefined;
+      // A cache stored within the overlap of a bulk insert would have every launch reread it.
+      const hasLeftOverlap = _meta.lwt < startedAtMs - WRITE_OVERLAP_MS;
+      if (hasChanged || hasLeftOverlap) state.uncachedCount += 1;
       if (_deleted) state.entries.delete(id);
       else state.entries.set(id, summary);
     }

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import { Column, Divider } from './layout';
@@ -9,6 +9,9 @@ import { Touchable } from './touchable';
 
 /** From this text size on, the trailing content moves under the title. */
 const STACKED_FONT_SCALE = 1.4;
+
+/** Set by a swipeable parent, because the release of a mouse drag also presses the row. */
+export const IsSwipingContext = createContext<RefObject<boolean>>({ current: false });
 
 interface ListRowProps {
   title: string;
@@ -31,9 +34,15 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const isStacked = useLayoutMetrics().fontScale >= STACKED_FONT_SCALE;
+  const isSwiping = use(IsSwipingContext);
+
+  function handlePress() {
+    if (!isSwiping.current) onPress();
+  }
+
   return (
     <Column>
-      <Touchable onPress={onPress} style={styles.row}>
+      <Touchable onPress={handlePress} style={styles.row}>
         {icon && <Icon glyph={icon} colour={iconColour} />}
         <Column fills>
           <Text>{title}</Text>

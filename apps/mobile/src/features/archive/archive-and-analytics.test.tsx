@@ -1,0 +1,119 @@
+import { buildQuizAttempt } from '@coach/core/study/test';
+import { markUngraded } from '@coach/core/tasting';
+import {
+  buildGradedTasting,
+  buildWaitingTasting,
+  LATER,
+  NOW,
+  PERFECT_GRID,
+} from '@coach/core/tasting/test';
+import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { BehaviorSubject, NEVER } from 'rxjs';
+import { pressButton, pressElement, renderApp, typeText } from '../../../test/render-app';
+import { attempts } from '../../store/attempts';
+import { tastings } from '../../store/tastings';
+
+const RECORDS = [
+  [tastings, [buildGradedTasting()]],
+  [attempts, [buildQuizAttempt({}, LATER)]],
+];
+
+function listTitles() {
+  return screen.queryAllByText(/^(Pauillac 2018|Loire)$/).map(({ props }) => props.children);
+}
+
+async function selectView(name) {
+  await pressElement(await screen.findByRole('radio', { name }));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('archive', () => {
+  test('tastings and quizzes are listed together, newest first', async () => {
+    await renderApp('/archive', { records: RECORDS });
+    await screen.findByText('January 2027');
+    expect(listTitles()).toEqual(['Loire', 'Pauillac 2018']);
+  });
+
+  test('a filter shows one kind', async () => {
+    await renderApp('/archive', { records: RECORDS });
+    await selectView('Tastings');
+    expect(listTitles()).toEqual(['Pauillac 2018']);
+  });
+
+  test('a search without results says so', async () => {
+    await renderApp('/archive', { records: RECORDS });
+    await typeText('Search the archive', 'Barolo');
+    expect(await screen.findByText('Nothing matches “Barolo”')).toBeOnTheScreen();
+  });
+
+  test('an item can be deleted by button and brought back', async () => {
+    await renderApp('/archive', { records: RECORDS });
+    await screen.findByText('Loire');
+    await pressButton('Edit');
+    await pressButton('Delete Pauillac 2018');
+    expect(listTitles()).toEqual(['Loire']);
+    await pressButton('Undo');
+    expect(listTitles()).toEqual(['Loire', 'Pauillac 2018']);
+  });
+
+  test('a failed deletion is reported and keeps the item', async () => {
+    const { databases } = await renderApp('/archive', { records: RECORDS });
+    await screen.findByText('Loire');
+    await pressButton('Edit');
+    databases.disk.isFull = true;
+    await pressButton('Delete Loire');
+    expect(await screen.findByText(/couldn't be deleted/)).toBeOnTheScreen();
+    expect(listTitles()).toContain('Loire');
+  });
+
+  test.each([
+    [/Waiting for connection.*Open to retry/, buildWaitingTasting()],
+    [/Ungraded.*Open to have it marked/, markUngraded(buildWaitingTasting(), 'noConsent', NOW)],
+  ])('a tasting without a grade reads %s', async (expected, tasting) => {
+    await renderApp('/archive', {
+      records: [[tastings, [tasting]]],
+      user: { aiConsent: true },
+      connectivity: { isOnline$: new BehaviorSubject(false), foreground$: NEVER },
+    });
+    expect(await screen.findByRole('button', { name: /Pauillac/ })).toHaveTextContent(expected);
+  });
+});
+
+describe('analytics', () => {
+  test('the weekly chart has a text equivalent that names its gaps', async () => {
+    await renderApp('/analytics', { records: RECORDS });
+    expect(
+      await screen.findByRole('img', { name: /Week of 28 Dec: none. Week of 4 Jan: 100%/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a topic that was never tested says so, and opens its quiz', async () => {
+    await renderApp('/analytics', { records: RECORDS });
+    const navigate = jest.spyOn(router, 'navigate').mockImplementation();
+    await selectView('Theory');
+    await pressButton(/Show all/);
+    await pressButton('Sherry, Not tested');
+    expect(navigate).toHaveBeenCalledWith('/chapter/sherry/quiz');
+  });
+
+  test('calibration says how many more tastings it needs', async () => {
+    await renderApp('/analytics', { records: RECORDS });
+    await selectView('Palate');
+    expect(screen.getByText(/at least 6 more graded tastings/)).toBeOnTheScreen();
+  });
+
+  test('a habit is shown with its exercise', async () => {
+    const grid = { ...PERFECT_GRID, tannin: 'medium+' };
+    const records = Array.from({ length: 7 }, (_, index) =>
+      buildGradedTasting({ id: `tasting-${index}`, grid }),
+    );
+    await renderApp('/analytics', { records: [[tastings, records]] });
+    await selectView('Palate');
+    expect(
+      screen.getByText('You call tannin about one step low, in 7 of 7 wines.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/three cups of black tea/)).toBeOnTheScreen();
+  });
+});

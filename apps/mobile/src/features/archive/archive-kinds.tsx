@@ -1,0 +1,41 @@
+import { listWineNames } from '@coach/core/archive';
+import { DRILL_TITLES } from '@coach/core/practice';
+import { formatCount } from '@coach/core/text';
+import { AttemptRow } from '../../components/attempt-row';
+import { FlightRow } from '../../components/flight-row';
+import { PracticeRoundRow } from '../../components/practice-round-row';
+import { getTastingTitle, TastingRow } from '../../components/tasting-row';
+import { attempts } from '../../store/attempts';
+import { flights } from '../../store/flights';
+import { practiceRounds } from '../../store/practice-rounds';
+import { tastings } from '../../store/tastings';
+import { createArchiveSource } from './archive-source';
+
+/** One entry for each kind of item, in the order of the filters. */
+export const ARCHIVE_SOURCES = [
+  createArchiveSource({
+    filterLabel: 'Tastings',
+    repository: tastings,
+    getTitle: getTastingTitle,
+    listKeywords: ({ wine }) => (wine ? listWineNames(wine) : []),
+    renderRow: (tasting) => <TastingRow tasting={tasting} />,
+  }),
+  createArchiveSource({
+    filterLabel: 'Quizzes',
+    repository: attempts,
+    getTitle: ({ title }) => title,
+    renderRow: (attempt) => <AttemptRow attempt={attempt} />,
+  }),
+  createArchiveSource({
+    filterLabel: 'Flights',
+    repository: flights,
+    getTitle: ({ tastingIds }) => `Flight of ${formatCount(tastingIds.length, 'wine')}`,
+    renderRow: (flight) => <FlightRow flight={flight} />,
+  }),
+  createArchiveSource({
+    filterLabel: 'Practice',
+    repository: practiceRounds,
+    getTitle: ({ kind }) => DRILL_TITLES[kind],
+    renderRow: (round) => <PracticeRoundRow round={round} />,
+  }),
+];
