@@ -1,16 +1,17 @@
-import { WRITTEN_MAX_SCORE, type Chapter, type Mcq } from '@coach/core/content';
+import type { Chapter, Mcq } from '@coach/core/content';
 import { shuffleItems } from '@coach/core/random';
 import {
+  applySelfMark,
   createCardReview,
   createQuizAttempt,
   createQuizItem,
+  createWrittenAttempt,
   type Attempt,
   type CardResult,
   type CardReview,
   type ChapterRead,
   type QuizItem,
 } from '@coach/core/study';
-import { calculatePercent } from '@coach/core/tasting';
 import type { Simulation, StudyMoment } from './simulation';
 
 /** The share of the course that is studied by the end, so that some topics stay untested. */
@@ -85,25 +86,13 @@ function generateWrittenAnswer(
   const madePoints = question.points.filter(
     (_, index) => index === 0 || drawSuccess(simulation, chapter.id, moment.progress / 2),
   );
-  const score = madePoints.reduce((sum, { marks }) => sum + marks, 0);
-  return {
-    id: createId(),
-    userId: user.id,
-    createdAt: moment.instant,
-    updatedAt: moment.instant,
-    day: moment.day,
-    title: chapter.title,
-    kind: 'written',
-    status: 'graded',
-    question,
-    answer: madePoints.map(({ text }) => text).join(' '),
-    mark: {
-      score,
-      madePointIndexes: madePoints.map((point) => question.points.indexOf(point)),
-      source: null,
-    },
-    scorePercent: calculatePercent(score, WRITTEN_MAX_SCORE),
-  };
+  const answer = madePoints.map(({ text }) => text).join(' ');
+  const attempt = createWrittenAttempt(
+    { id: createId(), userId: user.id, title: chapter.title, question, answer },
+    moment,
+  );
+  const madePointIndexes = madePoints.map((point) => question.points.indexOf(point));
+  return applySelfMark(attempt, madePointIndexes, moment);
 }
 
 export function generateAttempts(simulation: Simulation, count: number): Attempt[] {

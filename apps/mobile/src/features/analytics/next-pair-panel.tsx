@@ -1,5 +1,5 @@
 import { suggestNextPair, type PairSuggestion, type TastingSummary } from '@coach/core/analytics';
-import { router } from 'expo-router';
+import { openComparison } from '../../components/compare-styles-row';
 import { Button } from '../../ui/button';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -32,7 +32,7 @@ export function NextPairPanel({ tastings }: { tastings: TastingSummary[] }) {
       <Button
         variant="secondary"
         label="Compare the two styles"
-        onPress={() => router.navigate(`/styles/compare?first=${first.id}&second=${second.id}`)}
+        onPress={() => openComparison(first, second)}
       />
     </Panel>
   );

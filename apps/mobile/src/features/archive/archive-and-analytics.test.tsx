@@ -1,3 +1,4 @@
+import pack from '@coach/content/pack.json';
 import { buildQuizAttempt } from '@coach/core/study/test';
 import { markUngraded } from '@coach/core/tasting';
 import {
@@ -13,6 +14,12 @@ import { BehaviorSubject, NEVER } from 'rxjs';
 import { pressButton, pressElement, renderApp, typeText } from '../../../test/render-app';
 import { attempts } from '../../store/attempts';
 import { tastings } from '../../store/tastings';
+
+// Toasts call useReducedMotion, which Reanimated's mock lacks.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 
 const RECORDS = [
   [tastings, [buildGradedTasting()]],
@@ -90,7 +97,10 @@ describe('analytics', () => {
   });
 
   test('a topic that was never tested says so, and opens its quiz', async () => {
-    await renderApp('/analytics', { records: RECORDS });
+    const packCache = {
+      readPack: async () => JSON.stringify({ ...pack, version: pack.version + 1 }),
+    };
+    await renderApp('/analytics', { records: RECORDS, packCache });
     const navigate = jest.spyOn(router, 'navigate').mockImplementation();
     await selectView('Theory');
     await pressButton(/Show all/);
