@@ -106,10 +106,10 @@
 - id: how-to-taste-q16
   level: L3
   topic: tasting
-  stem: "On a three-step scale you would call a wine's acidity high, though you have tasted sharper wines. What is it on the five-step scale?"
-  answer: "High"
-  distractors: ["Medium (+)", "Medium to high", "Medium"]
-  explanation: "The two extra steps divide the medium band and take nothing from the ends, so high stays high. It need not be the highest that you have met."
+  stem: "A wine's acidity lies at the top of the medium band, just short of high. What is it called on the five-step scale?"
+  answer: "Medium (+)"
+  distractors: ["High (−)", "Medium to high", "Medium"]
+  explanation: "The two extra steps divide the medium band, so its upper part is medium (+). A range such as medium to high is not a call."
 - id: how-to-taste-q17
   level: L3
   topic: tasting
