@@ -26,7 +26,7 @@ test('a tasting is marked against the style guide with the network off', async (
 
   await expect(page.getByText('The style is Chablis, matched by appellation.')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Acidity' })).toContainText('2 / 2');
-  await expect(page.getByText('You tasted it well. The reasoning slipped.')).toBeVisible();
+  await expect(page.getByText('Your palate found the wine. The reasoning slipped.')).toBeVisible();
 });
 
 test.describe('with the network off', () => {

@@ -45,7 +45,7 @@ export function GradeLineRow({ line, level, range }: GradeLineRowProps) {
           {FIELD_LABELS[fieldKey]}
         </Text>
         <Text variant="detail" colour={outcome}>
-          {describeLine(line, level)}
+          {range && outcome === 'exact' ? 'in range' : describeLine(line, level)}
         </Text>
         <Text variant="strong" colour={outcome}>
           {earned} / {possible}

@@ -1,5 +1,6 @@
 import { FIELD_LABELS, formatValue, type GridValues, type Level, type ScaleField } from '../grid';
 import { getTellingCalls, type WineStyle } from '../wine';
+import { formatList } from './format-list';
 
 const MAX_CLUES_PER_KIND = 2;
 
@@ -13,17 +14,29 @@ export function formatCall(field: ScaleField, value: string): string {
   return field === 'finish' ? `a ${phrase}` : phrase;
 }
 
-/** The most decisive calls and aromas in `grid` that fit `style` and speak against `rivalStyle`. */
-export function listClues(
+/** What in a note fits one style and speaks against another, the most decisive first. */
+export interface Clues {
+  calls: string[];
+  aromas: string[];
+}
+
+export function findClues(
   grid: GridValues,
   level: Level,
   style: WineStyle,
   rivalStyle: WineStyle,
-): string[] {
+): Clues {
   // What would have misled a taster of the rival is what points to `style`.
   const { calls, misleadingAromas } = getTellingCalls(grid, level, rivalStyle, style);
-  const callClues = calls.flatMap(({ field, call }) => (call ? formatCall(field, call) : []));
-  return [callClues, misleadingAromas].flatMap((clues) => clues.slice(0, MAX_CLUES_PER_KIND));
+  return {
+    calls: calls.flatMap(({ field, call }) => (call ? formatCall(field, call) : [])),
+    aromas: misleadingAromas,
+  };
+}
+
+/** The strongest clues as a phrase; the empty string if there are none. */
+export function formatClues({ calls, aromas }: Clues): string {
+  return formatList([calls, aromas].flatMap((clues) => clues.slice(0, MAX_CLUES_PER_KIND)));
 }
 
 /** What either style's entry says about telling it from the other, `first`'s entry first. */

@@ -2,8 +2,15 @@ import { buildPracticeRound } from '@coach/core/practice/test';
 import { createNote } from '@coach/core/tasting';
 import { act, screen } from '@testing-library/react-native';
 import { fakeRecogniser } from '../../../test/fake-recogniser';
-import { pressButton, pressElement, renderApp, typeText } from '../../../test/render-app';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  renderApp,
+  typeText,
+} from '../../../test/render-app';
 import { practiceRounds } from '../../store/practice-rounds';
+import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 
 const NAMING_ITEM = { ...buildPracticeRound().items[0], sectionIndex: 0, answerId: undefined };
 
@@ -12,18 +19,23 @@ function renderRound(overrides) {
   return renderApp(`/drill/${round.id}`, { records: [[practiceRounds, [round]]] });
 }
 
+async function pressGuardedControl(name, role = 'button') {
+  await advanceTime(DOUBLE_TAP_MS);
+  await pressElement(screen.getByRole(role, { name }));
+}
+
 describe('drills', () => {
   test('Name the wine keeps the nose back until it is asked for', async () => {
     await renderRound({ items: [NAMING_ITEM] });
     expect(screen.queryByText(/oyster shell/)).toBeNull();
-    await pressButton('Show the nose');
+    await pressGuardedControl('Show the nose');
     expect(screen.getByText(/oyster shell/)).toBeOnTheScreen();
   });
 
   test('an answer that cannot be saved stays on screen, with an error', async () => {
     const { databases } = await renderRound({ items: [NAMING_ITEM] });
     databases.disk.isFull = true;
-    await pressElement(screen.getByRole('radio', { name: 'Chablis' }));
+    await pressGuardedControl('Chablis', 'radio');
     expect(screen.getByText('Right: 5 of 5 points')).toBeOnTheScreen();
     expect(screen.getByRole('alert', { name: /aren't saved yet/ })).toBeOnTheScreen();
   });
@@ -31,7 +43,7 @@ describe('drills', () => {
   test('an unfinished round resumes where it was left', async () => {
     await renderApp('/practice');
     await pressButton(/^Name the wine/);
-    await pressButton('Show the nose');
+    await pressGuardedControl('Show the nose');
     await pressButton('Back');
     await pressButton(/Unfinished/);
     expect(await screen.findByRole('button', { name: 'Show the palate' })).toBeOnTheScreen();
@@ -44,7 +56,7 @@ describe('drills', () => {
     });
     await pressButton('Start listening');
     act(() => void fakeRecogniser.emitFinal('dry with high acidity'));
-    await pressButton('Check');
+    await pressGuardedControl('Check');
     expect(screen.getByText('4 of 16 points')).toBeOnTheScreen();
   });
 });

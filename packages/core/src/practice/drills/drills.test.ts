@@ -61,6 +61,11 @@ describe.each(LEVELS)('the options of Name the wine at %s', (level) => {
     expect(items.filter((item) => findBestOption(item).style.id !== item.styleId)).toEqual([]);
   });
 
+  test('never set Fino against Manzanilla, which differ by a nuance', () => {
+    const fino = items.find(({ styleId }) => styleId === 'fino');
+    expect(fino.optionIds).not.toContain('manzanilla');
+  });
+
   test('share the colour of a still red or white answer', () => {
     const mixedItems = items.filter(({ styleId, optionIds }) => {
       const { type } = getStyle(styleId);
@@ -74,12 +79,19 @@ describe.each(LEVELS)('the options of Name the wine at %s', (level) => {
 
 test('a note is written out a section at a time', () => {
   const grid = { ...RED_STRUCTURE, aromaNotes: ['blackcurrant', 'cedar'], flavourNotes: ['mint'] };
-  expect(GRID_SECTIONS.map((section) => writeNoteSection(grid, section))).toEqual([
+  expect(GRID_SECTIONS.map((section) => writeNoteSection(grid, section, 'red'))).toEqual([
     'Deep ruby.',
     'Aromas of blackcurrant and cedar, pronounced in intensity.',
     'Dry, medium (+) acidity, high tannin, medium alcohol, full body, a long finish. Flavours of mint, pronounced in intensity.',
     'Outstanding quality, ready now, and can age.',
   ]);
+});
+
+test.each([
+  ['sparkling', 'appearance', 'with bubbles'],
+  ['fortified', 'palate', 'medium alcohol for a fortified wine'],
+])('the note of a %s wine says what the grid cannot', (wineType, section, expectedText) => {
+  expect(writeNoteSection(RED_STRUCTURE, section, wineType)).toContain(expectedText);
 });
 
 describe('answering Name the wine', () => {

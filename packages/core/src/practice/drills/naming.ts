@@ -1,8 +1,7 @@
 import { GRID_SECTIONS, type GridValues, type Level } from '../../grid';
 import { shuffleItems, type Random } from '../../random';
 import { drawStyleNote, getStyle, rankStyles, type WineStyle } from '../../wine';
-import { getLookAlikeTips, listClues } from '../clues';
-import { formatList } from '../format-list';
+import { findClues, formatClues, getLookAlikeTips } from '../clues';
 import { isStyleAtLevel } from '../level-styles';
 import type { NamingItem, PracticeRound } from './round';
 
@@ -24,21 +23,34 @@ function drawNamingGrid(style: WineStyle, level: Level, random: Random): GridVal
   };
 }
 
+/** Wines of one grape and type share too many aromas for any but the structure to be fair clues. */
+function isRuledOut(rival: WineStyle, style: WineStyle, grid: GridValues, level: Level): boolean {
+  const { calls, aromas } = findClues(grid, level, style, rival);
+  const isSameGrape = rival.type === style.type && rival.grapes[0] === style.grapes[0];
+  return calls.length + (isSameGrape ? 0 : aromas.length) >= MIN_CLUE_COUNT;
+}
+
 /** The styles nearest to the note, known look-alikes first, that the note still rules out. */
 function drawRivals(style: WineStyle, grid: GridValues, level: Level, random: Random): WineStyle[] {
   const isLookAlike = (rival: WineStyle) =>
     rival.colour === style.colour && style.lookAlikes.some(({ styleId }) => styleId === rival.id);
+  const isSameType = (rival: WineStyle) => rival.type === style.type;
   const nearestStyles = rankStyles(grid, level)
     .map((ranked) => ranked.style)
     .filter((rival) => rival !== style && isStyleAtLevel(rival, level))
-    .sort((a, b) => Number(isLookAlike(b)) - Number(isLookAlike(a)));
+    .sort(
+      (a, b) =>
+        Number(isSameType(b)) - Number(isSameType(a)) ||
+        Number(isLookAlike(b)) - Number(isLookAlike(a)),
+    );
 
   const candidates: WineStyle[] = [];
   for (const rival of nearestStyles) {
-    // Appearance alone rules out another colour, so such a rival only makes up the numbers.
-    const maxCount = rival.colour === style.colour ? RIVAL_CANDIDATE_COUNT : RIVAL_COUNT;
+    // A rival of another type or colour is easily ruled out, and only fills the options.
+    const maxCount =
+      isSameType(rival) && rival.colour === style.colour ? RIVAL_CANDIDATE_COUNT : RIVAL_COUNT;
     if (candidates.length >= maxCount) break;
-    if (listClues(grid, level, style, rival).length >= MIN_CLUE_COUNT) candidates.push(rival);
+    if (isRuledOut(rival, style, grid, level)) candidates.push(rival);
   }
   return shuffleItems(candidates, random).slice(0, RIVAL_COUNT);
 }
@@ -77,7 +89,7 @@ export function explainWrongAnswer(item: NamingItem, level: Level): string | und
   const style = getStyle(item.styleId);
   const answer = getStyle(item.answerId ?? item.styleId);
   if (!style || !answer || style === answer) return undefined;
-  const clues = formatList(listClues(item.grid, level, style, answer));
+  const clues = formatClues(findClues(item.grid, level, style, answer));
   const [tip] = getLookAlikeTips(style, answer);
   return [clues && `Against ${answer.name}: ${clues}.`, tip].filter(Boolean).join(' ');
 }

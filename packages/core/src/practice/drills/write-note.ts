@@ -6,6 +6,7 @@ import {
   type ScaleValue,
 } from '../../grid';
 import { capitaliseText } from '../../text';
+import type { WineType } from '../../wine';
 import { formatCall } from '../clues';
 import { formatList } from '../format-list';
 
@@ -30,17 +31,31 @@ function describeAromas(noun: string, intensity: string | undefined, names: stri
 }
 
 /** One section of a grid as a taster would write it out. */
-export function writeNoteSection(grid: GridValues, section: GridSection): string {
+export function writeNoteSection(
+  grid: GridValues,
+  section: GridSection,
+  wineType: WineType,
+): string {
   const describeCall = (field: ScaleField) => grid[field] && formatCall(field, grid[field]);
   switch (section) {
     case 'appearance':
-      return writeSentence(grid.clarity, [grid.colourIntensity, grid.colour].join(' '));
+      return writeSentence(
+        grid.clarity,
+        [grid.colourIntensity, grid.colour].join(' '),
+        wineType === 'sparkling' ? 'with bubbles' : undefined,
+      );
     case 'nose':
       return `${describeAromas('aromas', grid.noseIntensity, grid.aromaNotes)} ${writeSentence(grid.development)}`.trim();
     case 'palate': {
+      // The alcohol step of a fortified wine is on its own bands.
+      const alcoholSuffix = wineType === 'fortified' ? ' for a fortified wine' : '';
       const structure = writeSentence(
         grid.sweetness === 'medium' ? describeCall('sweetness') : grid.sweetness,
-        ...(['acidity', 'tannin', 'alcohol', 'body', 'finish'] as const).map(describeCall),
+        describeCall('acidity'),
+        describeCall('tannin'),
+        describeCall('alcohol')?.concat(alcoholSuffix),
+        describeCall('body'),
+        describeCall('finish'),
       );
       return `${structure} ${describeAromas('flavours', grid.flavourIntensity, grid.flavourNotes)}`;
     }

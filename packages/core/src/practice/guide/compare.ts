@@ -1,6 +1,6 @@
 import { getStepOffset, type Level, type ScaleField } from '../../grid';
 import { getStyleKey, type WineStyle } from '../../wine';
-import { getLookAlikeTips } from '../clues';
+import { findClues, getLookAlikeTips } from '../clues';
 import { formatList } from '../format-list';
 import { getLevelRanges, STRUCTURE_FIELDS, type LevelRange } from '../level-ranges';
 
@@ -53,6 +53,13 @@ function describeContrast(firstStyle: WineStyle, secondStyle: WineStyle, level: 
   return `${firstStyle.name}: typically ${formatList(comparatives)}.`;
 }
 
+/** Names the rarest of the aromas that `style` has and `otherStyle` lacks, if there are any. */
+function describeTellingAromas(style: WineStyle, otherStyle: WineStyle, level: Level): string[] {
+  const { aromas } = findClues(getStyleKey(style), level, style, otherStyle);
+  if (aromas.length === 0) return [];
+  return [`For ${style.name}, look for ${formatList(aromas.slice(0, MAX_CONTRAST_COUNT))}.`];
+}
+
 function hasAroma({ aromas }: WineStyle, name: string): boolean {
   return [aromas.primary, aromas.secondary, aromas.tertiary].some((names) => names.includes(name));
 }
@@ -64,7 +71,12 @@ export function compareStyles(first: WineStyle, second: WineStyle, level: Level)
     describeContrast(first, second, level) ??
     'Their structure is typically the same on your grid, so go by the aromas.';
   return {
-    tips: [...getLookAlikeTips(first, second), contrast],
+    tips: [
+      ...getLookAlikeTips(first, second),
+      contrast,
+      ...describeTellingAromas(first, second, level),
+      ...describeTellingAromas(second, first, level),
+    ],
     fields: compareFields(first, second, level),
     firstOnlyAromas: firstAromas.filter((name) => !hasAroma(second, name)),
     secondOnlyAromas: secondAromas.filter((name) => !hasAroma(first, name)),

@@ -56,6 +56,19 @@ test("a reasoning error is shown from the student's own calls", () => {
   );
 });
 
+test('a look-alike that the note cannot rule out is a close call', () => {
+  const grid = {
+    colourIntensity: 'pale',
+    colour: 'lemon',
+    aromaNotes: ['green apple', 'lemon', 'oyster shell'],
+    sweetness: 'dry',
+    acidity: 'high',
+    body: 'medium-',
+    grapeGuess: 'Melon de Bourgogne',
+  };
+  expect(diagnoseChablis(grid).assessment.verdict).toBe('closeCall');
+});
+
 test('a palate error names the calls that would have led to the wine', () => {
   expect(
     explainDiagnosis(diagnoseChablis({ ...CONDRIEU_NOTE, acidity: 'low' })).corrections[0],
@@ -70,6 +83,7 @@ test("calls that agree with the tasting's own key are never blamed", () => {
     { wine: CHABLIS, grid: CONDRIEU_NOTE },
     { ...GRADING_REPLY, answerKey: CONDRIEU_NOTE },
   );
+  expect(diagnoseNote(tasting).assessment.verdict).toBe('missingEvidence');
   expect(explainDiagnosis(diagnoseNote(tasting)).corrections).toEqual([]);
 });
 

@@ -15,7 +15,7 @@ import {
 } from '../../wine';
 import { resolveAromas } from '../../wine/styles/aroma-evidence';
 import { EVIDENCE_FIELDS } from '../../wine/styles/call-evidence';
-import { listClues } from '../clues';
+import { findClues, type Clues } from '../clues';
 import { isStyleAtLevel } from '../level-styles';
 import { getTastingReference } from './style-guide-key';
 
@@ -52,7 +52,7 @@ export interface Assessment {
   /** What separates `trueStyle` from `bestFit`. */
   tellingCalls: TellingCalls;
   /** The style of a wrong conclusion, and what in the student's own note speaks against it. */
-  guess?: { style: WineStyle; clues: string[] };
+  guess?: { style: WineStyle; clues: Clues };
 }
 
 export interface NoteDiagnosis {
@@ -107,6 +107,11 @@ function findGuessedStyle({ day }: Tasting, grid: GridValues, { type, colour }: 
   return reference?.isApproximate ? undefined : reference?.style;
 }
 
+/** One aroma alone is too slight to fault a conclusion. */
+function isDecisive({ calls, aromas }: Clues): boolean {
+  return calls.length > 0 || aromas.length > 1;
+}
+
 function decideVerdict(
   wine: WineReveal,
   { grapeGuess = '', regionGuess = '' }: GridValues,
@@ -122,7 +127,7 @@ function decideVerdict(
     const isRegionRight = matchRegionGuess(regionGuess, wine) === 'region';
     if (isGrapeRight) return isRegionRight ? 'sound' : 'originMissed';
     if (grapeGuess.trim() === '') return 'noConclusion';
-    return followsNote || guess?.clues.length === 0 ? 'closeCall' : 'reasoningError';
+    return followsNote || (guess && !isDecisive(guess.clues)) ? 'closeCall' : 'reasoningError';
   }
   if (isGrapeRight) return 'unsupportedAnswer';
   const hasWrongCall =
@@ -153,7 +158,7 @@ export function diagnoseNote(tasting: Tasting): NoteDiagnosis | undefined {
   const guessedStyle = findGuessedStyle(tasting, grid, trueStyle);
   const guess =
     guessedStyle && guessedStyle !== trueStyle
-      ? { style: guessedStyle, clues: listClues(grid, level, trueStyle, guessedStyle) }
+      ? { style: guessedStyle, clues: findClues(grid, level, trueStyle, guessedStyle) }
       : undefined;
   const findings = { trueStyle, bestFit, tellingCalls, guess };
   const verdict = decideVerdict(wine, grid, bestFits, findings);

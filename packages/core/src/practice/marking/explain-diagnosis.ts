@@ -1,6 +1,6 @@
 import { FIELD_LABELS, formatValue } from '../../grid';
 import type { TellingCall } from '../../wine';
-import { getLookAlikeTips } from '../clues';
+import { formatClues, getLookAlikeTips } from '../clues';
 import { formatList } from '../format-list';
 import type { Assessment, NoteDiagnosis, Verdict } from './diagnose-note';
 
@@ -14,11 +14,11 @@ export interface DiagnosisText {
 }
 
 const HEADLINES: Record<Verdict, string> = {
-  sound: 'Well tasted, and well reasoned',
+  sound: 'Your palate found the wine, and you named it',
   originMissed: 'Right grape. Now place it',
   noConclusion: 'Your note had the answer in it',
   closeCall: 'A fair guess between close wines',
-  reasoningError: 'You tasted it well. The reasoning slipped',
+  reasoningError: 'Your palate found the wine. The reasoning slipped',
   unsupportedAnswer: "Right grape, but your note doesn't make the case",
   palateError: 'You reasoned well. The tasting misled you',
   palateAndConclusionError: 'Start with the tasting',
@@ -28,11 +28,9 @@ const HEADLINES: Record<Verdict, string> = {
 function describeGuess({ guess, trueStyle }: Assessment): string[] {
   if (!guess) return [];
   const tips = getLookAlikeTips(trueStyle, guess.style).slice(0, 1);
-  if (guess.clues.length === 0) return tips;
-  return [
-    `You found ${formatList(guess.clues)}, which you wouldn't expect of ${guess.style.name}.`,
-    ...tips,
-  ];
+  const clueText = formatClues(guess.clues);
+  if (clueText === '') return tips;
+  return [`You found ${clueText}, which you wouldn't expect of ${guess.style.name}.`, ...tips];
 }
 
 function writeSentences(assessment: Assessment): string[] {
@@ -58,8 +56,8 @@ function writeSentences(assessment: Assessment): string[] {
     case 'closeCall':
       return [
         fit,
-        'It fits your own answer too, so nothing that you noted could settle it.',
-        ...tips,
+        'It is close to your own answer too, so neither palate nor reasoning was far out.',
+        ...describeGuess(assessment),
       ];
     case 'reasoningError':
       return [

@@ -26,7 +26,7 @@ export function NamingFeedback({ item, wineStyle, level }: NamingFeedbackProps) 
         </Text>
         <Text>{explainWrongAnswer(item, level) ?? wineStyle.explanation}</Text>
       </Column>
-      <WrittenNote grid={item.grid} />
+      <WrittenNote grid={item.grid} wineType={wineStyle.type} />
       <Column>
         <Divider />
         {wrongStyle && <CompareStylesRow first={wineStyle} second={wrongStyle} />}

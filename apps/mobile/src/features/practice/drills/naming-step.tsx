@@ -26,7 +26,7 @@ function NamingQuestion({ round, item, wineStyle, banner, onChange }: DrillStepP
   const nextSection = GRID_SECTIONS[nextIndex];
 
   function showNextSection(section: GridSection) {
-    announceMessage(writeNoteSection(item.grid, section));
+    announceMessage(writeNoteSection(item.grid, section, wineStyle.type));
     onChange((current) => showSection(current, itemIndex, nextIndex));
   }
 
@@ -51,7 +51,7 @@ function NamingQuestion({ round, item, wineStyle, banner, onChange }: DrillStepP
     >
       {banner}
       <StepProgress noun="Wine" index={itemIndex} count={round.items.length} />
-      <WrittenNote grid={item.grid} sectionCount={nextIndex} />
+      <WrittenNote grid={item.grid} wineType={wineStyle.type} sectionCount={nextIndex} />
       <Column gap="sm">
         <Row gap="sm" align="baseline" justify="space-between" wraps>
           <Text variant="heading" headingLevel={2}>

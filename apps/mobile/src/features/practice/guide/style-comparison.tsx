@@ -24,7 +24,7 @@ interface StylePair {
 
 function describeRange({ abv }: WineStyle, range?: LevelRange): string {
   if (!range) return 'none';
-  return formatRange(range.accepted) + (range.field === 'alcohol' ? `, about ${abv}%` : '');
+  return formatRange(range.accepted) + (range.field === 'alcohol' ? `, ${abv}%` : '');
 }
 
 interface ComparedFieldRowProps {
@@ -57,10 +57,10 @@ function ComparedFieldRow({
       />
       <Row gap="lg" align="flex-start">
         <Text variant="caption" colour="accent" style={styles.fill}>
-          {firstText}
+          ○ {firstText}
         </Text>
         <Text variant="caption" style={styles.fill}>
-          {secondText}
+          ● {secondText}
         </Text>
       </Row>
     </Column>

@@ -1,6 +1,6 @@
 import { diagnoseNote, explainDiagnosis, type Assessment } from '@coach/core/practice';
 import type { Tasting } from '@coach/core/tasting';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { CompareStylesRow } from '../../../components/compare-styles-row';
 import { StyleRow } from '../../../components/style-row';
 import { Badge } from '../../../ui/badge';
@@ -15,7 +15,12 @@ function RivalComparison({ trueStyle, bestFit, guess }: Assessment) {
 }
 
 export function NoteDiagnosis({ tasting }: { tasting: Tasting }) {
-  const diagnosis = useMemo(() => diagnoseNote(tasting), [tasting]);
+  // The first ranking builds its tables, so the score paints before it.
+  const deferredTasting = useDeferredValue<Tasting | null>(tasting, null);
+  const diagnosis = useMemo(
+    () => deferredTasting && diagnoseNote(deferredTasting),
+    [deferredTasting],
+  );
   if (!diagnosis) return null;
   const { bestFits, assessment } = diagnosis;
   const { headline, message, corrections } = explainDiagnosis(diagnosis);
