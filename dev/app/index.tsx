@@ -5,10 +5,11 @@ import { Root } from '@coach/mobile/src/root';
 import { registerRootComponent } from 'expo';
 import { createLocalAuthService } from './local-auth';
 import { localGradingService } from './local-grading';
+import { SAMPLE_USER } from './sample-accounts';
 
 const servicesPromise = loadDeviceServices().then((device) => ({
   ...device,
-  auth: createLocalAuthService(device.preferences),
+  auth: createLocalAuthService(device.preferences, SAMPLE_USER, { tabs: device.tabs }),
   content: { downloadPack: () => Promise.resolve(null) },
   flags: { sendFlag: () => Promise.reject(new ApiError('service_unavailable')) },
   grading: localGradingService,

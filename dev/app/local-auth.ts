@@ -1,44 +1,29 @@
-import type { User } from '@coach/core/api';
-import type { AuthService, Session } from '@coach/mobile/src/services/auth';
+import { createPlainTokenStore } from '@coach/mobile/src/adapters/browser/token-store';
+import { createSessionClient } from '@coach/mobile/src/adapters/session/session-client';
+import { createSingleTabService } from '@coach/mobile/src/adapters/single-tab';
+import type { AuthService } from '@coach/mobile/src/services/auth';
 import type { KeyValueStore } from '@coach/mobile/src/services/storage';
-import { BehaviorSubject } from 'rxjs';
+import { recordSignIn } from '@coach/mobile/src/store/age-gate';
+import { createLocalAccounts } from './local-accounts';
+import { SAMPLE_PASSWORD, SAMPLE_USER } from './sample-accounts';
 
-const USER_KEY = 'localAuth.user';
+export { SAMPLE_USER };
 
-export const SAMPLE_USER: User = {
-  id: 'sample',
-  email: 'student@example.com',
-  displayName: 'Sample student',
-  level: 'L3',
-  schoolLabel: 'Sample Wine School',
-  examDate: null,
-  aiConsent: false,
-  aiConsentAt: null,
-  morningTime: '08:00',
-  eveningTime: '19:00',
-  birthYear: 1990,
-  isOnboarded: true,
-  createdAt: '2027-01-01T00:00:00.000Z',
-};
-
-/** Starts signed in to a sample account, whose profile is kept in `store`. */
+/** The app's own session logic over local accounts. The first launch signs in as `initialUser`. */
 export function createLocalAuthService(
-  store: KeyValueStore,
+  preferences: KeyValueStore,
   initialUser = SAMPLE_USER,
+  { tabs = createSingleTabService(), isSignedIn = true } = {},
 ): AuthService {
-  const storedUser = JSON.parse(store.getItem(USER_KEY) ?? 'null') as User | null;
-  const session$ = new BehaviorSubject<Session>({
-    user: storedUser ?? initialUser,
-    isExpired: false,
-  });
-  return {
-    session$,
-    getSession: () => session$.value,
-    updateProfile(changes) {
-      const user = { ...session$.value.user, ...changes };
-      store.setItem(USER_KEY, JSON.stringify(user));
-      session$.next({ user, isExpired: false });
-      return Promise.resolve();
-    },
-  };
+  const { callApi, saveAccount, isFirstLaunch } = createLocalAccounts(preferences);
+  const tokenStore = createPlainTokenStore(preferences);
+  const { auth, startSession } = createSessionClient(callApi, { preferences, tabs, tokenStore });
+  if (!isFirstLaunch) return auth;
+
+  const session = saveAccount({ user: initialUser, password: SAMPLE_PASSWORD });
+  if (isSignedIn) {
+    startSession(session);
+    recordSignIn(preferences);
+  }
+  return auth;
 }

@@ -4,6 +4,11 @@ import { resetFakeRecogniser } from './fake-recogniser';
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: jest.requireActual('./fake-recogniser').fakeRecogniser,
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = jest.requireActual('node:crypto');
   return {

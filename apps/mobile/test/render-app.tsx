@@ -1,10 +1,14 @@
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { toast } from 'sonner-native';
 import { phoneSpeechService } from '../src/adapters/phone/speech';
 import { AppFrame } from '../src/features/shell/app-frame';
 import { ServicesContext } from '../src/services/context';
 import { openDatabase } from '../src/store/database';
 import { createTestServices } from './services';
+
+// Toasts call this hook, which the Reanimated mock that expo-router installs does not have.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
 /**
  * Renders the app's real routes at `url`, with Jest's fake timers. `records` is a list of
@@ -52,5 +56,6 @@ export async function typeText(label, text) {
 // Unmounting closes the database through timers, and the next test cannot open it until they run.
 afterEach(async () => {
   cleanup();
+  toast.dismiss();
   await advanceTime();
 });

@@ -2,6 +2,7 @@ import { BehaviorSubject, of, Subject } from 'rxjs';
 import { createLocalAuthService, SAMPLE_USER } from '../../../dev/app/local-auth';
 import { localGradingService } from '../../../dev/app/local-grading';
 import { createSqliteStorage } from '../src/adapters/phone/sqlite/storage';
+import { createSingleTabService } from '../src/adapters/single-tab';
 import { openNodeConnection } from './node-sqlite';
 
 export function createMemoryStore() {
@@ -10,6 +11,7 @@ export function createMemoryStore() {
     getItem: (key) => values.get(key) ?? null,
     setItem: (key, value) => values.set(key, value),
     removeItem: (key) => values.delete(key),
+    getKeys: () => [...values.keys()],
   };
 }
 
@@ -29,14 +31,41 @@ export function createTestDatabaseService() {
       closeSync: () => undefined,
     };
   });
-  return { options: { storage, multiInstance: false }, acquireLock: () => of(undefined), disk };
+  return {
+    options: { storage, multiInstance: false },
+    acquireLock: () => of(undefined),
+    deleteDatabase: async (databaseName) => void connections.delete(databaseName),
+    disk,
+  };
+}
+
+/** `scheduled` holds the current reminders; a prompt for permission ends in `promptAnswer`. */
+export function createTestReminderService({
+  permission = 'granted',
+  promptAnswer = 'granted',
+} = {}) {
+  const service = {
+    isSupported: true,
+    permission,
+    scheduled: [],
+    hasPermission: async () => service.permission === 'granted',
+    async requestPermission() {
+      if (service.permission === 'undetermined') service.permission = promptAnswer;
+    },
+    async replaceReminders(reminders) {
+      service.scheduled = reminders;
+    },
+    tappedId$: new Subject(),
+  };
+  return service;
 }
 
 /** Every service that needs no React Native module, so that Vitest can use them too. */
-export function createTestServices({ user = {}, ...overrides } = {}) {
+export function createTestServices({ user = {}, isSignedIn = true, ...overrides } = {}) {
   const preferences = createMemoryStore();
   return {
-    auth: createLocalAuthService(preferences, { ...SAMPLE_USER, ...user }),
+    auth: createLocalAuthService(preferences, { ...SAMPLE_USER, ...user }, { isSignedIn }),
+    camera: { PhotoCapture: () => null },
     connectivity: { isOnline$: new BehaviorSubject(true), foreground$: new Subject() },
     databases: createTestDatabaseService(),
     content: { downloadPack: async () => null },
@@ -47,6 +76,8 @@ export function createTestServices({ user = {}, ...overrides } = {}) {
       writePack: async (json) => preferences.setItem('pack', json),
     },
     preferences,
+    reminders: createTestReminderService(),
+    tabs: createSingleTabService(),
     ...overrides,
   };
 }

@@ -1,19 +1,26 @@
 import { createContext, use } from 'react';
 import type { AuthService } from './auth';
+import type { CameraService } from './camera';
 import type { ConnectivityService } from './connectivity';
 import type { ContentService, PackCache } from './content';
 import type { FlagService } from './flags';
 import type { GradingService } from './grading';
+import type { ReminderService } from './reminders';
 import type { SpeechService } from './speech';
-import type { DatabaseService, KeyValueStore } from './storage';
+import type { DatabaseService, KeyValueStore, TokenStore } from './storage';
+import type { TabService } from './tabs';
 
 /** What differs between a phone and a browser. */
 export interface DeviceServices {
+  camera: CameraService;
   connectivity: ConnectivityService;
   databases: DatabaseService;
   packCache: PackCache;
   preferences: KeyValueStore;
+  reminders: ReminderService;
   speech: SpeechService;
+  tabs: TabService;
+  tokenStore: TokenStore;
 }
 
 /** What talks to the server in production, and has a stand-in in the dev entry. */

@@ -57,11 +57,17 @@ const envelopeSchema: RxJsonSchema<Envelope> = {
 type Collections = Record<CollectionName, RxCollection<Envelope>>;
 export type Database = RxDatabase<Collections>;
 
-/** Opens the database of one account; no two accounts share one. */
-export async function openDatabase(service: DatabaseService, userId: string): Promise<Database> {
+/** The last database opened for each account, so that a deletion can close it first. */
+const databasesByUserId = new Map<string, Promise<Database>>();
+
+function getDatabaseName(userId: string): string {
+  return `coach-${userId}`;
+}
+
+async function createDatabase(service: DatabaseService, userId: string): Promise<Database> {
   const database = await createRxDatabase<Collections>({
     ...service.options,
-    name: `coach-${userId}`,
+    name: getDatabaseName(userId),
     closeDuplicates: true,
   });
   try {
@@ -73,4 +79,19 @@ export async function openDatabase(service: DatabaseService, userId: string): Pr
     throw error;
   }
   return database;
+}
+
+/** Opens the database of one account; no two accounts share one. */
+export function openDatabase(service: DatabaseService, userId: string): Promise<Database> {
+  const databasePromise = createDatabase(service, userId);
+  databasesByUserId.set(userId, databasePromise);
+  return databasePromise;
+}
+
+/** Closes the account's database and deletes its files, tombstones included. */
+export async function deleteDatabase(service: DatabaseService, userId: string): Promise<void> {
+  const database = await databasesByUserId.get(userId)?.catch(() => undefined);
+  await database?.close();
+  databasesByUserId.delete(userId);
+  await service.deleteDatabase(getDatabaseName(userId));
 }

@@ -1,13 +1,18 @@
 import { Storage } from 'expo-sqlite/kv-store';
 import type { DeviceServices } from '../../services/context';
 import { connectivityService } from '../connectivity';
+import { createSingleTabService } from '../single-tab';
 import { createPhoneDatabaseService } from './databases';
+import { PhotoCapture } from './photo-capture';
+import { createPhoneReminderService } from './reminders';
 import { phoneSpeechService } from './speech';
+import { secureTokenStore } from './token-store';
 
 const PACK_KEY = 'contentPack';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    camera: { PhotoCapture },
     connectivity: connectivityService,
     databases: createPhoneDatabaseService(),
     packCache: {
@@ -18,7 +23,11 @@ export function createDeviceServices(): DeviceServices {
       getItem: (key) => Storage.getItemSync(key),
       setItem: (key, value) => Storage.setItemSync(key, value),
       removeItem: (key) => Storage.removeItemSync(key),
+      getKeys: () => Storage.getAllKeysSync(),
     },
+    reminders: createPhoneReminderService(),
     speech: phoneSpeechService,
+    tabs: createSingleTabService(),
+    tokenStore: secureTokenStore,
   };
 }
