@@ -1,12 +1,15 @@
 import type { User } from '@coach/core/api';
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { CourseProvider } from '../../components/course';
+import { useServices } from '../../services/context';
 import { UserContext, useSession } from '../../services/use-session';
+import { hasSignedInBefore } from '../../store/age-gate';
 import { DatabaseContext } from '../../store/context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorScreen } from './error-screen';
+import { ReminderLinks } from './reminder-links';
 import { useAccountDatabase } from './use-account-database';
 
 function AccountScope({ user }: { user: User }) {
@@ -31,6 +34,7 @@ function AccountScope({ user }: { user: User }) {
             screenOptions={{ headerShown: false }}
             unstable_screenErrorBoundary={ErrorScreen}
           />
+          <ReminderLinks />
         </CourseProvider>
       </DatabaseContext>
     </UserContext>
@@ -39,6 +43,9 @@ function AccountScope({ user }: { user: User }) {
 
 /** Wraps every screen behind sign-in. */
 export function StudentLayout() {
+  const { preferences } = useServices();
   const user = useSession()?.user;
-  return user ? <AccountScope key={user.id} user={user} /> : null;
+  if (!user) return <Redirect href={hasSignedInBefore(preferences) ? '/sign-in' : '/sign-up'} />;
+  if (!user.isOnboarded) return <Redirect href="/onboarding" />;
+  return <AccountScope key={user.id} user={user} />;
 }

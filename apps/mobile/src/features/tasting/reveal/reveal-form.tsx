@@ -4,6 +4,7 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { DetailFields } from './detail-fields';
 import { IdentityFields } from './identity-fields';
+import { LabelScan } from './label-scan/label-scan';
 import { TypeFields } from './type-fields';
 import { useRevealForm, type RevealFormOptions } from './use-reveal-form';
 
@@ -32,6 +33,7 @@ export function RevealForm({ children, ...options }: RevealFormProps) {
   return (
     <Screen title="Reveal" footer={footer}>
       {children}
+      <LabelScan form={form} />
       <IdentityFields form={form} />
       <TypeFields form={form} />
       <DetailFields form={form} />

@@ -1,0 +1,251 @@
+import { ApiError } from '@coach/core/api';
+import { buildDraftTasting } from '@coach/core/tasting/test';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { of } from 'rxjs';
+import { createLocalAuthService } from '../../../../../dev/app/local-auth';
+import { SAMPLE_PASSWORD, SAMPLE_USER } from '../../../../../dev/app/sample-accounts';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  renderApp,
+  typeText,
+} from '../../../test/render-app';
+import { createTestReminderService, createTestServices } from '../../../test/services';
+import { createSessionStore } from '../../adapters/session/session-store';
+import { getCurrentYear } from '../../services/clock';
+import { tastings } from '../../store/tastings';
+
+const DRAFT = buildDraftTasting();
+const records = [[tastings, [DRAFT]]];
+
+function findHeading(name) {
+  return screen.findByRole('heading', { name });
+}
+
+async function chooseBirthYear(year) {
+  await pressButton(/Year of birth/);
+  await pressElement(screen.getByText(String(year)));
+  await pressButton('Continue');
+}
+
+async function signUp(activationCode) {
+  await chooseBirthYear(1990);
+  await typeText('Activation code', activationCode);
+  await typeText('Name', 'New student');
+  await typeText('E-mail', ' New@Example.com ');
+  await typeText('Password', 'a long password');
+  await pressButton('Create account');
+}
+
+async function signIn() {
+  await typeText('E-mail', SAMPLE_USER.email);
+  await typeText('Password', SAMPLE_PASSWORD);
+  await pressButton('Sign in');
+}
+
+async function signOut() {
+  await pressButton('Sign out');
+  await pressButton('Sign out now');
+}
+
+describe('age gate', () => {
+  test.each(['/sign-in', '/onboarding', '/settings'])(
+    'a link to %s cannot pass it',
+    async (url) => {
+      await renderApp(url, { isSignedIn: false });
+      expect(await screen.findByText('Year of birth')).toBeOnTheScreen();
+    },
+  );
+
+  test('someone who turns 18 later this year is blocked', async () => {
+    await renderApp('/', { isSignedIn: false });
+    await chooseBirthYear(getCurrentYear() - 18);
+    await pressElement(screen.getByRole('radio', { name: 'Not yet' }));
+    await pressButton('Continue');
+    expect(screen.getByText('You must be 18 or over')).toBeOnTheScreen();
+  });
+});
+
+describe('signing up and in', () => {
+  test("onboarding starts at the code's level, with AI marking off", async () => {
+    await renderApp('/', { isSignedIn: false });
+    await signUp(' dev-level 2');
+    expect(await screen.findByRole('radio', { name: 'Level 2' })).toBeChecked();
+    expect(screen.getByLabelText('Allow AI marking')).not.toBeChecked();
+  });
+
+  test('a link cannot pass onboarding', async () => {
+    await renderApp('/settings', { user: { isOnboarded: false } });
+    expect(await findHeading('Welcome')).toBeOnTheScreen();
+  });
+
+  test('finishing onboarding asks for permission and schedules the reminders', async () => {
+    const reminders = createTestReminderService({ permission: 'undetermined' });
+    await renderApp('/', { user: { isOnboarded: false }, reminders });
+    await pressButton('Continue');
+    expect(reminders.scheduled.map(({ id }) => id)).toEqual(['morning', 'evening']);
+  });
+
+  test('an unreachable server is reported, and what was typed stays', async () => {
+    const { auth } = await renderApp('/settings');
+    auth.signIn = () => Promise.reject(new ApiError('service_unavailable'));
+    await signOut();
+    await signIn();
+    expect(screen.getByText("Can't reach sign-in, try again")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue(SAMPLE_PASSWORD);
+  });
+
+  test('a double tap on Sign in makes one request', async () => {
+    const { auth } = await renderApp('/settings');
+    auth.signIn = jest.fn(() => new Promise(() => undefined));
+    await signOut();
+    await typeText('E-mail', SAMPLE_USER.email);
+    await typeText('Password', SAMPLE_PASSWORD);
+    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    await advanceTime();
+    expect(auth.signIn).toHaveBeenCalledTimes(1);
+  });
+
+  test('signing out erases nothing', async () => {
+    await renderApp('/settings', { records });
+    await signOut();
+    await signIn();
+    expect(await screen.findByText(/Unfinished tasting/i)).toBeOnTheScreen();
+  });
+
+  test("the next account states its own age, and sees nothing of the last one's", async () => {
+    await renderApp('/settings', { records });
+    await signOut();
+    await pressButton('Sign up');
+    await signUp('DEVLEVEL3');
+    await pressButton('Continue');
+    expect(await screen.findByText(/No tastings yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('an ended session', () => {
+  function renderWithEndedSession() {
+    const device = createTestServices();
+    createSessionStore(device).patchSession(SAMPLE_USER.id, { isExpired: true });
+    const { preferences } = device;
+    return renderApp('/settings', {
+      records,
+      preferences,
+      auth: createLocalAuthService(preferences),
+    });
+  }
+
+  test('signing in returns to the screen that offered it', async () => {
+    await renderWithEndedSession();
+    await pressButton('Sign in');
+    await signIn();
+    expect(await findHeading('Settings')).toBeOnTheScreen();
+    expect(screen.queryByText('Your sign-in has ended')).toBeNull();
+  });
+
+  test("the student can erase this phone's copy", async () => {
+    await renderWithEndedSession();
+    await pressButton('Erase this copy');
+    await pressButton('Erase for good');
+    await signIn();
+    expect(await screen.findByText(/No tastings yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('settings', () => {
+  async function pickDateTime(label, date) {
+    await pressButton(label);
+    if (Platform.OS === 'android') {
+      await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+    } else {
+      fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+      await pressButton('Done');
+    }
+  }
+
+  test("the platform's pickers store a local day and time", async () => {
+    const { auth } = await renderApp('/settings');
+    await pickDateTime(/Exam date/, new Date(2099, 5, 1, 23, 30));
+    await pickDateTime(/Morning facts/, new Date(2099, 5, 1, 6, 5));
+    expect(auth.getSession().user).toMatchObject({ examDate: '2099-06-01', morningTime: '06:05' });
+  });
+
+  test('a refused notification permission is explained', async () => {
+    const reminders = createTestReminderService({
+      permission: 'undetermined',
+      promptAnswer: 'denied',
+    });
+    await renderApp('/settings', { reminders });
+    fireEvent(screen.getByLabelText('Daily reminders'), 'valueChange', true);
+    expect(await screen.findByText(/Notifications aren't allowed/)).toBeOnTheScreen();
+  });
+
+  test('a wrong password deletes nothing', async () => {
+    const { auth } = await renderApp('/delete-account');
+    await typeText('Password', 'not the password');
+    await pressButton('Delete my account');
+    expect(screen.getByText("That isn't your password.")).toBeOnTheScreen();
+    expect(auth.getSession()).not.toBeNull();
+  });
+});
+
+test('the reminder that launched the app opens its step', async () => {
+  await renderApp('/', { reminders: { ...createTestReminderService(), tappedId$: of('evening') } });
+  expect(screen).toHavePathnameWithParams('/daily?step=quiz');
+});
+
+describe('label scan', () => {
+  const PHOTO = { status: 'captured', jpegBase64: 'AAAA' };
+
+  async function scanLabel(result, options = {}) {
+    function PhotoCapture({ onResult }) {
+      useEffect(() => onResult(result));
+      return null;
+    }
+    const camera = { PhotoCapture };
+    await renderApp(`/tasting/${DRAFT.id}/reveal`, {
+      records,
+      camera,
+      user: { aiConsent: true },
+      ...options,
+    });
+    await pressButton('Scan the label');
+  }
+
+  test('declining consent sends no photo', async () => {
+    const grading = { readLabel: jest.fn() };
+    await scanLabel(PHOTO, { grading, user: { aiConsent: false } });
+    await pressButton('Type the details');
+    expect(grading.readLabel).not.toHaveBeenCalled();
+  });
+
+  test('a refused camera leads to typing', async () => {
+    await scanLabel({ status: 'failed', failure: 'denied' });
+    expect(screen.getByText('Camera access is off. Type the details instead.')).toBeOnTheScreen();
+  });
+
+  test('an unreadable photo leads to typing', async () => {
+    await scanLabel(PHOTO, {
+      grading: { readLabel: () => Promise.reject(new ApiError('label_unreadable')) },
+    });
+    expect(screen.getByText(/couldn't read that label. Type the details/)).toBeOnTheScreen();
+  });
+
+  test('a reading that was cancelled does not overwrite what the student typed', async () => {
+    let resolveReading;
+    const readLabel = () => new Promise((resolve) => (resolveReading = resolve));
+    await scanLabel(PHOTO, { grading: { readLabel } });
+    await pressButton('Type it instead');
+    await typeText('Region', 'Mosel');
+
+    resolveReading({ region: 'Chablis', country: 'France', grapes: [], suggestedGrapes: [] });
+    await advanceTime();
+
+    expect(screen.getByLabelText('Region')).toHaveDisplayValue('Mosel');
+  });
+});

@@ -1,0 +1,18 @@
+import { RequestField } from '../../components/account/request-form-parts';
+import type { RequestForm } from '../../components/account/use-request-form';
+
+export function EmailField(props: { form: RequestForm; isLast?: boolean }) {
+  return (
+    <RequestField
+      name="email"
+      label="E-mail"
+      inputMode="email"
+      autoCapitalize="none"
+      autoComplete="email"
+      autoCorrect={false}
+      // iOS pairs a saved password with the field of this type.
+      textContentType="username"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { User } from '@coach/core/api';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import {
+  ConsentSection,
+  ExamSection,
+  RemindersSection,
+} from '../../components/account/profile-sections';
+import { setRemindersEnabled } from '../../jobs/reminders';
+import { useServices } from '../../services/context';
+import { useSession } from '../../services/use-session';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { showSaveError, showToast } from '../../ui/toast';
+
+const DENIED_MESSAGE =
+  "Reminders are off, because notifications aren't allowed. Settings shows how to turn them on.";
+
+function OnboardingForm({ user }: { user: User }) {
+  const services = useServices();
+  const [areRemindersEnabled, setAreRemindersEnabled] = useState(services.reminders.isSupported);
+  const [isFinishing, setIsFinishing] = useState(false);
+
+  async function applyReminderChoice() {
+    const status = await setRemindersEnabled(services, user.id, areRemindersEnabled);
+    if (status === 'denied') showToast(DENIED_MESSAGE);
+  }
+
+  async function finishOnboarding() {
+    setIsFinishing(true);
+    await applyReminderChoice().catch(() =>
+      showToast("Reminders couldn't be set. Try again in Settings."),
+    );
+    await services.auth.updateProfile({ isOnboarded: true }).catch(showSaveError);
+    setIsFinishing(false);
+  }
+
+  return (
+    <Screen
+      title="Welcome"
+      onBack={null}
+      footer={
+        <Button label="Continue" isBusy={isFinishing} onPress={() => void finishOnboarding()} />
+      }
+    >
+      <Text variant="quote" colour="muted">
+        A few choices before the first glass, {user.displayName}. You can change them all in
+        Settings.
+      </Text>
+      <ExamSection user={user} />
+      <ConsentSection user={user} />
+      <RemindersSection
+        user={user}
+        isEnabled={areRemindersEnabled}
+        onToggle={setAreRemindersEnabled}
+      />
+      <Banner
+        icon={Smartphone}
+        message="Your tastings and progress stay on this phone. Only your profile and these choices follow you to another."
+      />
+    </Screen>
+  );
+}
+
+export function OnboardingScreen() {
+  const session = useSession();
+  return session && <OnboardingForm user={session.user} />;
+}

@@ -1,0 +1,42 @@
+import { TextScreen } from './text-screen';
+
+// docs/privacy.md states the same facts; change both together.
+const SECTIONS = [
+  {
+    title: 'What stays on this phone',
+    paragraphs: [
+      'Your tastings, transcripts, grades, quizzes, flash cards and progress are stored only here. The app has no adverts and no trackers.',
+    ],
+  },
+  {
+    title: 'What your account holds',
+    paragraphs: [
+      'Our server keeps your name, e-mail address, year of birth and school, a hash of your password, and your level, exam date, reminder times and choice about AI marking. It counts your requests, to limit misuse.',
+      'When you flag something as wrong, it keeps what you flagged and your comment.',
+      'The app also asks it for course updates when it starts. Like any server, it sees your IP address.',
+    ],
+  },
+  {
+    title: 'Only with AI marking on',
+    paragraphs: [
+      'Grade sends your grid, its level and the wine. Scanning a label sends the photo. Mark sends the question and your written answer.',
+      'Our server passes these to an AI model without your name or address, and stores none of them. It keeps only the answer key, with no link to you.',
+    ],
+  },
+  {
+    title: 'Your voice',
+    paragraphs: [
+      'We never receive your voice or your transcript. Speech becomes text on the phone. If your phone or browser would send the audio to its own maker instead, the app asks you first.',
+    ],
+  },
+  {
+    title: 'Leaving',
+    paragraphs: [
+      'Signing out erases nothing. Deleting your account, in Settings, removes it from our server and erases its work on this phone. Backups made before then hold it until they are deleted.',
+    ],
+  },
+];
+
+export function PrivacyScreen() {
+  return <TextScreen title="Privacy" sections={SECTIONS} />;
+}

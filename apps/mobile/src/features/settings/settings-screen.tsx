@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Linking } from 'react-native';
+import {
+  ConsentSection,
+  ExamSection,
+  RemindersSection,
+} from '../../components/account/profile-sections';
+import { SessionBanner } from '../../components/session-banner';
+import { useUser } from '../../services/use-session';
+import { Banner } from '../../ui/banner';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { AccountSection } from './account-section';
+import { useReminderStatus } from './use-reminder-status';
+
+export function SettingsScreen() {
+  const user = useUser();
+  const { status, toggleReminders } = useReminderStatus(user.id);
+  return (
+    <Screen title="Settings">
+      <SessionBanner />
+      <ExamSection user={user} />
+      <RemindersSection user={user} isEnabled={status === 'on'} onToggle={toggleReminders}>
+        {status === 'denied' && (
+          <Banner
+            tone="warning"
+            icon={BellOff}
+            message="Notifications aren't allowed for this app, so it can't remind you. Allow them in your phone's settings."
+            action={{ label: 'Open phone settings', onPress: () => void Linking.openSettings() }}
+          />
+        )}
+      </RemindersSection>
+      <ConsentSection user={user} />
+      <Section title="This app">
+        <ListRow title="Privacy" icon={ShieldCheck} onPress={() => router.navigate('/privacy')} />
+        <ListRow title="About" icon={Info} onPress={() => router.navigate('/about')} />
+      </Section>
+      <AccountSection user={user} />
+    </Screen>
+  );
+}
