@@ -32,6 +32,15 @@ export async function runExpo(
   return stdout;
 }
 
+/** The server address of builds that are only checked. It is fixed, so that Metro's cache holds. */
+export const TEST_API_URL = 'http://api.localhost';
+
+export function exportProductionApp(args: string[]): Promise<string> {
+  return runExpo(PRODUCTION_APP_DIRECTORY, ['export', '--no-minify', ...args], {
+    EXPO_PUBLIC_API_URL: TEST_API_URL,
+  });
+}
+
 /** Starts Expo's development server on loopback. */
 export function startExpo(appDirectory: string, port: number, settings?: Settings): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--localhost', '--port', String(port)], {
