@@ -10,6 +10,11 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
+  projects: [
+    { name: 'offline', testIgnore: 'production/**' },
+    { name: 'production export', testMatch: 'production/export.setup.ts' },
+    { name: 'production', testMatch: 'production/*.spec.ts', dependencies: ['production export'] },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

@@ -1,0 +1,38 @@
+import path from 'node:path';
+import { createTemporaryDatabase, dropDatabase, startDevServer } from '../../dev/server/index';
+import { PRODUCTION_APP_DIRECTORY, TEST_API_URL } from '../../scripts/expo';
+import { serveDirectory } from '../../scripts/serve-directory';
+import { test as offlineTest } from './fixtures';
+
+/** Runs the production build against the real server. Each worker has its own database. */
+export const test = offlineTest.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+    async ({}, runWorker) => {
+      const app = await serveDirectory(path.join(PRODUCTION_APP_DIRECTORY, 'dist'));
+      const databaseUrl = await createTemporaryDatabase();
+      try {
+        const onMail = () => undefined;
+        const server = await startDevServer({ databaseUrl, appOrigin: app.url, onMail });
+        await runWorker({ ...server, databaseUrl, appUrl: app.url });
+        await server.close();
+      } finally {
+        app.close();
+        await dropDatabase(databaseUrl);
+      }
+    },
+    { scope: 'worker' },
+  ],
+  launchOptions: [
+    ({ launchOptions, server }, runWorker) => {
+      // The build has a fixed address, and the server takes any free port.
+      const rule = `MAP ${new URL(TEST_API_URL).host} ${new URL(server.url).host}`;
+      const args = [...launchOptions.args, `--host-resolver-rules=${rule}`];
+      return runWorker({ ...launchOptions, args });
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ server }, runTest) => runTest(server.appUrl),
+});
+
+export { expect } from './fixtures';
