@@ -14,6 +14,7 @@ import {
   typeText,
 } from '../../../test/render-app';
 import { attempts } from '../../store/attempts';
+import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 
 // Toasts call useReducedMotion, which Reanimated's mock lacks.
 jest.mock('react-native-reanimated/mock', () => ({
@@ -54,6 +55,11 @@ function renderCourse(url, options) {
 
 async function selectOption(name) {
   await pressElement(await screen.findByRole('radio', { name }));
+}
+
+async function closeResult() {
+  await advanceTime(DOUBLE_TAP_MS);
+  await pressButton('Done');
 }
 
 describe('chapter', () => {
@@ -106,7 +112,7 @@ describe('quiz', () => {
     await pressButton(/1 question to put right/);
     await selectOption('Chenin Blanc');
     await pressButton('See my score');
-    await pressButton('Done');
+    await closeResult();
     await pressButton(/My mistakes/);
     expect(await screen.findByText('No mistakes to put right')).toBeOnTheScreen();
   });
@@ -149,7 +155,7 @@ describe('written question', () => {
   test('marking replaces the draft with its mark in the list', async () => {
     await writeAnswer(ANSWER);
     await pressButton('Mark');
-    await pressButton('Done');
+    await closeResult();
     expect(await screen.findByText('Level 2 · Last mark 7 / 10')).toBeOnTheScreen();
   });
 

@@ -4,6 +4,7 @@ import { FlagButton } from '../../../components/flag-button';
 import { attempts } from '../../../store/attempts';
 import { useLiveQuery } from '../../../store/context';
 import { Button } from '../../../ui/button';
+import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { EmptyState } from '../../../ui/empty-state';
 import { LoadingScreen, navigateBack, Screen } from '../../../ui/screen';
 import { QuizResult } from './quiz-result';
@@ -33,7 +34,11 @@ export function AttemptScreen() {
       headerAction={
         isWritten && <FlagButton isIconOnly kind="question" itemId={attempt.question.id} />
       }
-      footer={<Button label="Done" onPress={navigateBack} />}
+      footer={
+        <DoubleTapGuard>
+          <Button label="Done" onPress={navigateBack} />
+        </DoubleTapGuard>
+      }
     >
       {isWritten ? <WrittenResult attempt={attempt} /> : <QuizResult attempt={attempt} />}
     </Screen>

@@ -7,7 +7,7 @@ import { SearchTermsContext } from '../markdown/inline-tokens';
 import { Markdown } from '../markdown/markdown';
 import { SectionHeading } from './section-heading';
 
-const FIRST_RENDER_SECTION_COUNT = 3;
+const FIRST_RENDER_SECTION_COUNT = 2;
 
 /** The section that a search result opens. */
 export interface SearchTarget {

@@ -22,7 +22,7 @@ export function SearchField(props: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, props.value !== '' && { paddingRight: MIN_TARGET_SIZE }]}
       />
       <View style={styles.icon}>
         <Icon glyph={Search} colour="muted" size={20} />
@@ -44,7 +44,7 @@ export function SearchField(props: SearchFieldProps) {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  input: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: MIN_TARGET_SIZE },
+  input: { minHeight: MIN_TARGET_SIZE, paddingLeft: MIN_TARGET_SIZE },
   icon: { position: 'absolute', left: SPACE.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

@@ -5,6 +5,7 @@ import { useCourse } from '../../../components/course';
 import { Column } from '../../../ui/layout';
 import { LoadingScreen, Screen } from '../../../ui/screen';
 import { GUTTER, SPACE } from '../../../ui/theme';
+import { useLexerWarmUp } from '../markdown/use-lexer-warm-up';
 import { ChapterList } from './chapter-list';
 import { SearchField } from './search-field';
 import { SearchResults } from './search-results';
@@ -13,6 +14,7 @@ export function TheoryScreen() {
   const course = useCourse();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  useLexerWarmUp();
   if (!course) return <LoadingScreen kind="tab" title="Theory" />;
 
   const isSearching = parseSearchTerms(deferredQuery).length > 0;
@@ -21,15 +23,16 @@ export function TheoryScreen() {
       <Column style={styles.search}>
         <SearchField label="Search the course" value={query} onChangeText={setQuery} />
       </Column>
-      {isSearching ? (
-        <SearchResults chapters={course.chapters} query={deferredQuery} />
-      ) : (
+      {isSearching && <SearchResults chapters={course.chapters} query={deferredQuery} />}
+      {/* Hidden instead of unmounted, so that starting or clearing a search renders no chapter row. */}
+      <Column fills style={isSearching && styles.hidden}>
         <ChapterList course={course} />
-      )}
+      </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   search: { paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
 });

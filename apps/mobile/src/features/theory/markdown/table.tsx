@@ -48,7 +48,7 @@ function StackedTable({ token: { header, rows } }: { token: Tokens.Table }) {
         <Column key={rowIndex} role="listitem" style={[styles.row, { borderColor }]}>
           {cells.map((cell, columnIndex) => (
             <Text key={columnIndex} variant={columnIndex === 0 ? 'label' : 'detail'}>
-              <Text variant="detail" colour="muted">
+              <Text variant="detail" colour="muted" style={{ fontWeight: 'normal' }}>
                 {labels[columnIndex]}
               </Text>
               <InlineTokens tokens={cell.tokens} />
