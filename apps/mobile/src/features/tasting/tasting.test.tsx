@@ -1,8 +1,11 @@
+import { ApiError } from '@coach/core/api';
+import { gradeWithStyleGuide } from '@coach/core/practice';
 import {
   buildDraftTasting,
   buildGradedTasting,
   buildWaitingTasting,
   GRADING_REPLY,
+  NOW,
   PERFECT_GRID,
 } from '@coach/core/tasting/test';
 import { act, screen, within } from '@testing-library/react-native';
@@ -172,6 +175,16 @@ describe('marking without AI', () => {
     expect(grading.gradeTasting).not.toHaveBeenCalled();
     await pressButton('Allow AI marking');
     expect(await screen.findByText('Answer key from a test examiner.')).toBeOnTheScreen();
+  });
+
+  test('a style-guide mark stands, with the reason, when the AI refuses', async () => {
+    const grading = { gradeTasting: () => Promise.reject(new ApiError('model_refused')) };
+    const tasting = gradeWithStyleGuide(buildWaitingTasting(), NOW);
+    await renderTasting('/result', tasting, { grading, user: { aiConsent: true } });
+    await pressButton('Mark with AI instead');
+    expect(
+      await screen.findByRole('alert', { name: /^The style guide's mark stands/ }),
+    ).toBeOnTheScreen();
   });
 
   test("a half-entered tutor's key survives leaving, and says what is missing", async () => {

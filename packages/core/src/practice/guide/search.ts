@@ -41,6 +41,11 @@ const getSearchIndex = createLazyGetter(() => {
   return index;
 });
 
+/** Builds the index ahead of the first query. */
+export function prepareStyleSearch(): void {
+  getSearchIndex();
+}
+
 function searchWords(query: string, fuzzy: number | false): WineStyle[] {
   return getSearchIndex()
     .search(query, { fuzzy })

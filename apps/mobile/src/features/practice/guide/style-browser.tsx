@@ -1,5 +1,5 @@
 import { LEVEL_LABELS } from '@coach/core/grid';
-import { isStyleAtLevel, searchStyles } from '@coach/core/practice';
+import { isStyleAtLevel, prepareStyleSearch, searchStyles } from '@coach/core/practice';
 import { capitaliseText, formatCount } from '@coach/core/text';
 import { WINE_TYPES, type WineStyle, type WineType } from '@coach/core/wine';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -103,12 +103,13 @@ export function StyleBrowser(props: StyleBrowserProps) {
         <TextField
           label="Search styles"
           isLabelHidden
-          placeholder="Wine, grape, region or aroma"
+          placeholder="Wine, grape or aroma"
           autoCorrect={false}
           clearButtonMode="always"
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}
           value={filter.query}
+          onFocus={() => setTimeout(prepareStyleSearch)}
           onChangeText={(query) => setFilter({ ...filter, query })}
         />
       </Column>

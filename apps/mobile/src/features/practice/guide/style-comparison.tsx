@@ -67,23 +67,23 @@ function ComparedFieldRow({
   );
 }
 
-/** Stays above the tracks, and heads the two columns of values under each. */
+/** Stays in view while the tracks scroll. */
 function PairLegend({ first, second }: StylePair) {
   return (
-    <Row gap="lg" style={styles.legend}>
-      <Row fills gap="sm">
+    <Column gap="xs" style={styles.legend}>
+      <Row gap="sm">
         <StepMarker hasRing ringColour="accent" />
-        <Text variant="label" colour="accent" numberOfLines={3} style={styles.fill}>
+        <Text variant="label" colour="accent" style={styles.fill}>
           {first.name}
         </Text>
       </Row>
-      <Row fills>
+      <Row gap="sm">
         <StepMarker hasDot />
-        <Text variant="label" numberOfLines={3} style={styles.fill}>
+        <Text variant="label" style={styles.fill}>
           {second.name}
         </Text>
       </Row>
-    </Row>
+    </Column>
   );
 }
 
