@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { addDays, countDaysBetween, createMoment, formatDay, getWeekStart } from './calendar';
 
 test.each([
@@ -42,4 +42,14 @@ test.each([
 
 test('subtracting days crosses a new year', () => {
   expect(addDays('2027-01-01', -1)).toBe('2026-12-31');
+});
+
+test("the system day follows a change of zone while Date's own offset is stale", () => {
+  vi.stubEnv('TZ', 'Asia/Tokyo');
+  const staleOffset = vi.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(0);
+  onTestFinished(() => {
+    staleOffset.mockRestore();
+    vi.unstubAllEnvs();
+  });
+  expect(createMoment(new Date('2027-01-08T20:00Z'), 'system').day).toBe('2027-01-09');
 });

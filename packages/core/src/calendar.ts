@@ -20,8 +20,21 @@ function parseDay(day: Day): DateTime {
   return DateTime.fromISO(day, DAY_OPTIONS);
 }
 
+/**
+ * Luxon's system zone reads `Date`'s offset, which Hermes caches until the app restarts, so it is
+ * stale after a flight. Intl asks the platform each time.
+ */
+function getSystemDay(date: Date): Day {
+  const options = { day: '2-digit', month: '2-digit', year: 'numeric' } as const;
+  return date.toLocaleDateString('en-GB', options).split('/').reverse().join('-');
+}
+
+/** `zone` is an IANA name, or "system" for the device's current zone. */
 export function createMoment(date: Date, zone: string): Moment {
-  const day = DateTime.fromJSDate(date, { ...DAY_OPTIONS, zone }).toFormat(DAY_FORMAT);
+  const day =
+    zone === 'system'
+      ? getSystemDay(date)
+      : DateTime.fromJSDate(date, { ...DAY_OPTIONS, zone }).toFormat(DAY_FORMAT);
   return { instant: date.toISOString(), day };
 }
 
