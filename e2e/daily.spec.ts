@@ -9,6 +9,8 @@ test('acceptance 8: daily goal', async ({ page }) => {
   await completeDailyGoal(page);
 
   await expect(getGoalRing(page)).toHaveText('4/4');
+  await page.getByRole('tab', { name: 'Archive' }).click();
+  await expect(page.getByRole('heading', { name: 'Archive' })).toBeVisible();
   await expect(getButton(page, /^Evening quiz.*\d \/ 5/)).toBeVisible();
 });
 

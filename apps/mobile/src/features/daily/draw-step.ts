@@ -67,7 +67,7 @@ export async function drawStep(
   const studiedChapterIds = await findStudiedChapterIds(context);
   if (step === 'quiz') {
     const attempts = await attemptSummaries.findAll(database);
-    const items = drawEveningQuiz({ mcqs: course.mcqs, attempts, studiedChapterIds }, Math.random);
+    const items = drawEveningQuiz({ ...course, attempts, studiedChapterIds }, Math.random);
     return { startedAt, items, index: 0, attemptId: randomUUID(), isSubmitted: false };
   }
 

@@ -7,12 +7,13 @@ const listChapterIds = (prefix, count) =>
   Array.from({ length: count }, (_, index) => `${prefix}-${index}`);
 const STUDIED_IDS = [...listChapterIds('weak', 6), ...listChapterIds('strong', 30)];
 const CHAPTER_IDS = [...STUDIED_IDS, ...listChapterIds('unopened', 6)];
+const chapters = CHAPTER_IDS.map((id) => ({ id, title: id }));
 const MCQS = CHAPTER_IDS.flatMap((chapterId) => buildQuestions(10, chapterId));
 
 /** Each evening's questions, for a student who gets 30% right in weak chapters and 85% elsewhere. */
 function simulateEvenings(eveningCount, seed, mcqs = MCQS) {
   const random = createSeededRandom(seed);
-  const source = { mcqs, attempts: [], studiedChapterIds: new Set(STUDIED_IDS) };
+  const source = { chapters, mcqs, attempts: [], studiedChapterIds: new Set(STUDIED_IDS) };
   const drawScore = (chapterId) => Number(random() < (chapterId.startsWith('weak') ? 0.3 : 0.85));
   return Array.from({ length: eveningCount }, () => {
     const questions = drawEveningQuiz(source, random).map(({ question }) => question);
@@ -47,7 +48,7 @@ test('a chapter at full marks is still asked', () => {
     chapterId,
     Number(chapterId === 'strong-0'),
   ]);
-  const source = { mcqs: MCQS, attempts: [{ results }], studiedChapterIds: new Set() };
+  const source = { chapters, mcqs: MCQS, attempts: [{ results }], studiedChapterIds: new Set() };
   const items = Array.from({ length: 500 }, () => drawEveningQuiz(source, random)).flat();
   expect(items.map(({ question }) => question.chapterId)).toContain('strong-0');
 });
@@ -58,7 +59,7 @@ test('a quiz covers five chapters', () => {
 });
 
 test('a chapter repeats no question while it has an unseen one', () => {
-  const questions = simulateEvenings(2, 1, buildQuestions(10)).flat();
+  const questions = simulateEvenings(2, 1, buildQuestions(10, 'weak-0')).flat();
   expect(new Set(questions.map(({ id }) => id)).size).toBe(10);
 });
 
