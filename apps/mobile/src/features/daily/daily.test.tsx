@@ -155,6 +155,15 @@ describe('flash cards', () => {
     expect(await readRecords(services, cardReviews)).toMatchObject([{ result: 'missed' }]);
   });
 
+  test('a double tap on Undo goes back one card', async () => {
+    await renderGoal('/daily?step=cards');
+    await answerCard('Knew');
+    await answerCard('Knew');
+    await pressButton('Undo last answer');
+    await pressButton('Undo last answer');
+    expect(screen.getByText('Card 2 of 5')).toBeOnTheScreen();
+  });
+
   test('an answer that could not be saved is stored by Save again', async () => {
     const services = await renderGoal('/daily?step=cards');
     services.databases.disk.isFull = true;

@@ -3,11 +3,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { FlagButton } from '../../../components/flag-button';
 import { announceMessage } from '../../../ui/announcer';
-import { Button, IconButton } from '../../../ui/button';
+import { Button } from '../../../ui/button';
+import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Screen, ScreenScrollView } from '../../../ui/screen';
 import { StepProgress } from '../../../ui/step-progress';
 import { Text } from '../../../ui/text';
+import { Touchable } from '../../../ui/touchable';
 import { RecapScreen } from '../recap-screen';
 import type { StepFrame } from '../step-frame';
 import { FlashCard } from './flash-card';
@@ -27,10 +29,11 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
   // Only the last answer can be undone, so a double tap on Undo goes back one card.
   const [undoneIndex, setUndoneIndex] = useState<number>();
 
-  function undoAnswer(answeredItem: CardItem) {
+  function undoAnswer() {
+    if (!previousItem) return;
     setUndoneIndex(index - 1);
     setRevealedIndex(index - 1);
-    onChange({ ...answeredItem, result: null });
+    onChange({ ...previousItem, result: null });
   }
 
   function answerCard(currentItem: CardItem, result: CardResult) {
@@ -38,14 +41,16 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
     announceMessage(items[index + 1]?.card.front ?? 'That was the last card');
   }
 
-  const undoButton = previousItem && index !== undoneIndex && (
-    <IconButton
-      label="Undo last answer"
-      icon={Undo2}
-      colour="muted"
-      size={20}
-      onPress={() => undoAnswer(previousItem)}
-    />
+  // Disabled rather than hidden, so that no other button moves under a second tap.
+  const undoButton = (
+    <Touchable
+      aria-label="Undo last answer"
+      disabled={!previousItem || index === undoneIndex}
+      onPress={undoAnswer}
+      style={{ alignItems: 'center' }}
+    >
+      <Icon glyph={Undo2} colour="muted" size={20} />
+    </Touchable>
   );
 
   if (!item) {
@@ -75,8 +80,8 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
       isScrollable={false}
       headerAction={
         <>
-          {undoButton}
           <FlagButton isIconOnly kind="card" itemId={item.card.id} />
+          {undoButton}
         </>
       }
       // The answers keep their space while disabled, so they never appear where the card was tapped.
