@@ -1,0 +1,5 @@
+export * from './draw-paper';
+export * from './formats';
+export * from './paper';
+export * from './paper-summary';
+export * from './score-paper';
