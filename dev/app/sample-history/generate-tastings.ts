@@ -17,7 +17,7 @@ import {
   revealWine,
   type Tasting,
 } from '@coach/core/tasting';
-import { getStyle, referenceKey, type WineReveal, type WineStyle } from '@coach/core/wine';
+import { findGrape, getStyle, referenceKey, type WineReveal, type WineStyle } from '@coach/core/wine';
 import type { Simulation, StudyMoment } from './simulation';
 
 /** The wines that a course pours, as the id of a style and the region on the label. */
@@ -56,11 +56,12 @@ const KEY_SOURCE = { modelVersion: 'sample-history', sourceLabel: 'generated sam
 
 function createWine(style: WineStyle, region: string, year: number): WineReveal {
   const grapes = style.grapes.slice(0, 1);
+  const labelGrape = findGrape(grapes.join())?.synonyms.find((name) => style.name.endsWith(name)) ?? grapes[0];
   return {
     grapes,
     country: style.country ?? '',
     region,
-    name: style.identifiedBy === 'grape' ? grapes[0] : null,
+    name: style.identifiedBy === 'grape' ? labelGrape : null,
     vintage: year - Math.max(2, style.ageing.years?.typicalAge ?? 0),
     type: style.type,
     colour: style.colour,
@@ -78,8 +79,8 @@ function drawScaleCall(
   const scale: readonly string[] = getScale(field, user.level);
   const index = scale.indexOf(expected);
   const biasSteps = BIAS_STEPS[field];
-  if (biasSteps && random() < 0.95 - 0.3 * progress) return scale[index + biasSteps] ?? expected;
-  if (random() < 0.1 + 0.65 * progress) return expected;
+  if (biasSteps && random() < 0.9 - 0.25 * progress) return scale[index + biasSteps] ?? expected;
+  if (random() < 0.5 * progress) return expected;
   if (random() < 0.2 * (1 - 2 * progress)) return undefined;
   if (scale.includes('medium') && random() < MEDIUM_PROBABILITY) return 'medium';
   const stepCount = random() < 0.5 * (1 - progress) ? 2 : 1;
@@ -94,7 +95,7 @@ function drawConclusion(
   progress: number,
 ): GridValues {
   const lookAlike = getStyle(pickItem(style.lookAlikes).styleId);
-  if (!lookAlike || random() < 0.05 + 0.85 * progress) return {};
+  if (!lookAlike || random() < 0.05 + 0.6 * progress) return {};
   return {
     grapeGuess: lookAlike.grapes[0],
     regionGuess: lookAlike.places[0] ?? lookAlike.country ?? expected.regionGuess,
