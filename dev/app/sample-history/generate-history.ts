@@ -4,7 +4,7 @@ import { generateAttempts, generateCardReviews, generateChapterReads } from './g
 import { generateTastings } from './generate-tastings';
 import { createSimulation, type SimulationOptions } from './simulation';
 
-const EIGHT_WEEKS = { seed: 1, dayCount: 56, tastingCount: 40, attemptCount: 90, reviewCount: 450 };
+const EIGHT_WEEKS = { seed: 3, dayCount: 56, tastingCount: 40, attemptCount: 90, reviewCount: 450 };
 
 export type HistoryOptions = Omit<SimulationOptions, 'dayCount' | 'seed'> &
   Partial<typeof EIGHT_WEEKS>;

@@ -17,7 +17,13 @@ import {
   revealWine,
   type Tasting,
 } from '@coach/core/tasting';
-import { findGrape, getStyle, referenceKey, type WineReveal, type WineStyle } from '@coach/core/wine';
+import {
+  findGrape,
+  getStyle,
+  referenceKey,
+  type WineReveal,
+  type WineStyle,
+} from '@coach/core/wine';
 import type { Simulation, StudyMoment } from './simulation';
 
 /** The wines that a course pours, as the id of a style and the region on the label. */
@@ -56,7 +62,8 @@ const KEY_SOURCE = { modelVersion: 'sample-history', sourceLabel: 'generated sam
 
 function createWine(style: WineStyle, region: string, year: number): WineReveal {
   const grapes = style.grapes.slice(0, 1);
-  const labelGrape = findGrape(grapes.join())?.synonyms.find((name) => style.name.endsWith(name)) ?? grapes[0];
+  const labelGrape =
+    findGrape(grapes.join())?.synonyms.find((name) => style.name.endsWith(name)) ?? grapes[0];
   return {
     grapes,
     country: style.country ?? '',

@@ -1,10 +1,10 @@
 import { getNow } from '@coach/mobile/src/services/clock';
-import { attempts } from '@coach/mobile/src/store/attempts';
-import { cardReviews } from '@coach/mobile/src/store/card-reviews';
+import { attempts, attemptSummaries } from '@coach/mobile/src/store/attempts';
+import { cardReviews, cardReviewSummaries } from '@coach/mobile/src/store/card-reviews';
 import { chapterReads } from '@coach/mobile/src/store/chapter-reads';
-import { dailyGoals } from '@coach/mobile/src/store/daily-goals';
+import { dailyGoals, dailyGoalSummaries } from '@coach/mobile/src/store/daily-goals';
 import type { Database } from '@coach/mobile/src/store/database';
-import { tastings } from '@coach/mobile/src/store/tastings';
+import { tastings, tastingSummaries } from '@coach/mobile/src/store/tastings';
 import { generateHistory, type History, type HistoryOptions } from './generate-history';
 
 export async function storeHistory(database: Database, history: History): Promise<void> {
@@ -13,6 +13,15 @@ export async function storeHistory(database: Database, history: History): Promis
   await cardReviews.insertRecords(database, history.cardReviews);
   await dailyGoals.insertRecords(database, history.dailyGoals);
   await chapterReads.insertRecords(database, history.chapterReads);
+  // A history that grew day by day would have these caches.
+  for (const view of [
+    tastingSummaries,
+    attemptSummaries,
+    cardReviewSummaries,
+    dailyGoalSummaries,
+  ]) {
+    await view.flushCache(database);
+  }
 }
 
 /** Stores eight weeks of history that end yesterday, unless the database has a history already. */

@@ -46,6 +46,8 @@ export function WeeklyChart({ title, weeks }: { title: string; weeks: WeeklyAver
   const palette = usePalette();
   const plotWidth = useLayoutMetrics().contentWidth - AXIS_WIDTH;
   const columnWidth = plotWidth / weeks.length;
+  // Without any value, the library draws a line along zero.
+  const lineColour = weeks.some(({ percent }) => percent !== null) ? palette.accent : 'transparent';
   return (
     <View accessible role="img" aria-label={[title, ...weeks.map(describeWeek)].join('. ')}>
       <Column aria-hidden style={styles.plot}>
@@ -68,7 +70,7 @@ export function WeeklyChart({ title, weeks }: { title: string; weeks: WeeklyAver
           allowFontScaling={false}
           xAxisColor={palette.divider}
           xAxisLabelsHeight={0}
-          color={palette.accent}
+          color={lineColour}
           thickness={2}
           dataPointsColor={palette.accent}
           dataPointsRadius={4}

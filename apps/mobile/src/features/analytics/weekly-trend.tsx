@@ -25,7 +25,7 @@ const SHORT_DAY_FORMAT = 'd LLL';
 type Noun = [singular: string, plural: string];
 
 function describeChange({ change }: Trend): string {
-  if (!change) return 'Another week will show a trend';
+  if (!change) return 'No trend yet';
   const firstWeek = formatDay(change.sinceWeekStart, SHORT_DAY_FORMAT);
   if (change.points === 0) return `Unchanged since ${firstWeek}`;
   return `${change.points > 0 ? 'Up' : 'Down'} ${formatCount(Math.abs(change.points), 'point')} since ${firstWeek}`;

@@ -21,6 +21,8 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 
+jest.mock('../../components/use-today', () => ({ useToday: () => '2027-01-08' }));
+
 const RECORDS = [
   [tastings, [buildGradedTasting()]],
   [attempts, [buildQuizAttempt({}, LATER)]],
@@ -94,6 +96,15 @@ describe('analytics', () => {
     expect(
       await screen.findByRole('img', { name: /Week of 28 Dec: none. Week of 4 Jan: 100%/ }),
     ).toBeOnTheScreen();
+  });
+
+  test('the chart pages back over empty weeks to older work', async () => {
+    const oldTasting = buildGradedTasting({ id: 'old', day: '2026-09-16' });
+    await renderApp('/analytics', { records: [[tastings, [oldTasting, buildGradedTasting()]]] });
+    await pressButton('Earlier weeks');
+    expect(screen.getByText('No tastings in these weeks')).toBeOnTheScreen();
+    await pressButton('Earlier weeks');
+    expect(screen.getByText(/1 tasting in the week of 14 Sep/)).toBeOnTheScreen();
   });
 
   test('a topic that was never tested says so, and opens its quiz', async () => {

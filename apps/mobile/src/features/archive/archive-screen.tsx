@@ -37,6 +37,7 @@ export function ArchiveScreen() {
     if (listing?.nextQuery && !isStale) setQuery(listing.nextQuery);
   }
 
+  const isLoadingIndex = query.searchText !== '' && listing?.query.searchText === '';
   const canEdit = isEditing || Boolean(listing?.items.length);
   return (
     <Screen
@@ -67,6 +68,13 @@ export function ArchiveScreen() {
           value={query.searchText}
           onChangeText={(searchText) => setQuery({ ...query, searchText, cursors: [] })}
         />
+        {isLoadingIndex && (
+          <ActivityIndicator
+            aria-label="Searching"
+            color={palette.muted}
+            style={styles.searchSpinner}
+          />
+        )}
       </Column>
       <ViewSwitcher label="Show" options={FILTERS} value={filter} onSelect={selectFilter} />
       {listing ? (
@@ -81,5 +89,7 @@ export function ArchiveScreen() {
 const styles = StyleSheet.create({
   headerAction: { paddingRight: SPACE.sm },
   search: { paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
+  // Clear of the button that iOS draws at the end of the field.
+  searchSpinner: { position: 'absolute', top: 0, bottom: 0, right: GUTTER + SPACE.xxl },
   spinner: { flex: 1 },
 });
