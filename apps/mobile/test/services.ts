@@ -60,6 +60,33 @@ export function createTestReminderService({
   return service;
 }
 
+/** The picker returns `fileToPick`, as `{ name?, text, sizeBytes? }`; null cancels it. */
+export function createTestFileService() {
+  async function pickFile(maxBytes, encodeText) {
+    if (!service.fileToPick) return { status: 'cancelled' };
+    const { name = 'file.txt', text, sizeBytes = Buffer.byteLength(text) } = service.fileToPick;
+    if (sizeBytes > maxBytes) return { status: 'tooLarge', sizeBytes };
+    return { status: 'picked', name, content: encodeText(text) };
+  }
+  const service = {
+    fileToPick: null,
+    savedFiles: [],
+    sharedTexts: [],
+    pickText: (maxBytes) => pickFile(maxBytes, String),
+    pickBytes: (maxBytes) => pickFile(maxBytes, (text) => Uint8Array.from(Buffer.from(text))),
+    async saveFile(file) {
+      service.savedFiles.push(file);
+      return 'saved';
+    },
+    async shareText(text) {
+      service.sharedTexts.push(text);
+      return 'shared';
+    },
+    deleteTemporaryFiles: () => undefined,
+  };
+  return service;
+}
+
 /** Every service that needs no React Native module, so that Vitest can use them too. */
 export function createTestServices({ user = {}, isSignedIn = true, ...overrides } = {}) {
   const preferences = createMemoryStore();
@@ -69,6 +96,7 @@ export function createTestServices({ user = {}, isSignedIn = true, ...overrides 
     connectivity: { isOnline$: new BehaviorSubject(true), foreground$: new Subject() },
     databases: createTestDatabaseService(),
     content: { downloadPack: async () => null },
+    files: createTestFileService(),
     flags: { sendFlag: async () => undefined },
     grading: localGradingService,
     packCache: {

@@ -1,6 +1,7 @@
 import { Subscription } from 'rxjs';
 import type { Services } from '../services/context';
 import type { Database } from '../store/database';
+import { startDeletionPurge } from './deletions';
 import { startFlagSender } from './flags';
 import { startQueue } from './grading/queue';
 import { tastingQueue } from './grading/tasting-queue';
@@ -18,6 +19,7 @@ export function startJobs(
       jobs.add(startQueue(tastingQueue, services, database, notifyStudent));
       jobs.add(startQueue(writtenQueue, services, database, notifyStudent));
       jobs.add(startFlagSender(services, database));
+      jobs.add(startDeletionPurge(database));
     }),
   );
   return jobs;

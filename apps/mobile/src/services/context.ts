@@ -3,6 +3,7 @@ import type { AuthService } from './auth';
 import type { CameraService } from './camera';
 import type { ConnectivityService } from './connectivity';
 import type { ContentService, PackCache } from './content';
+import type { FileService } from './files';
 import type { FlagService } from './flags';
 import type { GradingService } from './grading';
 import type { ReminderService } from './reminders';
@@ -15,6 +16,7 @@ export interface DeviceServices {
   camera: CameraService;
   connectivity: ConnectivityService;
   databases: DatabaseService;
+  files: FileService;
   packCache: PackCache;
   preferences: KeyValueStore;
   reminders: ReminderService;

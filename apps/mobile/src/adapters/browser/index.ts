@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../services/context';
 import { connectivityService } from '../connectivity';
 import { createBrowserDatabaseService } from './databases';
+import { browserFileService } from './files';
 import { browserPackCache } from './pack-cache';
 import { PhotoCapture } from './photo-capture';
 import { browserPreferences } from './preferences';
@@ -14,6 +15,7 @@ export function createDeviceServices(): DeviceServices {
     camera: { PhotoCapture },
     connectivity: connectivityService,
     databases: createBrowserDatabaseService(),
+    files: browserFileService,
     packCache: browserPackCache,
     preferences: browserPreferences,
     reminders: browserReminderService,

@@ -3,6 +3,7 @@ import type { DeviceServices } from '../../services/context';
 import { connectivityService } from '../connectivity';
 import { createSingleTabService } from '../single-tab';
 import { createPhoneDatabaseService } from './databases';
+import { createPhoneFileService } from './files';
 import { PhotoCapture } from './photo-capture';
 import { createPhoneReminderService } from './reminders';
 import { phoneSpeechService } from './speech';
@@ -15,6 +16,7 @@ export function createDeviceServices(): DeviceServices {
     camera: { PhotoCapture },
     connectivity: connectivityService,
     databases: createPhoneDatabaseService(),
+    files: createPhoneFileService(),
     packCache: {
       readPack: () => Storage.getItemAsync(PACK_KEY),
       writePack: (json) => Storage.setItemAsync(PACK_KEY, json),
