@@ -72,7 +72,7 @@ export function GradeReport({ tasting, wine, grade }: GradeReportProps) {
           detail={`${grade.totalEarned} of ${grade.totalPossible} points`}
         />
         <KeySource tasting={tasting} wine={wine} grade={grade} />
-        <ExamMarkReport tasting={tasting} />{' '}
+        <ExamMarkReport tasting={tasting} />
       </Column>
       <EditedNotice tasting={tasting} />
       <FocusPoints grade={grade} />
