@@ -48,11 +48,12 @@ function applyCall(grid: GridValues, call: Call, level: Level, wineColour?: Wine
     ? projectOntoScale(field, fullScaleValue, level, wineColour)
     : call.value;
   if (value === undefined) return false;
-  if (call.isTentative && field in grid) return grid[field] === value;
+  const isChange = field in grid && grid[field] !== value;
+  if (isChange && call.isTentative) return false;
 
   Object.assign(grid, { [field]: value });
   if (abv !== undefined) grid.abvGuess = abv;
-  else if (field === 'alcohol') delete grid.abvGuess;
+  else if (field === 'alcohol' && isChange) delete grid.abvGuess;
   return true;
 }
 
@@ -70,7 +71,7 @@ function mergeSpans(spans: NoteSpan[], text: string): NoteSpan[] {
   return merged;
 }
 
-/** Applies `calls` in the order spoken, so that the last call of a field wins. */
+/** Applies `calls` in the order spoken, so that the last firm call of a field wins. */
 export function assembleReading(calls: Call[], level: Level, text: string): NoteReading {
   const grid: GridValues = {};
   const spans: NoteSpan[] = [];

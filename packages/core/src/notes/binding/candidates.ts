@@ -13,6 +13,7 @@ import { canDescribe, isUnusualPairing } from './compatibility';
 import { findForwardCandidate } from './forward';
 import { SCORES, type Candidate } from './scores';
 
+/** A word from another scale ("light acidity") binds only directly, and at this share of the score. */
 const UNUSUAL_PAIRING_WEIGHT = 0.4;
 
 /** Whether `degree` describes something that is not on the grid: "medium legs", "light cedar". */
@@ -41,10 +42,11 @@ export function listCandidates(degree: Term): Candidate[] {
     { direction: 'none', target: undefined, score: scoreUnbound(degree) },
   ];
   for (const candidate of [findForwardCandidate(degree), findBackwardCandidate(degree)]) {
-    if (candidate?.target && candidate.score > 0 && canDescribe(degree, candidate.target)) {
-      const weight = isUnusualPairing(degree, candidate.target) ? UNUSUAL_PAIRING_WEIGHT : 1;
-      candidates.push({ ...candidate, score: candidate.score * weight });
-    }
+    if (!candidate?.target || candidate.score <= 0 || !canDescribe(degree, candidate.target))
+      continue;
+    if (!isUnusualPairing(degree, candidate.target)) candidates.push(candidate);
+    else if (candidate.score >= SCORES.trailing)
+      candidates.push({ ...candidate, score: candidate.score * UNUSUAL_PAIRING_WEIGHT });
   }
   return candidates;
 }

@@ -1,10 +1,13 @@
 import {
   findNext,
+  findTopic,
+  getJoinedNext,
   introducesValue,
   isKind,
   isLabel,
   isSubject,
   startsSentence,
+  startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 import { isJoined } from '../text/tokenize';
@@ -43,8 +46,24 @@ function scoreForward(degree: Term, target: Term): number {
   return introducesValue(target) || isDescribed ? SCORES.indirect : SCORES.attributive;
 }
 
+/** "the vanilla is pronounced on the palate", "the palate is light, crisp acidity" */
+function isPredicateOfOther(degree: Term): boolean {
+  const topic = findTopic(degree);
+  if (topic?.next?.kind !== 'copula' || !introducesValue(topic)) return false;
+  if (topic.kind === 'aroma') return startsWithWord(degree.next, 'preposition');
+  return isSubject(topic, 'palate') && degree.next?.separator === 'comma';
+}
+
+/** Whether `degree` and the word after it are a whole item of a list: "medium oak, soft tannins". */
+function endsAtNextWord(degree: Term): boolean {
+  const noun = getJoinedNext(degree);
+  if (!isKind(noun, ['aroma', 'unknown']) || degree.value === 'long') return false;
+  return !isJoined(noun?.next) || noun?.next?.kind === 'and';
+}
+
 /** Reads `degree` as describing the next subject: "high, chalky tannins". */
 export function findForwardCandidate(degree: Term): Candidate | undefined {
+  if (isPredicateOfOther(degree) || endsAtNextWord(degree)) return undefined;
   let cost = 0;
   let term = degree.next;
   for (let count = 0; term && count <= MAX_FORWARD_GAP; count += 1, term = term.next) {

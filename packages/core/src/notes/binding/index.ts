@@ -3,6 +3,7 @@ import { findBestPath, type Binding } from './best-path';
 import { listEchoedTargets, listSharedTargets } from './coordination';
 import { applyRevisions } from './revisions';
 
+export type { Binding } from './best-path';
 export { describesOtherNoun } from './candidates';
 
 /** Binds each degree and alcohol figure in `terms` to what it describes, in the order spoken. */

@@ -8,7 +8,10 @@ import { canDescribe } from './compatibility';
 /** How far back, in characters, a correction that names no field can reach. */
 const MAX_CORRECTION_DISTANCE = 80;
 const GAP_KINDS: TermKind[] = [...LEAD_IN_KINDS, 'contrast', 'adjective', 'denial', 'correction'];
-const END_DEGREES: Degree[] = ['low', 'light', 'pale', 'short', 'high', 'full', 'deep', 'long'];
+// prettier-ignore
+const END_DEGREES: Degree[] = [
+  'low', 'light', 'pale', 'short', 'medium-', 'medium+', 'high', 'full', 'deep', 'long',
+];
 
 /** Whether the unbound `degree` replaces that of `previous`: "sorry, medium", "not high, it's low". */
 function isRevision(degree: Term, previous: Binding): boolean {
@@ -16,6 +19,8 @@ function isRevision(degree: Term, previous: Binding): boolean {
   if (describesOtherNoun(degree)) return false;
   if (degree.start - previous.degree.end > MAX_CORRECTION_DISTANCE) return false;
   if (followsCorrection(degree)) return true;
+  // "medium, no, it's opening up, medium plus"
+  if (previous.degree.next?.kind === 'correction') return true;
   const before = findPrevious(degree, GAP_KINDS);
   const isAdjacent = before === previous.degree || before === previous.target;
   const isUnsettled =

@@ -7,6 +7,7 @@ import {
   isName,
   isSubject,
   listPreceding,
+  startsWithWord,
 } from '../terms/navigation';
 import { setMeaning, type Term, type TermKind } from '../terms/term';
 
@@ -50,7 +51,9 @@ function classifyWould(term: Term): 'habit' | 'comparison' | 'modal' | 'expectat
 
 /** In "medium - acidity" the dash is a minus; in "Body: medium - Finish: long" it separates. */
 function hasSpacedMinus({ next }: Term): boolean {
-  if (next?.separator !== 'dash' || next.kind !== 'subject' || introducesValue(next)) return false;
+  if (next?.separator !== 'dash') return false;
+  if (isKind(next, ['and', 'in', 'contrast'])) return true;
+  if (next.kind !== 'subject' || introducesValue(next)) return false;
   return next.next?.separator !== 'dash' && getJoinedNext(next)?.kind !== 'degree';
 }
 
@@ -61,12 +64,19 @@ function resolveDegree(term: Term<'degree'>): void {
     setMeaning(term, { kind: 'degree', value: 'medium-' });
   } else if (term.value.startsWith('medium') && next?.text === 'intense') {
     setMeaning(next, { kind: 'subject', value: 'intensity' });
+  } else if (startsWithWord(term, 'degreeAdverb') && next?.kind !== 'subject') {
+    setMeaning(term, { kind: 'hedge', value: undefined });
   }
 }
 
 /** In "medium fruit intensity", the degree belongs to the intensity and not to the fruit. */
 function isFruitModifier(term: Term): boolean {
   return term.text === 'fruit' && isSubject(getJoinedNext(term), 'intensity', 'aromas', 'flavours');
+}
+
+/** "the palate is of dry" */
+function isMisheardOffDry({ text, previous }: Term): boolean {
+  return text === 'dry' && previous?.kind === 'of' && previous.previous?.kind === 'copula';
 }
 
 /** Settles the words whose meaning depends on their neighbours. */
@@ -78,6 +88,7 @@ export function resolveAmbiguousWords(terms: Term[]): void {
     else if (term.kind === 'degree') resolveDegree(term);
     // "make it medium" corrects; "which makes it good" concludes.
     else if (term.text === 'makes it') setMeaning(term, { kind: 'verdict', value: undefined });
+    else if (isMisheardOffDry(term)) setMeaning(term, { kind: 'sweetness', value: 'off-dry' });
     else if (isFruitModifier(term)) setMeaning(term, { kind: 'adjective', value: undefined });
   }
 }

@@ -15,7 +15,6 @@ import { excludeList, VALUE_KINDS } from './scope';
 
 const MAX_ASIDE_LENGTH = 14;
 const MAX_VALUE_DISTANCE = 7;
-const MAX_NAME_DISTANCE = 3;
 const CLAUSE_SUBJECT_KINDS: TermKind[] = ['grape', 'place', 'pronoun', 'deixis'];
 const RETURN_KINDS: TermKind[] = ['contrast', 'deixis', 'verdict', 'correction', 'readiness'];
 
@@ -56,6 +55,7 @@ function excludeHabit(cue: Term): void {
   if (!name || !isName(name)) {
     // "usually Riesling has…"
     if (listFollowing(cue, 2).some(isName)) excludeAside(cue);
+    else excludeFirstList(cue);
     return;
   }
   excludeAside(cue);
@@ -70,7 +70,7 @@ function excludeHabit(cue: Term): void {
 
 /** "as expected" and "than I expected" look back, so what follows them is a call. */
 function looksBack(cue: Term): boolean {
-  return listPreceding(cue, 3).some((term) => term.kind === 'as' || term.text === 'than');
+  return listPreceding(cue, 3).some((term) => ['as', 'than', 'what'].includes(term.text));
 }
 
 function excludeExpectation(cue: Term): void {
@@ -88,9 +88,19 @@ function excludeExpectation(cue: Term): void {
 
 /** The other wine of "not as ripe as a Barossa Shiraz". */
 function findComparedName(secondAs: Term): Term | undefined {
-  if (secondAs.previous?.previous?.kind !== 'as') return undefined;
+  const attribute = secondAs.previous;
+  if (attribute?.previous?.kind !== 'as' && attribute?.previous?.kind !== 'approximation')
+    return undefined;
   const name = findNext(secondAs, ['article', 'adjective', 'aroma', 'in']);
   return isName(name) ? name : undefined;
+}
+
+/** Excludes the other wine of "reminds me of a Syrah from the Rhône". */
+function excludeComparedNames(cue: Term): void {
+  for (const term of listFollowing(cue, MAX_VALUE_DISTANCE)) {
+    if (!isJoined(term) || isKind(term, RETURN_KINDS) || term.kind === 'copula') return;
+    if (isName(term)) term.isExcluded = true;
+  }
 }
 
 /** Excludes what the student expected, and what they say of other wines. */
@@ -101,7 +111,7 @@ export function excludeComparisons(terms: Term[]): void {
     else if (term.kind === 'as') excludeList(findComparedName(term), ['or']);
     else if (term.kind === 'comparison') {
       if (isKind(term.next, ['copula', 'have', 'relative', 'would'])) excludeAside(term);
-      else excludeList(listFollowing(term, MAX_NAME_DISTANCE).find(isName), ['or']);
+      else excludeComparedNames(term);
     }
   }
 }

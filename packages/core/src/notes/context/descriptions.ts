@@ -56,8 +56,7 @@ function isSweetCall(sweet: Term, topic: Term | undefined): boolean {
 
 function isSweetnessCall(term: Term<'sweetness'>): boolean {
   const topic = findTopic(term);
-  const isCompound = term.text.includes(' ');
-  if (isCompound || isSubject(topic, 'sweetness')) return true;
+  if (isSubject(topic, 'sweetness') || term.value === 'off-dry') return true;
   const noun = findPredicatedNoun(term);
   if (noun && !isSubject(noun, 'palate', 'flavours')) return false;
   // "the fruit tastes sweet"
@@ -66,6 +65,7 @@ function isSweetnessCall(term: Term<'sweetness'>): boolean {
 
   const next = getJoinedNext(term);
   if (next && isSubject(next, 'tannin', 'finish')) return hasOwnValue(next);
+  if (term.text.includes(' ')) return true;
   return term.value === 'dry' ? isDryCall(term, topic) : isSweetCall(term, topic);
 }
 
@@ -84,7 +84,11 @@ function isDevelopmentCall(term: Term): boolean {
   const noun = findPredicatedNoun(term) ?? getJoinedNext(term);
   if (noun?.kind === 'hue' || isLabel(noun, 'rim') || isSubject(noun, 'colour', 'appearance'))
     return false;
-  return !noun || !isSubject(noun, 'tannin') || (noun === term.next && hasOwnValue(noun));
+  // "cherry, developing into leather"
+  if (noun?.text === 'into') return false;
+  return (
+    !noun || !isSubject(noun, 'tannin', 'acidity') || (noun === term.next && hasOwnValue(noun))
+  );
 }
 
 function isDescription(term: Term): boolean {

@@ -57,10 +57,10 @@ function praisesNextWord(grade: Term, topic: Term | undefined): boolean {
   );
 }
 
-/** "outstanding with roast lamb" */
+/** "outstanding with roast lamb", "good on its own" */
 function praisesPairing(grade: Term): boolean {
   return (
-    getJoinedNext(grade)?.kind === 'with' &&
+    isKind(getJoinedNext(grade), ['with', 'as', 'in']) &&
     listFollowing(grade, MAX_FOOD_DISTANCE).some((term) => startsWithWord(term, 'food'))
   );
 }
@@ -69,17 +69,21 @@ function praisesPairing(grade: Term): boolean {
 export function isQualityCall(grade: Term<'quality'>): boolean {
   const next = getJoinedNext(grade);
   if (next && isLabel(next, 'quality')) return !qualifiesNoun(next);
-  if (isLabel(next, 'wine')) return true;
+  if (isLabel(next, 'wine')) return grade.text !== 'excellent';
   if (next?.kind === 'readiness') return !startsWithWord(next, 'ageingNoun');
 
   const topic = findPrevious(grade, TOPIC_GAP_KINDS);
   if (isLabel(topic, 'quality') && topic?.previous?.kind !== 'quality') return true;
-  if (praisesPairing(grade)) return false;
+  if (praisesPairing(grade) || grade.previous?.kind === 'from') return false;
   // "it's good to have a change"
   if (next?.kind === 'to' && grade.value === 'good') return false;
-  // "Excellent" is no word of the grid, so it needs one of the labels above.
+  // "Excellent" is no word of the grid, so it needs the word "quality".
   if (findPredicatedNoun(grade) || grade.text === 'excellent') return false;
-  if (isSubject(getJoinedPrevious(grade), 'nose', 'palate')) return false;
-  if (isLabel(topic, 'wine') && grade.previous?.kind === 'copula') return true;
+  // "smells good", "acidity good, finish long"
+  const subject = getJoinedPrevious(grade);
+  if (isSubject(subject, 'nose', 'palate')) return false;
+  if (subject?.kind === 'subject' && !getJoinedPrevious(subject)) return false;
+  if (grade.previous?.kind === 'copula' && (isLabel(topic, 'wine') || next?.kind === 'number'))
+    return true;
   return !praisesNextWord(grade, topic);
 }

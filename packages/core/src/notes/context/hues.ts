@@ -13,6 +13,7 @@ import {
   startsSentence,
 } from '../terms/navigation';
 import { setMeaning, type Term, type TermKind } from '../terms/term';
+import { isJoined } from '../text/tokenize';
 import { DEGREE_VALUES } from '../vocabulary/degrees';
 import { SUBJECTS } from '../vocabulary/subjects';
 
@@ -81,6 +82,13 @@ function findDepth(hue: Term): Term | undefined {
     : undefined;
 }
 
+/** Whether a bare `hue` is a thing and not a colour: "we had salmon". */
+function isObject(hue: Term): boolean {
+  if (!isJoined(hue) || hue.next?.text === 'hue') return false;
+  if (hue.value === 'salmon' && hue.previous?.kind === 'unknown') return true;
+  return isKind(findPrevious(hue, ['adjective', 'article']), ['have', 'with', 'for']);
+}
+
 function isWineColour(hue: Term<'hue'>, state: AppearanceState): boolean {
   const next = getJoinedNext(hue);
   if (isNamedAsColour(hue)) return true;
@@ -93,7 +101,8 @@ function isWineColour(hue: Term<'hue'>, state: AppearanceState): boolean {
   if (depth?.value === 'pale') return true;
   if (findAroma(hue.text)) return isFruitUsedAsColour(hue, depth, state);
   if (depth) return state.isOpen || !modifiesNoun;
-  return !state.hasColour && (!modifiesNoun || (state.isOpen && state.isAnnounced));
+  if (state.hasColour) return false;
+  return (state.isOpen && state.isAnnounced) || (!modifiesNoun && !isObject(hue));
 }
 
 /** "Lemon" and "orange" are aromas unless the appearance is being described. */
@@ -109,6 +118,8 @@ function isFruitUsedAsColour(hue: Term, depth: Term | undefined, state: Appearan
     return !state.hasColour && !startsAromaList && next?.kind !== 'noun' && !isDepthTaken;
   }
   if (!state.isOpen || state.hasColour || isSubject(next, 'aromas', 'flavours')) return false;
+  // "Clear and bright. Lemon, lime and pear."
+  if (startsAromaList && (startsSentence(hue) || hue.previous?.kind === 'with')) return false;
   return (
     state.isAnnounced || (!startsAromaList && (depth !== undefined || following?.value === 'pale'))
   );

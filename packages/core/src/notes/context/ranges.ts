@@ -1,5 +1,5 @@
 import { areSynonyms } from '../names';
-import { isKind, isName, listFollowing, listPreceding } from '../terms/navigation';
+import { findTopic, isKind, isName, listFollowing, listPreceding } from '../terms/navigation';
 import { linkTerms, setMeaning, type Term, type TermKind } from '../terms/term';
 import { isJoined } from '../text/tokenize';
 
@@ -12,14 +12,28 @@ const CONNECTOR_KINDS: TermKind[] = [
   'to',
   'or',
   'and',
+  'of',
   'possibility',
   'hedge',
   'article',
   'approximation',
 ];
 
+/** "medium high acidity", where no earlier subject is waiting for the "medium". */
+function isUnhyphenatedRange(first: Term, second: Term): boolean {
+  if (first.value !== 'medium' || second.separator !== 'none') return false;
+  const topic = findTopic(first);
+  if (topic?.kind === 'subject') return endsRange(topic.previous);
+  return !topic || topic.kind === 'sweetness';
+}
+
+function endsRange(degree: Term | undefined): boolean {
+  return degree?.kind === 'degree' && degree.previous?.value === 'range';
+}
+
 function isConnected(first: Term, gap: Term[], second: Term): boolean {
   if (gap.length === 0) {
+    if (isUnhyphenatedRange(first, second)) return true;
     if (first.kind === 'hue' || first.text === 'moderately') return isJoined(second);
     if (first.kind === 'number' && second.kind === 'percentage' && second.separator === 'none')
       return true;
@@ -31,6 +45,7 @@ function isConnected(first: Term, gap: Term[], second: Term): boolean {
     ({ kind }) =>
       kind === 'or' ||
       kind === 'to' ||
+      (kind === 'of' && first.text.startsWith('on the')) ||
       (kind === 'possibility' && !isName(first) && first.kind !== 'year') ||
       (kind === 'and' && first.previous?.kind === 'between'),
   );

@@ -1,27 +1,12 @@
 import type { GridSection } from '../../grid';
-import {
-  findNext,
-  isKind,
-  isSubject,
-  listFollowing,
-  listPreceding,
-  startsSentence,
-  startsWithWord,
-} from '../terms/navigation';
-import type { Label, Term, TermKind } from '../terms/term';
+import { isKind, isSubject, listPreceding, startsSentence } from '../terms/navigation';
+import type { Label, Term } from '../terms/term';
 import { SUBJECTS } from '../vocabulary/subjects';
 import { precedesColour } from './predicates';
+import { isInProse } from './prose';
 
 const CONCLUSION_LABELS: Label[] = ['conclusions', 'readiness', 'region', 'vintage'];
-/** Words that an argument needs and a plain call ("acidity is high") does not. */
-// prettier-ignore
-const PROSE_KINDS: TermKind[] = [
-  'reason', 'unknown', 'noun', 'adjective', 'contrast', 'for', 'with', 'as', 'possibility',
-];
-
-/** Distances in terms, which stand in for sentences where there is no punctuation. */
-const MAX_PROSE_DISTANCE = 8;
-const MAX_CORRECTION_DISTANCE = 12;
+/** In terms, which stand in for a sentence where there is no punctuation. */
 const MAX_HEADING_DISTANCE = 30;
 
 function startsConclusions(term: Term): boolean {
@@ -70,20 +55,6 @@ function getNextSection(term: Term, current: GridSection | undefined): GridSecti
   }
 }
 
-function isProse(term: Term): boolean {
-  if (isKind(term, PROSE_KINDS) || isSubject(term, 'offGrid', 'depth')) return true;
-  return startsWithWord(term, 'determiner') && findNext(term, ['hedge'])?.kind === 'degree';
-}
-
-function isInArgument(term: Term): boolean {
-  const preceding = listPreceding(term, MAX_CORRECTION_DISTANCE);
-  if (preceding.some(({ kind }) => kind === 'correction')) return false;
-  return (
-    preceding.slice(0, MAX_PROSE_DISTANCE).some(isProse) ||
-    listFollowing(term, MAX_PROSE_DISTANCE).some(isProse)
-  );
-}
-
 /**
  * Sets each term's section, from headings and from what is being described. An argument for a
  * conclusion mentions the nose and the palate without going back to them.
@@ -93,7 +64,7 @@ export function assignSections(terms: Term[]): void {
   let hasFinish = false;
   let hasConcluded = false;
   for (const term of terms) {
-    term.isReasoning = hasConcluded && isInArgument(term);
+    term.isReasoning = hasConcluded && isInProse(term);
     section = term.isReasoning ? 'conclusions' : getNextSection(term, section);
     term.section = section;
     hasFinish ||= isSubject(term, 'finish');

@@ -3,7 +3,6 @@ import { containsPlace } from '../names';
 import {
   findPrevious,
   findTopic,
-  getJoinedNext,
   isKind,
   isLabel,
   listPreceding,
@@ -12,19 +11,9 @@ import {
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 import { createCall, type Call } from './call';
+import { isAnnouncedName, isUnrelatedName } from './identity-context';
 
 const MAX_PHRASE_LENGTH = 5;
-const IDENTITY_KINDS: TermKind[] = [
-  'grape',
-  'place',
-  'year',
-  'from',
-  'in',
-  'article',
-  'hedge',
-  'adjective',
-];
-const ANNOUNCING_KINDS: TermKind[] = ['verdict', 'copula', 'label', 'correction', 'as', 'to'];
 const BLEND_KINDS: TermKind[] = [
   'and',
   'or',
@@ -36,20 +25,6 @@ const BLEND_KINDS: TermKind[] = [
   'label',
   'unknown',
 ];
-
-/** Whether `term` is offered as one possibility: "could be a Merlot from Chile". */
-function isPossibility(term: Term): boolean {
-  return findPrevious(term, IDENTITY_KINDS)?.kind === 'possibility';
-}
-
-/** Whether `grape` is being weighed up, as in "Albariño has the acid". */
-function isDiscussed(grape: Term): boolean {
-  const leadIn = listPreceding(grape, MAX_PHRASE_LENGTH).find(
-    (term) => !isKind(term, IDENTITY_KINDS),
-  );
-  const isAnnounced = isKind(leadIn, ANNOUNCING_KINDS);
-  return !isAnnounced && isKind(getJoinedNext(grape), ['have', 'unknown']);
-}
 
 /** Whether `grape` follows another in a blend. Only the first grape of a call counts. */
 function continuesBlend(grape: Term): boolean {
@@ -64,13 +39,16 @@ function continuesBlend(grape: Term): boolean {
 function isOtherDate(year: Term): boolean {
   const preposition = findPrevious(year, ['hedge']);
   if (isKind(preposition, ['until', 'to'])) return preposition?.previous?.kind !== 'year';
+  // "28 12 2018"
+  if (preposition?.kind === 'number' && preposition.previous?.kind === 'number') return true;
   if (year.separator === 'hyphen' && preposition?.kind === 'readiness') return true;
-  const cue = isKind(preposition, ['in', 'from']) ? preposition?.previous : preposition;
+  const cue = isKind(preposition, ['in', 'from', 'number']) ? preposition?.previous : preposition;
   return startsWithWord(cue, 'dateCue') && cue?.kind !== 'readiness' && cue?.kind !== 'possibility';
 }
 
 function readYear(term: Term): number | undefined {
-  if (term.kind === 'year') return isOtherDate(term) ? undefined : term.value;
+  if (term.kind === 'year')
+    return isOtherDate(term) || isUnrelatedName(term) ? undefined : term.value;
   // "vintage '16", but not "vintage: 10 years old".
   if (term.kind !== 'number' || !/^\d\d$/.test(term.text) || term.next?.kind === 'noun')
     return undefined;
@@ -82,10 +60,10 @@ function readRegion(terms: Term[]): Call[] {
   const calls: Call[] = [];
   let region: string | undefined;
   for (const term of terms) {
-    if (term.kind !== 'place' || term.isExcluded) continue;
+    if (term.kind !== 'place' || term.isExcluded || isUnrelatedName(term)) continue;
     const isNarrower = region === undefined || containsPlace(region, term.value);
     const isWider = region !== undefined && containsPlace(term.value, region);
-    if (!isNarrower && !isWider && isPossibility(term)) continue;
+    if (!isNarrower && !isWider && !isAnnouncedName(term)) continue;
     if (region === undefined || !isWider) region = term.value;
     calls.push(createCall('regionGuess', region, term));
   }
@@ -97,13 +75,13 @@ export function readIdentity(terms: Term[], currentYear = Infinity): Call[] {
   const calls = readRegion(terms);
   for (const term of terms) {
     if (term.isExcluded) continue;
-    if (term.kind === 'grape' && !continuesBlend(term)) {
-      const isTentative = isPossibility(term) || isDiscussed(term);
+    if (term.kind === 'grape' && !continuesBlend(term) && !isUnrelatedName(term)) {
+      const isTentative = !isAnnouncedName(term);
       calls.push(createCall('grapeGuess', term.value, term, { isTentative }));
     }
     const year = readYear(term);
     if (year !== undefined && year >= MIN_VINTAGE && year <= currentYear) {
-      calls.push(createCall('vintageGuess', year, term, { isTentative: isPossibility(term) }));
+      calls.push(createCall('vintageGuess', year, term, { isTentative: !isAnnouncedName(term) }));
     }
   }
   return calls;

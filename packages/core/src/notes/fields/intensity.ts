@@ -11,6 +11,7 @@ import {
   isSubject,
   LEAD_IN_KINDS,
   listFollowing,
+  startsSentence,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { isJoined } from '../text/tokenize';
@@ -31,7 +32,7 @@ function findNamedField({ degree, last }: IntensityPhrase, complement: Term | un
 }
 
 /** The intensity of the section that the student is in, or is evidently starting. */
-function findSectionField({ degree, last }: IntensityPhrase) {
+function findSectionField({ degree, first, last }: IntensityPhrase) {
   if (degree.section === 'nose') return 'noseIntensity';
   if (degree.section === 'palate' || degree.section === 'conclusions') return 'flavourIntensity';
   if (degree.value === 'deep') return 'colourIntensity';
@@ -40,6 +41,8 @@ function findSectionField({ degree, last }: IntensityPhrase) {
     isKind(term, ['aroma', 'development', 'hue', 'subject']),
   );
   if (isKind(next, ['aroma', 'development']) || isSubject(next, 'aromas')) return 'noseIntensity';
+  // "Ruby. Medium intensity. Cherry, plum."
+  if (startsSentence(first) && last.next?.kind === 'aroma') return 'noseIntensity';
   if (degree.section === 'appearance')
     return degree.value === 'pronounced' ? 'noseIntensity' : 'colourIntensity';
   return next?.kind === 'hue' || isSubject(next, 'colour') ? 'colourIntensity' : undefined;

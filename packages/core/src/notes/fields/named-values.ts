@@ -1,18 +1,18 @@
+import type { FieldKey } from '../../grid';
+import { isInProse } from '../context/prose';
 import {
-  findNext,
-  findPrevious,
   findTopic,
   followsCorrection,
   getJoinedNext,
   getJoinedPrevious,
   isKind,
   isLabel,
-  isSubject,
-  startsWithWord,
+  startsSentence,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { isJoined } from '../text/tokenize';
 import { LABELLED_WORDS } from '../vocabulary/values';
+import { isAnchored, isFigurative } from './anchors';
 import { createCall, type Call } from './call';
 
 type NamedField = 'clarity' | 'development' | 'sweetness' | 'quality';
@@ -27,45 +27,17 @@ function findLabel(term: Term, field: NamedField): Term | undefined {
   );
 }
 
-/** Whether a grade without the word "quality" is put forward as the verdict. */
-function isAnnouncedGrade(term: Term): boolean {
-  const topic = findTopic(term);
-  if (isLabel(topic, 'wine') || isLabel(topic, 'conclusions')) return true;
-  if (
-    findPrevious(term, ['copula', 'hedge', 'article', 'pronoun', 'deixis', 'as'])?.kind ===
-    'verdict'
-  )
-    return true;
-  const before = getJoinedPrevious(term);
-  if (before?.kind === 'noun' || isSubject(before, 'offGrid', 'depth', 'intensity')) return false;
-  // "a good wine for a picnic" recommends it without grading it.
-  const gradesWine = isLabel(term.next, 'wine') && !isKind(getJoinedNext(term.next), ['for', 'to']);
-  return !term.isReasoning && (!isJoined(term.next) || gradesWine);
-}
-
-/** Whether a one-word value continues a description: "rich and luscious", "leaves my mouth dry". */
-function continuesDescription(term: Term): boolean {
-  if (term.text.includes(' ')) return false;
-  if (startsWithWord(findPrevious(term, ['hedge']), 'impressionVerb')) return true;
-  if (term.kind === 'sweetness' && findNext(term, ['and'])?.kind === 'aroma') return true;
-  if (term.next?.kind === 'degree' || isSubject(term.next, 'palate')) return false;
-  const before = findPrevious(term, ['hedge', 'and']);
-  const isConjoined = isJoined(term) || getJoinedNext(term)?.kind === 'and';
-  return isConjoined && isKind(before, ['adjective', 'noun', 'aroma']);
-}
-
-function isPassingMention(term: Term): boolean {
-  if (term.kind === 'quality') return !isAnnouncedGrade(term);
-  return term.isReasoning || continuesDescription(term);
-}
-
-function readNamedValue(term: Term<NamedField>): Call | undefined {
+function readNamedValue(term: Term<NamedField>, hasFirmCall: boolean): Call | undefined {
   const label = findLabel(term, term.kind);
   if (term.kind === 'clarity' && term.value === 'clear' && !label) {
     const isAboutWine = term.section === 'appearance' || isLabel(findTopic(term), 'wine');
     if (!isAboutWine && (isJoined(term) || isJoined(term.next))) return undefined;
   }
-  const isTentative = isPassingMention(term) && !label && !followsCorrection(term);
+  // "in five years it will be fully developed"
+  if (findTopic(term)?.text === 'will') return undefined;
+  const isTentative = !label && !followsCorrection(term) && !isAnchored(term, hasFirmCall);
+  if (isTentative && isFigurative(term) && !startsSentence(term) && isInProse(term))
+    return undefined;
   return createCall(term.kind, term.value, term, { label, isTentative });
 }
 
@@ -81,6 +53,7 @@ function readLabelledWord(label: Term, field: keyof typeof LABELLED_WORDS): Call
 /** Reads clarity, colour, development, sweetness and quality, whose values name their own field. */
 export function readNamedValues(terms: Term[]): Call[] {
   const calls: Call[] = [];
+  const firmFields = new Set<FieldKey>();
   for (const term of terms) {
     if (term.isExcluded) continue;
     let call: Call | undefined;
@@ -90,16 +63,19 @@ export function readNamedValues(terms: Term[]): Call[] {
       term.kind === 'sweetness' ||
       term.kind === 'quality'
     ) {
-      call = readNamedValue(term);
+      call = readNamedValue(term, firmFields.has(term.kind));
     } else if (term.kind === 'hue' && term.value !== 'other') {
-      call = createCall('colour', term.value, term, { isTentative: term.isReasoning });
+      const isTentative = !followsCorrection(term) && !isAnchored(term, firmFields.has('colour'));
+      call = createCall('colour', term.value, term, { isTentative });
     } else if (
       term.kind === 'label' &&
       (term.value === 'development' || term.value === 'quality')
     ) {
       call = readLabelledWord(term, term.value);
     }
-    if (call) calls.push(call);
+    if (!call) continue;
+    calls.push(call);
+    if (!call.isTentative) firmFields.add(call.field);
   }
   return calls;
 }

@@ -1,10 +1,11 @@
 import type { ScaleField } from '../../grid';
 import { bindDegrees } from '../binding';
-import { followsCorrection } from '../terms/navigation';
 import type { Term } from '../terms/term';
-import { DEGREE_VALUES, LOOSE_DEGREES } from '../vocabulary/degrees';
+import { DEGREE_VALUES } from '../vocabulary/degrees';
 import { SUBJECTS } from '../vocabulary/subjects';
+import { readAlcoholFigure } from './alcohol-figure';
 import { createCall, type Call } from './call';
+import { isFirmDegree } from './firm-degrees';
 import { findImpliedField, resolveIntensityField } from './intensity';
 
 function listFields(
@@ -27,28 +28,29 @@ function listFields(
 export function readStructure(terms: Term[]): Call[] {
   const calls: Call[] = [];
   const calledFields = new Set<ScaleField>();
+  const firmCalls = new Map<ScaleField, Call>();
   // A corrected degree keeps the field that its target was first resolved to.
   const fieldsByTarget = new Map<Term, ScaleField[]>();
 
-  for (const { degree, target } of bindDegrees(terms)) {
+  for (const binding of bindDegrees(terms)) {
+    const { degree, target } = binding;
     if (degree.isExcluded) continue;
-    if (degree.kind === 'percentage' || (degree.kind === 'number' && target)) {
-      // A percentage that names no field may be the share of a grape or of new oak.
-      const isShare = degree.previous?.kind === 'grape' || degree.next?.kind === 'adjective';
-      const isTentative = !target && isShare && !followsCorrection(degree);
-      calls.push(createCall('alcohol', degree.value, degree, { label: target, isTentative }));
+    if (degree.kind !== 'degree') {
+      calls.push(...readAlcoholFigure(binding, firmCalls.has('alcohol')));
+      continue;
     }
-    if (degree.kind !== 'degree') continue;
 
     const fields =
       (target && fieldsByTarget.get(target)) ?? listFields(degree, target, calledFields);
     if (target) fieldsByTarget.set(target, fields);
-    const isLoose = !target || degree.isReasoning || LOOSE_DEGREES.includes(degree.value);
-    const isTentative = isLoose && !followsCorrection(degree);
     for (const field of fields) {
       calledFields.add(field);
       const value = DEGREE_VALUES[field]?.[degree.value];
-      if (value) calls.push(createCall(field, value, degree, { label: target, isTentative }));
+      if (!value) continue;
+      const isTentative = !isFirmDegree(binding, firmCalls.get(field));
+      const call = createCall(field, value, degree, { label: target, isTentative });
+      calls.push(call);
+      if (!isTentative) firmCalls.set(field, call);
     }
   }
   return calls;

@@ -24,6 +24,7 @@ export function findRequiredKind(first: Term, last: Term): 'grape' | 'place' | u
 /** Whether a name would be natural from `first` to `last`: "I think it's …", "… 2019". */
 export function suggestsName(first: Term, last: Term): boolean {
   if (isKind(last.next, IDENTITY_KINDS)) return true;
+  if (first !== last && last.kind === 'unknown' && last.next?.kind === 'from') return true;
   const before = findPrevious(first, ['article', 'hedge', 'adjective']);
   if (!before || isKind(before, ANNOUNCING_KINDS) || isLabel(before, 'conclusions')) return true;
   if (before.kind === 'readiness' || before.kind === 'quality') return first.previous === before;

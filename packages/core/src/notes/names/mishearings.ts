@@ -64,7 +64,8 @@ function matchRun(first: Term, last: Term, letters: string): SoundMatch | undefi
 
 /** The best match among the runs of terms from `first` that hold a word the reader cannot use. */
 function findMishearing(first: Term): Mishearing | undefined {
-  if (isKind(first, LEADING_KINDS)) return undefined;
+  // "so" is also the first sound of "Sauvignon" and "Sauternes".
+  if (isKind(first, LEADING_KINDS) && first.text !== 'so') return undefined;
   let best: Mishearing | undefined;
   let letters = '';
   let hasUnknownWord = false;

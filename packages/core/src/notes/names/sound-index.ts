@@ -28,6 +28,8 @@ const CREDIT_PER_SOUND = 0.06;
 const MAX_SOUND_CREDIT = 0.36;
 /** The share of letters that may differ between words that do not sound the same. */
 const MAX_TYPO_SHARE = 0.25;
+/** A shorter word is one letter from some name by chance: "care" and "Clare". */
+const MIN_TYPO_LENGTH = 6;
 const MIN_LESSER_NAME_LENGTH = 7;
 const MAX_LENGTH_DIFFERENCE = 4;
 
@@ -67,7 +69,9 @@ function buildSoundIndex(): Map<string, Pronunciation[]> {
 
 function measureDifference(letters: string, codes: string[], name: Pronunciation): number {
   const spelling = distance(letters, name.letters) / Math.max(letters.length, name.letters.length);
-  if (!codes.includes(name.code)) return spelling <= MAX_TYPO_SHARE ? spelling : Infinity;
+  if (!codes.includes(name.code)) {
+    return letters.length >= MIN_TYPO_LENGTH && spelling <= MAX_TYPO_SHARE ? spelling : Infinity;
+  }
   return spelling - Math.min(name.code.length * CREDIT_PER_SOUND, MAX_SOUND_CREDIT);
 }
 

@@ -14,19 +14,20 @@ export const DEGREE_PHRASES = {
   'medium-': [`${MEDIUM} minus|minors|negative`],
   medium: [MEDIUM, 'moderately', 'middling', 'average', 'mid'],
   'medium+': [`${MEDIUM} plus|pluss|plush|positive plus?`],
-  high: ['high', 'highly', 'hi', 'highish', 'sky high', 'on the high|higher side|end', 'lots|loads|tons|bags of', 'through the roof'],
+  high: ['high', 'highly', 'hi', 'highish', 'sky high', 'on the high|higher side|end', 'through the roof'],
   full: ['full', 'fullish', 'fool', 'fully', 'heavy', 'on the full|fuller side|end'],
   deep: ['deep', 'deeply', 'dark', 'inky', 'impenetrable', 'opaque', 'almost|nearly opaque', 'on the deep|deeper side'],
   long: ['long', 'long lasting', 'longish', 'lengthy', 'on the long|longer side', 'goes on and on', 'goes|lasts on? forever'],
   pronounced: ['pronounced', 'pronounce', 'pron'],
   intense: ['intense', 'powerful', 'strong'],
+  plentiful: ['lots|loads|tons|bags of'],
 } as const;
 
 /** `range` replaces two degrees that are offered together, as in "medium to full". */
 export type Degree = keyof typeof DEGREE_PHRASES | 'range';
 
 /** Degrees that may be mere description, so they never replace a call in the grid's own words. */
-export const LOOSE_DEGREES: readonly Degree[] = ['faint', 'intense'];
+export const LOOSE_DEGREES: readonly Degree[] = ['faint', 'intense', 'plentiful'];
 
 /** Degrees that commonly qualify an aroma, as in "light cedar". */
 // prettier-ignore
@@ -49,8 +50,8 @@ export const DEGREE_VALUES: { [Field in ScaleField]?: Partial<Record<Degree, Sca
   noseIntensity: INTENSITY,
   flavourIntensity: INTENSITY,
   sweetness: { medium: 'medium' },
-  acidity: { low: 'low', light: 'low', ...FIVE_STEPS, high: 'high', pronounced: 'high' },
-  tannin: { low: 'low', light: 'low', ...FIVE_STEPS, high: 'high', pronounced: 'high', full: 'high' },
+  acidity: { low: 'low', light: 'low', ...FIVE_STEPS, high: 'high', pronounced: 'high', plentiful: 'high' },
+  tannin: { low: 'low', light: 'low', ...FIVE_STEPS, high: 'high', pronounced: 'high', full: 'high', plentiful: 'high' },
   alcohol: { low: 'low', light: 'low', ...THREE_STEPS, high: 'high' },
   body: { light: 'light', low: 'light', ...FIVE_STEPS, full: 'full', high: 'full' },
   finish: { short: 'short', ...FIVE_STEPS, long: 'long' },

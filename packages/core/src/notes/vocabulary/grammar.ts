@@ -3,7 +3,7 @@
 export const GRAMMAR_PHRASES = {
   copula: [
     'is|are|was|were|be|being|s|re', 'its|theyre', 'it is|s|was', 'they are|re', 'that|which is|are|s',
-    'seem|seemed|feel|felt|appear|look|remain', 'sit|sitting at?', 'comes|coming in|out|across at|as',
+    'seem|seemed|feel|felt|appear|look|remain|pour', 'sit|sitting at?', 'comes|coming in|out|across at|as',
   ],
   hedge: [
     'very|quite|fairly|pretty|really|rather|relatively|reasonably|somewhat|slightly|extremely|super|just|only',
@@ -42,13 +42,13 @@ export const GRAMMAR_PHRASES = {
     'not|never|neither|nor|without|nothing|zero|hardly|cannot',
     'isnt|arent|wasnt|doesnt|dont|didnt|wont|cant|wouldnt|couldnt|shouldnt|hasnt|havent',
     'isn|aren|wasn|doesn|don|didn|won|can|wouldn|couldn|shouldn|hasn|haven t',
-    'lack|lacking of|in?', 'absence|short|instead|free of', 'far from', 'nowhere near', 'anything but', 'rather than', 'than', 'as opposed to',
+    'lack|lacking of|in?', 'absence|short|instead|free of', 'far from', 'nowhere near', 'anything but', 'rather than', 'than in?', 'as opposed to',
     'unlikely to', 'is|are|seems unlikely to', 'no need|reason|point', 'misses|missed out on', 'not|isnt yet', 'yet to', 'little|limited|insufficient|unsuitable|unsuited', 'from being', 'missing',
-    'rule|ruling|ruled out', 'eliminate|eliminating|exclude|excluding|discount|discounting', 'away from', 'against', 'unlike',
+    'rule|ruling|ruled out', 'eliminate|eliminating|exclude|excluding|discount|discounting', 'not a whole? lot of', 'away from', 'against', 'unlike',
     'will|would only|just|soon? fade|lose|decline|deteriorate',
   ],
   /** Puts the next value near the call without being the call. */
-  approximation: ['almost|nearly|approaching|above|below|under|less', 'bordering|verging on', 'close to'],
+  approximation: ['almost|nearly|approaching|above|below|under|less', 'border|bordering|verging on', 'close to', 'just over', 'shy of'],
   excess: ['too'],
   doubt: ['dont|not|cant|cannot think|believe|see|expect', 'don|can t think|believe|see|expect', 'doubt'],
   /** Rules out the name before it. */
@@ -63,23 +63,25 @@ export const GRAMMAR_PHRASES = {
   expectation: [
     'expect|expected|expecting|anticipated|hoping|hoped|wanted|assumed|wish', 'thought it|this|they would|might', 'thought itd|theyd', 'thought it d',
     'thought it was going to', 'if|whether|unless', 'in order to', 'to reach|achieve', 'should|could|might have been', 'supposed to', 'would need|want|prefer', 'would have needed|liked', 'needs|needed',
+    'would|could|might have? make|made|push|pushed|lift|lifted|raise|raised|elevate|elevated', 'become|becoming', 'prefer', 'who like|love|enjoy',
   ],
   /** Starts talk of another wine. */
   comparison: [
     'last|previous|other|earlier wine|one|glass|bottle|sample', 'compared to|with', 'similar|comparable|akin|alternative in? colour|color|style|weight? to', 'yesterday', 'last week|night|time',
+    'reminds|reminded me of', 'reminiscent of',
   ],
-  habit: ['usually|typically|normally|generally|often|always|tend', 'has|have more|less|higher|lower', 'is|are paler|darker|deeper|lighter|fuller|softer|riper'],
+  habit: ['usually|typically|normally|generally|often|always|tend', 'known|famous|renowned for|to', 'has|have more|less|higher|lower', 'is|are paler|darker|deeper|lighter|fuller|softer|riper'],
   /** Announces a call. */
   verdict: [
     'say|saying|call|calling|think|thinking|reckon|believe|guess|guessing|conclude|rate|assess|judge|put|answer|pick|bet',
     'i|id would|d|will|ll? say|call|go|put|guess|rate|give|place|describe|mark with|for?', 'id|ill', 'i would|d',
-    'go|going|went|stick|sticking|stay|staying with|for', 'settle|settling|land|landing on', 'has|have|got to be', 'must be',
+    'go|going|went|stick|sticking|stay|staying with|for', 'settle|settling|land|landing on', 'switch|switching to', 'place it|this', 'has|have|got to be', 'must be',
     'so|therefore|hence|thus|probably|likely', 'most likely', 'would be my', 'would fit|explain', 'would make sense',
     'point|pointing|lead|take me? to|towards', 'lean|leaning towards|to', 'make|making it|this a|an',
   ],
   /** Announces a possibility, which fills a blank and replaces nothing. */
   possibility: [
-    'maybe|perhaps|possibly', 'could|might|may also? be', 'suggest|suggesting|indicate|indicating', 'reminds me of', 'reminiscent|typical|characteristic of|for',
+    'maybe|perhaps|possibly', 'could|might|may also? be', 'suggest|suggesting|indicate|indicating', 'typical|characteristic of|for',
     'considered|considering|thought', 'wondered about', 'tempted by', 'was thinking', 'consistent with', 'such as',
   ],
   /** Shows that a conclusion is being justified. */

@@ -49,4 +49,6 @@ export const PRONUNCIATION_RULES: readonly (readonly [RegExp, string])[] = [
   [/^chia/, 'kia'],
   [/^ch(?=[ae])/, 'sh'],
   [/^gew/, 'gav'],
+  [/urz/g, 'erts'],
+  [/auv/g, 'ov'],
 ];

@@ -9,7 +9,7 @@ export const READINESS_PHRASES = {
   ready: [
     `drink|drinking|drunk|drank|drinkable|enjoy|enjoyed|enjoyable|approachable|consume|consumed it|this? well|nicely|beautifully|right? ${NOW}|know`,
     `good|fine|ready|ok|okay|suitable to|for be? drink|drinking|drunk|enjoy ${NOW}?`,
-    'ready now', 'its|is ready', 'it s ready', 'lovely|delicious|great|fine|perfect right? now', 'can drink', 'can be drunk', 'drinking well|beautifully|nicely', 'at its? peak',
+    'ready now', 'its|is ready', 'it s ready', 'lovely|delicious|great|fine|perfect right? now', 'can drink now?', 'can be drunk now?', 'drinking well|beautifully|nicely', 'at its? peak',
   ],
   drinkSoon: [
     'drink it|this? up', 'drink|drunk|enjoy|enjoyed|consumed it|this? while? young|soon|early',
@@ -24,7 +24,7 @@ export const READINESS_PHRASES = {
     'further bottle? ageing|aging', 'age|cellar worthy', 'ageworthy|ageable', 'to age|improve|cellar|evolve|last', 'to develop further|in|over|with|more|for',
     'lay|laid|laying it|this|some? down', 'or be? hold|held|keep|kept|cellar|cellared|age|aged', 'drink or hold|keep|cellar|age', 'for the cellar',
     'hold|keep|cellar it|this? for another', 'cellar|age it|this',
-    `over the next ${SEVERAL}`, 'years|life|future ahead|left', 'of improvement|development ahead|left', 'see|help|let it improve|develop|evolve|age', `better in a? few|couple|two|three|${SEVERAL}`, 'better with time|age',
+    `over the next ${SEVERAL}`, 'years|life|future ahead|left', 'years|decade of life', 'of improvement|development ahead|left', 'see|help|let it improve|develop|evolve|age', `better in a? few|couple|two|three|${SEVERAL}`, 'better with time|age',
     `go|good for? another ${SEVERAL}`,
   ],
   /** A verb, which counts only after a modal or a denial: "will improve", "won't keep". */
@@ -47,5 +47,5 @@ export const READINESS_PHRASES = {
 /** Answers to a heading that asks whether the wine can age. */
 export const AGEING_ANSWERS = {
   yes: ['yes', 'suitable'],
-  no: ['none', 'limited', 'low', 'unsuitable'],
+  no: ['none', 'limited', 'minimal', 'low', 'unsuitable'],
 };

@@ -13,7 +13,7 @@ export const SUBJECT_PHRASES = {
   nose: ['nose', 'on the nose|knows|noes|news', 'the knows', 'smell|smelling|sniff|sniffing|nosing', 'bouquet', 'n:'],
   aromas: ['aroma', 'aromatics', 'aromatically', 'scent'],
   noseIntensity: ['nose|aroma|aromatic intensity', 'intensity of the? aroma|nose'],
-  palate: [PALATE, `on the ${PALATE}|pilot|pellet|plate`, 'in the? mouth', 'taste', 'tasting it|now', 'sip|sipping', 'p|mouth|structure|mouthfeel:'],
+  palate: [PALATE, `on the ${PALATE}|pilot|pellet|plate`, 'in the? mouth', 'taste', 'tasting it|now', 'on|upon tasting', 'sip|sipping', 'p|mouth|structure|mouthfeel:'],
   flavours: [FLAVOUR, 'flavoured|flavored'],
   flavourIntensity: [`${FLAVOUR}|${PALATE}|taste intensity|int`, `intensity|concentration of the? ${FLAVOUR}`, `${FLAVOUR} concentration`],
   intensity: ['intensity', 'int', 'in tensity', 'intense city'],
@@ -24,7 +24,7 @@ export const SUBJECT_PHRASES = {
   sweetness: ['sweetness', 'sugar', 'residual sugar', 'dryness'],
   acidity: ['acidity', 'acid', 'a|the city|cidity', 'acidy', 'acidic', 'ac'],
   tannin: ['tannin', 'tanning|tanin|tannen|tannon|tenon|tenant|tan', 'tan in|ins', 'tannic structure|grip?'],
-  alcohol: ['alcohol', 'alc|alch|alco', 'abv', 'a b v', 'alcohol by volume', 'booze'],
+  alcohol: ['alcohol', 'alc|alch|alco|alkohol|alchohol|alchol', 'abv', 'a b v', 'alcohol by volume', 'booze'],
   body: ['body', 'bodied', 'bod', 'buddy', 'weight'],
   finish: ['finish', 'finishes|finishing|finished', 'finnish', 'fin', 'length', 'aftertaste', 'after taste', 'persistence', 'length of the? finish', 'finish length'],
 } as const;
