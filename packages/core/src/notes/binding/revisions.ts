@@ -40,7 +40,10 @@ function isPreferredTo(degree: Term, denied: Binding): boolean {
 function isSplitRange(first: Binding, second: Binding): boolean {
   if (getJoinedNext(first.degree) !== second.degree || second.degree.kind !== 'degree')
     return false;
-  if ((first.target && second.target) || describesOtherNoun(second.degree)) return false;
+  // In "the colour is medium deep ruby", both targets stand for one field.
+  const isOneField = first.target?.value === 'colour' && second.target?.kind === 'hue';
+  if (first.target && second.target && !isOneField) return false;
+  if (describesOtherNoun(second.degree)) return false;
   return first.degree.value === 'medium' && END_DEGREES.includes(second.degree.value);
 }
 

@@ -88,6 +88,8 @@ export function resolveAmbiguousWords(terms: Term[]): void {
     else if (term.kind === 'degree') resolveDegree(term);
     // "make it medium" corrects; "which makes it good" concludes.
     else if (term.text === 'makes it') setMeaning(term, { kind: 'verdict', value: undefined });
+    else if (term.text === 'towards' && isKind(term.next, ['degree', 'quality']))
+      setMeaning(term, { kind: 'approximation', value: undefined });
     else if (isMisheardOffDry(term)) setMeaning(term, { kind: 'sweetness', value: 'off-dry' });
     else if (isFruitModifier(term)) setMeaning(term, { kind: 'adjective', value: undefined });
   }

@@ -1,5 +1,5 @@
 import { areSynonyms } from '../names';
-import { findTopic, isKind, isName, listFollowing, listPreceding } from '../terms/navigation';
+import { getJoinedNext, isKind, isName, listFollowing, listPreceding } from '../terms/navigation';
 import { linkTerms, setMeaning, type Term, type TermKind } from '../terms/term';
 import { isJoined } from '../text/tokenize';
 
@@ -19,21 +19,22 @@ const CONNECTOR_KINDS: TermKind[] = [
   'approximation',
 ];
 
-/** "medium high acidity", where no earlier subject is waiting for the "medium". */
-function isUnhyphenatedRange(first: Term, second: Term): boolean {
-  if (first.value !== 'medium' || second.separator !== 'none') return false;
-  const topic = findTopic(first);
-  if (topic?.kind === 'subject') return endsRange(topic.previous);
-  return !topic || topic.kind === 'sweetness';
+function startsDegreePair(term: Term | undefined): boolean {
+  return term?.value === 'medium' && getJoinedNext(term)?.kind === 'degree';
 }
 
-function endsRange(degree: Term | undefined): boolean {
-  return degree?.kind === 'degree' && degree.previous?.value === 'range';
+/** Either pair of "medium high acidity medium full body". Binding settles a pair on its own. */
+function isInRunOfRanges(first: Term): boolean {
+  if (!startsDegreePair(first)) return false;
+  const nextSubject = first.next?.next;
+  if (nextSubject?.kind === 'subject' && startsDegreePair(nextSubject.next)) return true;
+  const subject = first.previous;
+  return subject?.kind === 'subject' && subject.previous?.previous?.value === 'range';
 }
 
 function isConnected(first: Term, gap: Term[], second: Term): boolean {
   if (gap.length === 0) {
-    if (isUnhyphenatedRange(first, second)) return true;
+    if (isInRunOfRanges(first)) return true;
     if (first.kind === 'hue' || first.text === 'moderately') return isJoined(second);
     if (first.kind === 'number' && second.kind === 'percentage' && second.separator === 'none')
       return true;

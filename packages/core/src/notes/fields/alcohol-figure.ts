@@ -5,8 +5,9 @@ import { createCall, type Call } from './call';
 
 const MAX_SHARE_DISTANCE = 3;
 
-/** A percentage that names no field may be a discount or a share: "10% of the wine", "20% new". */
+/** A whole percentage that names no field may be a discount or a share: "10% of the wine", "20% new". */
 function measuresSomethingElse(percentage: Term): boolean {
+  if (!Number.isInteger(percentage.value)) return false;
   if (isKind(getJoinedNext(percentage), ['of', 'other', 'unknown', 'noun'])) return true;
   return listPreceding(percentage, MAX_SHARE_DISTANCE).some(({ kind }) => kind === 'percentage');
 }

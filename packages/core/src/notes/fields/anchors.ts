@@ -1,3 +1,4 @@
+import { findPredicatedNoun } from '../context/predicates';
 import { isInProse } from '../context/prose';
 import {
   findPrevious,
@@ -59,7 +60,7 @@ function isStructure(term: Term): boolean {
 function isAnchoredSweetness(sweetness: Term<'sweetness'>): boolean {
   const following = listFollowing(sweetness, MAX_STRUCTURE_DISTANCE);
   if (isSubject(findTopic(sweetness), 'palate') || isSubject(following[0], 'palate')) return true;
-  if (isSaidOfWine(sweetness)) return true;
+  if (isSaidOfWine(sweetness) || isSubject(findPredicatedNoun(sweetness), 'palate')) return true;
   // "Off-dry" and "medium sweet" describe nothing else.
   if (sweetness.value.includes('-')) return true;
   return (

@@ -68,7 +68,7 @@ export const GRAMMAR_PHRASES = {
   /** Starts talk of another wine. */
   comparison: [
     'last|previous|other|earlier wine|one|glass|bottle|sample', 'compared to|with', 'similar|comparable|akin|alternative in? colour|color|style|weight? to', 'yesterday', 'last week|night|time',
-    'reminds|reminded me of', 'reminiscent of',
+    'reminds|reminded me of', 'reminiscent of', 'cross between',
   ],
   habit: ['usually|typically|normally|generally|often|always|tend', 'known|famous|renowned for|to', 'has|have more|less|higher|lower', 'is|are paler|darker|deeper|lighter|fuller|softer|riper'],
   /** Announces a call. */
