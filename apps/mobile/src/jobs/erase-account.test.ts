@@ -50,6 +50,17 @@ test("erasing removes only the account's own preferences", async () => {
   expect(accountKeys).toEqual(['reminders.other']);
 });
 
+test('full storage does not prevent an erasure', async () => {
+  const services = await createServicesWithTasting();
+  services.preferences.setItem = () => {
+    throw new Error('SQLITE_FULL');
+  };
+
+  await eraseAccount(services, 'sample');
+
+  expect(await countTastings(services)).toBe(0);
+});
+
 test('the next launch finishes an interrupted erasure', async () => {
   const services = await createServicesWithTasting();
   await interruptErasure(services);

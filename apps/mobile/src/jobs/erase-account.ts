@@ -18,7 +18,11 @@ async function finishErasure({ databases, preferences }: ErasureServices, userId
 
 /** Signs out, which removes the tokens and reminders, then erases the database and preferences. */
 export async function eraseAccount(services: ErasureServices, userId: string): Promise<void> {
-  services.preferences.setItem(MARKER_PREFIX + userId, 'true');
+  try {
+    services.preferences.setItem(MARKER_PREFIX + userId, 'true');
+  } catch {
+    // Full storage must not prevent the erasure itself.
+  }
   await services.auth.signOut();
   await finishErasure(services, userId);
 }

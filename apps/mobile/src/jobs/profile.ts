@@ -1,32 +1,45 @@
-import { distinctUntilChanged, filter, interval, map, merge, type Subscription } from 'rxjs';
+import {
+  catchError,
+  combineLatest,
+  defer,
+  distinctUntilChanged,
+  EMPTY,
+  interval,
+  map,
+  retry,
+  startWith,
+  switchMap,
+  type Subscription,
+} from 'rxjs';
 import type { Services } from '../services/context';
 
-export const PROFILE_RESEND_INTERVAL_MS = 30_000;
+const RESEND_INTERVAL_MS = 30_000;
+
+/** A token refresh whose reply was lost must be repeated within the server's minute of grace. */
+const RETRY_OPTIONS = { count: 5, delay: 10_000 };
 
 /** Exchanges the profile with the server after a sign-in, on reconnection and in the foreground. */
 export function startProfileSync({
   auth,
-  connectivity,
+  connectivity: { isOnline$, foreground$ },
 }: Pick<Services, 'auth' | 'connectivity'>): Subscription {
-  // Unsent changes stay pending, so the next trigger tries again.
-  const ignoreFailure = () => undefined;
-
-  const signIn$ = auth.session$.pipe(
+  const userId$ = auth.session$.pipe(
     map((session) => (session?.isExpired ? undefined : session?.user.id)),
     distinctUntilChanged(),
-    filter(Boolean),
   );
-  const subscription = merge(
-    signIn$,
-    connectivity.isOnline$.pipe(filter(Boolean)),
-    connectivity.foreground$,
-  ).subscribe(() => void auth.pushProfileChanges().then(auth.pullProfile).catch(ignoreFailure));
+  const exchange$ = defer(() => auth.pushProfileChanges().then(auth.pullProfile)).pipe(
+    retry(RETRY_OPTIONS),
+    catchError(() => EMPTY),
+  );
+  const subscription = combineLatest([userId$, isOnline$, foreground$.pipe(startWith(undefined))])
+    .pipe(switchMap(([userId, isOnline]) => (userId && isOnline ? exchange$ : EMPTY)))
+    .subscribe();
 
-  // A server that comes back causes no connectivity event.
+  // Unsent changes stay pending, and a server that comes back causes no connectivity event.
   subscription.add(
-    interval(PROFILE_RESEND_INTERVAL_MS).subscribe(
-      () => void auth.pushProfileChanges().catch(ignoreFailure),
-    ),
+    interval(RESEND_INTERVAL_MS).subscribe(() => {
+      auth.pushProfileChanges().catch(() => undefined);
+    }),
   );
   return subscription;
 }
