@@ -36,7 +36,7 @@ export function getConsentSwitch(page: Page) {
 export async function signUpStudent(page: Page, { aiConsent = false } = {}) {
   const student = buildStudent();
   await submitSignUp(page, student);
-  await getConsentSwitch(page).setChecked(aiConsent);
+  if (aiConsent) await getConsentSwitch(page).check();
   const profileResponse = page.waitForResponse((response) =>
     Boolean(response.request().postData()?.includes('isOnboarded')),
   );

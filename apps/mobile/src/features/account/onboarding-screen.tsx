@@ -1,5 +1,4 @@
 import type { User } from '@coach/core/api';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import {
   ConsentSection,
@@ -9,7 +8,6 @@ import {
 import { setRemindersEnabled } from '../../jobs/reminders';
 import { useServices } from '../../services/context';
 import { useSession } from '../../services/use-session';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -46,8 +44,8 @@ function OnboardingForm({ user }: { user: User }) {
       }
     >
       <Text variant="quote" colour="muted">
-        A few choices before the first glass, {user.displayName}. You can change them all in
-        Settings.
+        A few choices before the first glass, {user.displayName}. Your tastings and progress will
+        stay on this phone.
       </Text>
       <ExamSection user={user} />
       <ConsentSection user={user} />
@@ -55,10 +53,6 @@ function OnboardingForm({ user }: { user: User }) {
         user={user}
         isEnabled={areRemindersEnabled}
         onToggle={setAreRemindersEnabled}
-      />
-      <Banner
-        icon={Smartphone}
-        message="Your tastings and progress stay on this phone. Only your profile and these choices follow you to another."
       />
     </Screen>
   );
