@@ -7,7 +7,8 @@ const MAX_NAMED_FIELD_COUNT = 4;
 
 export function BlankCallsBanner({ tasting }: { tasting: Tasting }) {
   const blankFields = getBlankFields(tasting.grid, tasting.level).filter(isScoredField);
-  if (blankFields.length === 0 || tasting.wine) return null;
+  // The calls of a flight are closed before its wines are revealed.
+  if (blankFields.length === 0 || tasting.wine || tasting.glass) return null;
 
   const subject =
     blankFields.length === 1 ? '1 scored call is' : `${blankFields.length} scored calls are`;

@@ -9,9 +9,12 @@ import type { WineReveal } from '@coach/core/wine';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ConsentSheet } from '../../../components/consent-sheet';
+import { FlightGate } from '../../../components/flight-gate';
 import { SaveErrorBanner } from '../../../components/save-error-banner';
 import { getNow } from '../../../services/clock';
 import { useUser } from '../../../services/use-session';
+import { useDatabase } from '../../../store/context';
+import { flights } from '../../../store/flights';
 import { tastings } from '../../../store/tastings';
 import { useRecordEditor } from '../../../store/use-record-editor';
 import { LoadingScreen } from '../../../ui/screen';
@@ -22,6 +25,7 @@ import { RevealForm } from './reveal-form';
 export function RevealScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { aiConsent } = useUser();
+  const database = useDatabase();
   const {
     record: tasting,
     applyChange,
@@ -41,8 +45,11 @@ export function RevealScreen() {
       return hasConsent ? requestGrading(revealed, now) : markUngraded(revealed, 'noConsent', now);
     });
     if (!isSaved) return;
+    const flight = tasting.glass && (await flights.findById(database, tasting.glass.flightId));
     if (tasting.wine) {
       router.dismissTo(`/tasting/${id}/result`);
+    } else if (flight) {
+      router.dismissTo(`/flight/${flight.id}`);
     } else {
       // Result takes the place of the grid, so that Back leaves the finished tasting.
       router.dismissTo(`/tasting/${id}`);
@@ -57,21 +64,23 @@ export function RevealScreen() {
   };
 
   return (
-    <RevealForm
-      initialDraft={tasting.revealDraft ?? createRevealDraft(tasting.wine)}
-      onChange={(draft) => void applyChange((current) => setRevealDraft(current, draft))}
-      onSubmit={submitWine}
-    >
-      {hasSaveFailed && <SaveErrorBanner onRetry={saveChanges} />}
-      <BlankCallsBanner tasting={tasting} />
-      {wineAwaitingConsent && (
-        <ConsentSheet
-          declineLabel="Save ungraded"
-          onAllow={() => void storeReveal(wineAwaitingConsent, true)}
-          onDecline={() => void storeReveal(wineAwaitingConsent, false)}
-          onClose={() => setWineAwaitingConsent(undefined)}
-        />
-      )}
-    </RevealForm>
+    <FlightGate tasting={tasting} action="reveal">
+      <RevealForm
+        initialDraft={tasting.revealDraft ?? createRevealDraft(tasting.wine)}
+        onChange={(draft) => void applyChange((current) => setRevealDraft(current, draft))}
+        onSubmit={submitWine}
+      >
+        {hasSaveFailed && <SaveErrorBanner onRetry={saveChanges} />}
+        <BlankCallsBanner tasting={tasting} />
+        {wineAwaitingConsent && (
+          <ConsentSheet
+            declineLabel="Save ungraded"
+            onAllow={() => void storeReveal(wineAwaitingConsent, true)}
+            onDecline={() => void storeReveal(wineAwaitingConsent, false)}
+            onClose={() => setWineAwaitingConsent(undefined)}
+          />
+        )}
+      </RevealForm>
+    </FlightGate>
   );
 }
