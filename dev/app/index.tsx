@@ -5,14 +5,22 @@ import { Root } from '@coach/mobile/src/root';
 import { registerRootComponent } from 'expo';
 import { createLocalAuthService } from './local-auth';
 import { localGradingService } from './local-grading';
+import { prepareSampleAccount } from './prepare-sample-account';
 import { SAMPLE_USER } from './sample-accounts';
 
-const servicesPromise = loadDeviceServices().then((device) => ({
-  ...device,
-  auth: createLocalAuthService(device.preferences, SAMPLE_USER, { tabs: device.tabs }),
-  content: { downloadPack: () => Promise.resolve(null) },
-  flags: { sendFlag: () => Promise.reject(new ApiError('service_unavailable')) },
-  grading: localGradingService,
-}));
+async function createServices() {
+  const device = await loadDeviceServices();
+  const services = {
+    ...device,
+    auth: createLocalAuthService(device.preferences, SAMPLE_USER, { tabs: device.tabs }),
+    content: { downloadPack: () => Promise.resolve(null) },
+    flags: { sendFlag: () => Promise.reject(new ApiError('service_unavailable')) },
+    grading: localGradingService,
+  };
+  await prepareSampleAccount(services);
+  return services;
+}
+
+const servicesPromise = createServices();
 
 registerRootComponent(() => <Root servicesPromise={servicesPromise} />);

@@ -3,6 +3,9 @@ import type { Level } from '@coach/core/grid';
 
 export const SAMPLE_PASSWORD = 'sample-password';
 
+/** The preference that records the history as generated. Browser tests set it, to start empty. */
+export const SAMPLE_PREPARED_KEY = 'isHistoryGenerated';
+
 export const SAMPLE_USER: User = {
   id: 'sample',
   email: 'student@example.com',

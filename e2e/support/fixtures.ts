@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { SAMPLE_PREPARED_KEY } from '../../dev/app/sample-accounts';
 import { installRecogniser } from './recogniser';
 
 /** Runs against the offline dev entry, and fails on any uncaught exception or console error. */
@@ -13,6 +14,9 @@ export const test = baseTest.extend({
       if (message.type() === 'error' && !isNetworkLog) errors.push(message.text());
     });
     await installRecogniser(context);
+    await context.addInitScript((key) => {
+      if (location.protocol === 'http:') localStorage.setItem(key, 'true');
+    }, SAMPLE_PREPARED_KEY);
     await runTest(context);
     expect(errors).toEqual([]);
   },

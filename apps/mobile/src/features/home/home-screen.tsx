@@ -4,6 +4,7 @@ import { router, useFocusEffect } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, useRef } from 'react';
+import { SessionBanner } from '../../components/session-banner';
 import { useToday } from '../../components/use-today';
 import { useUser } from '../../services/use-session';
 import { useLiveQuery } from '../../store/context';
@@ -55,6 +56,7 @@ export function HomeScreen() {
           {formatDay(today, 'cccc d LLLL')}
         </Text>
       )}
+      <SessionBanner />
       {goal !== undefined && recentWork && (
         <>
           <GoalPanel today={today} goal={goal} />
