@@ -1,7 +1,23 @@
-import type { OwnCard } from '@coach/core/study';
+import { summariseOwnCard, type OwnCard } from '@coach/core/study';
+import { map, type Observable } from 'rxjs';
+import type { Database } from './database';
 import { createRepository } from './repository';
+import { createSummaryView } from './summary-view';
+
+const SUMMARY_VERSION = 1;
 
 export const ownCards = createRepository<OwnCard>('ownCards', (card) => ({
   instant: card.createdAt,
   group: card.questionId,
 }));
+
+export const ownCardSummaries = createSummaryView(ownCards, SUMMARY_VERSION, summariseOwnCard);
+
+export function observeHasQuestionCard(
+  database: Database,
+  questionId: string,
+): Observable<boolean> {
+  return ownCards
+    .observeNewest(database, { group: questionId, limit: 1 })
+    .pipe(map((cards) => cards.length > 0));
+}

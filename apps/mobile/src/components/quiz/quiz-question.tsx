@@ -3,6 +3,7 @@ import { Column, Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { FlagButton } from '../flag-button';
+import { MakeCardButton } from '../make-card-button';
 import { AnswerOption } from './answer-option';
 
 interface QuizQuestionProps {
@@ -24,6 +25,7 @@ function Explanation({ item }: { item: QuizItem }) {
         <FlagButton isIconOnly kind="question" itemId={item.question.id} />
       </Row>
       <Text>{item.question.explanation}</Text>
+      {!isCorrect && <MakeCardButton question={item.question} />}
     </Panel>
   );
 }

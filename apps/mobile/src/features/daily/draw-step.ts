@@ -20,11 +20,13 @@ import { cardReviewSummaries } from '../../store/card-reviews';
 import { chapterReads } from '../../store/chapter-reads';
 import { dailyGoalSummaries } from '../../store/daily-goals';
 import type { Database } from '../../store/database';
+import { ownCardSummaries } from '../../store/own-cards';
 
 interface DrawContext {
   database: Database;
   course: ContentPack;
   examDate: Day | null;
+  isOwnCardsOnly?: boolean;
 }
 
 async function findStudiedChapterIds({ database, course }: DrawContext) {
@@ -38,18 +40,32 @@ export interface CardRound {
   isAhead: boolean;
 }
 
-export async function drawCardRound(context: DrawContext, cardCount: number): Promise<CardRound> {
-  const queues = buildCardQueues({
-    cards: context.course.cards,
-    reviews: await cardReviewSummaries.findAll(context.database),
+async function findCardQueues(context: DrawContext) {
+  const { database, course, examDate, isOwnCardsOnly } = context;
+  const newestOwnCards = [...(await ownCardSummaries.findAll(database))].reverse();
+  return buildCardQueues({
+    cards: isOwnCardsOnly ? newestOwnCards : [...newestOwnCards, ...course.cards],
+    reviews: await cardReviewSummaries.findAll(database),
     studiedChapterIds: await findStudiedChapterIds(context),
     today: getNow().day,
-    examDate: context.examDate,
+    examDate,
   });
+}
+
+export async function drawCardRound(context: DrawContext, cardCount: number): Promise<CardRound> {
+  const queues = await findCardQueues(context);
   return {
     items: createCardItems(drawCards(queues, cardCount, Math.random), randomUUID),
-    isAhead: queues.due.length === 0 && queues.newStudied.length === 0,
+    isAhead: [queues.due, queues.newOwn, queues.newStudied].every((queue) => queue.length === 0),
   };
+}
+
+/** The next card that is not among `items`. */
+export async function drawReplacementCard(context: DrawContext, items: CardItem[]) {
+  const cards = drawCards(await findCardQueues(context), items.length + 1, Math.random);
+  const replacement = cards.find(({ id }) => items.every(({ card }) => card.id !== id));
+  if (!replacement) throw new Error(`the deck has no card besides the ${items.length} in items`);
+  return replacement;
 }
 
 export async function drawStep(

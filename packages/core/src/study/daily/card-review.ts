@@ -32,7 +32,7 @@ export function applyCardAnswer(
 ): CardReview | null {
   if (answer.result === (review?.result ?? null)) return review;
   if (!review) return createCardReview(answer, now);
-  return { ...review, result: answer.result, updatedAt: now.instant };
+  return { ...review, ...answer, updatedAt: now.instant };
 }
 
 export interface CardReviewSummary extends Pick<CardReview, 'cardId' | 'createdAt' | 'day'> {

@@ -1,10 +1,17 @@
 import { expect, test } from 'vitest';
-import { buildCardQueues, drawCards, getStudiedChapterIds } from '.';
+import {
+  buildCardQueues,
+  cardItemSchema,
+  createCardItems,
+  drawCards,
+  getStudiedChapterIds,
+} from '.';
 import { createSeededRandom } from '../../random';
 import { buildCards, buildMoment } from './test';
 
 const TODAY = '2027-01-08';
 const CHAPTERS = [{ id: 'loire' }, { id: 'rhone' }];
+const OWN_CARDS = [0, 1, 2, 3].map((index) => ({ id: `own-${index}`, front: 'Fino', back: 'Dry' }));
 
 function buildReview(cardId, result, day, time) {
   return { cardId, result, day, createdAt: buildMoment(day, time).instant };
@@ -54,8 +61,21 @@ test('other chapters make up five when the studied ones hold too few cards', () 
   expect(new Set(drawIds([...buildCards(20, 'rhone'), ...buildCards(2)])).size).toBe(5);
 });
 
-test('a card without a chapter is drawn as a studied one', () => {
-  expect(drawIds([...buildCards(20, 'rhone'), { id: 'own' }])[0]).toBe('own');
+test("new own cards alternate with the course's, however many those are", () => {
+  const [first, , third, , fifth] = drawIds([...buildCards(2000), ...OWN_CARDS]);
+  expect([first, third, fifth]).toEqual(['own-0', 'own-1', 'own-2']);
+});
+
+test('a backlog of due cards leaves the last of five to a new own card', () => {
+  const cards = buildCards(20);
+  const reviews = cards.map(({ id }) => buildReview(id, 'missed', '2027-01-02'));
+  const expectedIds = [...cards.slice(0, 4).map(({ id }) => id), 'own-0'];
+  expect(drawIds([...cards, ...OWN_CARDS], reviews)).toEqual(expectedIds);
+});
+
+test("a round keeps no copy of an own card's text", () => {
+  const [item] = createCardItems(OWN_CARDS, () => 'review');
+  expect(cardItemSchema.parse(item).card).toStrictEqual({ id: 'own-0' });
 });
 
 test('cards reviewed today come back last, the earliest first', () => {

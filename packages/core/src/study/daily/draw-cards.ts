@@ -1,8 +1,11 @@
 import type { Day } from '../../calendar';
 import { shuffleItems, type Random } from '../../random';
 import type { CardReviewSummary } from './card-review';
-import type { DeckCard } from './card-round';
+import { isCourseCard, type DeckCard } from './card-round';
 import { getDueDate, getProgressByCardId } from './card-schedule';
+
+/** While new own cards wait, they get at least one in this many cards of a round. */
+const OWN_CARD_INTERVAL = 5;
 
 export interface Deck {
   cards: DeckCard[];
@@ -36,20 +39,22 @@ function sortCardsByDate(entries: ReviewedCard[], getDate: (entry: ReviewedCard)
     .map(({ card }) => card);
 }
 
-/** Puts every card of the deck in one queue. A card without a chapter counts as studied. */
+/** Puts every card of the deck in one queue. New own cards keep their order in `cards`. */
 export function buildCardQueues({ cards, reviews, studiedChapterIds, today, examDate }: Deck) {
   const progressByCardId = getProgressByCardId(reviews);
   const due: ReviewedCard[] = [];
   const upcoming: ReviewedCard[] = [];
   const reviewedToday: ReviewedCard[] = [];
+  const newOwn: DeckCard[] = [];
   const newStudied: DeckCard[] = [];
   const newUnstudied: DeckCard[] = [];
 
   for (const card of cards) {
     const progress = progressByCardId.get(card.id);
     if (!progress) {
-      const isStudied = card.chapterId === undefined || studiedChapterIds.has(card.chapterId);
-      (isStudied ? newStudied : newUnstudied).push(card);
+      if (!isCourseCard(card)) newOwn.push(card);
+      else if (studiedChapterIds.has(card.chapterId)) newStudied.push(card);
+      else newUnstudied.push(card);
       continue;
     }
     const { lastReview } = progress;
@@ -61,6 +66,7 @@ export function buildCardQueues({ cards, reviews, studiedChapterIds, today, exam
 
   return {
     due: sortCardsByDate(due, ({ dueDate }) => dueDate),
+    newOwn,
     newStudied,
     upcoming: sortCardsByDate(upcoming, ({ dueDate }) => dueDate),
     reviewedToday: sortCardsByDate(reviewedToday, ({ lastReview }) => lastReview.createdAt),
@@ -70,11 +76,21 @@ export function buildCardQueues({ cards, reviews, studiedChapterIds, today, exam
 
 export type CardQueues = ReturnType<typeof buildCardQueues>;
 
-/** Due cards first, then new ones. The other queues make up `count`, so a round is never short. */
+function interleaveCards(first: DeckCard[], second: DeckCard[]): DeckCard[] {
+  const pairs = first.flatMap((card, index) => [card, ...second.slice(index, index + 1)]);
+  return [...pairs, ...second.slice(first.length)];
+}
+
+/**
+ * Due cards first, then new own and course cards in turn. The other queues make up `count`, so a
+ * round is never short.
+ */
 export function drawCards(queues: CardQueues, count: number, random: Random): DeckCard[] {
+  const reservedCount = Math.min(queues.newOwn.length, Math.floor(count / OWN_CARD_INTERVAL));
   return [
-    ...queues.due,
-    ...shuffleItems(queues.newStudied, random),
+    ...queues.due.slice(0, count - reservedCount),
+    ...queues.newOwn.slice(0, reservedCount),
+    ...interleaveCards(shuffleItems(queues.newStudied, random), queues.newOwn.slice(reservedCount)),
     ...queues.upcoming,
     ...queues.reviewedToday,
     ...queues.newUnstudied,

@@ -40,3 +40,33 @@ export function editOwnCard(card: OwnCard, { front, back }: CardText, now: Momen
   if (card.front === front && card.back === back) return card;
   return { ...card, front, back, updatedAt: now.instant };
 }
+
+/** Each card is a millisecond older than the one before, so newest first is the deck's own order. */
+export function createImportedCards(
+  texts: CardText[],
+  userId: string,
+  createId: () => string,
+  now: Moment,
+): OwnCard[] {
+  return texts.map((text, index) => {
+    const instant = new Date(Date.parse(now.instant) - index).toISOString();
+    return createOwnCard({ ...text, id: createId(), userId }, { ...now, instant });
+  });
+}
+
+/** Equal for cards whose sides differ only in case and spacing. */
+export function getCardKey({ front, back }: CardText): string {
+  return [front, back].map((side) => side.trim().replace(/\s+/g, ' ').toLowerCase()).join('\n');
+}
+
+/** The first paragraph of a side, and the rest, such as a question's options or its explanation. */
+export function splitCardSide(text: string): { lead: string; detail: string } {
+  const [lead = '', ...paragraphs] = text.split('\n\n');
+  return { lead, detail: paragraphs.join('\n\n') };
+}
+
+export type OwnCardSummary = Pick<OwnCard, 'id' | 'createdAt' | 'front' | 'back'>;
+
+export function summariseOwnCard({ id, createdAt, front, back }: OwnCard): OwnCardSummary {
+  return { id, createdAt, front, back };
+}

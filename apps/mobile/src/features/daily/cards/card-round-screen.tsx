@@ -1,4 +1,10 @@
-import { countAnsweredCards, type CardItem, type CardResult } from '@coach/core/study';
+import {
+  countAnsweredCards,
+  isCourseCard,
+  splitCardSide,
+  type CardItem,
+  type CardResult,
+} from '@coach/core/study';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { FlagButton } from '../../../components/flag-button';
@@ -6,13 +12,14 @@ import { announceMessage } from '../../../ui/announcer';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
-import { Screen, ScreenScrollView } from '../../../ui/screen';
+import { LoadingScreen, Screen, ScreenScrollView } from '../../../ui/screen';
 import { StepProgress } from '../../../ui/step-progress';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { RecapScreen } from '../recap-screen';
 import type { StepFrame } from '../step-frame';
 import { FlashCard } from './flash-card';
+import { useRoundCards } from './use-round-cards';
 
 interface CardRoundScreenProps extends StepFrame {
   items: CardItem[];
@@ -28,6 +35,8 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
   const previousItem = items[index - 1];
   // Only the last answer can be undone, so a double tap on Undo goes back one card.
   const [undoneIndex, setUndoneIndex] = useState<number>();
+  const cards = useRoundCards(items, onChange);
+  if (!cards) return <LoadingScreen title={frame.title} />;
 
   function undoAnswer() {
     if (!previousItem) return;
@@ -38,14 +47,14 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
 
   function answerCard(currentItem: CardItem, result: CardResult) {
     onChange({ ...currentItem, result });
-    announceMessage(items[index + 1]?.card.front ?? 'That was the last card');
+    announceMessage(cards?.[index + 1]?.front ?? 'That was the last card');
   }
 
   // Disabled rather than hidden, so that no other button moves under a second tap.
   const undoButton = (
     <Touchable
       aria-label="Undo last answer"
-      disabled={!previousItem || index === undoneIndex}
+      disabled={!cards[index - 1] || index === undoneIndex}
       onPress={undoAnswer}
       style={{ alignItems: 'center' }}
     >
@@ -54,9 +63,9 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
   );
 
   if (!item) {
-    const lines = items.map(({ card, result }) => ({
-      question: card.front,
-      answer: card.back,
+    const lines = items.map(({ result }, itemIndex) => ({
+      question: splitCardSide(cards[itemIndex]?.front ?? 'A card that you have deleted').lead,
+      answer: splitCardSide(cards[itemIndex]?.back ?? '–').lead,
       isCorrect: result === 'knew',
     }));
     return (
@@ -73,6 +82,8 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
     );
   }
 
+  const card = cards[index];
+  if (!card) return <LoadingScreen title={frame.title} />;
   const isRevealed = index === revealedIndex;
   return (
     <Screen
@@ -80,7 +91,7 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
       isScrollable={false}
       headerAction={
         <>
-          <FlagButton isIconOnly kind="card" itemId={item.card.id} />
+          {isCourseCard(card) && <FlagButton isIconOnly kind="card" itemId={card.id} />}
           {undoButton}
         </>
       }
@@ -106,11 +117,7 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
       <ScreenScrollView key={item.reviewId}>
         {frame.banner}
         <StepProgress noun="Card" index={index} count={items.length} />
-        <FlashCard
-          card={item.card}
-          isRevealed={isRevealed}
-          onReveal={() => setRevealedIndex(index)}
-        />
+        <FlashCard card={card} isRevealed={isRevealed} onReveal={() => setRevealedIndex(index)} />
       </ScreenScrollView>
     </Screen>
   );

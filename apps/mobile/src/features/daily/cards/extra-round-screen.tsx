@@ -1,5 +1,6 @@
 import type { ContentPack } from '@coach/core/content';
 import { replaceCardItem, type CardItem } from '@coach/core/study';
+import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { GOAL_STEP_LABELS } from '../../../components/goal-steps';
 import { SaveErrorBanner } from '../../../components/save-error-banner';
@@ -16,17 +17,18 @@ const ROUND_CARD_COUNT = 10;
 
 interface ExtraRoundScreenProps {
   course: ContentPack;
+  isOwnCardsOnly?: boolean;
   onKeepGoing: () => void;
 }
 
 /** One round of cards beyond the daily goal. Only its reviews are stored. */
-export function ExtraRoundScreen({ course, onKeepGoing }: ExtraRoundScreenProps) {
+export function ExtraRoundScreen({ course, isOwnCardsOnly, onKeepGoing }: ExtraRoundScreenProps) {
   const database = useDatabase();
   const { examDate } = useUser();
   const throwError = useErrorBoundary();
   const { logItem, saveItems, hasSaveFailed } = useReviewLog();
   // Held in state, so that a new content pack does not draw the round again.
-  const [drawContext] = useState({ database, course, examDate });
+  const [drawContext] = useState({ database, course, examDate, isOwnCardsOnly });
   const [round, setRound] = useState<CardRound>();
 
   useEffect(() => {
@@ -42,8 +44,10 @@ export function ExtraRoundScreen({ course, onKeepGoing }: ExtraRoundScreenProps)
     if (await saveItems()) action();
   }
 
-  const { title } = GOAL_STEP_LABELS.cards;
+  const title = isOwnCardsOnly ? 'My cards' : GOAL_STEP_LABELS.cards.title;
+  const aheadAdvice = isOwnCardsOnly ? '' : ' Open another chapter to add its cards.';
   if (!round) return <LoadingScreen title={title} />;
+  if (isOwnCardsOnly && round.items.length === 0) return <Redirect href="/my-cards" />;
   return (
     <CardRoundScreen
       title={title}
@@ -51,7 +55,7 @@ export function ExtraRoundScreen({ course, onKeepGoing }: ExtraRoundScreenProps)
       banner={
         <>
           {round.isAhead && (
-            <Banner message="You're up to date, so these cards come early. Open another chapter to add its cards." />
+            <Banner message={`You're up to date, so these cards come early.${aheadAdvice}`} />
           )}
           {hasSaveFailed && <SaveErrorBanner onRetry={saveItems} />}
         </>

@@ -1,4 +1,4 @@
-import type { DeckCard } from '@coach/core/study';
+import { splitCardSide, type DeckCard } from '@coach/core/study';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
@@ -18,6 +18,7 @@ const FLIP_TIMING = { duration: 240, reduceMotion: ReduceMotion.System };
 const PERSPECTIVE = 1600;
 const FRONT_DEGREES = 0;
 const BACK_DEGREES = 180;
+const MAX_TITLE_LENGTH = 240;
 
 /** The style of the face that looks at the student when `rotation` equals `faceDegrees`. */
 function useFaceStyle(rotation: SharedValue<number>, faceDegrees: number) {
@@ -28,6 +29,18 @@ function useFaceStyle(rotation: SharedValue<number>, faceDegrees: number) {
       transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees}deg` }],
     };
   });
+}
+
+function CardSide({ text }: { text: string }) {
+  const { lead, detail } = splitCardSide(text);
+  return (
+    <>
+      <Text variant={lead.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} align="center">
+        {lead}
+      </Text>
+      {detail !== '' && <Text style={styles.detail}>{detail}</Text>}
+    </>
+  );
 }
 
 interface FlashCardProps {
@@ -58,20 +71,16 @@ export function FlashCard({ card, isRevealed, onReveal }: FlashCardProps) {
       <Animated.View aria-hidden={isFlipped} style={[styles.face, frontStyle]}>
         {/* The chapter's title would give some answers away. */}
         <CardFace hint="Tap to see the answer">
-          <Text variant="title" align="center">
-            {card.front}
-          </Text>
+          <CardSide text={card.front} />
         </CardFace>
       </Animated.View>
       <Animated.View aria-hidden={!isFlipped} style={[styles.face, styles.back, backStyle]}>
         {isRevealed && (
           <CardFace chapterId={card.chapterId} background="accentTint" hint="Did you know it?">
             <Text colour="muted" align="center">
-              {card.front}
+              {splitCardSide(card.front).lead}
             </Text>
-            <Text variant="title" align="center">
-              {card.back}
-            </Text>
+            <CardSide text={card.back} />
           </CardFace>
         )}
       </Animated.View>
@@ -81,6 +90,7 @@ export function FlashCard({ card, isRevealed, onReveal }: FlashCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row' },
+  detail: { alignSelf: 'center' },
   face: { width: '100%' },
   // Overlaps the front while staying in the layout, so the card is as tall as its taller face.
   back: { marginLeft: '-100%' },

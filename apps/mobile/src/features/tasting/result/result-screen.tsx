@@ -16,6 +16,7 @@ import { MissingTastingScreen } from '../missing-tasting-screen';
 import { GradeReport } from './grade-report';
 import { GradingStatus } from './grading-status';
 import { LocalMarking, TutorKeyRow } from './local-marking';
+import { ShareButton } from './share-button';
 import { StudyLinks } from './study-links';
 
 export function ResultScreen() {
@@ -31,6 +32,7 @@ export function ResultScreen() {
     <Screen
       key={grade?.sourceLabel}
       title="Result"
+      headerAction={<ShareButton tasting={tasting} />}
       footer={<Button label="Done" onPress={navigateBack} />}
     >
       <Column gap="xs">

@@ -4,6 +4,7 @@ import { formatCount } from '@coach/core/text';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { observeLatestResults } from '../../../store/attempts';
@@ -35,6 +36,12 @@ function Shortcuts({ lastChapter, mistakeCount }: { lastChapter?: Chapter; mista
             : 'Questions that you miss come back here'
         }
         onPress={() => router.navigate('/mistakes')}
+      />
+      <ListRow
+        icon={SquarePen}
+        title="My cards"
+        detail="Write your own, or import a deck"
+        onPress={() => router.navigate('/my-cards')}
       />
     </Column>
   );

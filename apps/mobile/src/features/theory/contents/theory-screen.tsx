@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useCourse } from '../../../components/course';
 import { Column } from '../../../ui/layout';
 import { LoadingScreen, Screen } from '../../../ui/screen';
+import { SearchField } from '../../../ui/search-field';
 import { GUTTER, SPACE } from '../../../ui/theme';
 import { useLexerWarmUp } from '../markdown/use-lexer-warm-up';
 import { ChapterList } from './chapter-list';
-import { SearchField } from './search-field';
 import { SearchResults } from './search-results';
 
 export function TheoryScreen() {

@@ -1,10 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/button';
-import { Icon } from '../../../ui/icon';
-import { TextField } from '../../../ui/text-field';
-import { MIN_TARGET_SIZE, SPACE } from '../../../ui/theme';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { TextField } from './text-field';
+import { MIN_TARGET_SIZE, SPACE } from './theme';
 
 interface SearchFieldProps {
   label: string;

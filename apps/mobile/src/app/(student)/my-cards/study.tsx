@@ -1,0 +1,1 @@
+export { OwnCardsStudyScreen as default } from '../../../features/daily/own-cards-study-screen';

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { useCourse } from '../../components/course';
+import { LoadingScreen } from '../../ui/screen';
+import { ExtraRoundScreen } from './cards/extra-round-screen';
+
+/** Round after round of the student's own cards. */
+export function OwnCardsStudyScreen() {
+  const course = useCourse();
+  const [roundIndex, setRoundIndex] = useState(0);
+  if (!course) return <LoadingScreen title="My cards" />;
+  return (
+    <ExtraRoundScreen
+      key={roundIndex}
+      course={course}
+      isOwnCardsOnly
+      onKeepGoing={() => setRoundIndex(roundIndex + 1)}
+    />
+  );
+}

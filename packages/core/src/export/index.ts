@@ -1,0 +1,2 @@
+export * from './result-text';
+export * from './tastings-csv';

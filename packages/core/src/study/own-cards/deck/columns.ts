@@ -1,0 +1,69 @@
+import type { Directives } from './directives';
+import { hasTwoSides, isFilled, type Row } from './rows';
+
+/** A header may follow a title, a date and the like. */
+export const HEADER_SEARCH_ROW_COUNT = 5;
+
+const FRONT_NAME_PATTERN =
+  /^(?:card )?(?:front|question|term|word|prompt|side [1a]|recto|frage|vorderseite|begriff|pregunta|domanda)s?(?: side| text)?$/;
+const BACK_NAME_PATTERN =
+  /^(?:card )?(?:back|answer|definition|meaning|response|side [2b]|verso|réponse|antwort|rückseite|respuesta|risposta)s?(?: side| text)?$/;
+
+/** Brainscape splits each side into columns such as "Q. Body" and "A. Footnote". */
+const FRONT_PART_PATTERN = /^q (?:prompt|body|clarifier|footnote)$/;
+const BACK_PART_PATTERN = /^a (?:prompt|body|clarifier|footnote)$/;
+
+/** Anki has up to four metadata columns, so its first two fields are among these. */
+const LEADING_COLUMNS = [0, 1, 2, 3, 4, 5];
+
+/** Column indexes. */
+export interface Columns {
+  front: number[];
+  back: number[];
+  /** Columns of unknown purpose, whose text is left out. */
+  surplus: number[];
+}
+
+function findSideColumns(names: string[], namePattern: RegExp, partPattern: RegExp): number[] {
+  const findColumns = (pattern: RegExp) =>
+    names.flatMap((name, index) => (pattern.test(name) ? index : []));
+  return [...findColumns(namePattern).slice(0, 1), ...findColumns(partPattern)];
+}
+
+/** Undefined unless `cells` name both sides. */
+export function parseHeader(cells: string[]): Columns | undefined {
+  const names = cells.map((cell) =>
+    cell
+      .toLowerCase()
+      .replace(/[\s_.:*]+/g, ' ')
+      .trim(),
+  );
+  const front = findSideColumns(names, FRONT_NAME_PATTERN, FRONT_PART_PATTERN);
+  const back = findSideColumns(names, BACK_NAME_PATTERN, BACK_PART_PATTERN);
+  return front.length > 0 && back.length > 0 ? { front, back, surplus: [] } : undefined;
+}
+
+function listFilledColumns(rows: Row[]): number[] {
+  const indexes = rows.flatMap(({ cells }) =>
+    cells.flatMap((cell, index) => (isFilled(cell) ? index : [])),
+  );
+  return [...new Set(indexes)].sort((a, b) => a - b);
+}
+
+function isRowNumberColumn(rows: Row[], column: number): boolean {
+  return rows.every(
+    ({ cells }, index) => Number(cells[column]) === index + 1 && cells.filter(isFilled).length > 2,
+  );
+}
+
+/** Without a header, the sides are the first two columns that hold card text. */
+export function inferColumns(rows: Row[], { isAnki, metadataColumns }: Directives): Columns {
+  const cardRows = rows.filter(hasTwoSides);
+  const filledColumns = listFilledColumns(cardRows);
+  const [front = 0, back = 1, ...surplus] = isAnki
+    ? [...new Set([...LEADING_COLUMNS, ...filledColumns])].filter(
+        (column) => !metadataColumns.includes(column),
+      )
+    : filledColumns.filter((column, index) => index > 0 || !isRowNumberColumn(cardRows, column));
+  return { front: [front], back: [back], surplus };
+}

@@ -1,0 +1,81 @@
+import { HEADER_SEARCH_ROW_COUNT, parseHeader } from './columns';
+import { hasTwoSides, readRows, type Row } from './rows';
+
+const SAMPLE_ROW_COUNT = 200;
+
+/** A comma that is neither before a space nor inside a number such as 13,5. */
+const STRUCTURAL_COMMA_PATTERN = /\D,\S|,[^\s\d]/;
+
+const QUOTED_SEMICOLON_PATTERN = /(?:^|[,\t])"[^";]*;[^"]*"(?:[,\t]|$)/m;
+
+/**
+ * What each line of a row that a delimiter splits counts for: `weight` when it matches `structuralPattern`,
+ * which prose does not, and `punctuationWeight` otherwise. Papa Parse's own guess favours the most
+ * columns, so it picks the comma of "13,5" or of a list of grapes.
+ */
+const CANDIDATES = [
+  { delimiter: '\t', structuralPattern: /\t/, weight: 2, punctuationWeight: 0 },
+  { delimiter: ';', structuralPattern: /;[^\s,]/, weight: 1, punctuationWeight: 0.5 },
+  {
+    delimiter: ',',
+    structuralPattern: STRUCTURAL_COMMA_PATTERN,
+    weight: 1,
+    punctuationWeight: 0.4,
+  },
+  { delimiter: '|', structuralPattern: /\|\S/, weight: 1, punctuationWeight: 0.8 },
+  { delimiter: ' - ', structuralPattern: / - /, weight: 0.6, punctuationWeight: 0 },
+];
+
+function splitsHeader(lines: string[], delimiter: string): boolean {
+  return readRows(lines, delimiter, HEADER_SEARCH_ROW_COUNT).some(({ cells }) =>
+    parseHeader(cells),
+  );
+}
+
+export function detectDelimiter(lines: string[], declaredDelimiter?: string): string {
+  const text = lines.join('\n');
+  // A spreadsheet saves an Anki file with its own delimiter, and keeps the old declaration.
+  if (declaredDelimiter && text.includes(declaredDelimiter)) return declaredDelimiter;
+  const headerCandidate = CANDIDATES.find(({ delimiter }) => splitsHeader(lines, delimiter));
+  if (headerCandidate) return headerCandidate.delimiter;
+
+  const scores = CANDIDATES.filter(({ delimiter }) => text.includes(delimiter)).map(
+    ({ delimiter, structuralPattern, weight, punctuationWeight }) => ({
+      delimiter,
+      firstIndex: text.indexOf(delimiter),
+      score: readRows(lines, delimiter, SAMPLE_ROW_COUNT)
+        .filter(hasTwoSides)
+        .map(
+          ({ source }) =>
+            source.split('\n').length *
+            (structuralPattern.test(source) ? weight : punctuationWeight),
+        )
+        .reduce((sum, rowWeight) => sum + rowWeight, 0),
+    }),
+  );
+  // In a tie the earlier one wins, since a back is likelier than a front to hold a list.
+  scores.sort((a, b) => b.score - a.score || a.firstIndex - b.firstIndex);
+  return scores[0]?.delimiter ?? ',';
+}
+
+/** The rows of a Quizlet export that has semicolons between its cards; undefined for other text. */
+export function readSemicolonRows(lines: string[]): Row[] | undefined {
+  const text = lines.join('\n').trimEnd();
+  const isSingleLine = !text.trimStart().includes('\n');
+  if (!isSingleLine && (!text.endsWith(';') || text.includes(';\n'))) return undefined;
+  if (QUOTED_SEMICOLON_PATTERN.test(text)) return undefined;
+
+  const delimiter = text.includes('\t') ? '\t' : ',';
+  const delimiterPattern = delimiter === ',' ? STRUCTURAL_COMMA_PATTERN : /\t/;
+  const sources = text.split(/;(?! )/).filter((source) => source !== '');
+  const cardCount = sources.filter((source) => delimiterPattern.test(source)).length;
+  if (cardCount < 2 || cardCount <= sources.length / 2) return undefined;
+
+  let nextLine = 1;
+  return sources.map((source) => {
+    const sourceLines = source.split('\n');
+    const line = nextLine + Math.max(0, sourceLines.findIndex(Boolean));
+    nextLine += sourceLines.length - 1;
+    return { line, source, cells: source.split(delimiter) };
+  });
+}

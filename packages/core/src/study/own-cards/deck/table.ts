@@ -1,0 +1,37 @@
+import { HEADER_SEARCH_ROW_COUNT, inferColumns, parseHeader, type Columns } from './columns';
+import { detectDelimiter, readSemicolonRows } from './delimiter';
+import { readDirectives, type Directives } from './directives';
+import { joinPunctuatedCells, readRows, type Row } from './rows';
+
+export interface Table {
+  directives: Directives;
+  columns: Columns;
+  /** The rows above the header. */
+  titleRows: Row[];
+  rows: Row[];
+}
+
+/** Finds the layout of `text`. It reads more than `maxRowCount` rows only to show that there are more. */
+export function readTable(text: string, maxRowCount: number): Table {
+  const lines = text
+    .replace(/\uFEFF/g, '')
+    .replace(/\u00A0/g, ' ')
+    .normalize('NFC')
+    .split(/\r\n|\r|\n/);
+  const { directives, bodyLines } = readDirectives(lines);
+  const semicolonRows = directives.delimiter ? undefined : readSemicolonRows(bodyLines);
+  const delimiter = semicolonRows ? ',' : detectDelimiter(bodyLines, directives.delimiter);
+  const allRows =
+    semicolonRows ?? readRows(bodyLines, delimiter, HEADER_SEARCH_ROW_COUNT + maxRowCount + 1);
+
+  const headerIndex = allRows
+    .slice(0, directives.isAnki ? 1 : HEADER_SEARCH_ROW_COUNT)
+    .findIndex(({ cells }) => parseHeader(cells));
+  const header = allRows[headerIndex]?.cells ?? directives.headerLine?.split(delimiter);
+  const columnCount = header?.length ?? 2 + directives.metadataColumns.length;
+  const rows = allRows
+    .slice(headerIndex + 1)
+    .map((row) => (row.cells.length > columnCount ? joinPunctuatedCells(row, delimiter) : row));
+  const columns = parseHeader(header ?? []) ?? inferColumns(rows, directives);
+  return { directives, columns, titleRows: allRows.slice(0, Math.max(0, headerIndex)), rows };
+}
