@@ -5,12 +5,19 @@ import { buildQuizAttempt, VOUVRAY_QUESTION } from '@coach/core/study/test';
 import { buildGradedTasting } from '@coach/core/tasting/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { pressButton, pressElement, renderApp, typeText } from '../../../test/render-app';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  renderApp,
+  typeText,
+} from '../../../test/render-app';
 import { getNow } from '../../services/clock';
 import { attempts } from '../../store/attempts';
 import { dailyGoals } from '../../store/daily-goals';
 import { ownCards } from '../../store/own-cards';
 import { tastings } from '../../store/tastings';
+import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 import { SAVE_ERROR_MESSAGE } from '../../ui/toast';
 
 const PACK_JSON = JSON.stringify({ ...pack, version: pack.version + 1 });
@@ -89,8 +96,18 @@ describe('importing', () => {
     await typeText('Or paste your cards', 'Fino\tDry\nCôte-Rôtie\tSyrah');
     await pressButton('Preview');
     expect(await screen.findByText('Duplicates (1)')).toBeOnTheScreen();
+    await advanceTime(DOUBLE_TAP_MS);
     await pressButton('Add 1 card');
     expect(await screen.findByText('2 cards')).toBeOnTheScreen();
+  });
+
+  test("the system's Back returns from the preview to the pasted text", async () => {
+    await renderApp('/my-cards/import');
+    await typeText('Or paste your cards', 'Fino,Dry');
+    await pressButton('Preview');
+    await screen.findByText('New (1)');
+    act(() => router.back());
+    expect(await screen.findByDisplayValue('Fino,Dry')).toBeOnTheScreen();
   });
 
   test('a 200 MB file is refused with the limit', async () => {

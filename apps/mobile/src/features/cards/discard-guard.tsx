@@ -9,13 +9,19 @@ interface DiscardGuardProps {
   hasUnsavedText: boolean;
   /** The screen's work is stored, so it returns to My cards without asking. */
   isFinished: boolean;
+  /** For a screen's later step: Back calls this instead of leaving. */
+  onStepBack?: () => void;
 }
 
 /** Asks before Back, by button or gesture, discards what the student typed. */
-export function DiscardGuard({ hasUnsavedText, isFinished }: DiscardGuardProps) {
+export function DiscardGuard({ hasUnsavedText, isFinished, onStepBack }: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedText && !isFinished, ({ data }) => setBlockedAction(data.action));
+  const interceptsBack = !isFinished && (hasUnsavedText || onStepBack !== undefined);
+  usePreventRemove(interceptsBack, ({ data }) => {
+    if (onStepBack) onStepBack();
+    else setBlockedAction(data.action);
+  });
 
   useEffect(() => {
     if (isFinished) router.dismissTo('/my-cards');

@@ -63,6 +63,7 @@ export function ImportScreen() {
     if (file.status === 'picked') await previewText(new TextDecoder().decode(file.content));
   }
 
+  const closePreview = () => setReading(undefined);
   const showReadError = () => setError("That couldn't be read. Try again.");
   const fileTask = useExclusiveTask(previewFile, showReadError);
   const pasteTask = useExclusiveTask(() => previewText(pastedText), showReadError);
@@ -72,7 +73,7 @@ export function ImportScreen() {
       {reading ? (
         <PreviewScreen
           reading={reading}
-          onBack={() => setReading(undefined)}
+          onBack={closePreview}
           onImported={() => setIsFinished(true)}
         />
       ) : (
@@ -108,7 +109,11 @@ export function ImportScreen() {
           <ExportInstructions />
         </Screen>
       )}
-      <DiscardGuard hasUnsavedText={hasPastedText} isFinished={isFinished} />
+      <DiscardGuard
+        hasUnsavedText={hasPastedText}
+        isFinished={isFinished}
+        onStepBack={reading && closePreview}
+      />
     </>
   );
 }

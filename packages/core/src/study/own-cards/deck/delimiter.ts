@@ -67,8 +67,13 @@ export function readSemicolonRows(lines: string[]): Row[] | undefined {
 
   const delimiter = text.includes('\t') ? '\t' : ',';
   const delimiterPattern = delimiter === ',' ? STRUCTURAL_COMMA_PATTERN : /\t/;
-  const sources = text.split(/;(?! )/).filter((source) => source !== '');
-  const cardCount = sources.filter((source) => delimiterPattern.test(source)).length;
+  const sources = text.split(/;(?![ ,\t])/).filter((source) => source !== '');
+  const splitLineCounts = sources.map(
+    (source) => source.split('\n').filter((line) => delimiterPattern.test(line)).length,
+  );
+  // Two cards with no semicolon between them show that line breaks separate the cards.
+  if (splitLineCounts.some((count) => count > 1)) return undefined;
+  const cardCount = splitLineCounts.filter((count) => count === 1).length;
   if (cardCount < 2 || cardCount <= sources.length / 2) return undefined;
 
   let nextLine = 1;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
-import { MAX_DECK_BYTES, MAX_DECK_ROW_COUNT, readDeck } from '../..';
+import { MAX_DECK_BYTES, MAX_DECK_CARD_COUNT, readDeck } from '../..';
 
 /** Each card as "front → back", then each problem as "line kind". */
 function summariseDeck(text, existingCards) {
@@ -173,7 +173,7 @@ describe('problems', () => {
     ['UTF-16', Buffer.from('Fino\tdry', 'utf16le').toString(), /isn't UTF-8/],
     ['a workbook', 'PK\u0003\u0004\0', /workbook/],
     ['too much text', 'a'.repeat(MAX_DECK_BYTES + 1), /5 MB/],
-    ['too many rows', 'Fino,dry\n'.repeat(MAX_DECK_ROW_COUNT + 1), /10,000 rows/],
+    ['too many rows', 'Fino,dry\n'.repeat(MAX_DECK_CARD_COUNT + 1), /10,000 cards/],
   ])('%s is refused whole, with the cause', (_name, text, expectedMessage) => {
     expect(readDeck(text)).toMatchObject({
       cards: [],

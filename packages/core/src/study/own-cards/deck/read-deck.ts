@@ -7,7 +7,8 @@ import { convertToPlainText, hasMedia } from './html';
 import { isFilled, type Row } from './rows';
 import { readTable, type Table } from './table';
 
-export const MAX_DECK_ROW_COUNT = 10_000;
+export const MAX_DECK_CARD_COUNT = 10_000;
+const CARD_COUNT_MESSAGE = `This is over the limit of ${formatCount(MAX_DECK_CARD_COUNT, 'card')}. Split the deck into smaller files.`;
 const MAX_EXCERPT_LENGTH = 60;
 
 /** UTF-8 that was once decoded as Windows-1252, as in "RhÃ´ne". */
@@ -32,6 +33,10 @@ function createProblem(kind: DeckProblem['kind'], row: Row, message: string): De
   const text = (row.cells.filter(isFilled).join(' · ') || row.source).replace(/\s+/g, ' ').trim();
   const excerpt = text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;
   return { kind, line: row.line, message, excerpt };
+}
+
+function refuseDeck(message: string): DeckReading {
+  return { cards: [], problems: [{ kind: 'file', line: 1, message }] };
 }
 
 function readNote({ cells }: Row, { columns, directives }: Table): CardText {
@@ -75,14 +80,10 @@ function findOmission(row: Row, { columns }: Table): string | undefined {
  */
 export function readDeck(text: string, existingCards: CardText[] = []): DeckReading {
   const fileError = findFileError(text);
-  if (fileError) return { cards: [], problems: [{ kind: 'file', line: 1, message: fileError }] };
+  if (fileError) return refuseDeck(fileError);
 
-  const table = readTable(text, MAX_DECK_ROW_COUNT);
-  const excessRow = table.rows[MAX_DECK_ROW_COUNT];
-  if (excessRow) {
-    const message = `This is over the limit of ${formatCount(MAX_DECK_ROW_COUNT, 'row')}. Split the deck into smaller files.`;
-    return { cards: [], problems: [createProblem('file', excessRow, message)] };
-  }
+  const table = readTable(text, MAX_DECK_CARD_COUNT);
+  if (table.rows.length > MAX_DECK_CARD_COUNT) return refuseDeck(CARD_COUNT_MESSAGE);
 
   const cards: CardText[] = [];
   const problems = table.titleRows.map((row) =>
@@ -114,6 +115,7 @@ export function readDeck(text: string, existingCards: CardText[] = []): DeckRead
     }
     const previousCount = cards.length;
     for (const card of rowCards) addCard(card, row);
+    if (cards.length > MAX_DECK_CARD_COUNT) return refuseDeck(CARD_COUNT_MESSAGE);
     const omission = cards.length > previousCount && findOmission(row, table);
     if (omission) problems.push(createProblem('partial', row, omission));
   }
