@@ -31,7 +31,7 @@ function findSideColumns(names: string[], namePattern: RegExp, partPattern: RegE
 }
 
 /** Undefined unless `cells` name both sides. */
-export function parseHeader(cells: string[]): Columns | undefined {
+export function parseHeader(cells: string[]): Omit<Columns, 'surplus'> | undefined {
   const names = cells.map((cell) =>
     cell
       .toLowerCase()
@@ -40,7 +40,7 @@ export function parseHeader(cells: string[]): Columns | undefined {
   );
   const front = findSideColumns(names, FRONT_NAME_PATTERN, FRONT_PART_PATTERN);
   const back = findSideColumns(names, BACK_NAME_PATTERN, BACK_PART_PATTERN);
-  return front.length > 0 && back.length > 0 ? { front, back, surplus: [] } : undefined;
+  return front.length > 0 && back.length > 0 ? { front, back } : undefined;
 }
 
 function listFilledColumns(rows: Row[]): number[] {
@@ -57,7 +57,7 @@ function isRowNumberColumn(rows: Row[], column: number): boolean {
 }
 
 /** Without a header, the sides are the first two columns that hold card text. */
-export function inferColumns(rows: Row[], { isAnki, metadataColumns }: Directives): Columns {
+function inferColumns(rows: Row[], { isAnki, metadataColumns }: Directives): Columns {
   const cardRows = rows.filter(hasTwoSides);
   const filledColumns = listFilledColumns(cardRows);
   const [front = 0, back = 1, ...surplus] = isAnki
@@ -66,4 +66,14 @@ export function inferColumns(rows: Row[], { isAnki, metadataColumns }: Directive
       )
     : filledColumns.filter((column, index) => index > 0 || !isRowNumberColumn(cardRows, column));
   return { front: [front], back: [back], surplus };
+}
+
+export function findColumns(header: string[], rows: Row[], directives: Directives): Columns {
+  const sides = parseHeader(header);
+  if (!sides) return inferColumns(rows, directives);
+  const lastSideColumn = Math.max(...sides.front, ...sides.back);
+  const surplus = listFilledColumns(rows).filter(
+    (column) => column > lastSideColumn && !isFilled(header[column]),
+  );
+  return { ...sides, surplus };
 }

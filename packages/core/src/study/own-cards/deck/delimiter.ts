@@ -6,7 +6,8 @@ const SAMPLE_ROW_COUNT = 200;
 /** A comma that is neither before a space nor inside a number such as 13,5. */
 const STRUCTURAL_COMMA_PATTERN = /\D,\S|,[^\s\d]/;
 
-const QUOTED_SEMICOLON_PATTERN = /(?:^|[,\t])"[^";]*;[^"]*"(?:[,\t]|$)/m;
+/** Quizlet quotes no cell, so text that has one is from elsewhere. */
+const CLOSING_QUOTE_PATTERN = /"(?:,\S|\t|$)/m;
 
 /**
  * What each line of a row that a delimiter splits counts for: `weight` when it matches `structuralPattern`,
@@ -63,7 +64,7 @@ export function readSemicolonRows(lines: string[]): Row[] | undefined {
   const text = lines.join('\n').trimEnd();
   const isSingleLine = !text.trimStart().includes('\n');
   if (!isSingleLine && (!text.endsWith(';') || text.includes(';\n'))) return undefined;
-  if (QUOTED_SEMICOLON_PATTERN.test(text)) return undefined;
+  if (CLOSING_QUOTE_PATTERN.test(text)) return undefined;
 
   const delimiter = text.includes('\t') ? '\t' : ',';
   const delimiterPattern = delimiter === ',' ? STRUCTURAL_COMMA_PATTERN : /\t/;

@@ -73,6 +73,7 @@ describe('punctuation inside a side', () => {
       'Fino, Jerez,dry, pale\nPort,sweet',
       ['Fino, Jerez → dry, pale', 'Port → sweet'],
     ],
+    ['a space after every comma', 'Port, sweet, red', ['Port → sweet, red']],
     ['an unquoted quotation', '"Noble rot" is\tbotrytis', ['"Noble rot" is → botrytis']],
     ['an inch mark', 'Cork\t2" long\nPort\tsweet', ['Cork → 2" long', 'Port → sweet']],
     ['doubled quotes', '"Say ""brut""",dry', ['Say "brut" → dry']],
@@ -124,6 +125,7 @@ describe('problems', () => {
       'Fino,dry\nCava\nPort,sweet,red\n,pale',
       [...TWO_CARDS, '2 unusable', '3 partial', '4 unusable'],
     ],
+    ['a cell beyond the header', 'Front,Back\nRioja,13,5', ['Rioja → 13', '2 partial']],
     ['an unclosed quote', 'Fino,dry\nCava,"brut\nPort,sweet', [...TWO_CARDS, '2 unusable']],
     [
       'an unclosed quote before quoted rows',

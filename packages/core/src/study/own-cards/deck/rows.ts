@@ -3,6 +3,8 @@ import Papa from 'papaparse';
 /** Bounds the search for a closing quote. */
 const MAX_ROW_LINE_COUNT = 100;
 
+const BLANK_LINE_PATTERN = /^[\s,;]*$/;
+
 export interface Row {
   /** The line on which the row begins, counted from 1. */
   line: number;
@@ -20,6 +22,10 @@ export function hasTwoSides({ cells }: Row): boolean {
   return cells.filter(isFilled).length >= 2;
 }
 
+function hasUnpairedQuote(text: string): boolean {
+  return text.split('"').length % 2 === 0;
+}
+
 function parseRecord(source: string, delimiter: string) {
   // Papa Parse takes a quote literally after a space, as in: Chablis, "dry, crisp"
   const text = source.replace(/([,;\t|]) +(?="[^"]+" *(?:\1|$))/g, (match, character) =>
@@ -32,16 +38,14 @@ function parseRecord(source: string, delimiter: string) {
 /** Quizlet quotes nothing, so a cell may merely begin with a quotation. */
 function splitLiterally(source: string, delimiter: string): Omit<Row, 'line'> {
   const cells = source.split(delimiter);
-  const hasUnclosedQuote = cells.some(
-    (cell) => /^"/.test(cell) && cell.split('"').length % 2 === 0,
-  );
+  const hasUnclosedQuote = cells.some((cell) => cell.startsWith('"') && hasUnpairedQuote(cell));
   return { source, cells: hasUnclosedQuote ? [] : cells, hasUnclosedQuote };
 }
 
 function readRow(lines: string[], startIndex: number, delimiter: string): Omit<Row, 'line'> {
   const endIndex = Math.min(lines.length, startIndex + MAX_ROW_LINE_COUNT);
   for (let index = startIndex; index < endIndex; index += 1) {
-    if (index > startIndex && !lines[index]?.includes('"')) continue;
+    if (index > startIndex && !hasUnpairedQuote(lines[index] ?? '')) continue;
     const source = lines.slice(startIndex, index + 1).join('\n');
     const { cells, errorCode } = parseRecord(source, delimiter);
     if (!errorCode) return { source, cells };
@@ -57,7 +61,7 @@ function readRow(lines: string[], startIndex: number, delimiter: string): Omit<R
 export function readRows(lines: string[], delimiter: string, maxCount: number): Row[] {
   const rows: Row[] = [];
   for (let index = 0; index < lines.length && rows.length < maxCount; index += 1) {
-    if (!isFilled(lines[index])) continue;
+    if (BLANK_LINE_PATTERN.test(lines[index] ?? '')) continue;
     const row = { line: index + 1, ...readRow(lines, index, delimiter) };
     if (row.cells.some(isFilled) || row.hasUnclosedQuote) rows.push(row);
     index += row.source.split('\n').length - 1;
@@ -65,9 +69,17 @@ export function readRows(lines: string[], delimiter: string, maxCount: number): 
   return rows;
 }
 
-/** In an unquoted row such as "Chablis,dry, crisp", a delimiter before a space is punctuation. */
-export function joinPunctuatedCells(row: Row, delimiter: string): Row {
-  if (![',', ';'].includes(delimiter) || row.cells.join(delimiter) !== row.source) return row;
-  const joinedRow = { ...row, cells: row.source.split(new RegExp(`${delimiter}(?! +[^ ,;])`)) };
-  return hasTwoSides(joinedRow) ? joinedRow : row;
+/**
+ * Repairs an unquoted row of more than `columnCount` cells, such as "Chablis,dry, crisp": a
+ * delimiter before a space is punctuation. If all of them are, the last column takes the rest.
+ */
+export function joinPunctuatedCells(row: Row, delimiter: string, columnCount: number): Row {
+  const { cells, source } = row;
+  const isUnquoted = cells.join(delimiter) === source;
+  if (cells.length <= columnCount || !isUnquoted || ![',', ';'].includes(delimiter)) return row;
+
+  const joinedRow = { ...row, cells: source.split(new RegExp(`${delimiter}(?! +[^ ,;])`)) };
+  if (joinedRow.cells.length > 1) return hasTwoSides(joinedRow) ? joinedRow : row;
+  const lastIndex = columnCount - 1;
+  return { ...row, cells: [...cells.slice(0, lastIndex), cells.slice(lastIndex).join(delimiter)] };
 }

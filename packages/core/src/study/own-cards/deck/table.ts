@@ -1,4 +1,4 @@
-import { HEADER_SEARCH_ROW_COUNT, inferColumns, parseHeader, type Columns } from './columns';
+import { findColumns, HEADER_SEARCH_ROW_COUNT, parseHeader, type Columns } from './columns';
 import { detectDelimiter, readSemicolonRows } from './delimiter';
 import { readDirectives, type Directives } from './directives';
 import { joinPunctuatedCells, readRows, type Row } from './rows';
@@ -31,7 +31,7 @@ export function readTable(text: string, maxRowCount: number): Table {
   const columnCount = header?.length ?? 2 + directives.metadataColumns.length;
   const rows = allRows
     .slice(headerIndex + 1)
-    .map((row) => (row.cells.length > columnCount ? joinPunctuatedCells(row, delimiter) : row));
-  const columns = parseHeader(header ?? []) ?? inferColumns(rows, directives);
+    .map((row) => joinPunctuatedCells(row, delimiter, columnCount));
+  const columns = findColumns(header ?? [], rows, directives);
   return { directives, columns, titleRows: allRows.slice(0, Math.max(0, headerIndex)), rows };
 }
