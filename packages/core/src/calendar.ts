@@ -45,7 +45,7 @@ export function addDays(day: Day, dayCount: number): Day {
 
 /** Negative when `end` is before `start`. */
 export function countDaysBetween(start: Day, end: Day): number {
-  return parseDay(end).diff(parseDay(start)).as('days');
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
 
 /** The Monday on or before `day`. */

@@ -1,39 +1,28 @@
-import { summariseAttempt, type Attempt, type AttemptSummary } from '../study';
-import {
-  getPaperStatus,
-  getPaperTitle,
-  isLongEnoughToMark,
-  type MockPaper,
-  type PaperStatus,
-} from './paper';
-import { scoreQuizItems } from './score-paper';
+import { getQuizResult, getWrittenResults, type AttemptSummary } from '../study';
+import { getPaperStatus, isLongEnoughToMark, type MockPaper, type PaperStatus } from './paper';
+import { getPaperResult, scoreParts } from './score-paper';
 
 /** A paper without the text of its questions and answers. */
 export interface PaperSummary extends Pick<MockPaper, 'id' | 'createdAt' | 'day' | 'level'> {
   status: PaperStatus;
   questionIds: string[];
-  /** Its marked parts, as the rest of the student's theory history sees them. */
-  attempts: AttemptSummary[];
+  /** The paper as one entry of the theory history; null while it has no score, or no answer. */
+  attempt: AttemptSummary | null;
 }
 
-/** A question after the last answered one was not reached, so it says nothing about knowledge. */
-function listAttempts(paper: MockPaper): Attempt[] {
-  const { id, userId, day, endedAt, updatedAt, quizItems, writtenAnswers } = paper;
-  if (endedAt === undefined) return [];
-  const base = { userId, day, createdAt: endedAt, updatedAt, title: getPaperTitle(paper) };
-  const attempts = writtenAnswers
-    .filter(isLongEnoughToMark)
-    .map((answer): Attempt => ({
-      ...base,
-      ...answer,
-      id: `${id}/${answer.question.id}`,
-      kind: 'written',
-    }));
+function summariseAsAttempt(paper: MockPaper): AttemptSummary | null {
+  const { id, day, endedAt, quizItems, writtenAnswers } = paper;
+  // Until the written part is marked, the multiple-choice part stands for the paper.
+  const score = getPaperResult(paper) ?? scoreParts(paper)[0]?.score;
+  // A question after the last answered one was not reached, so it says nothing about knowledge.
   const reachedCount = quizItems.map(({ answer }) => answer !== null).lastIndexOf(true) + 1;
-  if (reachedCount === 0) return attempts;
-  const items = quizItems.slice(0, reachedCount);
-  const scorePercent = scoreQuizItems(quizItems).percent;
-  return [{ ...base, id, kind: 'mcq', status: 'graded', items, scorePercent }, ...attempts];
+  const results = [
+    ...quizItems.slice(0, reachedCount).map(getQuizResult),
+    ...writtenAnswers.filter(isLongEnoughToMark).flatMap(getWrittenResults),
+  ];
+  if (endedAt === undefined || !score || results.length === 0) return null;
+  const kind = quizItems.length > 0 ? 'mcq' : 'written';
+  return { id, createdAt: endedAt, day, kind, scorePercent: score.percent, results };
 }
 
 export function summarisePaper(paper: MockPaper): PaperSummary {
@@ -45,6 +34,6 @@ export function summarisePaper(paper: MockPaper): PaperSummary {
     level,
     status: getPaperStatus(paper),
     questionIds: [...quizItems, ...writtenAnswers].map(({ question }) => question.id),
-    attempts: listAttempts(paper).flatMap((attempt) => summariseAttempt(attempt) ?? []),
+    attempt: summariseAsAttempt(paper),
   };
 }

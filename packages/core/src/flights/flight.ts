@@ -109,7 +109,10 @@ export function endFlight(flight: Flight, now: Moment): Flight {
 }
 
 /** Rounded up; undefined until the flight has ended. */
-export function getMinutesTaken({ createdAt, endedAt }: Flight): number | undefined {
+export function getMinutesTaken({
+  createdAt,
+  endedAt,
+}: Pick<Flight, 'createdAt' | 'endedAt'>): number | undefined {
   if (endedAt === undefined) return undefined;
   return Math.max(1, Math.ceil((Date.parse(endedAt) - Date.parse(createdAt)) / MS_PER_MINUTE));
 }

@@ -1,5 +1,5 @@
 import { WRITTEN_MAX_SCORE } from '../content';
-import type { Attempt } from './attempt';
+import type { Attempt, MarkableAnswer, QuizItem } from './attempt';
 import { isAnswerCorrect } from './quiz';
 
 /** `score` runs from 0 to 1. A tuple, because a long history holds tens of thousands. */
@@ -11,16 +11,17 @@ export interface AttemptSummary extends Pick<Attempt, 'id' | 'createdAt' | 'day'
   results: AnswerResult[];
 }
 
+export function getQuizResult(item: QuizItem): AnswerResult {
+  return [item.question.id, item.question.chapterId, Number(isAnswerCorrect(item))];
+}
+
+/** Empty until the answer is marked. */
+export function getWrittenResults({ question, mark }: MarkableAnswer): AnswerResult[] {
+  return mark ? [[question.id, question.chapterId, mark.score / WRITTEN_MAX_SCORE]] : [];
+}
+
 function getAnswerResults(attempt: Attempt): AnswerResult[] {
-  if (attempt.kind === 'written') {
-    const { question, mark } = attempt;
-    return mark ? [[question.id, question.chapterId, mark.score / WRITTEN_MAX_SCORE]] : [];
-  }
-  return attempt.items.map((item) => [
-    item.question.id,
-    item.question.chapterId,
-    Number(isAnswerCorrect(item)),
-  ]);
+  return attempt.kind === 'written' ? getWrittenResults(attempt) : attempt.items.map(getQuizResult);
 }
 
 /** Null for an attempt that has no score yet. */

@@ -3,7 +3,7 @@ import type { CardResult, CardReviewSummary } from './card-review';
 
 const FIRST_BOX = 1;
 const LAST_BOX = 5;
-const INTERVAL_DAYS_BY_BOX = { 1: 1, 2: 3, 3: 7, 4: 14, 5: 30 };
+export const INTERVAL_DAYS_BY_BOX = { 1: 1, 2: 3, 3: 7, 4: 14, 5: 30 };
 type Box = keyof typeof INTERVAL_DAYS_BY_BOX;
 
 export interface CardProgress {
