@@ -14,18 +14,26 @@ interface ScoreSummaryProps {
   percent: number;
   /** The score as a fraction, such as "11 of 20 points". */
   detail: string;
+  /** For a score that takes more than `percent` to pass. */
+  isPass?: boolean;
+  /** Replaces the badge's "Pass" or "Not yet". */
+  verdictLabel?: string;
 }
 
-export function ScoreSummary({ percent, detail }: ScoreSummaryProps) {
-  const verdict =
-    percent >= PASS_PERCENT
-      ? ({ label: 'Pass', colour: 'exact', icon: Check } as const)
-      : ({ label: 'Not yet', colour: 'near', icon: Hourglass } as const);
+export function ScoreSummary({
+  percent,
+  detail,
+  isPass = percent >= PASS_PERCENT,
+  verdictLabel,
+}: ScoreSummaryProps) {
+  const verdict = isPass
+    ? ({ label: 'Pass', colour: 'exact', icon: Check } as const)
+    : ({ label: 'Not yet', colour: 'near', icon: Hourglass } as const);
   return (
     <Column gap="md">
       <Row gap="sm" justify="space-between" wraps>
         <Text variant="figure">{formatPercent(percent)}</Text>
-        <Badge {...verdict} />
+        <Badge {...verdict} label={verdictLabel ?? verdict.label} />
       </Row>
       <PercentTrack
         label="Score"

@@ -5,7 +5,8 @@ import { startDeletionPurge } from './deletions';
 import { startFlagSender } from './flags';
 import { startQueue } from './grading/queue';
 import { tastingQueue } from './grading/tasting-queue';
-import { writtenQueue } from './grading/written-queue';
+import { paperAnswerQueue, writtenQueue } from './grading/written-queue';
+import { startPaperDeadlines } from './paper-deadlines';
 
 /** Starts the work that outlives a screen. Of several browser tabs, only one runs it. */
 export function startJobs(
@@ -18,6 +19,8 @@ export function startJobs(
     services.databases.acquireLock(database.name).subscribe(() => {
       jobs.add(startQueue(tastingQueue, services, database, notifyStudent));
       jobs.add(startQueue(writtenQueue, services, database, notifyStudent));
+      jobs.add(startQueue(paperAnswerQueue, services, database, notifyStudent));
+      jobs.add(startPaperDeadlines(services, database, notifyStudent));
       jobs.add(startFlagSender(services, database));
       jobs.add(startDeletionPurge(database));
     }),

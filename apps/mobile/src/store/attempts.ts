@@ -1,3 +1,4 @@
+import type { PaperSummary } from '@coach/core/exams';
 import {
   collectLatestResults,
   summariseAttempt,
@@ -6,10 +7,11 @@ import {
   type LatestResults,
   type WrittenAttempt,
 } from '@coach/core/study';
-import { map, type Observable } from 'rxjs';
+import { combineLatest, map, type Observable } from 'rxjs';
 import type { Database } from './database';
+import { mockPaperSummaries } from './mock-papers';
 import { createRepository } from './repository';
-import { createSummaryView } from './summary-view';
+import { compareOldestFirst, createSummaryView } from './summary-view';
 
 const SUMMARY_VERSION = 1;
 
@@ -22,7 +24,40 @@ export const attempts = createRepository<Attempt>('attempts', getIndexKeys);
 /** The same collection, for a written attempt's id or the `waiting` group, which holds no quiz. */
 export const writtenAttempts = createRepository<WrittenAttempt>('attempts', getIndexKeys);
 
-export const attemptSummaries = createSummaryView(attempts, SUMMARY_VERSION, summariseAttempt);
+const standaloneSummaries = createSummaryView(attempts, SUMMARY_VERSION, summariseAttempt);
+
+const lastMerges = new WeakMap<
+  AttemptSummary[],
+  { papers: PaperSummary[]; merged: AttemptSummary[] }
+>();
+
+/** Returns the same array for the same two inputs, as a summary view does. */
+function mergeSummaries([standalone, papers]: [AttemptSummary[], PaperSummary[]]) {
+  const lastMerge = lastMerges.get(standalone);
+  if (lastMerge?.papers === papers) return lastMerge.merged;
+  const merged = [...standalone, ...papers.flatMap((paper) => paper.attempt ?? [])].sort(
+    compareOldestFirst,
+  );
+  lastMerges.set(standalone, { papers, merged });
+  return merged;
+}
+
+/** The whole theory history, oldest first: the attempts and the mock papers. */
+export const attemptSummaries: typeof standaloneSummaries = {
+  findAll: (database) =>
+    Promise.all([standaloneSummaries.findAll(database), mockPaperSummaries.findAll(database)]).then(
+      mergeSummaries,
+    ),
+  observeAll: (database) =>
+    combineLatest([
+      standaloneSummaries.observeAll(database),
+      mockPaperSummaries.observeAll(database),
+    ]).pipe(map(mergeSummaries)),
+  async flushCache(database) {
+    await standaloneSummaries.flushCache(database);
+    await mockPaperSummaries.flushCache(database);
+  },
+};
 
 // The view emits the same array until an attempt changes, so screens share one pass over it.
 const resultsBySummaries = new WeakMap<AttemptSummary[], LatestResults>();

@@ -26,6 +26,10 @@ const summaryCaches = createRepository<SummaryCache>('summaryCaches', (cache) =>
   group: cache.collectionName,
 }));
 
+export function compareOldestFirst(a: { createdAt: string }, b: { createdAt: string }): number {
+  return a.createdAt < b.createdAt ? -1 : Number(a.createdAt > b.createdAt);
+}
+
 /** Rewrites each cache of the collection that holds a summary of one of `ids`. */
 export async function removeCachedSummaries(
   database: Database,
@@ -149,7 +153,7 @@ export function createSummaryView<
       writeCache(database, state).catch(() => undefined);
     state.summaries ??= [...state.entries.values()]
       .filter((summary) => summary !== null)
-      .sort((a, b) => (a.createdAt < b.createdAt ? -1 : Number(a.createdAt > b.createdAt)));
+      .sort(compareOldestFirst);
     return state.summaries;
   }
 

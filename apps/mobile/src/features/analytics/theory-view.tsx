@@ -8,10 +8,11 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCourse } from '../../components/course';
+import { ExamRoomRow } from '../../components/exam-links';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
-import { Column } from '../../ui/layout';
+import { Column, Divider } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
@@ -98,6 +99,10 @@ export function TheoryView({
           message="Take one to start this chart."
         />
       )}
+      <Column>
+        <Divider />
+        <ExamRoomRow />
+      </Column>
       {topics.length > 0 && <TopicSection topics={topics} />}
     </>
   );

@@ -1,12 +1,15 @@
 import { listWineNames } from '@coach/core/archive';
+import { getPaperTitle } from '@coach/core/exams';
 import { DRILL_TITLES } from '@coach/core/practice';
 import { formatCount } from '@coach/core/text';
 import { AttemptRow } from '../../components/attempt-row';
 import { FlightRow } from '../../components/flight-row';
+import { MockPaperRow } from '../../components/mock-paper-row';
 import { PracticeRoundRow } from '../../components/practice-round-row';
 import { getTastingTitle, TastingRow } from '../../components/tasting-row';
 import { attempts } from '../../store/attempts';
 import { flights } from '../../store/flights';
+import { mockPapers } from '../../store/mock-papers';
 import { practiceRounds } from '../../store/practice-rounds';
 import { tastings } from '../../store/tastings';
 import { createArchiveSource } from './archive-source';
@@ -25,6 +28,12 @@ export const ARCHIVE_SOURCES = [
     repository: attempts,
     getTitle: ({ title }) => title,
     renderRow: (attempt) => <AttemptRow attempt={attempt} />,
+  }),
+  createArchiveSource({
+    filterLabel: 'Mocks',
+    repository: mockPapers,
+    getTitle: getPaperTitle,
+    renderRow: (paper) => <MockPaperRow paper={paper} />,
   }),
   createArchiveSource({
     filterLabel: 'Flights',

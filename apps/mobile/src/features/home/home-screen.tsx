@@ -4,6 +4,7 @@ import { router, useFocusEffect } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, useRef } from 'react';
+import { NextStepRow } from '../../components/next-step-row';
 import { SessionBanner } from '../../components/session-banner';
 import { useToday } from '../../components/use-today';
 import { useUser } from '../../services/use-session';
@@ -60,6 +61,7 @@ export function HomeScreen() {
       {goal !== undefined && recentWork && (
         <>
           <GoalPanel today={today} goal={goal} />
+          <NextStepRow />
           <RecentWork {...recentWork} />
         </>
       )}

@@ -1,12 +1,18 @@
 import Wine from 'lucide-react-native/icons/wine';
 import type { ObservedValueOf } from 'rxjs';
 import { AttemptRow } from '../../components/attempt-row';
+import { MockPaperRow } from '../../components/mock-paper-row';
 import { TastingRow } from '../../components/tasting-row';
 import { EmptyState } from '../../ui/empty-state';
 import { Section } from '../../ui/section';
 import type { observeRecentWork } from './observe-recent-work';
 
 type RecentWorkProps = ObservedValueOf<ReturnType<typeof observeRecentWork>>;
+
+function RecentRow({ item }: { item: RecentWorkProps['items'][number] }) {
+  if ('quizItems' in item) return <MockPaperRow paper={item} />;
+  return 'kind' in item ? <AttemptRow attempt={item} /> : <TastingRow tasting={item} />;
+}
 
 export function RecentWork({ draft, items, hasTastings }: RecentWorkProps) {
   return (
@@ -18,13 +24,9 @@ export function RecentWork({ draft, items, hasTastings }: RecentWorkProps) {
       )}
       {items.length > 0 && (
         <Section title="Recent">
-          {items.map((item) =>
-            'kind' in item ? (
-              <AttemptRow key={item.id} attempt={item} />
-            ) : (
-              <TastingRow key={item.id} tasting={item} />
-            ),
-          )}
+          {items.map((item) => (
+            <RecentRow key={item.id} item={item} />
+          ))}
         </Section>
       )}
       {!hasTastings && <EmptyState icon={Wine} title="No tastings yet — start your first." />}

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Timer from 'lucide-react-native/icons/timer';
+import { ExamRoomRow, PlanRow } from '../../components/exam-links';
 import { DRILL_ICONS, PracticeRoundRow } from '../../components/practice-round-row';
 import { useLiveQuery } from '../../store/context';
 import { practiceRounds } from '../../store/practice-rounds';
@@ -46,12 +47,14 @@ export function PracticeScreen() {
         <DrillRow kind="structure" detail="Say how a named wine should taste" />
       </Section>
       <Section title="As in the exam">
+        <ExamRoomRow />
         <ListRow
           icon={Timer}
           title="Timed flights"
           detail="Taste several wines against the clock"
           onPress={() => router.navigate('/flight/new')}
         />
+        <PlanRow />
       </Section>
       <Section title="Look it up">
         <ListRow

@@ -21,7 +21,7 @@ interface QueueItem {
 
 /** One kind of item that waits for the grading service. Its repository groups it by status. */
 export interface QueueDefinition<Item extends QueueItem, Reply> {
-  repository: Repository<Item>;
+  repository: Pick<Repository<Item>, 'observeNewest' | 'updateRecord'>;
   createCall: (item: Item) => ServiceCall<Reply>;
   applyReply: (item: Item, reply: Reply, now: Moment) => Item;
   markUngraded: (item: Item, reason: UngradedReason, now: Moment) => Item;

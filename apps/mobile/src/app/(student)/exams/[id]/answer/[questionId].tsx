@@ -1,0 +1,1 @@
+export { WrittenAnswerScreen as default } from '../../../../../features/exams/result/written-answer-screen';

@@ -1,0 +1,1 @@
+export { QuizReviewScreen as default } from '../../../../features/exams/result/quiz-review-screen';

@@ -1,0 +1,1 @@
+export { ExamRoomScreen as default } from '../../../features/exams/room/exam-room-screen';

@@ -1,0 +1,113 @@
+import {
+  isLongEnoughToMark,
+  updateWrittenAnswers,
+  WRITTEN_PART_MARKS,
+  type MockPaper,
+} from '@coach/core/exams';
+import { requestMarking, type MarkableAnswer } from '@coach/core/study';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ConsentSheet } from '../../../components/consent-sheet';
+import { useCourse } from '../../../components/course';
+import {
+  AI_DISCLAIMER,
+  getWaitingTitle,
+  UNGRADED_MESSAGES,
+} from '../../../components/grading-messages';
+import { getNow } from '../../../services/clock';
+import { useUser } from '../../../services/use-session';
+import { useDatabase } from '../../../store/context';
+import { mockPapers } from '../../../store/mock-papers';
+import { Button } from '../../../ui/button';
+import { Column } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { showSaveError } from '../../../ui/toast';
+
+function describeMarking(answer: MarkableAnswer): string {
+  if (!isLongEnoughToMark(answer)) return 'Not answered';
+  if (answer.mark) return answer.mark.source ? 'Marked' : 'Self-marked';
+  if (answer.status === 'waiting') return getWaitingTitle(answer.waitingReason);
+  return UNGRADED_MESSAGES[answer.ungradedReason ?? 'studentChoice'].title;
+}
+
+function AnswerRow({ paperId, answer }: { paperId: string; answer: MarkableAnswer }) {
+  const { question, mark } = answer;
+  const chapter = useCourse()?.chapters.find(({ id }) => id === question.chapterId);
+  return (
+    <ListRow
+      title={chapter?.title ?? 'Written question'}
+      detail={describeMarking(answer)}
+      trailing={
+        mark && (
+          <Text variant="strong">
+            {mark.score} / {question.maxScore}
+          </Text>
+        )
+      }
+      onPress={() => router.navigate(`/exams/${paperId}/answer/${question.id}`)}
+    />
+  );
+}
+
+function MarkAllButton({ paperId }: { paperId: string }) {
+  const database = useDatabase();
+  const { aiConsent } = useUser();
+  const [isConsentOpen, setIsConsentOpen] = useState(false);
+  const closeConsent = () => setIsConsentOpen(false);
+
+  function startMarking() {
+    closeConsent();
+    const now = getNow();
+    const enqueueAnswer = (answer: MarkableAnswer) =>
+      answer.status === 'ungraded' ? requestMarking(answer, now) : answer;
+    mockPapers
+      .updateRecord(database, paperId, (paper) => updateWrittenAnswers(paper, enqueueAnswer, now))
+      .catch(showSaveError);
+  }
+
+  return (
+    <>
+      <Button
+        label="Mark with AI"
+        variant="secondary"
+        onPress={aiConsent ? startMarking : () => setIsConsentOpen(true)}
+      />
+      <Text variant="detail" colour="muted" align="center">
+        Or open an answer and mark it yourself.
+      </Text>
+      {isConsentOpen && (
+        <ConsentSheet
+          declineLabel="I'll mark them myself"
+          onAllow={startMarking}
+          onDecline={closeConsent}
+          onClose={closeConsent}
+        />
+      )}
+    </>
+  );
+}
+
+export function WrittenPart({ paper: { id, writtenAnswers } }: { paper: MockPaper }) {
+  const scalingNote = (
+    <Text variant="detail" colour="muted">
+      Scaled to {WRITTEN_PART_MARKS} marks
+    </Text>
+  );
+  return (
+    <Column gap="md">
+      <Section title="Written answers" accessory={scalingNote}>
+        {writtenAnswers.map((answer) => (
+          <AnswerRow key={answer.question.id} paperId={id} answer={answer} />
+        ))}
+      </Section>
+      {writtenAnswers.some(({ status }) => status === 'ungraded') && <MarkAllButton paperId={id} />}
+      {writtenAnswers.some(({ mark }) => mark?.source) && (
+        <Text variant="caption" colour="muted">
+          {AI_DISCLAIMER}
+        </Text>
+      )}
+    </Column>
+  );
+}

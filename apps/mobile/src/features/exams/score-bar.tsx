@@ -1,0 +1,36 @@
+import { PASS_PERCENT } from '@coach/core/tasting';
+import { Column, Row } from '../../ui/layout';
+import { PercentTrack } from '../../ui/percent-track';
+import { Text } from '../../ui/text';
+
+interface ScoreBarProps {
+  label: string;
+  value: string;
+  /** Null draws no track. */
+  percent: number | null;
+}
+
+/** A named score against the pass mark. */
+export function ScoreBar({ label, value, percent }: ScoreBarProps) {
+  return (
+    <Column gap="sm">
+      <Row accessible gap="sm" justify="space-between" align="baseline" wraps>
+        <Text>{label}</Text>
+        <Text
+          variant={percent === null ? 'detail' : 'strong'}
+          colour={percent === null ? 'muted' : 'text'}
+        >
+          {value}
+        </Text>
+      </Row>
+      {percent !== null && (
+        <PercentTrack
+          label={label}
+          percent={percent}
+          tickPercent={PASS_PERCENT}
+          colour={percent >= PASS_PERCENT ? 'exact' : 'near'}
+        />
+      )}
+    </Column>
+  );
+}
