@@ -97,12 +97,12 @@ export function WrittenPart({ paper: { id, writtenAnswers } }: { paper: MockPape
   );
   return (
     <Column gap="md">
+      {writtenAnswers.some(({ status }) => status === 'ungraded') && <MarkAllButton paperId={id} />}
       <Section title="Written answers" accessory={scalingNote}>
         {writtenAnswers.map((answer) => (
           <AnswerRow key={answer.question.id} paperId={id} answer={answer} />
         ))}
       </Section>
-      {writtenAnswers.some(({ status }) => status === 'ungraded') && <MarkAllButton paperId={id} />}
       {writtenAnswers.some(({ mark }) => mark?.source) && (
         <Text variant="caption" colour="muted">
           {AI_DISCLAIMER}

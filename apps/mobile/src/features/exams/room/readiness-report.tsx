@@ -33,7 +33,7 @@ export function ReadinessSummary({ readiness, level }: { readiness: Readiness; l
         </Text>
         <Text variant="detail" colour="muted">
           {answeredCount < MIN_READINESS_QUESTIONS
-            ? `An estimate needs answers to ${MIN_READINESS_QUESTIONS} different exam questions, and you have ${answeredCount}.`
+            ? `An estimate needs answers to ${MIN_READINESS_QUESTIONS} different multiple-choice questions on theory, and you have ${answeredCount}.`
             : 'Your answers so far leave too many topics untested.'}{' '}
           {advice}
         </Text>
