@@ -4,6 +4,8 @@ import { getProgressByCardId, INTERVAL_DAYS_BY_BOX, type CardReviewSummary } fro
 /** The most that a day asks for, however far behind the student is. */
 const MAX_DAILY_CARDS = 80;
 const PACE_STEP = 5;
+/** Bounds the simulation, which a mistyped year would otherwise run for millions of days. */
+const MAX_FORECAST_DAYS = 730;
 /** The forecast assumes that every fifth card is missed. */
 const REVIEWS_PER_MISS = 5;
 const INTERVAL_DAYS = Object.values(INTERVAL_DAYS_BY_BOX);
@@ -88,7 +90,8 @@ export function planCardPace({ cards, reviews, today, examDate }: CardPaceSource
   }));
   const unseenCount = cards.length - seenCards.length;
   // Every card falls due on the exam's eve, which leaves that day no room for new ones.
-  const dayCount = Math.max(1, countDaysBetween(today, examDate) - 1);
+  const daysBeforeEve = Math.max(1, countDaysBetween(today, examDate) - 1);
+  const dayCount = Math.min(daysBeforeEve, MAX_FORECAST_DAYS);
   const requiredCount = findRequiredCount({ scheduledCards, unseenCount, dayCount });
   return {
     requiredCount,

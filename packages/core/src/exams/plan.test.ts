@@ -122,6 +122,11 @@ describe('cards', () => {
     expect(getPlan({ reviews }).cards).toEqual({ ...getPlan().cards, reviewedTodayCount: 200 });
   });
 
+  test('a very distant exam is paced over two years', () => {
+    const expected = getPlan({ examDate: addDays(MONDAY, 731) }).cards;
+    expect(getPlan({ examDate: '9999-01-01' }).cards).toEqual(expected);
+  });
+
   test('the target is capped when the deck no longer fits', () => {
     expect(getPlan({ examDate: addDays(MONDAY, 1) }).cards).toMatchObject({
       requiredCount: 400,
