@@ -13,6 +13,7 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 const reminders = createPhoneReminderService();
@@ -24,6 +25,15 @@ test('a reminder repeats daily at its hour and minute', async () => {
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     identifier: 'evening',
     trigger: { type: 'daily', hour: 19, minute: 5 },
+  });
+});
+
+test('a reminder is shown, silently, while the app is open', async () => {
+  createPhoneReminderService();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: false,
   });
 });
 

@@ -5,6 +5,14 @@ import type { Reminder, ReminderService } from '../../services/reminders';
 
 const CHANNEL_ID = 'reminders';
 
+// Silent, because a sound would reach the microphone during a tasting.
+const FOREGROUND_BEHAVIOUR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -17,7 +25,8 @@ function scheduleReminder({ id, time, title, body }: Reminder): Promise<string> 
   const [hour = 0, minute = 0] = time.split(':').map(Number);
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body },
+    // Without a sound, iOS does not vibrate either.
+    content: { title, body, sound: true },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DAILY,
       channelId: CHANNEL_ID,
@@ -42,6 +51,10 @@ const tappedId$ = new Observable<string>((subscriber) => {
 });
 
 export function createPhoneReminderService(): ReminderService {
+  // Without a handler, a reminder that falls due while the app is open is dropped.
+  Notifications.setNotificationHandler({
+    handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOUR),
+  });
   return {
     isSupported: true,
     hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,

@@ -184,9 +184,15 @@ describe('privacy and permission', () => {
   });
 
   test('a refused prompt ends as denied', async () => {
+    recogniser.getPermissionsAsync.mockResolvedValue({ granted: false });
     recogniser.requestPermissionsAsync.mockResolvedValue({ granted: false });
     const { onEnd } = await startSession();
     expect(onEnd).toHaveBeenCalledWith('denied');
+  });
+
+  test('a granted permission is not requested again', async () => {
+    await startSession();
+    expect(recogniser.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 });
 

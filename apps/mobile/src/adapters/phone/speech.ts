@@ -17,6 +17,15 @@ async function findOnDeviceLocale(): Promise<string | undefined> {
   return Platform.OS === 'ios' ? deviceLocale : (deviceLocale ?? englishLocales[0]);
 }
 
+/**
+ * Android pauses the app for a permission request even when it is already granted, which would
+ * stop every dictation as it starts.
+ */
+async function ensurePermission(): Promise<boolean> {
+  if ((await recogniser.getPermissionsAsync()).granted) return true;
+  return (await recogniser.requestPermissionsAsync()).granted;
+}
+
 export const phoneSpeechService: SpeechService = {
   async getKnownFailure() {
     const isAvailable =
@@ -28,8 +37,7 @@ export const phoneSpeechService: SpeechService = {
 
   listen(options) {
     return startListening(options, async () => {
-      const permission = await recogniser.requestPermissionsAsync();
-      if (!permission.granted) return 'denied';
+      if (!(await ensurePermission())) return 'denied';
       const onDeviceLocale = await findOnDeviceLocale();
       if (onDeviceLocale) return { lang: onDeviceLocale, requiresOnDeviceRecognition: true };
       return options.isRemoteAllowed ? { lang: DEFAULT_LOCALE } : 'remoteNotAllowed';
