@@ -2,6 +2,7 @@ import { Newsreader_400Regular_Italic } from '@expo-google-fonts/newsreader/400R
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState } from 'react';
 import { AppFrame } from './features/shell/app-frame';
@@ -9,6 +10,9 @@ import { ServicesContext, type Services } from './services/context';
 import { EmptyState } from './ui/empty-state';
 
 const routes = require.context('./app');
+
+// Covers the loading of fonts, services and the database. The first Screen hides it.
+void SplashScreen.preventAutoHideAsync();
 
 /** The whole app. An entry point builds the services and hands them in. */
 export function Root({ servicesPromise }: { servicesPromise: Promise<Services> }) {
@@ -20,7 +24,10 @@ export function Root({ servicesPromise }: { servicesPromise: Promise<Services> }
   const [startError, setStartError] = useState<Error>();
 
   useEffect(() => {
-    servicesPromise.then(setServices, setStartError);
+    servicesPromise.then(setServices, (error: unknown) => {
+      setStartError(error instanceof Error ? error : new Error(String(error)));
+      SplashScreen.hide();
+    });
   }, [servicesPromise]);
 
   return (

@@ -11,6 +11,12 @@ export function announceMessage(message: string) {
   else AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Does on a phone what `role="alert"` does in a browser: VoiceOver and TalkBack announce no role. */
+export function announceAlert(message: string) {
+  if (Platform.OS === 'web') return;
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
 /** The invisible live region through which a browser announces messages. */
 export function AnnouncerHost() {
   const [message, setMessage] = useState('');

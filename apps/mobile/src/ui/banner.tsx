@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
+import { AlertText } from './alert-text';
 import { Button } from './button';
 import { Icon, type IconGlyph } from './icon';
 import { Column, Panel, Row } from './layout';
@@ -22,9 +23,7 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps) {
       <Row gap="md" align="flex-start">
         <Icon glyph={icon ?? (isInfo ? Info : CircleAlert)} colour={ICON_COLOURS[tone]} size={20} />
         <Column fills align="flex-start">
-          <Text variant="detail" role={isInfo ? undefined : 'alert'}>
-            {message}
-          </Text>
+          {isInfo ? <Text variant="detail">{message}</Text> : <AlertText message={message} />}
           {action && <Button variant="text" {...action} />}
         </Column>
       </Row>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Divider, Row } from './layout';
+import { SystemBackOverride } from './system-back-override';
 import { Text } from './text';
 import { CONTROL_HEIGHT, GUTTER, SPACE, usePalette } from './theme';
 
@@ -16,7 +18,7 @@ interface ScreenProps {
   title: string;
   /** A `tab` screen has a large title, no Back button, and the tab bar under it. */
   kind?: 'stack' | 'tab';
-  /** Replaces the default of going back; null hides the Back button. */
+  /** Replaces the default of going back, for the system's back action too; null hides the Back button. */
   onBack?: (() => void) | null;
   headerAction?: ReactNode;
   /** The main action, docked at the bottom and above the keyboard. */
@@ -45,7 +47,13 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = kind === 'tab' ? 0 : insets.bottom;
   return (
-    <Column fills style={{ backgroundColor, paddingTop: insets.top, paddingBottom: bottomInset }}>
+    <Column
+      fills
+      // Whichever screen comes first ends the splash screen; later calls do nothing.
+      onLayout={SplashScreen.hide}
+      style={{ backgroundColor, paddingTop: insets.top, paddingBottom: bottomInset }}
+    >
+      {onBack && onBack !== navigateBack && <SystemBackOverride onBack={onBack} />}
       <Row style={[styles.header, kind === 'tab' && styles.tabHeader, onBack && styles.backHeader]}>
         {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
         <Text variant={kind === 'tab' ? 'display' : 'title'} headingLevel={1} style={styles.title}>

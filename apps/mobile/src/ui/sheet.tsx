@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { ModalLayer } from './modal-layer';
 import { Text } from './text';
 import { GUTTER, MAX_COLUMN_WIDTH, RADIUS, SPACE, usePalette } from './theme';
 
@@ -22,16 +23,11 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.scrim,
           { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.xl },
@@ -58,7 +54,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
         </Column>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

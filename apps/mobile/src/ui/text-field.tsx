@@ -1,5 +1,6 @@
 import { useState, type ComponentProps } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+import { AlertText } from './alert-text';
 import { Column } from './layout';
 import { Text } from './text';
 import { CONTROL_HEIGHT, RADIUS, SPACE, TYPOGRAPHY, usePalette } from './theme';
@@ -13,12 +14,7 @@ export interface TextFieldProps extends ComponentProps<typeof TextInput> {
 }
 
 export function FieldError({ message }: { message?: string }) {
-  if (!message) return null;
-  return (
-    <Text variant="detail" colour="miss" role="alert">
-      {message}
-    </Text>
-  );
+  return message ? <AlertText message={message} colour="miss" /> : null;
 }
 
 export function TextField({ label, isLabelHidden, hint, error, style, ...props }: TextFieldProps) {
@@ -33,7 +29,8 @@ export function TextField({ label, isLabelHidden, hint, error, style, ...props }
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.muted}
-        selectionColor={palette.accent}
+        // Android would paint this colour opaque behind the selected text; its theme supplies a tint.
+        selectionColor={Platform.OS === 'android' ? undefined : palette.accent}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         {...props}
         onFocus={(event) => {

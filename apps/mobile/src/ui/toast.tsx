@@ -1,5 +1,8 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
+import { announceAlert } from './announcer';
 import { Row } from './layout';
 import { Text } from './text';
 import { CONTROL_HEIGHT, GUTTER, RADIUS, SPACE, usePalette } from './theme';
@@ -41,6 +44,7 @@ export function showToast(message: string, action?: ToastAction) {
     },
   };
   const toastId = toast.custom(<ToastContent message={message} action={dismissingAction} />);
+  announceAlert(message);
 }
 
 /** For a write that has no place on screen to show its failure: `.catch(showSaveError)`. */
@@ -48,8 +52,23 @@ export function showSaveError() {
   showToast(SAVE_ERROR_MESSAGE);
 }
 
+/** The library's own iOS overlay is modal, so VoiceOver could reach nothing else during a toast. */
+function NonModalOverlay({ children }: { children: ReactNode }) {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
 export function ToastHost() {
-  return <Toaster position="top-center" duration={TOAST_DURATION_MS} />;
+  return (
+    <Toaster
+      position="top-center"
+      duration={TOAST_DURATION_MS}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

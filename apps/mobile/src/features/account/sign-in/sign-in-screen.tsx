@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 import { useServices } from '../../../services/context';
 import { hasSignedInBefore } from '../../../store/age-gate';
 import { AgeGate } from '../age-gate/age-gate';
@@ -18,15 +17,6 @@ function SignInSteps() {
     email: auth.getSession()?.user.email ?? '',
   });
   const returnToPassword = () => setState({ step: 'password', email });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step === 'password') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setState({ step: 'password', email });
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step, email]);
 
   switch (step) {
     case 'password':

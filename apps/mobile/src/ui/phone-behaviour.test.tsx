@@ -1,0 +1,105 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { router, Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import * as SplashScreen from 'expo-splash-screen';
+import { AccessibilityInfo, BackHandler, Modal, Platform } from 'react-native';
+import { FullWindowOverlay, ScreenStackItem } from 'react-native-screens';
+import { toast } from 'sonner-native';
+import { AppFrame } from '../features/shell/app-frame';
+import { Banner } from './banner';
+import { ModalLayer } from './modal-layer';
+import { Screen } from './screen';
+import { FieldError } from './text-field';
+import { showToast, ToastHost } from './toast';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
+
+const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+
+function renderScreen(props) {
+  renderRouter({
+    _layout: () => <Stack />,
+    index: () => <Screen title="First" {...props} />,
+    second: () => <Screen title="Second" />,
+  });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
+afterEach(() => act(() => void toast.dismiss()));
+
+test('the splash screen stays until a screen is laid out', () => {
+  renderScreen();
+  expect(SplashScreen.hide).not.toHaveBeenCalled();
+  fireEvent(screen.getByText('First'), 'layout');
+  expect(SplashScreen.hide).toHaveBeenCalled();
+});
+
+describe('a screen reader', () => {
+  test.each([
+    ['a field error', <FieldError message="Not saved" />],
+    ['an error banner', <Banner tone="error" message="Not saved" />],
+  ])('reads out %s', (_name, element) => {
+    render(element);
+    expect(announce.mock.calls).toEqual([['Not saved', { queue: true }]]);
+  });
+
+  test('reads out a toast', () => {
+    showToast('Deleted');
+    expect(announce.mock.calls).toEqual([['Deleted', { queue: true }]]);
+  });
+});
+
+if (Platform.OS === 'ios') {
+  test('a step inside a route disables the back swipe', () => {
+    renderScreen({ onBack: jest.fn() });
+    expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled).toBe(false);
+  });
+
+  test('a toast does not trap VoiceOver', () => {
+    render(<ToastHost />, { wrapper: AppFrame });
+    act(() => showToast('Deleted'));
+    const overlay = screen.UNSAFE_getByType(FullWindowOverlay);
+    expect(overlay.props.unstable_accessibilityContainerViewIsModal).toBe(false);
+  });
+
+  test('a modal has no native transition for the next one to collide with', () => {
+    render(<ModalLayer label="Sheet" />);
+    expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe('none');
+  });
+}
+
+if (Platform.OS === 'android') {
+  const backListeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  });
+  const pressBackButton = () =>
+    act(() => void [...backListeners].findLast((listener) => listener()));
+
+  test("the back button does what the screen's own Back does", () => {
+    const onBack = jest.fn();
+    renderScreen({ onBack });
+    pressBackButton();
+    expect(onBack).toHaveBeenCalledTimes(1);
+  });
+
+  test('the back button ignores a screen that is covered by another', () => {
+    const onBack = jest.fn();
+    renderScreen({ onBack });
+    act(() => router.push('/second'));
+    pressBackButton();
+    expect(onBack).not.toHaveBeenCalled();
+    expect(screen.queryByText('Second')).toBeNull();
+  });
+
+  test("a toast shows inside a modal's window", () => {
+    render(<ModalLayer label="Sheet" />);
+    act(() => showToast('Not saved'));
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+}
