@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findBundleProblems } from './bundle-problems';
+import { findBundleProblems, findHermesProblems } from './bundle-problems';
 
 const ENTRY_PATH = '/apps/mobile/index.tsx';
 
@@ -19,4 +19,19 @@ test("a library's own test directory is allowed", () => {
 
 test('source maps without the entry fail', () => {
   expect(findBundleProblems([])).toEqual([`the source maps do not list ${ENTRY_PATH}`]);
+});
+
+test.each([
+  'scores.toSorted(compare)',
+  'Object.groupBy(cards, getBox)',
+  'new Intl.ListFormat("en")',
+  'crypto.randomUUID()',
+  'crypto.subtle.digest("SHA-256", bytes)',
+])('a phone bundle that calls %s fails', (source) => {
+  expect(findHermesProblems('/node_modules/library/index.js', source)).toHaveLength(1);
+});
+
+test('the built-ins that Hermes has are allowed', () => {
+  const source = '[...scores].sort(compare).at(-1); new Intl.DateTimeFormat("en")';
+  expect(findHermesProblems(ENTRY_PATH, source)).toEqual([]);
 });
