@@ -8,7 +8,7 @@ import { buildPaper } from './test';
 const MONDAY = '2027-01-04';
 const EXAM_DATE = addDays(MONDAY, 77);
 const CHAPTERS = Array.from({ length: 40 }, (_, index) => ({ id: `c${index}`, title: 'Chapter' }));
-const CARDS = Array.from({ length: 400 }, (_, index) => ({ id: `card${index}` }));
+const CARDS = Array.from({ length: 400 }, (_, index) => ({ id: `card${index}`, chapterId: 'c0' }));
 
 function buildSource(overrides = {}) {
   return {
@@ -97,7 +97,9 @@ describe('cards', () => {
     const random = createSeededRandom(1);
     const reviews = [];
     for (let today = MONDAY; today < EXAM_DATE; today = addDays(today, 1)) {
-      const queues = buildCardQueues(buildSource({ today, reviews, studiedChapterIds: new Set() }));
+      const queues = buildCardQueues(
+        buildSource({ today, reviews, studiedChapterIds: new Set(['c0']) }),
+      );
       reviews.push(...buildReviews(drawCards(queues, dailyCount, random), today));
     }
     return new Set(reviews.map(({ cardId }) => cardId)).size;
