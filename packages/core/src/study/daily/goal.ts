@@ -108,6 +108,12 @@ export function markGoalQuizSubmitted(goal: DailyGoal, now: Moment) {
   return updateStep(goal, 'quiz', now, () => ({ isSubmitted: true }));
 }
 
+/** Call once the quiz's attempt is deleted. The step stays done, and so does the streak. */
+export function eraseGoalQuiz(goal: DailyGoal): DailyGoal {
+  if (!goal.quiz) return goal;
+  return { ...goal, quiz: { ...goal.quiz, items: [], index: 0, isSubmitted: true } };
+}
+
 /** The attempt belongs to the goal's day, even when it ends after midnight. */
 export function createGoalQuizAttempt({ userId, day, quiz }: DailyGoal, now: Moment): QuizAttempt {
   if (!quiz) throw new Error(`goal ${day} has no attempt: quiz is undefined`);

@@ -1,0 +1,5 @@
+export * from './collections';
+export * from './file-format';
+export * from './migrations';
+export * from './read-backup';
+export * from './write-backup';

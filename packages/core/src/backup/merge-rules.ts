@@ -1,0 +1,118 @@
+import { getPaperStatus, listQuestionStates, type MockPaper } from '../exams';
+import type { Flag } from '../flags';
+import {
+  getStepProgress,
+  GOAL_STEPS,
+  type Attempt,
+  type ChapterRead,
+  type DailyGoal,
+  type GoalStep,
+} from '../study';
+import type { Tasting } from '../tasting';
+import { toCanonicalJson } from './canonical-json';
+
+// Every rule is commutative, associative and idempotent, so the order of restores does not matter.
+
+interface Timestamps {
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** Compared element by element; the first difference decides, and the greater value wins. */
+type Rank = (boolean | number | string)[];
+
+function compareRanks(first: Rank, second: Rank): number {
+  for (const [index, value] of first.entries()) {
+    const otherValue = second[index] ?? value;
+    if (value !== otherValue) return value > otherValue ? 1 : -1;
+  }
+  return 0;
+}
+
+/** Breaks a tie the same way on every phone, in favour of the version that holds more. */
+function getContentRank(value: unknown): Rank {
+  const json = toCanonicalJson(value);
+  return [json.length, json];
+}
+
+function selectHigher<Record>(first: Record, second: Record, getRank: (record: Record) => Rank) {
+  const order =
+    compareRanks(getRank(first), getRank(second)) ||
+    compareRanks(getContentRank(first), getContentRank(second));
+  return order >= 0 ? first : second;
+}
+
+function mergeTimestamps(first: Timestamps, second: Timestamps): Timestamps {
+  return {
+    createdAt: selectHigher(first.createdAt, second.createdAt, (instant) => [-Date.parse(instant)]),
+    updatedAt: selectHigher(first.updatedAt, second.updatedAt, (instant) => [Date.parse(instant)]),
+  };
+}
+
+export function selectNewer<Record extends Timestamps>(first: Record, second: Record): Record {
+  return selectHigher(first, second, ({ updatedAt }) => [Date.parse(updatedAt)]);
+}
+
+// In the next three rules, a record that waits on this phone outranks its own restored copy,
+// whose request was cancelled.
+
+export function mergeTastings(first: Tasting, second: Tasting): Tasting {
+  return selectHigher(first, second, ({ updatedAt, status }) => [
+    Date.parse(updatedAt),
+    status === 'waiting',
+  ]);
+}
+
+/** A mark is final, so a later failure to get one on another phone does not remove it. */
+export function mergeAttempts(first: Attempt, second: Attempt): Attempt {
+  return selectHigher(first, second, ({ updatedAt, status }) => [
+    status === 'graded',
+    Date.parse(updatedAt),
+    status === 'waiting',
+  ]);
+}
+
+/** A half-done copy is handed in by itself at its deadline, and must not replace the whole paper. */
+export function mergePapers(first: MockPaper, second: MockPaper): MockPaper {
+  return selectHigher(first, second, (paper) => [
+    paper.endedAt ? listQuestionStates(paper).filter(({ isAnswered }) => isAnswered).length : -1,
+    paper.writtenAnswers.filter(({ mark }) => mark).length,
+    Date.parse(paper.updatedAt),
+    getPaperStatus(paper) === 'waiting',
+  ]);
+}
+
+export function mergeChapterReads(first: ChapterRead, second: ChapterRead): ChapterRead {
+  return { ...selectNewer(first, second), ...mergeTimestamps(first, second) };
+}
+
+function getStepRank(goal: DailyGoal, step: GoalStep): Rank {
+  const state = goal[step];
+  if (!state) return [-1];
+  const { isDone, doneCount } = getStepProgress(goal, step);
+  return [
+    isDone ? Infinity : doneCount,
+    Date.parse(state.startedAt),
+    // The answers of a deleted quiz stay erased.
+    state.items.length === 0,
+    ...getContentRank(state),
+  ];
+}
+
+/** Each step comes from the version that got further in it. */
+export function mergeDailyGoals(first: DailyGoal, second: DailyGoal): DailyGoal {
+  let merged = { ...selectNewer(first, second), ...mergeTimestamps(first, second) };
+  for (const step of GOAL_STEPS) {
+    const state = selectHigher(first, second, (goal) => getStepRank(goal, step))[step];
+    if (state) merged = { ...merged, [step]: state };
+  }
+  return merged;
+}
+
+export function mergeFlags(first: Flag, second: Flag): Flag {
+  return selectHigher(first, second, ({ status }) => [status === 'sent']);
+}
+
+export function selectEarlier<Record extends { createdAt: string }>(first: Record, second: Record) {
+  return selectHigher(first, second, ({ createdAt }) => [-Date.parse(createdAt)]);
+}
