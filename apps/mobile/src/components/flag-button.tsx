@@ -4,12 +4,13 @@ import {
   type FlagKind,
   type FlagRequest,
 } from '@coach/core/api';
+import type { Flag } from '@coach/core/flags';
 import { randomUUID } from 'expo-crypto';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { getNow } from '../services/clock';
 import { useDatabase } from '../store/context';
-import { flags, type Flag } from '../store/flags';
+import { flags } from '../store/flags';
 import { Button, IconButton } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';

@@ -1,8 +1,9 @@
 import { flagRequestSchema } from '@coach/core/api';
+import type { Flag } from '@coach/core/flags';
 import { concatMap, filter, merge, type Subscription } from 'rxjs';
 import type { Services } from '../services/context';
 import type { Database } from '../store/database';
-import { flags, type Flag } from '../store/flags';
+import { flags } from '../store/flags';
 
 const WAITING_QUERY = { group: 'waiting' };
 

@@ -1,10 +1,10 @@
-import {
-  createRxDatabase,
-  type RxCollection,
-  type RxDatabase,
-  type RxJsonSchema,
-} from 'rxdb/plugins/core';
+import { MIGRATIONS, type Migration } from '@coach/core/backup';
+import { createRxDatabase, type RxCollection, type RxDatabase } from 'rxdb/plugins/core';
+import { concatMap, firstValueFrom, timeout, type Observable } from 'rxjs';
 import type { DatabaseService } from '../services/storage';
+import { dropOtherFormats, readFormatVersion } from './database-formats';
+import { migrateDatabase } from './database-migration';
+import { createEnvelopeSchema, type Envelope } from './envelope';
 
 // The free edition of RxDB opens at most 13 collections at a time.
 export const COLLECTION_NAMES = [
@@ -24,38 +24,10 @@ export const COLLECTION_NAMES = [
 ] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
-/**
- * The document of every collection: a record from core, with the keys that it is queried by.
- * RxDB sees only this envelope, so a new optional field of a record needs no migration.
- */
-export interface Envelope<Record = unknown> {
-  id: string;
-  /** The one value that a collection is filtered by, such as a tasting's status. */
-  group: string;
-  /** Ascends from newest to oldest, because RxDB uses an index only for ascending sorts. */
-  sortKey: number;
-  record: Record;
-}
-
-/** Epoch milliseconds in the year 2286. */
-export const MAX_SORT_KEY = 1e13;
-
-const envelopeSchema: RxJsonSchema<Envelope> = {
-  version: 0,
-  type: 'object',
-  primaryKey: 'id',
-  properties: {
-    id: { type: 'string', maxLength: 128 },
-    group: { type: 'string', maxLength: 128 },
-    sortKey: { type: 'integer', minimum: 0, maximum: MAX_SORT_KEY, multipleOf: 1 },
-    record: { type: 'object' },
-  },
-  required: ['id', 'group', 'sortKey', 'record'],
-  indexes: ['sortKey', ['group', 'sortKey']],
-};
-
 type Collections = Record<CollectionName, RxCollection<Envelope>>;
 export type Database = RxDatabase<Collections>;
+
+const OTHER_TABS_TIMEOUT_MS = 3000;
 
 /** The last database opened for each account, so that a deletion can close it first. */
 const databasesByUserId = new Map<string, Promise<Database>>();
@@ -64,15 +36,44 @@ function getDatabaseName(userId: string): string {
   return `coach-${userId}`;
 }
 
-async function createDatabase(service: DatabaseService, userId: string): Promise<Database> {
+function runWithLock(lock$: Observable<void>, task: () => Promise<void>): Promise<void> {
+  return firstValueFrom(lock$.pipe(concatMap(task)));
+}
+
+async function openCollections(
+  service: DatabaseService,
+  database: Database,
+  migrations: Migration[],
+) {
+  const version = migrations.length;
+  const storedVersion = await readFormatVersion(database);
+  if (storedVersion > version) {
+    throw new Error(`database format ${storedVersion} is newer than this app's format ${version}`);
+  }
+  // An interrupted migration leaves its partial copy, or its source if it had committed.
+  await dropOtherFormats(database, storedVersion);
+  const collection = { schema: createEnvelopeSchema(version), autoMigrate: false };
+  await database.addCollections(
+    Object.fromEntries(COLLECTION_NAMES.map((name) => [name, collection])),
+  );
+  if (storedVersion === version) return;
+  // The jobs of any tab that still runs the old app hold this lock, and it may still write.
+  const jobsLock$ = service
+    .acquireLock(database.name)
+    .pipe(timeout({ first: OTHER_TABS_TIMEOUT_MS }));
+  await runWithLock(jobsLock$, () => migrateDatabase(database, storedVersion, migrations));
+}
+
+async function createDatabase(service: DatabaseService, userId: string, migrations: Migration[]) {
+  const name = getDatabaseName(userId);
   const database = await createRxDatabase<Collections>({
     ...service.options,
-    name: getDatabaseName(userId),
+    name,
     closeDuplicates: true,
   });
   try {
-    await database.addCollections(
-      Object.fromEntries(COLLECTION_NAMES.map((name) => [name, { schema: envelopeSchema }])),
+    await runWithLock(service.acquireLock(`${name}-opening`), () =>
+      openCollections(service, database, migrations),
     );
   } catch (error) {
     await database.close();
@@ -81,9 +82,16 @@ async function createDatabase(service: DatabaseService, userId: string): Promise
   return database;
 }
 
-/** Opens the database of one account; no two accounts share one. */
-export function openDatabase(service: DatabaseService, userId: string): Promise<Database> {
-  const databasePromise = createDatabase(service, userId);
+/** Opens the database of one account, migrating it if necessary. A failure erases nothing. */
+export function openDatabase(
+  service: DatabaseService,
+  userId: string,
+  migrations = MIGRATIONS,
+): Promise<Database> {
+  // Waits for the previous call, which may be migrating.
+  const databasePromise = Promise.allSettled([databasesByUserId.get(userId)]).then(() =>
+    createDatabase(service, userId, migrations),
+  );
   databasesByUserId.set(userId, databasePromise);
   return databasePromise;
 }

@@ -1,13 +1,15 @@
-import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { createGoalQuizAttempt, GOAL_STEPS } from '@coach/core/study';
+import { buildGoal } from '@coach/core/study/daily/test';
 import { buildQuizAttempt } from '@coach/core/study/test';
-import { buildGradedTasting, PERFECT_GRID } from '@coach/core/tasting/test';
-import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { openNodeConnection } from '../../test/node-sqlite';
-import { createSqliteStorage } from '../adapters/phone/sqlite/storage';
+import { buildGradedTasting, NOW, PERFECT_GRID } from '@coach/core/tasting/test';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { createFileDatabaseService } from '../../test/databases';
+import { createTemporaryDirectory } from '../../test/temporary-directory';
 import { startDeletionPurge } from '../jobs/deletions';
 import { attempts } from './attempts';
+import { dailyGoals, dailyGoalSummaries } from './daily-goals';
 import { openDatabase } from './database';
 import { deleteRecords, deletions } from './deletions';
 import { tastings, tastingSummaries } from './tastings';
@@ -24,15 +26,8 @@ const TARGETS = [{ repository: tastings, id: TASTING.id }];
 let directory;
 let database;
 
-function createDirectory() {
-  const directoryPath = mkdtempSync(path.join(tmpdir(), 'coach-deletions-'));
-  onTestFinished(() => rmSync(directoryPath, { recursive: true }));
-  return directoryPath;
-}
-
 function openFileDatabase() {
-  const storage = createSqliteStorage((name) => openNodeConnection(path.join(directory, name)));
-  return openDatabase({ options: { storage, multiInstance: false } }, 'sample');
+  return openDatabase(createFileDatabaseService(directory), 'sample');
 }
 
 function listFilesWithMarker() {
@@ -43,7 +38,7 @@ function listFilesWithMarker() {
 
 /** Continues from a copy of the files as they are now, which no clean close has checkpointed. */
 async function killAndRelaunch() {
-  const copyDirectory = createDirectory();
+  const copyDirectory = createTemporaryDirectory();
   for (const name of readdirSync(directory)) {
     copyFileSync(path.join(directory, name), path.join(copyDirectory, name));
   }
@@ -61,7 +56,7 @@ async function runPurgeJob() {
 }
 
 beforeEach(async () => {
-  directory = createDirectory();
+  directory = createTemporaryDirectory();
   database = await openFileDatabase();
   await tastings.insertRecords(database, [TASTING, buildGradedTasting({ id: 'kept' })]);
   await tastingSummaries.flushCache(database);
@@ -137,4 +132,24 @@ test('of two concurrent deletions of a record, only one can be undone', async ()
     deleteRecords(database, TARGETS),
   ]);
   expect(results.filter(Boolean)).toHaveLength(1);
+});
+
+describe('deleting an evening quiz', () => {
+  const goal = buildGoal(NOW, GOAL_STEPS);
+
+  beforeEach(async () => {
+    const attempt = createGoalQuizAttempt(goal, NOW);
+    await dailyGoals.insertRecords(database, [goal]);
+    await attempts.insertRecords(database, [attempt]);
+    await deleteRecords(database, [{ repository: attempts, id: attempt.id }]);
+    await runPurgeJob();
+  });
+
+  test('erases its answers from the daily goal', async () => {
+    expect((await dailyGoals.findById(database, goal.id)).quiz.items).toEqual([]);
+  });
+
+  test('leaves the daily goal complete', async () => {
+    expect(await dailyGoalSummaries.findAll(database)).toMatchObject([{ isComplete: true }]);
+  });
 });

@@ -1,6 +1,8 @@
 import type { Deletion } from '@coach/core/archive';
 import { getNow } from '../services/clock';
-import type { CollectionName, Database, Envelope } from './database';
+import { eraseQuizAnswers } from './daily-goals';
+import type { CollectionName, Database } from './database';
+import type { Envelope } from './envelope';
 import { createRepository, isWriteConflict } from './repository';
 import { removeCachedSummaries } from './summary-view';
 
@@ -75,18 +77,16 @@ export async function deleteRecords(
   return erasedDocuments.length > 0 ? undoDeletion : null;
 }
 
-/** Removes the copies of deleted records from the summary caches and from the storage's log. */
+/** Removes the copies of deleted records from summary caches, daily goals and the storage's log. */
 export async function purgeDeletions(database: Database, unpurged: StoredDeletion[]) {
   for (const name of new Set(unpurged.flatMap((deletion) => deletion.unpurgedCollection ?? []))) {
     const ids = unpurged.filter((item) => item.unpurgedCollection === name).map(({ id }) => id);
     // A record that still exists was interrupted while being deleted or restored, and is kept.
     const survivors = await database[name].findByIds(ids).exec();
     await database.deletions.bulkRemove([...survivors.keys()]);
-    await removeCachedSummaries(
-      database,
-      name,
-      ids.filter((id) => !survivors.has(id)),
-    );
+    const deletedIds = ids.filter((id) => !survivors.has(id));
+    await removeCachedSummaries(database, name, deletedIds);
+    if (name === 'attempts') await eraseQuizAnswers(database, deletedIds);
   }
   // The cleanup of any collection truncates SQLite's log. Dexie's reads the whole collection, so
   // it runs on a small one, and the empty tombstones stay for the summary views of other tabs.

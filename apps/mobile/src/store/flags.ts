@@ -1,10 +1,5 @@
-import type { FlagRequest } from '@coach/core/api';
+import type { Flag } from '@coach/core/flags';
 import { createRepository } from './repository';
-
-export interface Flag extends FlagRequest {
-  createdAt: string;
-  status: 'waiting' | 'sent';
-}
 
 export const flags = createRepository<Flag>('flags', (flag) => ({
   instant: flag.createdAt,

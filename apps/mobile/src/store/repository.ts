@@ -1,6 +1,9 @@
 import { RxError, type MangoQuery, type RxDocument } from 'rxdb/plugins/core';
 import { map, type Observable } from 'rxjs';
-import { MAX_SORT_KEY, type CollectionName, type Database, type Envelope } from './database';
+import type { CollectionName, Database } from './database';
+import { createDocumentMetadata, MAX_SORT_KEY, type Envelope } from './envelope';
+
+const CONFLICT_STATUS = 409;
 
 interface IndexKeys {
   /** The ISO instant by which records are listed, newest first. */
@@ -110,6 +113,39 @@ export function createRepository<Record extends { id: string }>(
     return upsertRecord(database, id, (current) => current && getNext(current));
   }
 
+  /**
+   * Stores `merge(stored, record)` for each record in one transaction, unless that is `stored`
+   * itself, and resolves to the ids written. `merge` runs again after a write conflict.
+   */
+  async function mergeRecords(
+    database: Database,
+    records: Record[],
+    merge: (stored: Record | null, record: Record) => Record,
+  ): Promise<string[]> {
+    const { storageInstance } = database[name];
+    const ids = records.map(({ id }) => id);
+    const documents = await storageInstance.findDocumentsById(ids, true);
+    const documentsById = new Map(documents.map((document) => [document.id, document]));
+    const rows = records.flatMap((record) => {
+      const previous = documentsById.get(record.id);
+      const stored = previous && !previous._deleted ? (previous.record as Record) : null;
+      const next = merge(stored, record);
+      if (next === stored) return [];
+      return { previous, document: { ...wrapRecord(next), ...createDocumentMetadata() } };
+    });
+    if (rows.length === 0) return [];
+
+    const { error: errors } = await storageInstance.bulkWrite(rows, 'merge-records');
+    if (errors.some(({ status }) => status !== CONFLICT_STATUS)) {
+      throw new Error(`could not write ${errors.length} records to ${name}`, { cause: errors });
+    }
+    const conflictIds = new Set(errors.map(({ documentId }) => documentId));
+    const writtenIds = rows.map(({ document }) => document.id).filter((id) => !conflictIds.has(id));
+    if (conflictIds.size === 0) return writtenIds;
+    const conflicts = records.filter(({ id }) => conflictIds.has(id));
+    return [...writtenIds, ...(await mergeRecords(database, conflicts, merge))];
+  }
+
   return {
     name,
     wrapRecord,
@@ -121,6 +157,7 @@ export function createRepository<Record extends { id: string }>(
     insertRecords,
     upsertRecord,
     updateRecord,
+    mergeRecords,
   };
 }
 

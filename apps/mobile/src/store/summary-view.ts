@@ -1,5 +1,5 @@
-import { normalizeMangoQuery, prepareQuery } from 'rxdb/plugins/core';
 import { concatMap, distinctUntilChanged, startWith, type Observable } from 'rxjs';
+import { scanWritesSince } from './batches';
 import type { CollectionName, Database } from './database';
 import { createRepository, type Repository } from './repository';
 
@@ -8,9 +8,6 @@ const MAX_UNCACHED_COUNT = 25;
 
 /** Covers a write that was stamped before a read began and committed after it. */
 const WRITE_OVERLAP_MS = 5000;
-
-// Typed as any string, because RxDB's selector type lists only top-level fields.
-const WRITE_TIME_PATH: string = '_meta.lwt';
 
 interface SummaryCache {
   id: string;
@@ -46,14 +43,11 @@ export async function removeCachedSummaries(
   }
 }
 
-/** Includes deleted documents, which RxDB's own queries hide. */
-async function findDocumentsWrittenSince(database: Database, name: CollectionName, timeMs: number) {
-  const { storageInstance } = database[name];
-  const query = normalizeMangoQuery(storageInstance.schema, {
-    selector: { [WRITE_TIME_PATH]: { $gte: timeMs } },
-    sort: [{ [WRITE_TIME_PATH]: 'asc' }],
-  });
-  return (await storageInstance.query(prepareQuery(storageInstance.schema, query))).documents;
+const flushersByCacheId = new Map<string, (database: Database) => Promise<void>>();
+
+/** The `flushCache` of every view that has been created. */
+export function listCacheFlushers() {
+  return [...flushersByCacheId.values()];
 }
 
 /**
@@ -85,17 +79,19 @@ export function createSummaryView<
   async function applyWrites(database: Database, state: ViewState): Promise<ViewState> {
     const startedAtMs = Date.now();
     const sinceMs = state.syncedAtMs - WRITE_OVERLAP_MS;
-    const documents = await findDocumentsWrittenSince(database, name, sinceMs);
-    for (const { id, record, _deleted, _meta } of documents) {
-      const summary = _deleted ? null : summarise(record as Record);
-      const hasChanged = JSON.stringify(summary) !== JSON.stringify(state.entries.get(id) ?? null);
-      if (hasChanged) state.summaries = undefined;
-      // A cache stored within the overlap of a bulk insert would have every launch reread it.
-      const hasLeftOverlap = _meta.lwt < startedAtMs - WRITE_OVERLAP_MS;
-      if (hasChanged || hasLeftOverlap) state.uncachedCount += 1;
-      if (_deleted) state.entries.delete(id);
-      else state.entries.set(id, summary);
-    }
+    await scanWritesSince(database[name].storageInstance, sinceMs, (documents) => {
+      for (const { id, record, _deleted, _meta } of documents) {
+        const summary = _deleted ? null : summarise(record as Record);
+        const hasChanged =
+          JSON.stringify(summary) !== JSON.stringify(state.entries.get(id) ?? null);
+        if (hasChanged) state.summaries = undefined;
+        // A cache stored within the overlap of a bulk insert would have every launch reread it.
+        const hasLeftOverlap = _meta.lwt < startedAtMs - WRITE_OVERLAP_MS;
+        if (hasChanged || hasLeftOverlap) state.uncachedCount += 1;
+        if (_deleted) state.entries.delete(id);
+        else state.entries.set(id, summary);
+      }
+    });
     return { ...state, syncedAtMs: startedAtMs };
   }
 
@@ -170,5 +166,6 @@ export function createSummaryView<
     await writeCache(database, await syncState(database));
   }
 
+  flushersByCacheId.set(cacheId, flushCache);
   return { findAll, observeAll, flushCache };
 }

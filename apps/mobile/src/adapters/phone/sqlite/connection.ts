@@ -28,7 +28,13 @@ export function createConnectionPool(openConnection: (databaseName: string) => S
 
   function createEntry(databaseName: string) {
     const entry = { connection: openConnection(databaseName), leaseCount: 0 };
-    entry.connection.execSync(PRAGMAS);
+    try {
+      entry.connection.execSync(PRAGMAS);
+    } catch (error) {
+      // expo-sqlite cannot delete a database, even a corrupt one, while a connection is open.
+      entry.connection.closeSync();
+      throw error;
+    }
     entries.set(databaseName, entry);
     return entry;
   }

@@ -137,7 +137,12 @@ function createStorageInstance<Fields>(
     },
   };
 
-  connection.execSync(buildCreateTableSql(tableName, indexes));
+  try {
+    connection.execSync(buildCreateTableSql(tableName, indexes));
+  } catch (error) {
+    release();
+    throw error;
+  }
   return instance;
 }
 

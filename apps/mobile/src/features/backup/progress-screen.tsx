@@ -1,0 +1,28 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { Column } from '../../ui/layout';
+import { PercentTrack } from '../../ui/percent-track';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import type { TaskProgress } from './use-task';
+
+export function ProgressScreen({ title, label, percent }: TaskProgress & { title: string }) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <Screen title={title} onBack={null}>
+      <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
+        <Column align="center">
+          <Text variant="figure" colour="accent">
+            {percent}%
+          </Text>
+          <Text variant="heading" align="center" role="alert">
+            {label}
+          </Text>
+        </Column>
+        <PercentTrack label={label} percent={percent} />
+        <Text variant="detail" colour="muted" align="center">
+          Keep the app open until this finishes.
+        </Text>
+      </Column>
+    </Screen>
+  );
+}
