@@ -20,6 +20,11 @@ jest.mock('expo-crypto', () => {
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// Toasts call useReducedMotion, which Reanimated's mock lacks.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
 jest.mock('../src/adapters/speech/locale', () => ({
   ...jest.requireActual('../src/adapters/speech/locale'),
   getDeviceLocale: () => 'en-GB',

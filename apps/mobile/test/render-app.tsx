@@ -7,9 +7,6 @@ import { ServicesContext } from '../src/services/context';
 import { openDatabase } from '../src/store/database';
 import { createTestServices } from './services';
 
-// Toasts call this hook, which the Reanimated mock that expo-router installs does not have.
-jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
-
 /**
  * Renders the app's real routes at `url`, with Jest's fake timers. `records` is a list of
  * [repository, records] pairs to store first; the other options go to createTestServices.

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildDraftTasting } from '@coach/core/tasting/test';
@@ -31,6 +31,12 @@ test('deleting an open database leaves no file, not even its write-ahead log', a
 });
 
 test('deleting a database that is already gone succeeds', async () => {
+  await deleteDatabase(createPhoneDatabaseService(), 'user-1');
+  expect(readdirSync(directory)).toHaveLength(0);
+});
+
+test('a corrupt database can be deleted', async () => {
+  writeFileSync(path.join(directory, 'coach-user-1.db'), 'not a database '.repeat(100));
   await deleteDatabase(createPhoneDatabaseService(), 'user-1');
   expect(readdirSync(directory)).toHaveLength(0);
 });

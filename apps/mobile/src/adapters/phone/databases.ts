@@ -14,6 +14,9 @@ async function deleteDatabase(databaseName: string): Promise<void> {
   const connection = openDatabaseSync(getFileName(databaseName));
   try {
     connection.execSync('PRAGMA journal_mode = DELETE');
+  } catch (error) {
+    // A corrupt database refuses every statement, and must still be deleted.
+    console.warn(`could not remove the log of ${databaseName}`, error);
   } finally {
     connection.closeSync();
   }

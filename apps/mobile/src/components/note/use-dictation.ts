@@ -5,6 +5,7 @@ import { useSharedValue, withSequence, withTiming } from 'react-native-reanimate
 import { useServices } from '../../services/context';
 import type { ListeningSession, SpeechFailure } from '../../services/speech';
 import { useUser } from '../../services/use-session';
+import { showSaveError } from '../../ui/toast';
 import { listenExclusively } from './listen-exclusively';
 
 const VOLUME_RISE_MS = 90;
@@ -56,6 +57,14 @@ export function useDictation() {
     currentSession.current = session;
   }
 
+  function allowRemoteRecognition() {
+    try {
+      preferences.setItem(remoteAllowedKey, 'true');
+    } catch {
+      showSaveError();
+    }
+  }
+
   useFocusEffect(useCallback(() => stopListening, [stopListening]));
 
   useEffect(() => {
@@ -77,7 +86,7 @@ export function useDictation() {
     startListening,
     stopListening,
     cancelListening,
-    allowRemoteRecognition: () => preferences.setItem(remoteAllowedKey, 'true'),
+    allowRemoteRecognition,
     dismissFailure: () => setFailure(undefined),
   };
 }

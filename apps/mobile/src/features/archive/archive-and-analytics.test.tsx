@@ -15,12 +15,6 @@ import { pressButton, pressElement, renderApp, typeText } from '../../../test/re
 import { attempts } from '../../store/attempts';
 import { tastings } from '../../store/tastings';
 
-// Toasts call useReducedMotion, which Reanimated's mock lacks.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
-
 jest.mock('../../components/use-today', () => ({ useToday: () => '2027-01-08' }));
 
 const RECORDS = [

@@ -1,4 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { Column } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
 import { Screen } from '../../ui/screen';
@@ -7,6 +8,8 @@ import type { TaskProgress } from './use-task';
 
 export function ProgressScreen({ title, label, percent }: TaskProgress & { title: string }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // The system's Back would leave the task running with no screen to report its outcome.
+  usePreventRemove(true, () => undefined);
   return (
     <Screen title={title} onBack={null}>
       <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>

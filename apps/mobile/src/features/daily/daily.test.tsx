@@ -19,12 +19,6 @@ jest.mock('../../services/clock', () => ({
   getNow: jest.fn(),
 }));
 
-// Toasts call useReducedMotion, which Reanimated's mock lacks.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
-
 const PACK_JSON = JSON.stringify({ ...pack, version: pack.version + 1 });
 const NOW = buildMoment('2027-01-08', '23:58');
 const AFTER_MIDNIGHT = buildMoment('2027-01-09', '00:03');

@@ -2,20 +2,16 @@ import {
   advanceGoalQuiz,
   answerGoalQuestion,
   createGoalQuizAttempt,
-  isAnswerCorrect,
   markGoalQuizSubmitted,
   type DailyGoal,
   type GoalStepState,
 } from '@coach/core/study';
-import { calculatePercent } from '@coach/core/tasting';
-import { router } from 'expo-router';
 import { QuizStepScreen } from '../../components/quiz/quiz-step-screen';
-import { ScoreSummary } from '../../components/score-summary';
 import { getNow } from '../../services/clock';
 import { attempts } from '../../store/attempts';
 import { useDatabase } from '../../store/context';
 import { showSaveError } from '../../ui/toast';
-import { RecapScreen } from './recap-screen';
+import { QuizRecapScreen } from './quiz-recap-screen';
 import type { StepFrame } from './step-frame';
 import type { GoalChange } from './use-goal-editor';
 
@@ -23,30 +19,6 @@ interface QuizScreenProps extends StepFrame {
   goal: DailyGoal;
   quiz: GoalStepState<'quiz'>;
   onChange: (change: GoalChange) => void;
-}
-
-function QuizRecapScreen({ quiz, ...frame }: StepFrame & Pick<QuizScreenProps, 'quiz'>) {
-  const { items, attemptId } = quiz;
-  const correctCount = items.filter(isAnswerCorrect).length;
-  return (
-    <RecapScreen
-      {...frame}
-      otherAction={{
-        label: 'Review answers',
-        onPress: () => router.navigate(`/attempt/${attemptId}`),
-      }}
-      lines={items.map((item) => ({
-        question: item.question.stem,
-        answer: item.question.options[item.question.correctIndex],
-        isCorrect: isAnswerCorrect(item),
-      }))}
-    >
-      <ScoreSummary
-        percent={calculatePercent(correctCount, items.length)}
-        detail={`${correctCount} of ${items.length} right`}
-      />
-    </RecapScreen>
-  );
 }
 
 export function QuizScreen({ goal, quiz, onChange, ...frame }: QuizScreenProps) {

@@ -8,6 +8,7 @@ import {
   ExamSection,
   RemindersSection,
 } from '../../components/account/profile-sections';
+import { BackupRow } from '../../components/backup-row';
 import { SessionBanner } from '../../components/session-banner';
 import { useUser } from '../../services/use-session';
 import { Banner } from '../../ui/banner';
@@ -35,6 +36,9 @@ export function SettingsScreen() {
         )}
       </RemindersSection>
       <ConsentSection user={user} />
+      <Section title="Your work">
+        <BackupRow />
+      </Section>
       <Section title="This app">
         <ListRow title="Privacy" icon={ShieldCheck} onPress={() => router.navigate('/privacy')} />
         <ListRow title="About" icon={Info} onPress={() => router.navigate('/about')} />

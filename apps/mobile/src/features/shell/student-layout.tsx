@@ -1,13 +1,11 @@
 import type { User } from '@coach/core/api';
 import { Redirect, Stack } from 'expo-router';
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { CourseProvider } from '../../components/course';
 import { useServices } from '../../services/context';
 import { UserContext, useSession } from '../../services/use-session';
 import { hasSignedInBefore } from '../../store/age-gate';
 import { DatabaseContext } from '../../store/context';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { DatabaseErrorScreen } from './database-error-screen';
 import { ErrorScreen } from './error-screen';
 import { ReminderLinks } from './reminder-links';
 import { useAccountDatabase } from './use-account-database';
@@ -16,13 +14,9 @@ function AccountScope({ user }: { user: User }) {
   const { state, reopenDatabase } = useAccountDatabase(user.id);
   if (state.status === 'failed') {
     return (
-      <EmptyState
-        icon={DatabaseZap}
-        title="Your work couldn't be opened"
-        message="Nothing has been erased. Free some storage or restart the app, then try again."
-      >
-        <Button label="Try again" onPress={reopenDatabase} />
-      </EmptyState>
+      <UserContext value={user}>
+        <DatabaseErrorScreen onRetry={reopenDatabase} />
+      </UserContext>
     );
   }
   if (state.status !== 'open') return null;

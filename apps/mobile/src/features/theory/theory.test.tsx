@@ -16,12 +16,6 @@ import {
 import { attempts } from '../../store/attempts';
 import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 
-// Toasts call useReducedMotion, which Reanimated's mock lacks.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
-
 const ANSWER = 'The climate is cool, so the acidity stays high.';
 
 const PACK = {
