@@ -2,16 +2,17 @@ import type { Subscription } from 'rxjs';
 import type { Services } from '../services/context';
 import { deleteDatabase } from '../store/database';
 
-type ErasureServices = Pick<Services, 'auth' | 'databases' | 'preferences'>;
+type ErasureServices = Pick<Services, 'auth' | 'databases' | 'files' | 'preferences'>;
 
 /** Followed by the user id. Removed last, so that the next launch finishes an interrupted erasure. */
 const MARKER_PREFIX = 'pendingErasure.';
 
-async function finishErasure({ databases, preferences }: ErasureServices, userId: string) {
+async function finishErasure({ databases, files, preferences }: ErasureServices, userId: string) {
   const markerKey = MARKER_PREFIX + userId;
   for (const key of preferences.getKeys()) {
     if (key.includes(userId) && key !== markerKey) preferences.removeItem(key);
   }
+  files.deleteTemporaryFiles();
   await deleteDatabase(databases, userId);
   preferences.removeItem(markerKey);
 }

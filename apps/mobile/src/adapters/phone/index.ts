@@ -5,6 +5,7 @@ import { createSingleTabService } from '../single-tab';
 import { createPhoneDatabaseService } from './databases';
 import { createPhoneFileService } from './files';
 import { PhotoCapture } from './photo-capture';
+import { createPhonePreferences } from './preferences';
 import { createPhoneReminderService } from './reminders';
 import { phoneSpeechService } from './speech';
 import { secureTokenStore } from './token-store';
@@ -21,12 +22,7 @@ export function createDeviceServices(): DeviceServices {
       readPack: () => Storage.getItemAsync(PACK_KEY),
       writePack: (json) => Storage.setItemAsync(PACK_KEY, json),
     },
-    preferences: {
-      getItem: (key) => Storage.getItemSync(key),
-      setItem: (key, value) => Storage.setItemSync(key, value),
-      removeItem: (key) => Storage.removeItemSync(key),
-      getKeys: () => Storage.getAllKeysSync(),
-    },
+    preferences: createPhonePreferences(),
     reminders: createPhoneReminderService(),
     speech: phoneSpeechService,
     tabs: createSingleTabService(),

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { describeLastBackup } from '../../components/backup-row';
 import { useServices } from '../../services/context';
@@ -39,9 +40,10 @@ export function BackupScreen() {
         message="Your tastings, quizzes, cards and progress are kept only on this phone. A backup puts them all in one file: keep it somewhere else, such as a cloud drive."
       >
         <Text variant="caption" colour="muted" align="center">
-          The file isn't encrypted. It holds your notes, name and e-mail address, but never your
+          The file isn't encrypted. It holds your name, e-mail address and notes, but never your
           password.
         </Text>
+        <Button label="Privacy" variant="text" onPress={() => router.navigate('/privacy')} />
       </EmptyState>
     </Screen>
   );

@@ -35,20 +35,22 @@ export function describeRecords(keys: RecordKey[]): string {
 
 export function RecordCounts({ keys, emptyText }: { keys: RecordKey[]; emptyText: string }) {
   const kinds = countByKind(keys);
-  if (kinds.length === 0) {
-    return (
-      <Text colour="muted" style={{ paddingVertical: SPACE.sm }}>
-        {emptyText}
-      </Text>
-    );
-  }
-  return kinds.map(({ plural, count }) => (
-    <Column key={plural}>
-      <Row accessible gap="md" style={{ paddingVertical: SPACE.sm }}>
-        <Text style={{ flex: 1 }}>{capitaliseText(plural)}</Text>
-        <Text variant="strong">{count.toLocaleString('en-GB')}</Text>
-      </Row>
-      <Divider />
+  return (
+    <Column role="group" aria-label="Counts" tabIndex={0}>
+      {kinds.length === 0 && (
+        <Text colour="muted" style={{ paddingVertical: SPACE.sm }}>
+          {emptyText}
+        </Text>
+      )}
+      {kinds.map(({ plural, count }) => (
+        <Column key={plural}>
+          <Row accessible gap="md" style={{ paddingVertical: SPACE.sm }}>
+            <Text style={{ flex: 1 }}>{capitaliseText(plural)}</Text>
+            <Text variant="strong">{count.toLocaleString('en-GB')}</Text>
+          </Row>
+          <Divider />
+        </Column>
+      ))}
     </Column>
-  ));
+  );
 }

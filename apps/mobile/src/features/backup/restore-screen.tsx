@@ -47,9 +47,12 @@ export function RestoreScreen({ backup, plan, onClose }: OpenedBackup & { onClos
     >
       {hasFailed && <Banner tone="error" message={RESTORE_FAILURE_MESSAGE} />}
       <Column gap="xs">
-        <Text variant="heading">Backup of {formatDay(backup.savedAt.day, 'd LLLL yyyy')}</Text>
+        <Text variant="quote" colour="accent">
+          Saved on {formatDay(backup.savedAt.day, 'd LLLL yyyy')}
+        </Text>
         <Text variant="detail" colour="muted">
-          It is added to what is on this phone. Where both hold the same item, the newer is kept.
+          This backup is added to what is on this phone. Where both hold the same item, the newer is
+          kept.
         </Text>
       </Column>
       {backup.email !== user.email && (
