@@ -1,17 +1,20 @@
 // Writes batches to the SQLite file in argv[2] until it is killed, and prints each acknowledged one.
 import { writeSync } from 'node:fs';
-import { of } from 'rxjs';
+import { createRxDatabase } from 'rxdb/plugins/core';
 import { openNodeConnection } from '../../../../../test/node-sqlite';
-import { openDatabase } from '../../../../store/database';
-import { tastings } from '../../../../store/tastings';
+import { createEnvelopeSchema } from '../../../../store/envelope';
+import { createRepository } from '../../../../store/repository';
 import { createSqliteStorage } from '../storage';
 
 const MAX_BATCH_COUNT = 10_000;
 
+// The app's own database module loads most of core, which is slow for a hundred launches.
+const tastings = createRepository('tastings', ({ createdAt }) => ({ instant: createdAt }));
+
 async function writeBatches(filePath, runName) {
   const storage = createSqliteStorage(() => openNodeConnection(filePath));
-  const service = { options: { storage, multiInstance: false }, acquireLock: () => of(undefined) };
-  const database = await openDatabase(service, 'user');
+  const database = await createRxDatabase({ name: 'coach', storage, multiInstance: false });
+  await database.addCollections({ tastings: { schema: createEnvelopeSchema(0) } });
   for (let batchIndex = 0; batchIndex < MAX_BATCH_COUNT; batchIndex += 1) {
     const batchName = `${runName}-${batchIndex}`;
     const records = ['a', 'b', 'c'].map((suffix) => ({
