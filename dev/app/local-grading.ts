@@ -6,11 +6,7 @@ import { referenceKey } from '@coach/core/wine';
 import { getCurrentYear } from '@coach/mobile/src/services/clock';
 import type { GradingService } from '@coach/mobile/src/services/grading';
 import { findPointsByKeyTerms } from '../server/stand-in/key-terms';
-
-const SOURCE = {
-  modelVersion: 'development-stand-in',
-  sourceLabel: 'a development stand-in, not an AI',
-};
+import { STAND_IN_SOURCE } from '../server/stand-in/source';
 
 /** Answers from the reference styles with no network, and refuses what they do not cover. */
 export const localGradingService: GradingService = {
@@ -19,7 +15,7 @@ export const localGradingService: GradingService = {
     if (!reference) return Promise.reject(new ApiError('model_refused'));
     const answerKey = completeAnswerKeySchema.parse(reference.answerKey);
     return Promise.resolve({
-      ...SOURCE,
+      ...STAND_IN_SOURCE,
       answerKey,
       focusPoints: writeFocusPoints({ ...request, answerKey }),
     });
@@ -31,7 +27,7 @@ export const localGradingService: GradingService = {
       (_point, index) => !madePointIndexes.includes(index),
     );
     return Promise.resolve({
-      ...SOURCE,
+      ...STAND_IN_SOURCE,
       score: sumMadeMarks(request.points, madePointIndexes),
       madePointIndexes,
       missed: missedPoints.map((point) => point.text),

@@ -5,13 +5,11 @@ import type { Examiner } from '@coach/server/grading/examiner';
 import { findPointsByKeyTerms } from './key-terms';
 import { parseLabelText } from './parse-label-text';
 import { recogniseText } from './recognise-text';
+import { STAND_IN_SOURCE } from './source';
 
 /** Answers by rule, with no model, and refuses what its rules do not cover. */
 export const standInExaminer: Examiner = {
-  source: {
-    modelVersion: 'development-stand-in',
-    sourceLabel: 'a development stand-in, not an AI',
-  },
+  source: STAND_IN_SOURCE,
   writeAnswerKey: ({ reference }) =>
     reference
       ? Promise.resolve(completeAnswerKeySchema.parse(reference.answerKey))

@@ -1,5 +1,5 @@
 import { ApiError, type GradeTastingRequest, type GradeTastingResponse } from '@coach/core/api';
-import { completeAnswerKeySchema, MIN_VINTAGE } from '@coach/core/grid';
+import { MIN_VINTAGE } from '@coach/core/grid';
 import { referenceKey, type WineReveal } from '@coach/core/wine';
 import { getLatestCurrentYear } from '../clock';
 import { computeSha256 } from '../secrets';
@@ -30,18 +30,10 @@ export async function gradeTasting(
   request: GradeTastingRequest,
   signal: AbortSignal,
 ): Promise<GradeTastingResponse> {
-  async function getKey(): Promise<Pick<GradeTastingResponse, 'answerKey' | 'keyId'>> {
-    // A key from the app serves only this request, and never enters the shared cache.
-    const heldKey = request.answerKey && completeAnswerKeySchema.safeParse(request.answerKey).data;
-    if (heldKey) return { answerKey: heldKey };
-
-    const input = createAnswerKeyInput(request.wine);
-    const keyId = computeKeyId(examiner.source.modelVersion, input);
-    const createKey = () => examiner.writeAnswerKey(input, signal);
-    return { keyId, answerKey: await keyCache.getOrCreateKey(keyId, createKey, signal) };
-  }
-
-  const { answerKey, keyId } = await getKey();
+  const input = createAnswerKeyInput(request.wine);
+  const keyId = computeKeyId(examiner.source.modelVersion, input);
+  const createKey = () => examiner.writeAnswerKey(input, signal);
+  const answerKey = await keyCache.getOrCreateKey(keyId, createKey, signal);
   const focusPoints = await examiner.writeFocusPoints({ ...request, answerKey }, signal);
   return { ...examiner.source, answerKey, keyId, focusPoints };
 }

@@ -116,19 +116,6 @@ describe('grading a tasting', () => {
     expect(model.listRequests('answer_key')).toHaveLength(1);
   });
 
-  test('a regrade keeps the key that it brings', async () => {
-    const answerKey = { ...ANSWER_KEY, acidity: 'low' } as const;
-    const grade = await callApi('gradeTasting', { ...createTastingRequest(), answerKey });
-    expect(grade.answerKey).toEqual(answerKey);
-    expect(model.listRequests('answer_key')).toEqual([]);
-  });
-
-  test("a regrade's key does not enter the cache", async () => {
-    const request = createTastingRequest();
-    await callApi('gradeTasting', { ...request, answerKey: { ...ANSWER_KEY, acidity: 'low' } });
-    expect((await callApi('gradeTasting', request)).answerKey).toEqual(ANSWER_KEY);
-  });
-
   test('refuses a vintage in the future', async () => {
     await expect(
       callApi('gradeTasting', createTastingRequest({ vintage: 2999 })),

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { MAX_ANSWER_LENGTH, markingPointSchema, WRITTEN_MAX_SCORE } from '../content/pack';
-import { answerKeySchema, completeAnswerKeySchema, gridValuesSchema, levelSchema } from '../grid';
+import { completeAnswerKeySchema, gridValuesSchema, levelSchema } from '../grid';
+import { FOCUS_POINT_COUNT } from '../tasting/focus-points';
 import { wineRevealSchema } from '../wine/reveal';
 import { writtenAnswerSchema } from './inputs';
 
-export const FOCUS_POINT_COUNT = 3;
 export const AI_TIMEOUT_MS = 30_000;
 /** The server's deadline for a whole AI request, so that its error arrives before the app gives up. */
 export const SERVER_AI_TIMEOUT_MS = AI_TIMEOUT_MS - 2_000;
@@ -25,8 +25,6 @@ export const gradeTastingRequestSchema = z.object({
   wine: wineRevealSchema,
   /** The student was not asked for grape, region or vintage, so no focus point covers them. */
   skipsIdentification: z.boolean().optional(),
-  /** The key already held for this wine; a regrade reuses it and asks only for focus points. */
-  answerKey: answerKeySchema.optional(),
 });
 export type GradeTastingRequest = z.infer<typeof gradeTastingRequestSchema>;
 

@@ -1,6 +1,5 @@
-import { FOCUS_POINT_COUNT } from '@coach/core/api';
 import { FIELD_LABELS, formatValue, LEVEL_LABELS } from '@coach/core/grid';
-import { scoreTasting, type ScoringInput } from '@coach/core/tasting';
+import { FOCUS_POINT_COUNT, scoreTasting, type ScoringInput } from '@coach/core/tasting';
 import { z } from 'zod';
 import { definePrompt, type Prompt } from './prompt';
 
