@@ -14,7 +14,11 @@ export type ApiClient = <Name extends ApiRouteName>(
 ) => Promise<ApiResponse<Name>>;
 
 /** Calls the server over HTTP, checks each reply against the contract, and throws its errors. */
-export function createApiClient(baseUrl: string, accessToken?: string): ApiClient {
+export function createApiClient(
+  baseUrl: string,
+  accessToken?: string,
+  extraHeaders?: Record<string, string>,
+): ApiClient {
   return async (routeName, body) => {
     const route = API_ROUTES[routeName];
     const response = await fetch(`${baseUrl}${route.path}`, {
@@ -22,6 +26,7 @@ export function createApiClient(baseUrl: string, accessToken?: string): ApiClien
       headers: {
         ...(body && { 'content-type': 'application/json' }),
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+        ...extraHeaders,
       },
       body: JSON.stringify(body),
     });

@@ -1,7 +1,7 @@
 import { PAGE_PATHS } from '@coach/core/api';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
-import { runTransaction, type Queryable } from '../database/connection';
+import { runTransaction, type Database, type Queryable } from '../database/connection';
 import { passwordResets, signInCodes, users } from '../database/schema';
 import { addToNow, NOW } from '../database/time';
 import { computeSha256, generateToken } from '../secrets';
@@ -16,7 +16,7 @@ function matchValidToken(token: string) {
 }
 
 /** Replaces any earlier link. Does nothing for an unknown address. */
-export async function sendPasswordResetLink(
+async function sendPasswordResetLink(
   { database, mailer, config }: Context,
   email: string,
 ): Promise<void> {
@@ -42,35 +42,33 @@ export async function sendPasswordResetLink(
   });
 }
 
+/** The look-up runs in the background too, so that no timing tells whether `email` has an account. */
+export async function requestPasswordReset(context: Context, email: string): Promise<void> {
+  await context.rateLimits.resetLinksByEmail.consume(email);
+  context.backgroundTasks.start('send reset link', () => sendPasswordResetLink(context, email));
+}
+
 export async function isResetTokenValid(database: Queryable, token: string): Promise<boolean> {
   return (await database.$count(passwordResets, matchValidToken(token))) > 0;
 }
 
 /** Spends `token`, sets the password and ends every session. Returns false for an invalid token. */
 export async function resetPassword(
-  { database, rateLimits }: Context,
+  database: Database,
   token: string,
   password: string,
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
-  const user = await runTransaction(database, async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [reset] = await transaction
       .delete(passwordResets)
       .where(matchValidToken(token))
       .returning();
-    if (!reset) return undefined;
+    if (!reset) return false;
 
-    const [updatedUser] = await transaction
-      .update(users)
-      .set({ passwordHash })
-      .where(eq(users.id, reset.userId))
-      .returning();
+    await transaction.update(users).set({ passwordHash }).where(eq(users.id, reset.userId));
     await endAllSessions(transaction, reset.userId);
     await transaction.delete(signInCodes).where(eq(signInCodes.userId, reset.userId));
-    return updatedUser;
+    return true;
   });
-  if (!user) return false;
-
-  await rateLimits.passwordAttemptsByEmail.reset(user.email);
-  return true;
 }

@@ -1,3 +1,4 @@
+import type { SignInRequest } from '@coach/core/api';
 import argon2 from 'argon2';
 import type { Context } from '../context';
 import { findUserByEmail, type UserRow } from './users';
@@ -19,14 +20,19 @@ export function hashPassword(password: string): Promise<string> {
   return argon2.hash(normalisePassword(password), ARGON2_OPTIONS);
 }
 
-/** Every password check goes through here, so that all of them share one limit on attempts. */
+/** Every password check goes through here, so that all of them share the limits on attempts. */
 export async function findUserByCredentials(
   { database, rateLimits }: Context,
-  email: string,
-  password: string,
+  { email, password }: SignInRequest,
+  ipAddress: string,
 ): Promise<UserRow | undefined> {
-  await rateLimits.passwordAttemptsByEmail.consume(email);
   const user = await findUserByEmail(database, email);
+  // Attempts count against the salted hash, so a password reset starts every count afresh.
+  const accountKey = user?.passwordHash ?? email;
+  const accountAndIpKey = `${accountKey} ${ipAddress}`;
+  await rateLimits.passwordAttemptsByAccountAndIp.consume(accountAndIpKey);
+  await rateLimits.passwordAttemptsByAccount.consume(accountKey);
+
   if (!user) {
     // Takes as long as a verification, so that timing does not reveal an unknown address.
     await hashPassword(password);
@@ -34,6 +40,7 @@ export async function findUserByCredentials(
   }
   if (!(await argon2.verify(user.passwordHash, normalisePassword(password)))) return undefined;
 
-  await rateLimits.passwordAttemptsByEmail.reset(email);
+  await rateLimits.passwordAttemptsByAccountAndIp.reset(accountAndIpKey);
+  await rateLimits.passwordAttemptsByAccount.reset(accountKey);
   return user;
 }

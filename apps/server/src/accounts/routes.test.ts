@@ -5,7 +5,7 @@ import { createTastingRequest, PASSWORD, WRITTEN_REQUEST } from '../../test/samp
 import { startTestServer } from '../../test/test-server';
 import { getEarliestCurrentDate, getLatestCurrentYear } from '../clock';
 
-const server = await startTestServer();
+const server = await startTestServer({ TRUSTED_PROXIES: 'loopback' });
 
 describe('sign-up', () => {
   test("gives the account the code's level and school, with consent off", async () => {
@@ -133,6 +133,29 @@ describe('sign-in by password', () => {
       retryAfterSeconds: expect.any(Number),
     });
   });
+
+  function signInFrom(ipAddress: string, email: string, password: string) {
+    const callApi = createApiClient(server.url, undefined, { 'x-forwarded-for': ipAddress });
+    return getOutcome(callApi('signIn', { email, password }));
+  }
+
+  test('wrong passwords from one IP address do not lock the account at another', async () => {
+    const { email } = await server.signUp();
+    await Promise.all(
+      Array.from({ length: 101 }, () => signInFrom('192.0.2.1', email, 'incorrect')),
+    );
+    expect(await signInFrom('192.0.2.2', email, PASSWORD)).toBe('ok');
+  });
+
+  test('wrong passwords from many IP addresses share a limit of 100', async () => {
+    const { email } = await server.signUp();
+    await server.runQuery('DELETE FROM rate_limits');
+    await signInFrom('192.0.2.1', email, 'incorrect');
+    await server.runQuery("UPDATE rate_limits SET points = 99 WHERE key LIKE 'password:%'");
+
+    expect(await signInFrom('192.0.2.2', email, 'incorrect')).toBe('invalid_credentials');
+    expect(await signInFrom('192.0.2.3', email, 'incorrect')).toBe('rate_limited');
+  });
 });
 
 describe('sign-in by mailed code', () => {
@@ -172,13 +195,18 @@ describe('sign-in by mailed code', () => {
     },
   );
 
-  test.each(['requestSignInCode', 'requestPasswordReset'] as const)(
+  test.each([
+    ['requestSignInCode', 6],
+    ['requestPasswordReset', 3],
+  ] as const)(
     '%s answers and limits an unknown address like a known one',
-    async (routeName) => {
+    async (routeName, limit) => {
       const student = await server.signUp();
       for (const email of [student.email, `unknown-${routeName}@example.com`]) {
-        const requests = Array.from({ length: 7 }, () => server.callApi(routeName, { email }));
-        expect(await countOutcomes(requests)).toEqual({ ok: 6, rate_limited: 1 });
+        const requests = Array.from({ length: limit + 1 }, () =>
+          server.callApi(routeName, { email }),
+        );
+        expect(await countOutcomes(requests)).toEqual({ ok: limit, rate_limited: 1 });
       }
     },
   );

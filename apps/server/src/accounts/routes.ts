@@ -2,12 +2,11 @@ import { API_ROUTES, ApiError, createFieldError } from '@coach/core/api';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { defineRoute, type App } from '../http/define-route';
-import { sendPasswordResetLink } from './password-resets';
+import { requestPasswordReset } from './password-resets';
 import { findUserByCredentials } from './passwords';
 import { updateProfile } from './profile';
-import { requestMail } from './request-mail';
 import { endSession, rotateTokens, startSession } from './sessions';
-import { redeemSignInCode, sendSignInCode } from './sign-in-codes';
+import { redeemSignInCode, requestSignInCode } from './sign-in-codes';
 import { signUp } from './sign-up';
 import { deleteUser, serializeUser } from './users';
 
@@ -24,8 +23,8 @@ export function addAccountRoutes(app: App, context: Context): void {
   app.route({
     ...defineRoute(API_ROUTES.signIn),
     onRequest: limitByIp,
-    async handler({ body }) {
-      const user = await findUserByCredentials(context, body.email, body.password);
+    async handler({ body, ip }) {
+      const user = await findUserByCredentials(context, body, ip);
       if (!user) throw new ApiError('invalid_credentials');
       return startSession(database, user);
     },
@@ -35,7 +34,7 @@ export function addAccountRoutes(app: App, context: Context): void {
     ...defineRoute(API_ROUTES.requestSignInCode),
     onRequest: limitByIp,
     async handler({ body }) {
-      await requestMail(context, body.email, sendSignInCode);
+      await requestSignInCode(context, body.email);
       return {};
     },
   });
@@ -54,7 +53,7 @@ export function addAccountRoutes(app: App, context: Context): void {
     ...defineRoute(API_ROUTES.requestPasswordReset),
     onRequest: limitByIp,
     async handler({ body }) {
-      await requestMail(context, body.email, sendPasswordResetLink);
+      await requestPasswordReset(context, body.email);
       return {};
     },
   });
@@ -89,8 +88,9 @@ export function addAccountRoutes(app: App, context: Context): void {
 
   app.route({
     ...defineRoute(API_ROUTES.deleteAccount),
-    async handler({ user, body }) {
-      if (!(await findUserByCredentials(context, user.email, body.password))) {
+    async handler({ user, body, ip }) {
+      const credentials = { email: user.email, password: body.password };
+      if (!(await findUserByCredentials(context, credentials, ip))) {
         throw createFieldError('wrong_password', 'password');
       }
       await deleteUser(database, user.id);

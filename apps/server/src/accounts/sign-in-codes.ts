@@ -14,10 +14,7 @@ function hashCode(secretKey: string, email: string, code: string): string {
 }
 
 /** Replaces any earlier code. Does nothing for an unknown address. */
-export async function sendSignInCode(
-  { database, mailer, config }: Context,
-  email: string,
-): Promise<void> {
+async function sendSignInCode({ database, mailer, config }: Context, email: string): Promise<void> {
   const user = await findUserByEmail(database, email);
   if (!user) return;
 
@@ -40,6 +37,12 @@ export async function sendSignInCode(
       "If you didn't ask for it, you can ignore this message.",
     ].join('\n\n'),
   });
+}
+
+/** The look-up runs in the background too, so that no timing tells whether `email` has an account. */
+export async function requestSignInCode(context: Context, email: string): Promise<void> {
+  await context.rateLimits.signInCodesByEmail.consume(email);
+  context.backgroundTasks.start('send sign-in code', () => sendSignInCode(context, email));
 }
 
 /** Counts an attempt; if `code` is right, spends it and returns its user. */

@@ -55,8 +55,12 @@ export function createRateLimits(database: Database, config: ServerConfig) {
     // A whole school can share one IP address.
     accountRequestsByIp: createRateLimit('account', 1000, { minutes: 15 }),
     downloadsByIp: createRateLimit('download', 1000, { hours: 1 }),
-    passwordAttemptsByEmail: createRateLimit('password', 10, { minutes: 15 }),
-    mailByEmail: createRateLimit('mail', 6, { hours: 1 }),
+    passwordAttemptsByAccountAndIp: createRateLimit('password-ip', 10, { minutes: 15 }),
+    // Above what one IP address can spend, so that one device cannot lock an account everywhere.
+    passwordAttemptsByAccount: createRateLimit('password', 100, { hours: 1 }),
+    signInCodesByEmail: createRateLimit('code', 6, { hours: 1 }),
+    // The window is shorter than a link's lifetime, so whoever is refused holds a link that works.
+    resetLinksByEmail: createRateLimit('reset', 3, { minutes: 20 }),
     flagsByUser: createRateLimit('flag', 200, { days: 1 }),
     aiRequestsByUser: createRateLimit(
       'ai',

@@ -46,6 +46,23 @@ describe('password reset', () => {
     expect(await signIn(email, NEW_PASSWORD)).toBe('ok');
   });
 
+  test('still works when someone has used up the sign-in codes', async () => {
+    const { email } = await server.signUp();
+    await countOutcomes(
+      Array.from({ length: 7 }, () => server.callApi('requestSignInCode', { email })),
+    );
+    expect(await getOutcome(server.callApi('requestPasswordReset', { email }))).toBe('ok');
+  });
+
+  test('a refusal of further links ends before the last link expires', async () => {
+    const requestReset = () =>
+      server.callApi('requestPasswordReset', { email: 'limited@example.com' });
+    await Promise.all([1, 2, 3].map(requestReset));
+    await expect(requestReset()).rejects.toMatchObject({
+      retryAfterSeconds: expect.toSatisfy((seconds: number) => seconds < 30 * 60),
+    });
+  });
+
   test('opening the link does not spend it', async () => {
     const { link } = await requestLink();
     expect(await (await fetch(link)).text()).toContain('Choose a new password');

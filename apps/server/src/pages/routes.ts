@@ -11,11 +11,10 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import {
   isResetTokenValid,
+  requestPasswordReset,
   resetPassword,
-  sendPasswordResetLink,
 } from '../accounts/password-resets';
 import { findUserByCredentials } from '../accounts/passwords';
-import { requestMail } from '../accounts/request-mail';
 import { deleteUser } from '../accounts/users';
 import type { Context } from '../context';
 import type { App } from '../http/define-route';
@@ -63,7 +62,7 @@ export async function addPageRoutes(app: App, context: Context): Promise<void> {
     schema: { hide: true, body: emailRequestSchema },
     errorHandler: createPageErrorHandler(PAGES.forgotPassword),
     async handler({ body }, reply) {
-      await requestMail(context, body.email, sendPasswordResetLink);
+      await requestPasswordReset(context, body.email);
       return sendPage(reply, PAGES.linkSent);
     },
   });
@@ -86,7 +85,7 @@ export async function addPageRoutes(app: App, context: Context): Promise<void> {
     },
     errorHandler: createPageErrorHandler(PAGES.resetPassword),
     async handler({ query, body }, reply) {
-      const isReset = await resetPassword(context, query.token, body.password);
+      const isReset = await resetPassword(database, query.token, body.password);
       if (!isReset) return sendPage(reply.status(410), PAGES.linkExpired);
       return sendPage(reply, PAGES.passwordChanged);
     },
@@ -99,8 +98,8 @@ export async function addPageRoutes(app: App, context: Context): Promise<void> {
   app.post(PAGE_PATHS.deleteAccount, {
     schema: { hide: true, body: signInRequestSchema },
     errorHandler: createPageErrorHandler(PAGES.deleteAccount),
-    async handler({ body }, reply) {
-      const user = await findUserByCredentials(context, body.email, body.password);
+    async handler({ body, ip }, reply) {
+      const user = await findUserByCredentials(context, body, ip);
       if (!user) throw new ApiError('invalid_credentials');
       await deleteUser(database, user.id);
       return sendPage(reply, PAGES.accountDeleted);
