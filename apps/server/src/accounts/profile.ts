@@ -7,24 +7,29 @@ import type { UserRow } from './users';
 const MINUTE_MS = 60_000;
 
 /**
- * Converts a time on the phone's clock to the server's, never later than now, so that a phone
- * whose clock runs ahead cannot block later changes. The offset is rounded to whole minutes;
- * otherwise network latency could reorder two changes from one phone.
+ * Converts a time on the phone's clock to a range on the server's. A gap between `sentAt` and now
+ * is either the clock's error or network latency, and the range covers both readings of it.
  */
-function convertToServerTime(phoneTime: string, sentAt: string | undefined): Date {
+function estimateServerTime(phoneTime: string, sentAt: string | undefined) {
   const now = Date.now();
-  const offsetMinutes = sentAt ? Math.round((Date.parse(sentAt) - now) / MINUTE_MS) : 0;
-  const serverTime = Date.parse(phoneTime) - offsetMinutes * MINUTE_MS;
-  return new Date(Math.max(0, Math.min(serverTime, now)));
+  const gapMs = sentAt ? Date.parse(sentAt) - now : 0;
+  // Latency is at most seconds, so whole minutes are always the clock's error.
+  const clockErrorsMs = [gapMs, Math.round(gapMs / MINUTE_MS) * MINUTE_MS];
+  // Never later than now, so that a clock that runs ahead cannot block later changes.
+  const times = clockErrorsMs.map((errorMs) =>
+    Math.max(0, Math.min(Date.parse(phoneTime) - errorMs, now)),
+  );
+  return { earliest: new Date(Math.min(...times)), latest: new Date(Math.max(...times)) };
 }
 
+/** A consent change is dropped only if it is certainly older than the stored one. */
 function getChangedColumns(user: UserRow, update: UpdateProfileRequest): Partial<UserRow> {
   const { aiConsent, aiConsentAt, sentAt, ...settings } = update;
   if (aiConsentAt === undefined) return settings;
 
-  const changedAt = convertToServerTime(aiConsentAt, sentAt);
-  const isSuperseded = user.aiConsentAt !== null && user.aiConsentAt > changedAt;
-  return isSuperseded ? settings : { ...settings, aiConsent, aiConsentAt: changedAt };
+  const { earliest, latest } = estimateServerTime(aiConsentAt, sentAt);
+  const isSuperseded = user.aiConsentAt !== null && user.aiConsentAt > latest;
+  return isSuperseded ? settings : { ...settings, aiConsent, aiConsentAt: earliest };
 }
 
 export function updateProfile(

@@ -328,16 +328,15 @@ describe('profile', () => {
     expect(await callApi('updateProfile', update)).toMatchObject({ aiConsent: false });
   });
 
-  test('a newer change from a phone whose clock runs behind wins', async () => {
-    const { callApi } = await server.signUp();
-    await callApi('updateProfile', { aiConsent: true, aiConsentAt: getTimeFromNow(-5) });
-    const update = {
-      aiConsent: false,
-      aiConsentAt: getTimeFromNow(-600),
-      sentAt: getTimeFromNow(-600),
-    };
-    expect(await callApi('updateProfile', update)).toMatchObject({ aiConsent: false });
-  });
+  test.each([-36_000, -85, -25, 35, 36_000])(
+    'a newer change from a phone whose clock is off by %i s wins',
+    async (errorSeconds) => {
+      const { callApi } = await server.signUpWithConsent();
+      const phoneTime = getTimeFromNow(errorSeconds / 60);
+      const update = { aiConsent: false, aiConsentAt: phoneTime, sentAt: phoneTime };
+      expect(await callApi('updateProfile', update)).toMatchObject({ aiConsent: false });
+    },
+  );
 });
 
 describe('account deletion', () => {
