@@ -9,7 +9,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
-const CONNECTION_TIMEOUT_MS = 5_000;
+/** Also bounds the wait for a free connection, so it must outlast the queue of a burst. */
+const CONNECTION_TIMEOUT_MS = 15_000;
 const QUERY_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 300_000;
 

@@ -3,6 +3,7 @@ import OpenAI from 'openai';
 import { z } from 'zod';
 import type { ModelConfig } from '../config';
 import { LoggableError } from '../http/logging';
+import { fetchBuffered } from './fetch-buffered';
 import type { Prompt } from './prompts/prompt';
 
 export interface ModelClient {
@@ -82,12 +83,12 @@ export function createModelClient(config: ModelConfig): ModelClient {
     maxRetries: 0,
     // Its debug log holds prompts.
     logLevel: 'off',
+    fetch: fetchBuffered,
   });
 
   return {
     async runPrompt(prompt, signal) {
       try {
-        // A signal, unlike the client's `timeout`, also ends a body that stalls after its headers.
         const completion = await client.chat.completions.create(buildRequest(config, prompt), {
           signal,
         });

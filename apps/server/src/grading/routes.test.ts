@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
-import { API_ROUTES } from '@coach/core/api';
+import { API_ROUTES, SERVER_AI_TIMEOUT_MS } from '@coach/core/api';
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { countOutcomes, getOutcome, type ApiClient } from '../../test/api-client';
 import {
   respondWithMessage,
@@ -52,6 +52,30 @@ describe('access', () => {
     });
     expect(await countOutcomes(callEveryAiRoute(student.callApi))).toEqual({ consent_required: 3 });
     expect(model.listRequests()).toEqual([]);
+  });
+});
+
+describe('the daily allowance', async () => {
+  const limitedServer = await startTestServer({ AI_DAILY_ALLOWANCE: '2' });
+
+  test("is each student's own", async () => {
+    const students = await Promise.all([1, 2].map(() => limitedServer.signUpWithConsent()));
+    for (const student of students) {
+      expect(await countOutcomes(callEveryAiRoute(student.callApi))).toEqual({
+        ok: 2,
+        allowance_exceeded: 1,
+      });
+    }
+  });
+
+  test.each([429, 500])('is not spent while the endpoint answers %i', async (status) => {
+    const student = await limitedServer.signUpWithConsent();
+    limitedServer.model.respondOnce('written_answer', respondWithStatus(status));
+    await getOutcome(student.callApi('markWritten', WRITTEN_REQUEST));
+    expect(await countOutcomes(callEveryAiRoute(student.callApi))).toEqual({
+      ok: 2,
+      allowance_exceeded: 1,
+    });
   });
 });
 
@@ -186,6 +210,12 @@ describe('model faults', () => {
     ['status 401', 'model_unavailable', respondWithStatus(401)],
     ['status 404', 'model_unavailable', respondWithStatus(404)],
     ['status 500', 'model_unavailable', respondWithStatus(500)],
+    ['an oversized reply', 'model_unavailable', respondWithStatus(200, 'x'.repeat(2_000_000))],
+    [
+      'a connection dropped in mid-body',
+      'model_unavailable',
+      (response) => response.write('{', () => response.destroy()),
+    ],
     ['a dropped connection', 'model_unavailable', (response) => response.destroy()],
   ])('%s gives %s after one request, and is not cached', async (_fault, expected, responder) => {
     const request = createTastingRequest();
@@ -194,6 +224,29 @@ describe('model faults', () => {
     expect(await getOutcome(callApi('gradeTasting', request))).toBe(expected);
     expect(model.listRequests()).toHaveLength(1);
     expect((await callApi('gradeTasting', request)).answerKey).toEqual(ANSWER_KEY);
+  });
+
+  test.each<[string, Responder]>([
+    ['no reply', () => undefined],
+    [
+      'a stalled body',
+      (response) => response.writeHead(200, { 'content-type': 'application/json' }).write('{'),
+    ],
+  ])('%s gives model_timeout after one request', async (_fault, responder) => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+    onTestFinished(() => void vi.useRealTimers());
+    const pendingResponse = new Promise<http.ServerResponse>((resolve) =>
+      model.respondOnce('answer_key', resolve),
+    );
+    const outcome = getOutcome(callApi('gradeTasting', createTastingRequest()));
+    responder(await pendingResponse);
+    // A round trip, during which the server reads whatever the model sent.
+    await callApi('getProfile');
+
+    vi.advanceTimersByTime(SERVER_AI_TIMEOUT_MS);
+
+    expect(await outcome).toBe('model_timeout');
+    expect(model.listRequests()).toHaveLength(1);
   });
 
   test('a retry after invalid focus points reuses the key', async () => {

@@ -14,6 +14,10 @@ import { readLabel } from './read-label';
 
 const JSON_ENVELOPE_BYTES = 100;
 
+function isModelOutage(error: unknown): boolean {
+  return error instanceof ApiError && ['model_busy', 'model_unavailable'].includes(error.code);
+}
+
 export function addGradingRoutes(
   app: App,
   { config, database, examiner, rateLimits }: Context,
@@ -27,15 +31,29 @@ export function addGradingRoutes(
   }
 
   /** One deadline, counted from the request's arrival, covers all of its model calls. */
-  function createDeadlineSignal(reply: FastifyReply): AbortSignal {
-    return AbortSignal.timeout(Math.max(0, Math.round(config.AI_TIMEOUT_MS - reply.elapsedTime)));
+  async function runAiTask<Result>(
+    reply: FastifyReply,
+    task: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    // `AbortSignal.timeout` would keep a finished request's listeners in memory until it fired.
+    const controller = new AbortController();
+    const remainingMs = Math.max(0, Math.round(config.AI_TIMEOUT_MS - reply.elapsedTime));
+    const timer = setTimeout(() => controller.abort(), remainingMs);
+    try {
+      return await task(controller.signal);
+    } catch (error) {
+      if (isModelOutage(error)) await rateLimits.aiRequestsByUser.refund(reply.request.user.id);
+      throw error;
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   app.route({
     ...defineRoute(API_ROUTES.gradeTasting),
     onRequest: authoriseAiRequest,
     handler: ({ body }, reply) =>
-      gradeTasting(examiner, keyCache, body, createDeadlineSignal(reply)),
+      runAiTask(reply, (signal) => gradeTasting(examiner, keyCache, body, signal)),
   });
 
   app.route({
@@ -43,12 +61,12 @@ export function addGradingRoutes(
     bodyLimit: MAX_PHOTO_BASE64_LENGTH + JSON_ENVELOPE_BYTES,
     onRequest: authoriseAiRequest,
     handler: ({ body }, reply) =>
-      readLabel(examiner, body.imageBase64, createDeadlineSignal(reply)),
+      runAiTask(reply, (signal) => readLabel(examiner, body.imageBase64, signal)),
   });
 
   app.route({
     ...defineRoute(API_ROUTES.markWritten),
     onRequest: authoriseAiRequest,
-    handler: ({ body }, reply) => markWritten(examiner, body, createDeadlineSignal(reply)),
+    handler: ({ body }, reply) => runAiTask(reply, (signal) => markWritten(examiner, body, signal)),
   });
 }

@@ -10,6 +10,8 @@ import { computeHmac } from '../secrets';
 interface RateLimit {
   /** Counts one use by `subject`, and throws an ApiError if that exceeds the limit. */
   consume(subject: string): Promise<void>;
+  /** Takes back one use. */
+  refund(subject: string): Promise<void>;
   reset(subject: string): Promise<void>;
 }
 
@@ -44,6 +46,9 @@ export function createRateLimits(database: Database, config: ServerConfig) {
           const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
           throw new ApiError(errorCode, { retryAfterSeconds });
         }
+      },
+      async refund(subject) {
+        await limiter.reward(getKey(subject));
       },
       async reset(subject) {
         await limiter.delete(getKey(subject));
