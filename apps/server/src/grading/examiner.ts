@@ -17,11 +17,15 @@ export interface AnswerKeyInput {
   reference?: ReferenceKey;
 }
 
+export interface FocusPointsInput extends ScoringInput {
+  year: number;
+}
+
 /** The judgements that need a model. Each makes one attempt, and fails with an ApiError. */
 export interface Examiner {
   source: ModelSource;
   writeAnswerKey(input: AnswerKeyInput, signal: AbortSignal): Promise<CompleteAnswerKey>;
-  writeFocusPoints(input: ScoringInput, signal: AbortSignal): Promise<string[]>;
+  writeFocusPoints(input: FocusPointsInput, signal: AbortSignal): Promise<string[]>;
   readLabel(jpeg: Buffer, signal: AbortSignal): Promise<LabelFields>;
   /** Returns zero-based indexes into `input.points`. */
   findMadePoints(input: MarkWrittenRequest, signal: AbortSignal): Promise<number[]>;

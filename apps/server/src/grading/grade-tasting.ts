@@ -34,6 +34,9 @@ export async function gradeTasting(
   const keyId = computeKeyId(examiner.source.modelVersion, input);
   const createKey = () => examiner.writeAnswerKey(input, signal);
   const answerKey = await keyCache.getOrCreateKey(keyId, createKey, signal);
-  const focusPoints = await examiner.writeFocusPoints({ ...request, answerKey }, signal);
+  const focusPoints = await examiner.writeFocusPoints(
+    { ...request, answerKey, year: input.year },
+    signal,
+  );
   return { ...examiner.source, answerKey, keyId, focusPoints };
 }

@@ -19,6 +19,7 @@ import {
   WRITTEN_REQUEST,
 } from '../../test/samples';
 import { startTestServer } from '../../test/test-server';
+import { getLatestCurrentYear } from '../clock';
 
 const server = await startTestServer();
 const { model } = server;
@@ -113,6 +114,13 @@ describe('grading a tasting', () => {
     await callApi('gradeTasting', createTastingRequest());
     const data = JSON.parse(model.listRequests('answer_key')[0]!.messages[1].content as string);
     expect(data.nearestReferenceStyle.name).toContain('Riesling');
+  });
+
+  test("tells the focus prompt the wine's age and the key's flavours", async () => {
+    model.respondOnce('answer_key', respondWithOutput({ ...ANSWER_KEY, flavourNotes: ['lime'] }));
+    await callApi('gradeTasting', createTastingRequest({ vintage: getLatestCurrentYear() - 7 }));
+    const data = JSON.parse(model.listRequests('focus_points')[0]!.messages[1].content as string);
+    expect(data).toMatchObject({ ageInYears: 7, keyFlavours: ['lime'] });
   });
 
   test('asks the model for flavours and accepted ranges', async () => {

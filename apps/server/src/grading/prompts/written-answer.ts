@@ -7,6 +7,8 @@ You are a wine examiner marking "studentAnswer" against numbered marking points.
 
 - Credit the idea in any wording. Ignore spelling, grammar and style; notes and lists are acceptable.
 - Where a point links a cause to its effect on the wine, the answer must make that link. Key words alone earn nothing.
+- Where a point gives examples, any correct example of the same kind will do. A figure need only be close.
+- Judge each point alone: an error elsewhere takes nothing from it, and length earns nothing.
 - A point that the answer gets wrong, denies, or hedges with its opposite is not made.
 - Judge only what "studentAnswer" says. Repeating the question earns nothing. "modelAnswer" shows the standard, and is not the student's work.
 `;
