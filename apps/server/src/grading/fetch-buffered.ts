@@ -5,8 +5,8 @@ import { LoggableError } from '../http/logging';
 const MAX_REPLY_LENGTH = 2_000_000;
 /** Closes an idle connection before vLLM and llama.cpp do, at 5 s, so that none is reset on reuse. */
 const AGENT_OPTIONS = { keepAlive: true, timeout: 4000 };
-const httpAgent = new http.Agent(AGENT_OPTIONS);
-const httpsAgent = new https.Agent(AGENT_OPTIONS);
+const HTTP_TRANSPORT = { request: http.request, agent: new http.Agent(AGENT_OPTIONS) };
+const HTTPS_TRANSPORT = { request: https.request, agent: new https.Agent(AGENT_OPTIONS) };
 
 /** Holds its body as a string, which only `text` and `json` read. */
 class BufferedResponse extends Response {
@@ -39,15 +39,15 @@ async function readBody(message: IncomingMessage): Promise<string> {
  */
 export const fetchBuffered: typeof fetch = async (input, init = {}) => {
   const url = new URL(input instanceof Request ? input.url : input);
+  const { request, agent } = url.protocol === 'https:' ? HTTPS_TRANSPORT : HTTP_TRANSPORT;
   const message = await new Promise<IncomingMessage>((resolve, reject) => {
     const options = {
-      // The agent decides whether the connection uses TLS.
-      agent: url.protocol === 'https:' ? httpsAgent : httpAgent,
+      agent,
       method: init.method,
       headers: Object.fromEntries(new Headers(init.headers)),
       signal: init.signal ?? undefined,
     };
-    http.request(url, options, resolve).on('error', reject).end(init.body);
+    request(url, options, resolve).on('error', reject).end(init.body);
   });
   return new BufferedResponse(message, await readBody(message));
 };
