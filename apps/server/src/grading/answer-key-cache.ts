@@ -12,13 +12,15 @@ const LEASE_MARGIN_MS = 1000;
 
 type CreateKey = () => Promise<CompleteAnswerKey>;
 
+interface ResolvedKey {
+  answerKey: CompleteAnswerKey;
+  /** The write of a new key, which the caller can overlap with its next model call. */
+  pendingWrite?: Promise<unknown>;
+}
+
 export interface AnswerKeyCache {
   /** Of all concurrent callers with one `keyId`, in every process, only one runs `createKey`. */
-  getOrCreateKey(
-    keyId: string,
-    createKey: CreateKey,
-    signal: AbortSignal,
-  ): Promise<CompleteAnswerKey>;
+  getOrCreateKey(keyId: string, createKey: CreateKey, signal: AbortSignal): Promise<ResolvedKey>;
 }
 
 /**
@@ -26,7 +28,7 @@ export interface AnswerKeyCache {
  * through each model call, and so limit the concurrent calls to the size of the pool.
  */
 export function createAnswerKeyCache(database: Database, timeoutMs: number): AnswerKeyCache {
-  const pendingKeys = new Map<string, Promise<CompleteAnswerKey>>();
+  const pendingKeys = new Map<string, Promise<ResolvedKey>>();
   const id = sql.placeholder('keyId');
   const leaseExpiresAt = addToNow({ milliseconds: timeoutMs + LEASE_MARGIN_MS });
 
@@ -54,23 +56,26 @@ export function createAnswerKeyCache(database: Database, timeoutMs: number): Ans
     .where(and(eq(answerKeys.id, id), isNull(answerKeys.answerKey)))
     .prepare('store_answer_key');
 
-  async function createAndStoreKey(keyId: string, createKey: CreateKey) {
-    try {
-      const answerKey = await createKey();
-      await storeKeyQuery.execute({ keyId, answerKey });
-      return answerKey;
-    } catch (error) {
+  async function createAndStoreKey(keyId: string, createKey: CreateKey): Promise<ResolvedKey> {
+    async function releaseLeaseAndThrow(error: unknown): Promise<never> {
       await releaseLeaseQuery.execute({ keyId });
       throw error;
     }
+    const answerKey = await createKey().catch(releaseLeaseAndThrow);
+    const pendingWrite = storeKeyQuery.execute({ keyId, answerKey }).catch(releaseLeaseAndThrow);
+    return { answerKey, pendingWrite };
   }
 
-  async function resolveKey(keyId: string, createKey: CreateKey, signal: AbortSignal) {
+  async function resolveKey(
+    keyId: string,
+    createKey: CreateKey,
+    signal: AbortSignal,
+  ): Promise<ResolvedKey> {
     while (!signal.aborted) {
       const { rowCount } = await acquireLeaseQuery.execute({ keyId });
       if (rowCount === 1) return createAndStoreKey(keyId, createKey);
       const [row] = await selectKeyQuery.execute({ keyId });
-      if (row?.answerKey) return row.answerKey;
+      if (row?.answerKey) return { answerKey: row.answerKey };
       await sleep(POLL_INTERVAL_MS);
     }
     throw new ApiError('model_timeout');
@@ -80,8 +85,10 @@ export function createAnswerKeyCache(database: Database, timeoutMs: number): Ans
     getOrCreateKey(keyId, createKey, signal) {
       let pendingKey = pendingKeys.get(keyId);
       if (!pendingKey) {
-        pendingKey = resolveKey(keyId, createKey, signal).finally(() => pendingKeys.delete(keyId));
+        pendingKey = resolveKey(keyId, createKey, signal);
         pendingKeys.set(keyId, pendingKey);
+        const removeEntry = () => pendingKeys.delete(keyId);
+        pendingKey.then((key) => key.pendingWrite).then(removeEntry, removeEntry);
       }
       return pendingKey;
     },

@@ -32,11 +32,11 @@ export async function gradeTasting(
 ): Promise<GradeTastingResponse> {
   const input = createAnswerKeyInput(request.wine);
   const keyId = computeKeyId(examiner.source.modelVersion, input);
-  const createKey = () => examiner.writeAnswerKey(input, signal);
-  const answerKey = await keyCache.getOrCreateKey(keyId, createKey, signal);
-  const focusPoints = await examiner.writeFocusPoints(
-    { ...request, answerKey, year: input.year },
-    signal,
-  );
+  const createKey = async () => examiner.writeAnswerKey(input, signal);
+  const { answerKey, pendingWrite } = await keyCache.getOrCreateKey(keyId, createKey, signal);
+  const [focusPoints] = await Promise.all([
+    examiner.writeFocusPoints({ ...request, answerKey, year: input.year }, signal),
+    pendingWrite,
+  ]);
   return { ...examiner.source, answerKey, keyId, focusPoints };
 }

@@ -168,6 +168,15 @@ describe('grading a tasting', () => {
     expect(await countOutcomes(grades)).toEqual({ ok: 12 });
   });
 
+  test('releases the lease of a key that it fails to store', async () => {
+    await server.runQuery("ALTER TABLE answer_keys ADD CHECK (answer_key->>'quality' <> 'poor')");
+    const request = createTastingRequest();
+    model.respondOnce('answer_key', respondWithOutput({ ...ANSWER_KEY, quality: 'poor' }));
+
+    expect(await getOutcome(callApi('gradeTasting', request))).toBe('internal_error');
+    expect((await callApi('gradeTasting', request)).answerKey).toEqual(ANSWER_KEY);
+  });
+
   test('takes over the lease of a process that died', async () => {
     const request = createTastingRequest();
     const { keyId } = await callApi('gradeTasting', request);
