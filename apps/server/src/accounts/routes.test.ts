@@ -251,6 +251,16 @@ describe('sessions', () => {
     expect(await readProfile(newTokens.accessToken)).toBe('session_ended');
   });
 
+  test("a late repeat with another device's idempotency key ends the session", async () => {
+    const { tokens } = await server.signUp();
+    const newTokens = await server.callApi('refreshTokens', { ...tokens, idempotencyKey: 'first' });
+    await server.backdateColumn('token_pairs', 'rotated_at', '1 minute');
+
+    await getOutcome(server.callApi('refreshTokens', { ...tokens, idempotencyKey: 'second' }));
+
+    expect(await readProfile(newTokens.accessToken)).toBe('session_ended');
+  });
+
   test('a session ends after a year without a refresh', async () => {
     const { tokens } = await server.signUp();
     await server.backdateColumn('sessions', 'expires_at', '1 year');

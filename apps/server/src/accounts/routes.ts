@@ -62,7 +62,7 @@ export function addAccountRoutes(app: App, context: Context): void {
   app.route({
     ...defineRoute(API_ROUTES.refreshTokens),
     async handler({ body }) {
-      const tokens = await rotateTokens(context, body.refreshToken);
+      const tokens = await rotateTokens(context, body);
       if (!tokens) throw new ApiError('session_ended');
       return tokens;
     },

@@ -1,5 +1,10 @@
-import { ApiError, type SessionResponse, type Tokens } from '@coach/core/api';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import {
+  ApiError,
+  type RefreshTokensRequest,
+  type SessionResponse,
+  type Tokens,
+} from '@coach/core/api';
+import { and, eq, gt, inArray, isNull, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { runTransaction, type Database, type Queryable } from '../database/connection';
 import { sessions, tokenPairs, users } from '../database/schema';
@@ -14,15 +19,21 @@ const SESSION_LIFETIME = { years: 1 };
 const ROTATION_GRACE_PERIOD = { minutes: 1 };
 
 async function insertTokenPair(transaction: Queryable, sessionId: string, tokens: Tokens) {
+  const accessTokenExpiresAt = addToNow(ACCESS_TOKEN_LIFETIME);
   await transaction
     .insert(tokenPairs)
     .values({
       sessionId,
       refreshTokenHash: computeSha256(tokens.refreshToken),
       accessTokenHash: computeSha256(tokens.accessToken),
-      accessTokenExpiresAt: addToNow(ACCESS_TOKEN_LIFETIME),
+      accessTokenExpiresAt,
     })
-    .onConflictDoNothing();
+    // A late retry gets the same pair, whose access token may have expired unseen.
+    .onConflictDoUpdate({
+      target: tokenPairs.refreshTokenHash,
+      set: { accessTokenExpiresAt },
+      setWhere: isNull(tokenPairs.rotatedAt),
+    });
 }
 
 export async function insertSession(
@@ -81,14 +92,34 @@ export async function endAllSessions(database: Queryable, userId: string): Promi
   await database.delete(sessions).where(eq(sessions.userId, userId));
 }
 
+/** Returns false for reuse: a repeat after the grace period, without the first idempotency key. */
+async function recordRotation(
+  transaction: Queryable,
+  { refreshToken, idempotencyKey }: RefreshTokensRequest,
+): Promise<boolean> {
+  const idempotencyKeyHash = idempotencyKey ? computeSha256(idempotencyKey) : undefined;
+  await transaction
+    .update(tokenPairs)
+    .set({ rotatedAt: NOW, idempotencyKeyHash })
+    .where(and(matchTokenPair(refreshToken), isNull(tokenPairs.rotatedAt)));
+
+  const isInGracePeriod = gt(tokenPairs.rotatedAt, subtractFromNow(ROTATION_GRACE_PERIOD));
+  const isRetry = idempotencyKeyHash
+    ? eq(tokenPairs.idempotencyKeyHash, idempotencyKeyHash)
+    : undefined;
+  const isAllowed = and(matchTokenPair(refreshToken), or(isInGracePeriod, isRetry));
+  return (await transaction.$count(tokenPairs, isAllowed)) === 1;
+}
+
 /**
  * Exchanges `refreshToken` for its successor, or returns undefined if the session has ended.
- * Reuse after the grace period suggests theft, and ends the session.
+ * Reuse suggests theft, and ends the session.
  */
 export function rotateTokens(
   { database, config }: Context,
-  refreshToken: string,
+  request: RefreshTokensRequest,
 ): Promise<Tokens | undefined> {
+  const { refreshToken } = request;
   return runTransaction(database, async (transaction) => {
     // This also locks the session, which orders the rotation against others and against sign-out.
     const [session] = await transaction
@@ -98,16 +129,7 @@ export function rotateTokens(
       .returning();
     if (!session) return undefined;
 
-    const [rotation] = await transaction
-      .update(tokenPairs)
-      .set({ rotatedAt: sql`coalesce(${tokenPairs.rotatedAt}, now())` })
-      .where(matchTokenPair(refreshToken))
-      .returning({
-        isInGracePeriod: gt(tokenPairs.rotatedAt, subtractFromNow(ROTATION_GRACE_PERIOD)).mapWith(
-          Boolean,
-        ),
-      });
-    if (!rotation?.isInGracePeriod) {
+    if (!(await recordRotation(transaction, request))) {
       await endSession(transaction, refreshToken);
       return undefined;
     }

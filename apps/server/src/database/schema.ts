@@ -80,6 +80,8 @@ export const tokenPairs = pgTable(
       .references(() => sessions.id, { onDelete: 'cascade' }),
     /** When the refresh token was first exchanged for its successor. */
     rotatedAt: timestamptz(),
+    /** The hash of the idempotency key that came with that exchange. */
+    idempotencyKeyHash: text(),
   },
   (table) => [index('token_pairs_session_id_index').on(table.sessionId)],
 );

@@ -41,7 +41,14 @@ export type EmailRequest = z.infer<typeof emailRequestSchema>;
 export const signInWithCodeRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 export type SignInWithCodeRequest = z.infer<typeof signInWithCodeRequestSchema>;
 
-export const refreshTokenRequestSchema = z.object({ refreshToken: tokenSchema });
+export const signOutRequestSchema = z.object({ refreshToken: tokenSchema });
+
+export const refreshTokensRequestSchema = z.object({
+  refreshToken: tokenSchema,
+  /** Chosen by the app, and repeated until a reply arrives, so that a retry is not taken for theft. */
+  idempotencyKey: tokenSchema.optional(),
+});
+export type RefreshTokensRequest = z.infer<typeof refreshTokensRequestSchema>;
 
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
 

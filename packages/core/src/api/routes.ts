@@ -3,10 +3,11 @@ import { contentPackSchema } from '../content/pack';
 import {
   deleteAccountRequestSchema,
   emailRequestSchema,
-  refreshTokenRequestSchema,
+  refreshTokensRequestSchema,
   sessionResponseSchema,
   signInRequestSchema,
   signInWithCodeRequestSchema,
+  signOutRequestSchema,
   signUpRequestSchema,
   tokensSchema,
 } from './auth';
@@ -82,7 +83,7 @@ export const API_ROUTES = {
     path: '/v1/auth/refresh',
     summary: 'Exchange a refresh token for a new pair of tokens',
     requiresAuth: false,
-    request: refreshTokenRequestSchema,
+    request: refreshTokensRequestSchema,
     response: tokensSchema,
   },
   signOut: {
@@ -90,7 +91,7 @@ export const API_ROUTES = {
     path: '/v1/auth/sign-out',
     summary: "End the refresh token's session; succeeds if it has already ended",
     requiresAuth: false,
-    request: refreshTokenRequestSchema,
+    request: signOutRequestSchema,
     response: emptyResponseSchema,
   },
   getProfile: {

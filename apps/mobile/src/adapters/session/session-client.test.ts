@@ -126,15 +126,18 @@ describe('staying signed in', () => {
     expect(auth.getSession().isExpired).toBe(false);
   });
 
-  test('a student whose refresh reply was lost carries on', async () => {
-    const { auth } = await launchSignedInApp();
+  test('a student whose refresh reply was lost carries on an hour later, after a restart', async () => {
+    const { auth, device } = await launchSignedInApp();
     await expireAccessTokens();
     interceptNextResponse('refreshTokens', () => Promise.reject(new TypeError('fetch failed')));
     await expect(auth.pullProfile()).rejects.toMatchObject(UNREACHABLE);
 
-    await auth.pullProfile();
+    await server.backdateColumn('token_pairs', 'rotated_at', '1 hour');
+    await expireAccessTokens();
+    const restartedApp = launchApp(device);
+    await restartedApp.auth.pullProfile();
 
-    expect(auth.getSession().isExpired).toBe(false);
+    expect(restartedApp.auth.getSession().isExpired).toBe(false);
   });
 });
 

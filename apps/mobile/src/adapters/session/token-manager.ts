@@ -11,6 +11,11 @@ export type SendAuthorised = <Reply>(
   send: (accessToken: string) => Promise<Reply>,
 ) => Promise<Reply>;
 
+interface StoredTokens extends Tokens {
+  /** Present from the first attempt at a refresh until its reply arrives. */
+  idempotencyKey?: string;
+}
+
 function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
@@ -22,11 +27,11 @@ export function createTokenManager(
 ) {
   let activeRefresh: Promise<void> | undefined;
 
-  function readTokens(): Tokens | null {
-    return JSON.parse(tokenStore.readTokens() ?? 'null') as Tokens | null;
+  function readTokens(): StoredTokens | null {
+    return JSON.parse(tokenStore.readTokens() ?? 'null') as StoredTokens | null;
   }
 
-  function writeTokens(tokens: Tokens): void {
+  function writeTokens(tokens: StoredTokens): void {
     tokenStore.writeTokens(JSON.stringify(tokens));
   }
 
@@ -54,11 +59,16 @@ export function createTokenManager(
     }
   }
 
+  function requestNewTokens(tokens: StoredTokens): Promise<Tokens> {
+    // Math.random is enough, because one wrong guess at the key ends the session.
+    const { refreshToken, idempotencyKey = String(Math.random()) } = tokens;
+    writeTokens({ ...tokens, idempotencyKey });
+    return callApi('refreshTokens', { refreshToken, idempotencyKey });
+  }
+
   async function replaceTokens(userId: string, expiredTokens: Tokens | null): Promise<void> {
     if (!areCurrent(expiredTokens)) return;
-    const newTokens = await sendWithTokens(userId, ({ refreshToken }) =>
-      callApi('refreshTokens', { refreshToken }),
-    );
+    const newTokens = await sendWithTokens(userId, requestNewTokens);
     if (areCurrent(expiredTokens)) writeTokens(newTokens);
   }
 

@@ -1,0 +1,1 @@
+ALTER TABLE "token_pairs" ADD COLUMN "idempotency_key_hash" text;
