@@ -53,6 +53,11 @@ describe('errors', () => {
     expect(await response.json()).toMatchObject({ error: { code, message: expect.any(String) } });
   });
 
+  test('oversized headers give invalid_request in the common shape', async () => {
+    const response = await fetch(server.url, { headers: { cookie: 'x'.repeat(17_000) } });
+    expect(await response.json()).toMatchObject({ error: { code: 'invalid_request' } });
+  });
+
   test("a failed query's SQL and parameters stay out of the reply and the log", async () => {
     await server.runQuery("ALTER TABLE users ADD CHECK (display_name <> 'zyzzyva')");
     await expect(server.signUp({ displayName: 'zyzzyva' })).rejects.toMatchObject({

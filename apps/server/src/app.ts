@@ -23,7 +23,7 @@ import { addGradingRoutes } from './grading/routes';
 import { createBackgroundTasks } from './http/background-tasks';
 import { addConnectionDraining } from './http/connection-draining';
 import type { App } from './http/define-route';
-import { sendJsonError } from './http/errors';
+import { sendClientError, sendJsonError } from './http/errors';
 import { LOG_SERIALIZERS, SingleLineLogController } from './http/logging';
 import { createRateLimits } from './http/rate-limits';
 import { addPageRoutes } from './pages/routes';
@@ -71,6 +71,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     frameworkErrors: sendJsonError,
+    clientErrorHandler: sendClientError,
     // Fastify's own 503 has another shape, so requests that arrive during shutdown are served.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();

@@ -116,6 +116,12 @@ test('SIGTERM lets a request in progress finish, then exits with code 0', async 
   const releaseRequest = await heldRequest;
 
   const exitCode = server.stop();
+  const isListening = () =>
+    fetch(`${server.url}/health`).then(
+      () => true,
+      () => false,
+    );
+  await expect.poll(isListening, { timeout: 20_000 }).toBe(false);
   releaseRequest();
 
   expect(await outcome).toBe('ok');

@@ -1,5 +1,7 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { API_ERRORS, ApiError, type ErrorResponse } from '@coach/core/api';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isConnectionError } from '../database/connection';
 
 /** Maps each invalid field's dotted path to its first message. */
@@ -46,4 +48,22 @@ export function sendJsonError(
 ): void {
   const { code, message, fields, retryAfterSeconds } = prepareErrorReply(error, reply);
   reply.send({ error: { code, message, fields, retryAfterSeconds } } satisfies ErrorResponse);
+}
+
+/** Answers a request that Node could not parse, or that took too long to arrive. */
+export function sendClientError(error: ConnectionError, socket: Socket): void {
+  const code =
+    error.code === 'ERR_HTTP_REQUEST_TIMEOUT' ? 'service_unavailable' : 'invalid_request';
+  const { status, message } = API_ERRORS[code];
+  const body = JSON.stringify({ error: { code, message } } satisfies ErrorResponse);
+  const lines = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+    'Connection: close',
+    '',
+    body,
+  ];
+  if (socket.writable) socket.write(lines.join('\r\n'));
+  socket.destroy();
 }

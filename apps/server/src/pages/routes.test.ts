@@ -92,8 +92,9 @@ describe('password reset', () => {
 
   test('the token stays out of the log', async () => {
     const { link } = await requestLink();
+    const logLength = server.getLog().length;
     await fetch(link);
-    expect(server.getLog()).toContain(PAGE_PATHS.resetPassword);
+    await expect.poll(() => server.getLog().slice(logLength)).toContain(PAGE_PATHS.resetPassword);
     expect(server.getLog()).not.toContain(link.split('=')[1]);
   });
 
