@@ -4,6 +4,7 @@ import { router, useFocusEffect } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, useRef } from 'react';
+import { BackupSuggestion } from '../../components/backup-suggestion';
 import { NextStepRow } from '../../components/next-step-row';
 import { SessionBanner } from '../../components/session-banner';
 import { useToday } from '../../components/use-today';
@@ -63,6 +64,7 @@ export function HomeScreen() {
           <GoalPanel today={today} goal={goal} />
           <NextStepRow />
           <RecentWork {...recentWork} />
+          <BackupSuggestion />
         </>
       )}
     </Screen>
