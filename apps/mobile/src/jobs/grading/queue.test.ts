@@ -88,6 +88,18 @@ test('a tasting that was in flight when the app died is graded at the next launc
   expect((await readTasting()).status).toBe('graded');
 });
 
+test('a reply that a full disk refused is stored later, without a second request', async () => {
+  const deliverReply = deferReply();
+  await enqueueTasting();
+  services.databases.disk.isFull = true;
+  deliverReply();
+  await advanceTime(2 * RESEND_INTERVAL_MS);
+  services.databases.disk.isFull = false;
+  await advanceTime(RESEND_INTERVAL_MS);
+  expect((await readTasting()).status).toBe('graded');
+  expect(gradeTasting).toHaveBeenCalledTimes(1);
+});
+
 describe('waiting', () => {
   test('offline, a tasting waits for a connection and nothing is sent', async () => {
     services.connectivity.isOnline$.next(false);
@@ -131,6 +143,20 @@ describe('waiting', () => {
     services.connectivity.foreground$.next();
     await advanceTime(RESEND_INTERVAL_MS);
     expect(gradeTasting).toHaveBeenCalledOnce();
+  });
+
+  test('newer items that always fail slowly do not hold up an older one', async () => {
+    gradeTasting.mockImplementation(async ({ level }) => {
+      if (level === 'L3') return GRADING_REPLY;
+      await new Promise((resolve) => setTimeout(resolve, RESEND_INTERVAL_MS + 1000));
+      throw new ApiError('service_unavailable');
+    });
+    const failingItems = ['a', 'b', 'c'].map((id) =>
+      buildWaitingTasting({ id, level: 'DIP', createdAt: LATER.instant }),
+    );
+    await tastings.insertRecords(database, [...failingItems, buildWaitingTasting()]);
+    await advanceTime(3 * RESEND_INTERVAL_MS);
+    expect((await readTasting()).status).toBe('graded');
   });
 
   test('a stalled item does not hold up another', async () => {

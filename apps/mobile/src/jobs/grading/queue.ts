@@ -50,6 +50,9 @@ export function startQueue<Item extends QueueItem, Reply>(
   const inFlightKeys = new Set<string>();
   /** The requests that are not sent again until the next resend trigger. */
   const attemptedKeys = new Set<string>();
+  const attemptCountsById = new Map<string, number>();
+  /** Kept for the next trigger, so that a full disk does not have an item marked again. */
+  const unstoredReplies = new Map<string, Reply>();
   let waitingItems: Item[] = [];
   let isOnline = false;
 
@@ -76,17 +79,27 @@ export function startQueue<Item extends QueueItem, Reply>(
     });
   }
 
+  function countAttempts({ id }: Item): number {
+    return attemptCountsById.get(id) ?? 0;
+  }
+
   async function sendItem(item: Item) {
-    inFlightKeys.add(getRequestKey(item));
-    attemptedKeys.add(getRequestKey(item));
+    const key = getRequestKey(item);
+    inFlightKeys.add(key);
+    attemptedKeys.add(key);
+    attemptCountsById.set(item.id, countAttempts(item) + 1);
     try {
-      const reply = await callGradingService(services, item.userId, createCall(item));
+      const reply =
+        unstoredReplies.get(key) ??
+        (await callGradingService(services, item.userId, createCall(item)));
       const isStored = await storeOutcome(item, (current) => applyReply(current, reply, getNow()));
+      if (isStored) unstoredReplies.delete(key);
+      else unstoredReplies.set(key, reply);
       if (isStored && item.waitingReason) notifyStudent(markedMessage);
     } catch (error) {
       await storeFailure(item, classifyFailure(error));
     }
-    inFlightKeys.delete(getRequestKey(item));
+    inFlightKeys.delete(key);
     processItems();
   }
 
@@ -99,7 +112,11 @@ export function startQueue<Item extends QueueItem, Reply>(
   function processItems() {
     if (subscription.closed) return;
     const user = services.auth.getSession()?.user;
-    for (const item of waitingItems.filter(({ userId }) => userId === user?.id)) {
+    // The least tried go first, so that items that always fail cannot take every slot.
+    const items = waitingItems
+      .filter(({ userId }) => userId === user?.id)
+      .sort((a, b) => countAttempts(a) - countAttempts(b));
+    for (const item of items) {
       if (!user?.aiConsent) void storeFailure(item, { status: 'ungraded', reason: 'noConsent' });
       else if (!isOnline) void storeFailure(item, { status: 'waiting', reason: 'connection' });
       else if (canSend(item)) void sendItem(item);

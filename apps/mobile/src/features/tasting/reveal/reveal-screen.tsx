@@ -18,6 +18,7 @@ import { flights } from '../../../store/flights';
 import { tastings } from '../../../store/tastings';
 import { useRecordEditor } from '../../../store/use-record-editor';
 import { LoadingScreen } from '../../../ui/screen';
+import { showSaveError } from '../../../ui/toast';
 import { MissingTastingScreen } from '../missing-tasting-screen';
 import { BlankCallsBanner } from './blank-calls-banner';
 import { RevealForm } from './reveal-form';
@@ -44,7 +45,11 @@ export function RevealScreen() {
       const revealed = revealWine(current, wine, now);
       return hasConsent ? requestGrading(revealed, now) : markUngraded(revealed, 'noConsent', now);
     });
-    if (!isSaved) return;
+    if (!isSaved) {
+      // The banner may have been scrolled out of view.
+      showSaveError();
+      return;
+    }
     const flight = tasting.glass && (await flights.findById(database, tasting.glass.flightId));
     if (tasting.wine) {
       router.dismissTo(`/tasting/${id}/result`);
