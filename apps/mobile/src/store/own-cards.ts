@@ -21,3 +21,14 @@ export function observeHasQuestionCard(
     .observeNewest(database, { group: questionId, limit: 1 })
     .pipe(map((cards) => cards.length > 0));
 }
+
+/** Erases the cards in one write. No backup holds them yet, so no deletion needs recording. */
+export async function undoCardImport(database: Database, cards: OwnCard[]): Promise<void> {
+  const documents = await database.ownCards.findByIds(cards.map(({ id }) => id)).exec();
+  const writes = [...documents.values()].map((document) => {
+    const previous = document.toMutableJSON(true);
+    return { previous, document: { ...previous, sortKey: 0, record: {}, _deleted: true } };
+  });
+  await database.ownCards.storageInstance.bulkWrite(writes, 'undo-card-import');
+  await ownCardSummaries.flushCache(database);
+}

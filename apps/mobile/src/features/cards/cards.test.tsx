@@ -110,6 +110,17 @@ describe('importing', () => {
     expect(await screen.findByDisplayValue('Fino,Dry')).toBeOnTheScreen();
   });
 
+  test('Undo removes the imported cards, and no others', async () => {
+    const { files } = await renderApp('/my-cards/import', { records });
+    files.fileToPick = { text: 'Fino,Dry\nPort,Sweet' };
+    await pressButton('Choose a file');
+    await advanceTime(DOUBLE_TAP_MS);
+    await pressButton('Add 2 cards');
+    await screen.findByText('3 cards');
+    await pressButton('Undo');
+    expect(await screen.findByText('1 card')).toBeOnTheScreen();
+  });
+
   test('a 200 MB file is refused with the limit', async () => {
     const { files } = await renderApp('/my-cards/import');
     files.fileToPick = { text: '', sizeBytes: 200_000_000 };
@@ -142,4 +153,12 @@ test('Result shares its tasting as text', async () => {
   });
   await pressButton('Share result');
   expect(files.sharedTexts).toEqual([expect.stringContaining('Pauillac 2018')]);
+});
+
+test('Settings saves the tastings as CSV', async () => {
+  const { files } = await renderApp('/settings', { records: [[tastings, [buildGradedTasting()]]] });
+  await pressButton(/Tastings as CSV/);
+  expect(files.savedFiles).toMatchObject([
+    { mimeType: 'text/csv', text: expect.stringContaining('Pauillac,France,2018') },
+  ]);
 });

@@ -10,6 +10,7 @@ import {
 } from '../../components/account/profile-sections';
 import { BackupRow } from '../../components/backup-row';
 import { SessionBanner } from '../../components/session-banner';
+import { TastingsExportRow } from '../../components/tastings-export-row';
 import { useUser } from '../../services/use-session';
 import { Banner } from '../../ui/banner';
 import { ListRow } from '../../ui/list-row';
@@ -38,6 +39,7 @@ export function SettingsScreen() {
       <ConsentSection user={user} />
       <Section title="Your work">
         <BackupRow />
+        <TastingsExportRow />
       </Section>
       <Section title="This app">
         <ListRow title="Privacy" icon={ShieldCheck} onPress={() => router.navigate('/privacy')} />

@@ -11,7 +11,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { getNow } from '../../../services/clock';
 import { useUser } from '../../../services/use-session';
 import { useDatabase } from '../../../store/context';
-import { ownCards } from '../../../store/own-cards';
+import { ownCards, undoCardImport } from '../../../store/own-cards';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { Column, Divider } from '../../../ui/layout';
@@ -85,7 +85,10 @@ export function PreviewScreen({ reading, onBack, onImported }: PreviewScreenProp
 
   async function importCards() {
     await ownCards.insertRecords(database, cards);
-    showToast(`Added ${countLabel}`);
+    showToast(`Added ${countLabel}`, {
+      label: 'Undo',
+      onPress: () => void undoCardImport(database, cards).catch(showSaveError),
+    });
     onImported();
   }
 
