@@ -36,6 +36,17 @@ test('a server that never answers counts as unreachable', async () => {
   await expect(reply).rejects.toMatchObject({ code: 'service_unavailable' });
 });
 
+test('a body that ignores the abort, as on Android, still times out', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  vi.stubGlobal('fetch', async () => ({ status: 200, json: () => new Promise(() => undefined) }));
+  onTestFinished(() => vi.useRealTimers().unstubAllGlobals());
+  const reply = createHttpClient('http://api.localhost')('getProfile');
+
+  vi.advanceTimersByTime(15_000);
+
+  await expect(reply).rejects.toMatchObject({ code: 'service_unavailable' });
+});
+
 test('a grading reply of the wrong shape is invalid output', async () => {
   const { callApi } = await startServerWithReply(200, '{"answerKey":{}}');
   await expect(callApi('gradeTasting', {})).rejects.toMatchObject({ code: 'model_invalid_output' });

@@ -41,11 +41,21 @@ const receivedErrorSchema = z.object({
   }),
 });
 
-async function fetchJson(url: string, init: RequestInit) {
+async function readReply(response: Response) {
+  const json: unknown = response.status === NO_CONTENT_STATUS ? null : await response.json();
+  return { isOk: response.ok, json };
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('the request was aborted')));
+  });
+}
+
+async function fetchJson(url: string, init: RequestInit & { signal: AbortSignal }) {
   try {
-    const response = await fetch(url, init);
-    const json: unknown = response.status === NO_CONTENT_STATUS ? null : await response.json();
-    return { isOk: response.ok, json };
+    // On Android, Expo's fetch never settles the read of a body that fails or is aborted.
+    return await Promise.race([fetch(url, init).then(readReply), rejectOnAbort(init.signal)]);
   } catch (error) {
     // A body that is not JSON was cut off, or came from a proxy or a Wi-Fi sign-in page.
     throw new ApiError('service_unavailable', { cause: error });
