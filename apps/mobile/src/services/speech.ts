@@ -21,6 +21,6 @@ export interface ListeningSession {
 export interface SpeechService {
   /** The failure that listening is already known to end in. Never prompts for a permission. */
   getKnownFailure: () => Promise<'denied' | 'unavailable' | undefined>;
-  /** Prompts for permission if needed, then listens through any silence until stopped. */
+  /** Prompts for permission if needed, then listens until stopped or the app is in the background. */
   listen: (options: ListenOptions) => ListeningSession;
 }

@@ -17,10 +17,7 @@ async function findOnDeviceLocale(): Promise<string | undefined> {
   return Platform.OS === 'ios' ? deviceLocale : (deviceLocale ?? englishLocales[0]);
 }
 
-/**
- * Android pauses the app for a permission request even when it is already granted, which would
- * stop every dictation as it starts.
- */
+/** Android can pause the app for a permission request even when it is already granted. */
 async function ensurePermission(): Promise<boolean> {
   if ((await recogniser.getPermissionsAsync()).granted) return true;
   return (await recogniser.requestPermissionsAsync()).granted;

@@ -2,6 +2,7 @@ import {
   ExpoSpeechRecognitionModule as recogniser,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
+import { AppState, type NativeEventSubscription } from 'react-native';
 import type { ListeningSession, ListenOptions, SpeechFailure } from '../../services/speech';
 import { startRun, type RunOptions, type RunOutcome } from './recognition-run';
 import { addResult, EMPTY_TRANSCRIPT, endRun, getText, type RecognitionResult } from './transcript';
@@ -33,12 +34,14 @@ export function startListening(
   let transcript = EMPTY_TRANSCRIPT;
   let failedRunCount = 0;
   let detachRun: (() => void) | undefined;
+  let appStateSubscription: NativeEventSubscription | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function endSession(failure?: SpeechFailure) {
     if (state === 'ended') return;
     state = 'ended';
     clearTimeout(timer);
+    appStateSubscription?.remove();
     detachRun?.();
     onEnd(failure);
   }
@@ -75,26 +78,35 @@ export function startListening(
     });
   }
 
+  function stopSession() {
+    if (state !== 'listening') return;
+    if (!detachRun) {
+      endSession();
+      return;
+    }
+    state = 'stopping';
+    timer = setTimeout(() => {
+      endSession();
+      recogniser.abort();
+    }, STOP_TIMEOUT_MS);
+    recogniser.stop();
+  }
+
+  function beginFirstRun(options: RunOptions) {
+    // Not before now, because Android reports `background` during its permission prompt.
+    appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') stopSession();
+    });
+    if (AppState.currentState === 'background') endSession();
+    else beginRun(options);
+  }
+
   prepareRun()
     .then((prepared) => {
       if (typeof prepared === 'string') endSession(prepared);
-      else if (state === 'listening') beginRun(prepared);
+      else if (state === 'listening') beginFirstRun(prepared);
     })
     .catch(() => endSession('unavailable'));
 
-  return {
-    stop() {
-      if (state !== 'listening') return;
-      if (!detachRun) {
-        endSession();
-        return;
-      }
-      state = 'stopping';
-      timer = setTimeout(() => {
-        endSession();
-        recogniser.abort();
-      }, STOP_TIMEOUT_MS);
-      recogniser.stop();
-    },
-  };
+  return { stop: stopSession };
 }

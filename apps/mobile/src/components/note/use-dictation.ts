@@ -68,12 +68,14 @@ export function useDictation() {
   useFocusEffect(useCallback(() => stopListening, [stopListening]));
 
   useEffect(() => {
+    // The check that follows a permission prompt must not close the question that follows it too.
+    function showKnownFailure(knownFailure?: SpeechFailure) {
+      setFailure((shown) => (shown === 'remoteNotAllowed' ? shown : knownFailure));
+    }
     // If the check itself fails, the first attempt to listen reports the cause.
-    const checkSpeech = () => void speech.getKnownFailure().then(setFailure, () => undefined);
+    const checkSpeech = () => void speech.getKnownFailure().then(showKnownFailure, () => undefined);
     checkSpeech();
-    // iOS reports `inactive` during its permission prompt, which must not stop listening.
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') stopListening();
       if (state === 'active') checkSpeech();
     });
     return () => subscription.remove();

@@ -36,6 +36,10 @@ function renderTasting(route, tasting, options) {
   });
 }
 
+function emitAppState(state) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+}
+
 describe('capture', () => {
   test('a spoken call selects its step and is marked as spoken', async () => {
     await renderApp('/tasting/new-id');
@@ -76,10 +80,33 @@ describe('capture', () => {
     AppState.addEventListener.mockClear();
     await renderApp('/tasting/new-id');
     await pressButton('Start listening');
-    act(() =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
-    );
+    emitAppState('background');
     expect(fakeRecogniser.stop).toHaveBeenCalledTimes(1);
+  });
+
+  test('listening starts after a permission prompt that pauses the app', async () => {
+    let answerPrompt;
+    fakeRecogniser.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+    fakeRecogniser.requestPermissionsAsync.mockReturnValue(
+      new Promise((resolve) => (answerPrompt = resolve)),
+    );
+    AppState.addEventListener.mockClear();
+    await renderApp('/tasting/new-id');
+    await pressButton('Start listening');
+    emitAppState('background');
+    answerPrompt({ granted: true });
+    await advanceTime();
+    expect(fakeRecogniser.start).toHaveBeenCalledTimes(1);
+  });
+
+  test('the question about remote recognition outlasts a return to the foreground', async () => {
+    fakeRecogniser.supportsOnDeviceRecognition.mockReturnValue(false);
+    AppState.addEventListener.mockClear();
+    await renderApp('/tasting/new-id');
+    await pressButton('Start listening');
+    emitAppState('active');
+    await advanceTime();
+    expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
   });
 
   test('a call that cannot be saved stays on screen, with an error', async () => {
