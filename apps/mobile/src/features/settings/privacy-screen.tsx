@@ -5,7 +5,8 @@ const SECTIONS = [
   {
     title: 'What stays on this phone',
     paragraphs: [
-      'Your tastings, transcripts, grades, quizzes, flash cards and progress are stored only here. The app has no adverts and no trackers.',
+      'Your tastings, transcripts, grades, quizzes, flash cards and progress are stored here, not on our server. The app has no adverts and no trackers.',
+      "An iPhone's own backup, to iCloud or a computer, includes them. Android's does not. A backup or export that you save from the app goes only where you send it.",
     ],
   },
   {
