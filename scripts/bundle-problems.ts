@@ -17,7 +17,7 @@ const MISSING_BUILT_IN_PATTERNS = [
   /\b(Object|Map)\.groupBy\(/,
   /\bArray\.fromAsync\(/,
   /\bIntl\.(DisplayNames|ListFormat|Locale|PluralRules|RelativeTimeFormat|Segmenter)\(/,
-  /\bcrypto\.(getRandomValues\(|randomUUID\(|subtle\.)/,
+  /\bcrypto\.(getRandomValues\(|randomUUID\(|subtle\.\w+)/,
 ];
 
 /** Libraries whose matches the app never reaches. */
