@@ -9,7 +9,7 @@ import type { Envelope } from './envelope';
 
 // Bulk work goes straight to the storage, because RxDB's queries would cache every document.
 
-export const BATCH_SIZE = 200;
+const BATCH_SIZE = 200;
 
 const TIME_SLICE_MS = 50;
 

@@ -1,3 +1,4 @@
+import pack from '@coach/content/pack.json';
 import { readBackup } from '@coach/core/backup';
 import { buildBackupText } from '@coach/core/backup/test';
 import { buildSubmittedPaper } from '@coach/core/exams/test';
@@ -31,6 +32,7 @@ import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 import { SAVE_ERROR_MESSAGE } from '../../ui/toast';
 
 const TASTING = buildGradedTasting({ createdAt: '2020-01-01T12:00:00.000Z', day: '2020-01-01' });
+const PACK_JSON = JSON.stringify({ ...pack, version: pack.version + 1 });
 const DELETION = { id: TASTING.id, createdAt: NOW.instant };
 const WITH_TASTING = { records: [[tastings, [TASTING]]] };
 const SUGGESTION = /kept only on this phone\.$/;
@@ -141,6 +143,15 @@ describe('restoring', () => {
     disk.isFull = false;
     await finishRestore('Restore again');
   });
+
+  test('Home says when a restore was left unfinished', async () => {
+    (await openBackupFile(buildBackupText())).databases.disk.isFull = true;
+    await pressButton('Restore');
+    await screen.findByText(/stopped part-way/);
+    await pressButton('Back');
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: 'Finish restoring' })).toBeOnTheScreen();
+  });
 });
 
 describe('an evening quiz whose answers were erased from the goal', () => {
@@ -214,7 +225,8 @@ describe('a refused write', () => {
   ];
 
   async function renderWithFullDisk(url) {
-    const services = await renderApp(url, { records, user: { aiConsent: true } });
+    const packCache = { readPack: async () => PACK_JSON };
+    const services = await renderApp(url, { records, packCache, user: { aiConsent: true } });
     services.databases.disk.isFull = true;
     services.preferences.setItem = () => {
       throw new Error('SQLITE_FULL');
@@ -243,6 +255,17 @@ describe('a refused write', () => {
     await pressElement(getStep());
     await screen.findByText(UNSAVED_CHANGES);
     expect(getStep()).toBeChecked();
+  });
+
+  test.each([
+    ['a self-mark', '/attempt/attempt-2', 'Mark it myself', 'Save my mark'],
+    ['a new mock', '/exams', /mock$/, 'Start the clock'],
+  ])('is shown on the sheet for %s', async (_, url, openingButton, savingButton) => {
+    await renderWithFullDisk(url);
+    await pressButton(openingButton);
+    await advanceTime(DOUBLE_TAP_MS);
+    await pressButton(savingButton);
+    expect(await screen.findByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
   });
 
   test('is shown on Reveal, and the text stays', async () => {

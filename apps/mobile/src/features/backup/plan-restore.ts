@@ -7,7 +7,7 @@ import {
 import { scanRecords, splitIntoBatches } from '../../store/batches';
 import type { Database } from '../../store/database';
 
-export const WORK_COLLECTION_NAMES = BACKUP_COLLECTION_NAMES.filter((name) => name !== 'deletions');
+const WORK_COLLECTION_NAMES = BACKUP_COLLECTION_NAMES.filter((name) => name !== 'deletions');
 
 export interface RecordKey {
   name: BackupCollectionName;

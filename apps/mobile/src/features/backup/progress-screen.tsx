@@ -4,7 +4,7 @@ import { Column } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import type { TaskProgress } from './use-task';
+import type { TaskProgress } from './use-progress-task';
 
 export function ProgressScreen({ title, label, percent }: TaskProgress & { title: string }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

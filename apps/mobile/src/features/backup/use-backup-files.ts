@@ -16,7 +16,7 @@ import { showToast } from '../../ui/toast';
 import { createBackup } from './create-backup';
 import { describeOversizedFile, PROBLEM_MESSAGES, SAVE_FAILURE_MESSAGE } from './messages';
 import { planRestore, type RestorePlan } from './plan-restore';
-import { useTask, type ShowProgress } from './use-task';
+import { useProgressTask, type ShowProgress } from './use-progress-task';
 
 /** Lets the progress screen appear before JSON.parse, which blocks until it has read the file. */
 const PAINT_DELAY_MS = 30;
@@ -31,25 +31,19 @@ export function useBackupFiles() {
   const { files, preferences } = useServices();
   const database = useDatabase();
   const user = useUser();
-  const { progress, runTask } = useTask();
   const [errorMessage, setErrorMessage] = useState<string>();
   const [openedBackup, setOpenedBackup] = useState<OpenedBackup>();
 
   async function saveFile(showProgress: ShowProgress) {
     setErrorMessage(undefined);
     showProgress(0);
-    try {
-      const now = getNow();
-      const text = await createBackup(database, user, now, showProgress);
-      const name = getBackupFileName(now.day);
-      const outcome = await files.saveFile({ name, mimeType: 'application/json', text });
-      if (outcome === 'cancelled') return;
-      updateBackupStatus(preferences, user.id, { lastBackup: now });
-      showToast('Backup made. Keep the file somewhere safe.');
-    } catch (error) {
-      console.warn('saving a backup failed', error);
-      setErrorMessage(SAVE_FAILURE_MESSAGE);
-    }
+    const now = getNow();
+    const text = await createBackup(database, user, now, showProgress);
+    const name = getBackupFileName(now.day);
+    const outcome = await files.saveFile({ name, mimeType: 'application/json', text });
+    if (outcome === 'cancelled') return;
+    updateBackupStatus(preferences, user.id, { lastBackup: now });
+    showToast('Backup made. Keep the file somewhere safe.');
   }
 
   async function openText(text: string, showProgress: ShowProgress) {
@@ -65,22 +59,23 @@ export function useBackupFiles() {
 
   async function openFile(showProgress: ShowProgress) {
     setErrorMessage(undefined);
-    try {
-      const result = await files.pickText(MAX_BACKUP_BYTES);
-      if (result.status === 'tooLarge') setErrorMessage(describeOversizedFile(result.sizeBytes));
-      if (result.status === 'picked') await openText(result.content, showProgress);
-    } catch (error) {
-      const problem = error instanceof BackupError ? error.problem : 'unreadable';
-      setErrorMessage(PROBLEM_MESSAGES[problem]);
-    }
+    const result = await files.pickText(MAX_BACKUP_BYTES);
+    if (result.status === 'tooLarge') setErrorMessage(describeOversizedFile(result.sizeBytes));
+    if (result.status === 'picked') await openText(result.content, showProgress);
   }
 
+  const saving = useProgressTask('Making your backup', saveFile, () =>
+    setErrorMessage(SAVE_FAILURE_MESSAGE),
+  );
+  const opening = useProgressTask('Checking the file', openFile, (error) =>
+    setErrorMessage(PROBLEM_MESSAGES[error instanceof BackupError ? error.problem : 'unreadable']),
+  );
   return {
-    progress,
+    progress: saving.progress ?? opening.progress,
     errorMessage,
     openedBackup,
-    saveBackup: () => void runTask('Making your backup', saveFile),
-    openBackup: () => void runTask('Checking the file', openFile),
+    saveBackup: saving.startTask,
+    openBackup: opening.startTask,
     closeBackup: () => setOpenedBackup(undefined),
   };
 }

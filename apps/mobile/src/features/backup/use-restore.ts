@@ -5,9 +5,9 @@ import { useUser } from '../../services/use-session';
 import { hasUnsavedWork, readBackupStatus, updateBackupStatus } from '../../store/backup-status';
 import { useDatabase } from '../../store/context';
 import { restoreBackup, type RestoreResult } from './restore-backup';
-import { useTask, type ShowProgress } from './use-task';
+import { useProgressTask, type ShowProgress } from './use-progress-task';
 
-export interface RestoreChoices {
+interface RestoreChoices {
   revivesDeleted: boolean;
   appliesDeletions: boolean;
   appliesSettings: boolean;
@@ -17,7 +17,6 @@ export function useRestore(backup: Backup) {
   const { auth, preferences } = useServices();
   const database = useDatabase();
   const userId = useUser().id;
-  const { progress, runTask } = useTask();
   const [result, setResult] = useState<RestoreResult>();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -29,31 +28,18 @@ export function useRestore(backup: Backup) {
     return (await hasUnsavedWork(database, status, savedAt.instant)) ? status.lastBackup : savedAt;
   }
 
-  async function runRestore(
-    { appliesSettings, ...choices }: RestoreChoices,
-    onProgress: ShowProgress,
-  ) {
+  async function runRestore(onProgress: ShowProgress, choices: RestoreChoices) {
     onProgress(0);
-    try {
-      const lastBackup = await findLastBackup();
-      updateBackupStatus(preferences, userId, { isRestoreUnfinished: true });
-      const restoreResult = await restoreBackup(database, backup, {
-        ...choices,
-        userId,
-        onProgress,
-      });
-      if (appliesSettings) await auth.updateProfile(backup.settings);
-      updateBackupStatus(preferences, userId, { isRestoreUnfinished: false, lastBackup });
-      setResult(restoreResult);
-    } catch (error) {
-      console.warn('restoring a backup failed', error);
-      setHasFailed(true);
-    }
+    const lastBackup = await findLastBackup();
+    updateBackupStatus(preferences, userId, { isRestoreUnfinished: true });
+    const restoreResult = await restoreBackup(database, backup, { ...choices, userId, onProgress });
+    if (choices.appliesSettings) await auth.updateProfile(backup.settings);
+    updateBackupStatus(preferences, userId, { isRestoreUnfinished: false, lastBackup });
+    setResult(restoreResult);
   }
 
-  function startRestore(choices: RestoreChoices) {
-    void runTask('Restoring your work', (showProgress) => runRestore(choices, showProgress));
-  }
-
-  return { progress, result, hasFailed, startRestore };
+  const { progress, startTask } = useProgressTask('Restoring your work', runRestore, () =>
+    setHasFailed(true),
+  );
+  return { progress, result, hasFailed, startRestore: startTask };
 }
