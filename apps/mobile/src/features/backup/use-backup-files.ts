@@ -12,7 +12,6 @@ import { useUser } from '../../services/use-session';
 import { updateBackupStatus } from '../../store/backup-status';
 import { createYielder } from '../../store/batches';
 import { useDatabase } from '../../store/context';
-import { showToast } from '../../ui/toast';
 import { createBackup } from './create-backup';
 import { describeOversizedFile, PROBLEM_MESSAGES, SAVE_FAILURE_MESSAGE } from './messages';
 import { planRestore, type RestorePlan } from './plan-restore';
@@ -41,9 +40,7 @@ export function useBackupFiles() {
     const text = await createBackup(database, user, now, showProgress);
     const name = getBackupFileName(now.day);
     const outcome = await files.saveFile({ name, mimeType: 'application/json', text });
-    if (outcome === 'cancelled') return;
-    updateBackupStatus(preferences, user.id, { lastBackup: now });
-    showToast('Backup made. Keep the file somewhere safe.');
+    if (outcome === 'saved') updateBackupStatus(preferences, user.id, { lastBackup: now });
   }
 
   async function openText(text: string, showProgress: ShowProgress) {

@@ -63,8 +63,8 @@ export function HomeScreen() {
         <>
           <GoalPanel today={today} goal={goal} />
           <NextStepRow />
-          <RecentWork {...recentWork} />
           <BackupSuggestion />
+          <RecentWork {...recentWork} />
         </>
       )}
     </Screen>
