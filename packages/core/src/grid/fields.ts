@@ -58,6 +58,10 @@ export function getBlankFields(grid: GridValues, level: Level): FieldKey[] {
   return getFields(level).filter((field) => isBlankValue(grid[field]));
 }
 
+export function removeBlankValues(grid: GridValues): GridValues {
+  return Object.fromEntries(Object.entries(grid).filter(([, value]) => !isBlankValue(value)));
+}
+
 /** Keeps the values of `fields`, and the figure behind `alcohol` with it. */
 export function pickFields(grid: GridValues, fields: readonly FieldKey[]): GridValues {
   const keys: readonly string[] = fields.includes('alcohol') ? [...fields, 'abvGuess'] : fields;

@@ -10,6 +10,7 @@ import {
   isScaleField,
   levelSchema,
   MAX_AROMA_COUNT,
+  removeBlankValues,
   type FieldKey,
   type GridValues,
   type Level,
@@ -56,10 +57,6 @@ export function isEmptyNote({ transcript, grid }: Note): boolean {
 export function getFieldSource(note: Note, field: FieldKey): FieldSource | undefined {
   if (note.lockedFields.includes(field)) return 'manual';
   return isBlankValue(note.spokenGrid[field]) ? undefined : 'spoken';
-}
-
-function removeBlankValues(grid: GridValues): GridValues {
-  return Object.fromEntries(Object.entries(grid).filter(([, value]) => !isBlankValue(value)));
 }
 
 /** Replaces what the previous transcript contributed to `field`, and keeps what it did not. */

@@ -145,3 +145,17 @@ describe('conclusions', () => {
     expect(scoreWith({ grid: PERFECT_GRID, answerKey }).percent).toBe(100);
   });
 });
+
+describe('null values', () => {
+  test('a null alcohol figure leaves the called step alone', () => {
+    expect(getLine('alcohol', { grid: { ...PERFECT_GRID, abvGuess: null } }).earned).toBe(2);
+  });
+
+  test('a wine with a null region is marked on its country', () => {
+    expect(getLine('regionGuess', { grid: PERFECT_GRID, wine: { region: null } }).earned).toBe(2);
+  });
+
+  test('a wine with null grapes has no grape line', () => {
+    expect(getLine('grapeGuess', { grid: PERFECT_GRID, wine: { grapes: null } })).toBeUndefined();
+  });
+});

@@ -13,7 +13,7 @@ import {
   type Level,
   type WineColour,
 } from '../grid';
-import { isFortifiedWine, isGrapeGuessCorrect, matchRegionGuess, type WineReveal } from '../wine';
+import { isFortifiedWine, isGrapeGuessCorrect, matchRegionGuess, type WineDetails } from '../wine';
 import { getNoteFields } from './note';
 import { calculatePercent, PASS_PERCENT } from './percent';
 
@@ -65,13 +65,13 @@ export type Score = z.infer<typeof scoreSchema>;
 export interface ScoringInput {
   level: Level;
   grid: GridValues;
-  wine: WineReveal;
+  wine: WineDetails;
   answerKey: AnswerKey;
   skipsIdentification?: boolean;
 }
 
 /** Without `wine`, nothing overrules the key. */
-export type MarkingInput = Omit<ScoringInput, 'wine'> & { wine?: WineReveal };
+export type MarkingInput = Omit<ScoringInput, 'wine'> & { wine?: WineDetails };
 
 export function isScoredField(field: FieldKey): boolean {
   return field in POSSIBLE_POINTS;
@@ -85,11 +85,11 @@ function projectGrid(grid: GridValues, level: Level, wineColour?: WineColour): G
   return { ...grid, ...Object.fromEntries(projectedEntries) };
 }
 
-function getRevealedValues(wine: WineReveal): GridValues {
+function getRevealedValues(wine: WineDetails): GridValues {
   return {
     ...(wine.abv != null && { alcohol: getAlcoholStep(wine.abv, isFortifiedWine(wine)) }),
-    grapeGuess: wine.grapes.join(', '),
-    regionGuess: wine.region || wine.country,
+    grapeGuess: wine.grapes?.join(', '),
+    regionGuess: [wine.region, wine.country].find(Boolean) ?? undefined,
     vintageGuess: wine.vintage ?? undefined,
   };
 }
@@ -108,7 +108,7 @@ export function getExpectedValues({ level, wine, answerKey }: MarkingInput): Gri
 /** The student's calls, with an alcohol figure put on the bands of the revealed wine. */
 export function getCalledValues({ level, grid, wine }: MarkingInput): GridValues {
   const alcohol =
-    grid.abvGuess === undefined || !wine
+    grid.abvGuess == null || !wine
       ? grid.alcohol
       : getAlcoholStep(grid.abvGuess, isFortifiedWine(wine));
   return projectGrid({ ...grid, alcohol }, level);
@@ -124,9 +124,12 @@ function scoreCall(
     return stepOffset === undefined ? 0 : Math.max(0, SCALE_POINTS - Math.abs(stepOffset));
   }
   if (fieldKey === 'grapeGuess') {
-    return isGrapeGuessCorrect(String(userValue), wine.grapes) ? GRAPE_POINTS : 0;
+    return isGrapeGuessCorrect(String(userValue), wine.grapes ?? []) ? GRAPE_POINTS : 0;
   }
-  if (fieldKey === 'regionGuess') return REGION_POINTS[matchRegionGuess(String(userValue), wine)];
+  if (fieldKey === 'regionGuess') {
+    const origin = { region: wine.region ?? '', country: wine.country ?? '' };
+    return REGION_POINTS[matchRegionGuess(String(userValue), origin)];
+  }
   const yearOffset = Math.abs(Number(userValue) - Number(keyValue));
   return yearOffset <= VINTAGE_TOLERANCE_YEARS ? VINTAGE_POINTS : 0;
 }

@@ -1,4 +1,4 @@
-import type { AnswerKey, GridValues } from '../../grid';
+import { removeBlankValues, type AnswerKey, type GridValues } from '../../grid';
 import { AROMA_CLUSTERS, type AromaCluster } from '../../wine';
 import {
   isGenericDescriptor,
@@ -47,14 +47,18 @@ export function markDescriptors(
   grid: GridValues,
   answerKey: AnswerKey,
 ): DescriptorLine | undefined {
-  const { aromaNotes = [], flavourNotes = [], [fieldKey]: fieldNotes = [] } = answerKey;
+  const {
+    aromaNotes = [],
+    flavourNotes = [],
+    [fieldKey]: fieldNotes = [],
+  } = removeBlankValues(answerKey);
   // What the key finds on the nose is accepted on the palate, and the other way round.
   const accepted = parseDescriptors([...fieldNotes, ...aromaNotes, ...flavourNotes]);
   if (accepted.length === 0) return undefined;
   const listed = parseDescriptors(fieldNotes);
   const expected = listed.length > 0 ? listed : accepted;
 
-  const called = parseDescriptors(grid[fieldKey]);
+  const called = parseDescriptors(grid[fieldKey] ?? []);
   const matches = matchDescriptors(called, accepted);
   const credited = called.filter((call) => matches.has(call));
   const uncredited = called.filter((call) => !matches.has(call));

@@ -146,3 +146,19 @@ describe('dropped marks', () => {
     expect(markNote({ finish: 'short' }).droppedMarks).toEqual([]);
   });
 });
+
+describe('null descriptors', () => {
+  test('earn nothing in a note', () => {
+    expect(markNote({ aromaNotes: null, flavourNotes: null })).toMatchObject({
+      earned: 13,
+      possible: 21,
+    });
+  });
+
+  test('are left out of the total in a key', () => {
+    expect(markNote({}, { aromaNotes: null, flavourNotes: null })).toMatchObject({
+      earned: 13,
+      possible: 13,
+    });
+  });
+});
