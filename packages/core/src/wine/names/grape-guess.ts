@@ -1,5 +1,6 @@
 import { type BlendComponent, parseBlend, parseBlendEntry } from './blend';
 import { isFamilyName } from './grapes';
+import { resolveMisspeltGrape } from './misspellings';
 import { toNameKey } from './normalise';
 
 const MIN_SIGNIFICANT_SHARE = 25;
@@ -17,7 +18,7 @@ export function isGrapeGuessCorrect(guess: string, revealedGrapes: readonly stri
   const minShare = Math.min(MIN_SIGNIFICANT_SHARE, getLargestShare(blend));
   return blend
     .filter(({ share }) => share === undefined || share >= minShare)
-    .some((revealed) => isSameGrape(guessed, revealed));
+    .some((revealed) => isSameGrape(resolveMisspeltGrape(guessed), resolveMisspeltGrape(revealed)));
 }
 
 /** Components without a stated share divide the remainder equally. */

@@ -1,4 +1,5 @@
 import { findCountry, findPlace } from './find-place';
+import { findMisspeltRegion } from './misspellings';
 import { toNameKey } from './normalise';
 import { splitSegments, toUnclassifiedKey } from './place-mentions';
 import { isCountry, isUmbrellaZone, isWithinPlace, type Place } from './places';
@@ -21,7 +22,7 @@ export function matchRegionGuess(
   if (isSameUnlistedName(guess, wine.region, countryName)) return 'region';
 
   // A homonym is read as the place in the wine's country, where it has one.
-  const guessed = findPlace(guess, countryName) ?? findPlace(guess);
+  const guessed = findMisspeltRegion(guess) ?? findPlace(guess, countryName) ?? findPlace(guess);
   if (!guessed) return hasSegment(guess, countryName) ? 'country' : 'none';
   if (guessed.country !== countryName) return 'none';
   return revealed && isRegionMatch(guessed, revealed) ? 'region' : 'country';

@@ -7,6 +7,7 @@ import {
   isWithinPlace,
   parseBlend,
   type Place,
+  resolveMisspeltGrape,
 } from '../names';
 import type { WineType } from '../reveal';
 import { isStillType } from './key-wine-type';
@@ -49,7 +50,7 @@ export function readBottle(wine: WineDetails, year?: number): Bottle {
   const descriptionText = [wine.name, wine.region]
     .map((text) => removePlaceNames(toLabelText(text ?? ''), place))
     .join('');
-  const components = parseBlend(wine.grapes ?? []);
+  const components = parseBlend(wine.grapes ?? []).map(resolveMisspeltGrape);
   const blend =
     components.length > 0
       ? sortByShare(components.flatMap(({ grape, share }) => (grape ? [{ grape, share }] : [])))
