@@ -108,3 +108,10 @@ test('it gives no verdict on a wine that the guide lacks', () => {
   const wine = { ...CHABLIS, grapes: ['Zorblat'], country: 'Atlantis', region: '', type: 'white' };
   expect(diagnoseChablis(CHABLIS_NOTE, { wine }).assessment).toBeUndefined();
 });
+
+test.each([
+  ['described', CHABLIS_NOTE],
+  ['misdescribed', CONDRIEU_NOTE],
+])('a glass that skips identification is judged on its calls alone: %s', (verdict, note) => {
+  expect(diagnoseChablis(note, { skipsIdentification: true }).assessment.verdict).toBe(verdict);
+});

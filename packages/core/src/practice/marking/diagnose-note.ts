@@ -27,6 +27,10 @@ const MIN_EVIDENCE_COUNT = 8;
 export type Verdict =
   /** The note fits the wine, and grape and region were right. */
   | 'sound'
+  /** The note fits the wine, and no identification was asked for. */
+  | 'described'
+  /** Wrong calls led to another wine, and no identification was asked for. */
+  | 'misdescribed'
   /** The note fits the wine, and only the grape was right. */
   | 'originMissed'
   /** The note fits the wine, and no grape was called. */
@@ -113,7 +117,7 @@ function isDecisive({ calls, aromas }: Clues): boolean {
 }
 
 function decideVerdict(
-  wine: WineReveal,
+  { wine, skipsIdentification }: RevealedTasting,
   { grapeGuess = '', regionGuess = '' }: GridValues,
   bestFits: WineStyle[],
   { trueStyle, tellingCalls, guess }: Omit<Assessment, 'verdict'>,
@@ -124,6 +128,7 @@ function decideVerdict(
   const followsNote = betterFits.some(({ grapes }) => isGrapeGuessCorrect(grapeGuess, grapes));
 
   if (trueIndex !== -1) {
+    if (skipsIdentification) return 'described';
     const isRegionRight = matchRegionGuess(regionGuess, wine) === 'region';
     if (isGrapeRight) return isRegionRight ? 'sound' : 'originMissed';
     if (grapeGuess.trim() === '') return 'noConclusion';
@@ -133,6 +138,7 @@ function decideVerdict(
   const hasWrongCall =
     tellingCalls.calls.some(({ call }) => call) || tellingCalls.misleadingAromas.length > 0;
   if (!hasWrongCall) return 'missingEvidence';
+  if (skipsIdentification) return 'misdescribed';
   return followsNote ? 'palateError' : 'palateAndConclusionError';
 }
 
@@ -154,13 +160,14 @@ export function diagnoseNote(tasting: Tasting): NoteDiagnosis | undefined {
   if (!bestFit || !reference || reference.isApproximate) return { bestFits };
 
   const trueStyle = reference.style;
-  const tellingCalls = findTellingCalls({ ...tasting, wine }, grid, reference, bestFit);
+  const revealedTasting = { ...tasting, wine };
+  const tellingCalls = findTellingCalls(revealedTasting, grid, reference, bestFit);
   const guessedStyle = findGuessedStyle(tasting, grid, trueStyle);
   const guess =
     guessedStyle && guessedStyle !== trueStyle
       ? { style: guessedStyle, clues: findClues(grid, level, trueStyle, guessedStyle) }
       : undefined;
   const findings = { trueStyle, bestFit, tellingCalls, guess };
-  const verdict = decideVerdict(wine, grid, bestFits, findings);
+  const verdict = decideVerdict(revealedTasting, grid, bestFits, findings);
   return { bestFits, assessment: { ...findings, verdict } };
 }

@@ -15,6 +15,8 @@ export interface DiagnosisText {
 
 const HEADLINES: Record<Verdict, string> = {
   sound: 'Your palate found the wine, and you named it',
+  described: 'Your palate found the wine',
+  misdescribed: 'Your note describes another wine',
   originMissed: 'Right grape. Now place it',
   noConclusion: 'Your note had the answer in it',
   closeCall: 'A fair guess between close wines',
@@ -45,6 +47,10 @@ function writeSentences(assessment: Assessment): string[] {
   switch (verdict) {
     case 'sound':
       return [fit, 'Your conclusion followed from it.'];
+    case 'described':
+      return [fit];
+    case 'misdescribed':
+      return [misfit, ...tips];
     case 'originMissed':
       return [
         fit,
