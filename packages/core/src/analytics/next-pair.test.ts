@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getLevelStyles } from '../practice/level-styles';
 import { STYLES } from '../wine';
 import { suggestNextPair } from './next-pair';
 import { buildTastingSummary } from './test';
@@ -20,7 +21,7 @@ function buildTastingsOfStyles(styles) {
 }
 
 test('a mistaken wine is paired with its look-alike of the grape that was called', () => {
-  expect(suggestNextPair([buildSancerre('Chardonnay')])).toMatchObject({
+  expect(suggestNextPair([buildSancerre('Chardonnay')], 'L3')).toMatchObject({
     first: { id: 'sancerre' },
     second: { id: 'chablis' },
     difference: expect.any(String),
@@ -28,7 +29,7 @@ test('a mistaken wine is paired with its look-alike of the grape that was called
 });
 
 test('without such a look-alike, it is paired with a wine of that grape and the same type', () => {
-  expect(suggestNextPair([buildSancerre('Gewürztraminer')])).toMatchObject({
+  expect(suggestNextPair([buildSancerre('Gewürztraminer')], 'L3')).toMatchObject({
     first: { id: 'sancerre' },
     second: { id: 'alsace-gewurztraminer' },
   });
@@ -36,16 +37,23 @@ test('without such a look-alike, it is paired with a wine of that grape and the 
 
 test('a confusion that the student has since got right is passed over', () => {
   expect(
-    suggestNextPair([buildSancerre('Chardonnay'), buildSancerre('Sauvignon Blanc')]).confusion,
+    suggestNextPair([buildSancerre('Chardonnay'), buildSancerre('Sauvignon Blanc')], 'L3')
+      .confusion,
   ).toBeUndefined();
 });
 
 test('without a confusion, tasting the pair leads to two other styles', () => {
-  const { first, second } = suggestNextPair([]);
-  const next = suggestNextPair(buildTastingsOfStyles([first, second]));
+  const { first, second } = suggestNextPair([], 'L3');
+  const next = suggestNextPair(buildTastingsOfStyles([first, second]), 'L3');
   expect(new Set([first, second, next.first, next.second]).size).toBe(4);
 });
 
 test('a student who has tasted every style still gets a pair', () => {
-  expect(suggestNextPair(buildTastingsOfStyles(STYLES)).untastedCount).toBe(0);
+  expect(suggestNextPair(buildTastingsOfStyles(STYLES), 'L3').untastedCount).toBe(0);
+});
+
+test.each(['L2', 'L3', 'DIP'])('the pair stays at %s once all its styles are tasted', (level) => {
+  const levelStyles = getLevelStyles(level);
+  const { first, second } = suggestNextPair(buildTastingsOfStyles(levelStyles), level);
+  expect(levelStyles).toEqual(expect.arrayContaining([first, second]));
 });

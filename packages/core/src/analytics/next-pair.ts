@@ -1,3 +1,5 @@
+import type { Level } from '../grid';
+import { isStyleAtLevel } from '../practice/level-styles';
 import { getStyle, getStyleRanges, STYLES, type WineStyle } from '../wine';
 import { selectBest } from '../wine/styles/select-best';
 import { listGrapeConfusions, type GrapeConfusion } from './grape-confusions';
@@ -52,15 +54,21 @@ function listConfusionPairs(
 
 /**
  * Two wines to taste side by side: for the student's most frequent grape confusion that is not
- * corrected yet, or else classic look-alikes that they have not tasted. `tastings` is oldest first.
+ * corrected yet, or else classic look-alikes that they have not tasted. Styles of `level` come first.
+ * `tastings` is oldest first.
  */
-export function suggestNextPair(tastings: TastingSummary[]): PairSuggestion | undefined {
+export function suggestNextPair(
+  tastings: TastingSummary[],
+  level: Level,
+): PairSuggestion | undefined {
   const lookAlikes = listLookAlikePairs();
   const tastedIds = new Set(tastings.map(({ styleId }) => styleId));
   // The styles that many others are compared with are the classics, which shops stock.
   const mentionCounts = new Map<WineStyle, number>();
   for (const { first } of lookAlikes) mentionCounts.set(first, (mentionCounts.get(first) ?? 0) + 1);
 
+  const countAtLevel = ({ first, second }: WinePair) =>
+    [first, second].filter((style) => isStyleAtLevel(style, level)).length;
   const countUntasted = ({ first, second }: WinePair) =>
     [first, second].filter(({ id }) => !tastedIds.has(id)).length;
   const countAffordable = ({ first, second }: WinePair) =>
@@ -70,7 +78,7 @@ export function suggestNextPair(tastings: TastingSummary[]): PairSuggestion | un
     (mentionCounts.get(first) ?? 0) * (mentionCounts.get(second) ?? 0);
 
   function selectPair(pairs: WinePair[]) {
-    const [pair] = selectBest(pairs, [countAffordable, countUntasted, getRenown]);
+    const [pair] = selectBest(pairs, [countAtLevel, countAffordable, countUntasted, getRenown]);
     return pair && { ...pair, untastedCount: countUntasted(pair) };
   }
 

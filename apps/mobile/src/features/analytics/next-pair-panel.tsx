@@ -1,5 +1,6 @@
 import { suggestNextPair, type PairSuggestion, type TastingSummary } from '@coach/core/analytics';
 import { openComparison } from '../../components/compare-styles-row';
+import { useUser } from '../../services/use-session';
 import { Button } from '../../ui/button';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -11,7 +12,7 @@ function explainSuggestion({ confusion, untastedCount }: PairSuggestion): string
 }
 
 export function NextPairPanel({ tastings }: { tastings: TastingSummary[] }) {
-  const pair = suggestNextPair(tastings);
+  const pair = suggestNextPair(tastings, useUser().level);
   if (!pair) return null;
   const { first, second, difference } = pair;
   return (

@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+import { getStyle } from '../wine';
+import { isStyleAtLevel } from './level-styles';
+
+test.each([
+  ['chianti', 'L2'],
+  ['rioja-crianza', 'L2'],
+  ['vintage-port', 'L2'],
+  ['pessac-leognan-rouge', 'L3'],
+  ['manzanilla', 'L3'],
+  ['vin-jaune', 'DIP'],
+])('the style %s is first expected at %s', (id, expected) => {
+  expect(['L2', 'L3', 'DIP'].find((level) => isStyleAtLevel(getStyle(id), level))).toBe(expected);
+});
