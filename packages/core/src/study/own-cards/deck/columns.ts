@@ -5,9 +5,13 @@ import { hasTwoSides, isFilled, type Row } from './rows';
 export const HEADER_SEARCH_ROW_COUNT = 5;
 
 const FRONT_NAME_PATTERN =
-  /^(?:card )?(?:front|question|term|word|prompt|side [1a]|recto|frage|vorderseite|begriff|pregunta|domanda)s?(?: side| text)?$/;
+  /^(?:(?:flash ?)?card )?(?:front|q|question|term|word|prompt|side [1a]|recto|frage|vorderseite|begriff|pregunta|domanda)s?(?: side| text)?$/;
 const BACK_NAME_PATTERN =
-  /^(?:card )?(?:back|answer|definition|meaning|response|side [2b]|verso|réponse|antwort|rückseite|respuesta|risposta)s?(?: side| text)?$/;
+  /^(?:(?:flash ?)?card |correct )?(?:back|a|answer|definition|meaning|response|side [2b]|verso|réponse|antwort|rückseite|respuesta|risposta)s?(?: side| text)?$/;
+
+/** Words that head a spreadsheet's column without saying which side of a card it is. */
+const TOPIC_NAME_PATTERN =
+  /^(?:(?:main|key|grape|wine|tasting) )?(?:grape|variet(?:y|ies|al)|wine|name|region|appellation|country|origin|producer|style|type|colou?r|climate|soil|aroma|flavou?r|abv|alcohol|topic|concept|fact|note|description|explanation|detail|characteristic|translation|english|french|german|italian|spanish|portuguese|(?:column|field) ?[12ab])s?$/;
 
 /** Brainscape splits each side into columns such as "Q. Body" and "A. Footnote". */
 const FRONT_PART_PATTERN = /^q (?:prompt|body|clarifier|footnote)$/;
@@ -30,14 +34,26 @@ function findSideColumns(names: string[], namePattern: RegExp, partPattern: RegE
   return [...findColumns(namePattern).slice(0, 1), ...findColumns(partPattern)];
 }
 
+function normaliseColumnName(cell: string): string {
+  return cell
+    .toLowerCase()
+    .replace(/\((?:front|back|required)\)/, '')
+    .replace(/[\s_.:*]+/g, ' ')
+    .trim();
+}
+
+/** True for a row such as "Grape, Region", which is a header although it does not name the sides. */
+export function isTopicHeader(cells: string[]): boolean {
+  const names = cells.filter(isFilled).slice(0, 2).map(normaliseColumnName);
+  const patterns = [TOPIC_NAME_PATTERN, FRONT_NAME_PATTERN, BACK_NAME_PATTERN];
+  return (
+    names.length === 2 && names.every((name) => patterns.some((pattern) => pattern.test(name)))
+  );
+}
+
 /** Undefined unless `cells` name both sides. */
 export function parseHeader(cells: string[]): Omit<Columns, 'surplus'> | undefined {
-  const names = cells.map((cell) =>
-    cell
-      .toLowerCase()
-      .replace(/[\s_.:*]+/g, ' ')
-      .trim(),
-  );
+  const names = cells.map(normaliseColumnName);
   const front = findSideColumns(names, FRONT_NAME_PATTERN, FRONT_PART_PATTERN);
   const back = findSideColumns(names, BACK_NAME_PATTERN, BACK_PART_PATTERN);
   return front.length > 0 && back.length > 0 ? { front, back } : undefined;

@@ -25,6 +25,9 @@ const CANDIDATES = [
   },
   { delimiter: '|', structuralPattern: /\|\S/, weight: 1, punctuationWeight: 0.8 },
   { delimiter: ' - ', structuralPattern: / - /, weight: 0.6, punctuationWeight: 0 },
+  // These tie with a comma before a space, so whichever comes first in the text wins.
+  { delimiter: ' – ', structuralPattern: / – /, weight: 0.4, punctuationWeight: 0 },
+  { delimiter: ' = ', structuralPattern: / = /, weight: 0.4, punctuationWeight: 0 },
 ];
 
 function splitsHeader(lines: string[], delimiter: string): boolean {

@@ -210,3 +210,17 @@ test('any deck that a spreadsheet saves is read back unchanged', () => {
     { seed: 1, numRuns: 1000 },
   );
 });
+
+describe('unfamiliar layouts', () => {
+  testDecks([
+    ['initials as a header', 'Q,A\nFino,dry\nPort,sweet', TWO_CARDS],
+    ['a header with remarks', 'Question (front),Correct answer\nFino,dry\nPort,sweet', TWO_CARDS],
+    ['topics as a header', 'Wine name;Style\nFino;dry\nPort;sweet', [...TWO_CARDS, '1 unusable']],
+    ['topics under a header', 'Front,Back\nVariety,Grape', ['Variety → Grape']],
+    ['topics in a later row', 'Fino,dry\nVariety,Grape', ['Fino → dry', 'Variety → Grape']],
+    ['a topic on one side only', 'Cépage,Grape variety', ['Cépage → Grape variety']],
+    ['en dashes', 'Fino – dry\nPort – sweet', TWO_CARDS],
+    ['equals signs', 'Fino = dry, pale', ['Fino → dry, pale']],
+    ['a dash after a comma', 'Fino, dry – and pale', ['Fino → dry – and pale']],
+  ]);
+});

@@ -1,7 +1,7 @@
 import { formatCount } from '../../../text';
 import { getCardKey, MAX_CARD_SIDE_LENGTH, type CardText } from '../own-card';
 import { expandCloze } from './cloze';
-import { parseHeader } from './columns';
+import { isTopicHeader, parseHeader } from './columns';
 import { findFileError } from './file-check';
 import { convertToPlainText, hasMedia } from './html';
 import { isFilled, type Row } from './rows';
@@ -52,6 +52,8 @@ function findRowError(row: Row, { front, back }: CardText, table: Table): string
   if (row.hasUnclosedQuote) return 'A quote (") is opened and never closed.';
   if (table.directives.isAnki && row.source.startsWith('#')) return 'It is a comment.';
   if (parseHeader(row.cells)) return 'It names the columns.';
+  if (row === table.rows[0] && !table.hasHeader && isTopicHeader(row.cells))
+    return 'It seems to name the columns. If it is a card, add it by hand.';
   if (MOJIBAKE_PATTERN.test(front + back)) return 'Its accents are garbled. Retype them.';
   if (Math.max(front.length, back.length) > MAX_CARD_SIDE_LENGTH)
     return `A side has over ${formatCount(MAX_CARD_SIDE_LENGTH, 'character')}.`;

@@ -6,6 +6,8 @@ import { joinPunctuatedCells, readRows, type Row } from './rows';
 export interface Table {
   directives: Directives;
   columns: Columns;
+  /** Whether a header names the front and the back. */
+  hasHeader: boolean;
   /** The rows above the header. */
   titleRows: Row[];
   rows: Row[];
@@ -33,5 +35,6 @@ export function readTable(text: string, maxRowCount: number): Table {
     .slice(headerIndex + 1)
     .map((row) => joinPunctuatedCells(row, delimiter, columnCount));
   const columns = findColumns(header ?? [], rows, directives);
-  return { directives, columns, titleRows: allRows.slice(0, Math.max(0, headerIndex)), rows };
+  const titleRows = allRows.slice(0, Math.max(0, headerIndex));
+  return { directives, columns, hasHeader: headerIndex !== -1, titleRows, rows };
 }
