@@ -8,6 +8,7 @@ import { chapterReads } from '../store/chapter-reads';
 import { useLiveQuery } from '../store/context';
 import type { Database } from '../store/database';
 import { mockPaperSummaries } from '../store/mock-papers';
+import { ownCardSummaries } from '../store/own-cards';
 import { useCourse } from './course';
 import { useToday } from './use-today';
 
@@ -17,6 +18,7 @@ function observeProgress(database: Database, delayMs: number) {
       combineLatest({
         reads: chapterReads.observeNewest(database),
         reviews: cardReviewSummaries.observeAll(database),
+        ownCards: ownCardSummaries.observeAll(database),
         papers: mockPaperSummaries.observeAll(database),
       }),
     ),
@@ -35,8 +37,9 @@ export function useStudyPlan(delayMs = 0) {
 
   return useMemo(() => {
     if (!course || !progress) return undefined;
-    const { chapters, cards } = course;
-    const { reads, reviews, papers } = progress;
+    const { chapters } = course;
+    const { reads, reviews, ownCards, papers } = progress;
+    const cards = [...ownCards, ...course.cards];
     const firstReadDays = new Map(
       reads.map(({ id, createdAt }) => [id, createMoment(new Date(createdAt), 'system').day]),
     );

@@ -1,13 +1,15 @@
 import { addDays, type Day } from '../calendar';
 import type { Chapter, ContentPack } from '../content';
 import type { Level } from '../grid';
-import { buildCardQueues, type CardReviewSummary } from '../study';
+import { buildCardQueues, type CardReviewSummary, type DeckCard } from '../study';
 import { planCardPace, type CardPace } from './card-pace';
 import { planMocks, type PlannedMock } from './mock-schedule';
 import type { PaperSummary } from './paper-summary';
 import { planReading, type ReadingPlan } from './reading-plan';
 
-export interface PlanSource extends Pick<ContentPack, 'chapters' | 'cards'> {
+export interface PlanSource extends Pick<ContentPack, 'chapters'> {
+  /** The course's cards and the student's own. */
+  cards: DeckCard[];
   level: Level;
   today: Day;
   examDate: Day | null;
