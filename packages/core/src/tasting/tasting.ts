@@ -78,7 +78,7 @@ export function editTasting(tasting: Tasting, edit: NoteEdit, now: Moment): Tast
 }
 
 /** Leaves `updatedAt` alone: a form that is not submitted yet must not restart a grading request. */
-export function setRevealDraft(tasting: Tasting, revealDraft: RevealDraft): Tasting {
+export function setRevealDraft(tasting: Tasting, revealDraft: RevealDraft | undefined): Tasting {
   return { ...tasting, revealDraft };
 }
 

@@ -129,6 +129,16 @@ describe('capture', () => {
 });
 
 describe('reveal', () => {
+  test('an unfinished correction can be discarded on the next visit', async () => {
+    await renderTasting('/result', buildGradedTasting());
+    await pressButton('Correct the wine');
+    await typeText('Region', 'Margaux');
+    await pressButton('Back');
+    await pressButton('Correct the wine');
+    await pressButton('Discard the correction');
+    expect(screen.getByLabelText('Region')).toHaveDisplayValue('Pauillac');
+  });
+
   test('it says which scored calls are blank', async () => {
     await renderTasting(
       '/reveal',

@@ -22,6 +22,7 @@ import { showSaveError } from '../../../ui/toast';
 import { MissingTastingScreen } from '../missing-tasting-screen';
 import { BlankCallsBanner } from './blank-calls-banner';
 import { RevealForm } from './reveal-form';
+import { UnappliedCorrectionBanner } from './unapplied-correction-banner';
 
 export function RevealScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -34,6 +35,7 @@ export function RevealScreen() {
     hasSaveFailed,
   } = useRecordEditor(tastings, id);
   const [wineAwaitingConsent, setWineAwaitingConsent] = useState<WineReveal>();
+  const [formKey, setFormKey] = useState(0);
 
   if (tasting === undefined) return <LoadingScreen title="Reveal" />;
   if (tasting === null) return <MissingTastingScreen />;
@@ -68,15 +70,22 @@ export function RevealScreen() {
     else setWineAwaitingConsent(wine);
   };
 
+  const discardDraft = () => {
+    void applyChange((current) => setRevealDraft(current, undefined));
+    setFormKey(formKey + 1);
+  };
+
   return (
     <FlightGate tasting={tasting} action="reveal">
       <RevealForm
+        key={formKey}
         initialDraft={tasting.revealDraft ?? createRevealDraft(tasting.wine)}
         onChange={(draft) => void applyChange((current) => setRevealDraft(current, draft))}
         onSubmit={submitWine}
       >
         {hasSaveFailed && <SaveErrorBanner onRetry={saveChanges} />}
         <BlankCallsBanner tasting={tasting} />
+        <UnappliedCorrectionBanner tasting={tasting} onDiscard={discardDraft} />
         {wineAwaitingConsent && (
           <ConsentSheet
             declineLabel="Save ungraded"
