@@ -58,3 +58,16 @@ test.each([
 ])('the title of a Rioja named "%s" is "%s"', (name, expected) => {
   expect(formatWineTitle({ ...PAUILLAC, region: 'Rioja', name })).toBe(expected);
 });
+
+test('known names typed in lower case get their spelling', () => {
+  const draft = { grapes: 'shiraz 60%, mourvedre', region: 'cotes du rhone', country: 'france' };
+  expect(parseDraft({ ...draft, type: 'red' }).data).toMatchObject({
+    grapes: ['Shiraz 60%', 'Mourvèdre'],
+    region: 'Côtes du Rhône',
+    country: 'France',
+  });
+});
+
+test('the start of a known name stays as typed', () => {
+  expect(parseDraft({ region: 'pauil', type: 'red' }).data.region).toBe('pauil');
+});

@@ -5,7 +5,10 @@ import {
   getImpliedGrapes,
   getPossibleWineTypes,
   MAX_GRAPE_COUNT,
+  normaliseName,
   parseBlend,
+  suggestGrapes,
+  suggestPlaces,
   WINE_TYPES,
   type WineReveal,
   type WineType,
@@ -29,15 +32,29 @@ export type RevealDraft = z.infer<typeof revealDraftSchema>;
 const NON_VINTAGE_PATTERN = /^(|n[./ ]?v\.?|non?[- ]?vintage)$/i;
 const ABV_PATTERN = /^(?:alc\.?)?\s*(\d{1,2}(?:[.,]\d{1,2})?)\s*[%°]?\s*(?:(?:by )?vol\.?|abv)?$/i;
 
+/** Gives a known name that was typed in lower case its capitals and accents. */
+function restoreSpelling(
+  text: string,
+  suggestNames: (query: string, limit: number) => { name: string }[],
+): string {
+  const [match] = text === text.toLowerCase() ? suggestNames(text, 1) : [];
+  return match && normaliseName(match.name) === normaliseName(text) ? match.name : text;
+}
+
 const nameTextSchema = z
   .string()
   .trim()
   .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
 
+const placeTextSchema = nameTextSchema.transform((text) => restoreSpelling(text, suggestPlaces));
+
 const grapesTextSchema = z
   .string()
   .transform((text) =>
-    parseBlend([text]).map(({ name, share }) => (share === undefined ? name : `${name} ${share}%`)),
+    parseBlend([text]).map(({ name, share }) => {
+      const grapeName = restoreSpelling(name, suggestGrapes);
+      return share === undefined ? grapeName : `${grapeName} ${share}%`;
+    }),
   )
   .refine((grapes) => grapes.length <= MAX_GRAPE_COUNT, `Name ${MAX_GRAPE_COUNT} grapes or fewer.`)
   .refine(
@@ -94,8 +111,8 @@ export function createRevealFormSchema(currentYear: number) {
   return revealDraftSchema
     .extend({
       grapes: grapesTextSchema,
-      region: nameTextSchema,
-      country: nameTextSchema,
+      region: placeTextSchema,
+      country: placeTextSchema,
       vintage: vintageTextSchema,
       producer: nameTextSchema,
       name: nameTextSchema,
