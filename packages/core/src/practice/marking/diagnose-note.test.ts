@@ -115,3 +115,19 @@ test.each([
 ])('a glass that skips identification is judged on its calls alone: %s', (verdict, note) => {
   expect(diagnoseChablis(note, { skipsIdentification: true }).assessment.verdict).toBe(verdict);
 });
+
+test('the finish alone does not fault a conclusion', () => {
+  const wine = { grapes: ['Shiraz'], region: 'Barossa', country: 'Australia', vintage: 2021 };
+  const grid = {
+    colourIntensity: 'deep',
+    colour: 'purple',
+    aromaNotes: ['blackberry', 'black plum', 'vanilla'],
+    alcohol: 'high',
+    body: 'full',
+    finish: 'long',
+    grapeGuess: 'Malbec',
+    regionGuess: 'Argentina',
+  };
+  const tasting = buildWaitingTasting({ level: 'L2', wine, grid });
+  expect(diagnoseNote(tasting).assessment.verdict).toBe('closeCall');
+});

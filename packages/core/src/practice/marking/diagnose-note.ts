@@ -163,9 +163,11 @@ export function diagnoseNote(tasting: Tasting): NoteDiagnosis | undefined {
   const revealedTasting = { ...tasting, wine };
   const tellingCalls = findTellingCalls(revealedTasting, grid, reference, bestFit);
   const guessedStyle = findGuessedStyle(tasting, grid, trueStyle);
+  // Length tells a wine's quality, so it rules no grape out.
+  const identifyingCalls = { ...grid, finish: undefined };
   const guess =
     guessedStyle && guessedStyle !== trueStyle
-      ? { style: guessedStyle, clues: findClues(grid, level, trueStyle, guessedStyle) }
+      ? { style: guessedStyle, clues: findClues(identifyingCalls, level, trueStyle, guessedStyle) }
       : undefined;
   const findings = { trueStyle, bestFit, tellingCalls, guess };
   const verdict = decideVerdict(revealedTasting, grid, bestFits, findings);
