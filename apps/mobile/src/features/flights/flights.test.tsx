@@ -113,3 +113,11 @@ test('a flight is marked on the glasses that remain after a deletion', async () 
   await pressButton('Leave out wine 1');
   expect(await screen.findByText('12 of 12 exam-style marks')).toBeOnTheScreen();
 });
+
+test('Home shows a flight whose time ran out in place of its glasses', async () => {
+  await renderFlight(buildRunningFlight(), '/archive');
+  jest.setSystemTime(Date.now() + 30 * 60_000);
+  await pressElement(screen.getByText('Home'));
+  expect(await screen.findByRole('button', { name: /Ready to reveal/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/of a flight/)).toBeNull();
+});

@@ -1,6 +1,7 @@
 import Wine from 'lucide-react-native/icons/wine';
 import type { ObservedValueOf } from 'rxjs';
 import { AttemptRow } from '../../components/attempt-row';
+import { FlightRow } from '../../components/flight-row';
 import { MockPaperRow } from '../../components/mock-paper-row';
 import { TastingRow } from '../../components/tasting-row';
 import { EmptyState } from '../../ui/empty-state';
@@ -14,12 +15,12 @@ function RecentRow({ item }: { item: RecentWorkProps['items'][number] }) {
   return 'kind' in item ? <AttemptRow attempt={item} /> : <TastingRow tasting={item} />;
 }
 
-export function RecentWork({ draft, items, hasTastings }: RecentWorkProps) {
+export function RecentWork({ draft, flight, items, hasTastings }: RecentWorkProps) {
   return (
     <>
       {draft && (
         <Section title="Resume">
-          <TastingRow tasting={draft} />
+          {flight ? <FlightRow flight={flight} /> : <TastingRow tasting={draft} />}
         </Section>
       )}
       {items.length > 0 && (
