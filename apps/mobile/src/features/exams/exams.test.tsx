@@ -2,8 +2,10 @@ import pack from '@coach/content/pack.json';
 import { addDays } from '@coach/core/calendar';
 import { submitPaper } from '@coach/core/exams';
 import { buildPaper, WRITTEN_ANSWER } from '@coach/core/exams/test';
+import { createOwnCard } from '@coach/core/study';
 import { MARKING_REPLY } from '@coach/core/study/test';
 import { LATER } from '@coach/core/tasting/test';
+import { formatCount } from '@coach/core/text';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
@@ -14,6 +16,7 @@ import {
 } from '../../../test/render-app';
 import { getNow } from '../../services/clock';
 import { mockPapers } from '../../store/mock-papers';
+import { ownCards } from '../../store/own-cards';
 import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 
 const PACK_JSON = JSON.stringify({ ...pack, version: pack.version + 1 });
@@ -134,6 +137,20 @@ describe('the plan', () => {
     await renderApp('/plan', { packCache: PACK_CACHE });
     await pressButton('Set exam date');
     expect(screen).toHavePathname('/settings');
+  });
+
+  test("counts the student's own cards with the course's", async () => {
+    const card = createOwnCard(
+      { id: 'card-1', userId: 'user-1', front: 'Fino', back: 'Dry' },
+      LATER,
+    );
+    await renderApp('/plan', {
+      packCache: PACK_CACHE,
+      user: { level: 'DIP', examDate: addDays(getNow().day, 40) },
+      records: [[ownCards, [card]]],
+    });
+    const expected = formatCount(pack.cards.length + 1, 'unseen card');
+    expect(await screen.findByText(expected, { exact: false })).toBeOnTheScreen();
   });
 
   test("Home's next step moves on once it is done", async () => {
