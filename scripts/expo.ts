@@ -7,7 +7,8 @@ export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const PRODUCTION_APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 export const OFFLINE_APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/app');
 
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const requireFromApp = createRequire(path.join(PRODUCTION_APP_DIRECTORY, 'package.json'));
+const EXPO_CLI_PATH = requireFromApp.resolve('expo/bin/cli');
 
 // By default the Expo CLI calls its maker's API and advertises itself on the LAN.
 const LOOPBACK_SETTINGS = {

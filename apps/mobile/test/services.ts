@@ -61,7 +61,7 @@ export function createTestReminderService({
 }
 
 /** The picker returns `fileToPick`, as `{ name?, text, sizeBytes? }`; null cancels it. */
-export function createTestFileService() {
+function createTestFileService() {
   async function pickFile(maxBytes, encodeText) {
     if (!service.fileToPick) return { status: 'cancelled' };
     const { name = 'file.txt', text, sizeBytes = Buffer.byteLength(text) } = service.fileToPick;

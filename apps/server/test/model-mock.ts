@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { ANSWER_KEY, FOCUS_POINTS, LABEL_FIELDS } from './samples';
 
-export const VALID_OUTPUTS = {
+const VALID_OUTPUTS = {
   answer_key: ANSWER_KEY,
   focus_points: { focusPoints: FOCUS_POINTS },
   label: LABEL_FIELDS,
@@ -42,8 +42,6 @@ export function respondWithMessage(message: object, finishReason = 'stop'): Resp
 export function respondWithOutput(output: object, finishReason?: string): Responder {
   return respondWithMessage({ content: JSON.stringify(output) }, finishReason);
 }
-
-export type ModelMock = Awaited<ReturnType<typeof startModelMock>>;
 
 /** An OpenAI-compatible endpoint on loopback. It gives valid output unless a test says otherwise. */
 export async function startModelMock(latencyMs = 0) {

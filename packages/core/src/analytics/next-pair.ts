@@ -5,7 +5,7 @@ import { selectBest } from '../wine/styles/select-best';
 import { listGrapeConfusions, type GrapeConfusion } from './grape-confusions';
 import type { TastingSummary } from './tasting-summary';
 
-export interface WinePair {
+interface WinePair {
   first: WineStyle;
   second: WineStyle;
   /** How to tell the two apart, if the reference lists them as look-alikes. */

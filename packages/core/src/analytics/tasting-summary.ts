@@ -4,7 +4,7 @@ import { getBlindScore, type GradeLine, type Tasting } from '../tasting';
 import { parseBlend, referenceKey } from '../wine';
 
 /** A grade line as a tuple, because a long history holds tens of thousands. */
-export type CallResult = [
+type CallResult = [
   field: FieldKey,
   earned: number,
   possible: number,

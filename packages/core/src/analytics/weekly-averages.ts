@@ -2,7 +2,7 @@ import { addDays, getWeekStart, type Day } from '../calendar';
 import { calculatePercent } from '../tasting';
 import { toWholePercent } from './whole-percent';
 
-export const CHART_WEEK_COUNT = 8;
+const CHART_WEEK_COUNT = 8;
 const DAYS_PER_WEEK = 7;
 const CHART_DAY_COUNT = CHART_WEEK_COUNT * DAYS_PER_WEEK;
 

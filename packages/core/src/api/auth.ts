@@ -36,7 +36,6 @@ export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
 /** Asks for a sign-in code or a password reset link. */
 export const emailRequestSchema = z.object({ email: emailSchema });
-export type EmailRequest = z.infer<typeof emailRequestSchema>;
 
 export const signInWithCodeRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 export type SignInWithCodeRequest = z.infer<typeof signInWithCodeRequestSchema>;

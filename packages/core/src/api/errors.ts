@@ -53,7 +53,7 @@ export const API_ERRORS = {
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERRORS;
-export const API_ERROR_CODES = Object.keys(API_ERRORS) as ApiErrorCode[];
+const API_ERROR_CODES = Object.keys(API_ERRORS) as ApiErrorCode[];
 
 /** The body of every failed request. Clients branch on `code`, never on the status. */
 export const errorResponseSchema = z.object({

@@ -8,7 +8,7 @@ export const MAX_FLAG_COMMENT_LENGTH = 1000;
 export const MAX_FLAG_FEEDBACK_LENGTH = 8000;
 const MAX_ID_LENGTH = 128;
 
-export const flagCommentSchema = storedTextSchema.max(
+const flagCommentSchema = storedTextSchema.max(
   MAX_FLAG_COMMENT_LENGTH,
   `Keep to ${MAX_FLAG_COMMENT_LENGTH.toLocaleString('en-GB')} characters.`,
 );

@@ -9,7 +9,7 @@ export const AI_TIMEOUT_MS = 30_000;
 /** The server's deadline for a whole AI request, so that its error arrives before the app gives up. */
 export const SERVER_AI_TIMEOUT_MS = AI_TIMEOUT_MS - 2_000;
 export const MAX_PHOTO_MEGABYTES = 9;
-export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1_000_000;
+const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1_000_000;
 export const MAX_PHOTO_BASE64_LENGTH = (MAX_PHOTO_BYTES / 3) * 4;
 
 const modelSourceSchema = z.object({

@@ -4,9 +4,9 @@ import { MAX_ANSWER_LENGTH, MIN_ANSWER_LENGTH } from '../content/pack';
 import { MIN_BIRTH_YEAR } from './age';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
-export const MAX_EMAIL_LENGTH = 254;
-export const MAX_DISPLAY_NAME_LENGTH = 80;
+const MAX_PASSWORD_LENGTH = 128;
+const MAX_EMAIL_LENGTH = 254;
+const MAX_DISPLAY_NAME_LENGTH = 80;
 export const SIGN_IN_CODE_LENGTH = 6;
 
 /** Codes are taken in any case, with spaces, hyphens or a keyboard's smart dashes anywhere. */
@@ -14,7 +14,7 @@ export function normaliseCode(code: string): string {
   return code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
 }
 
-export function normaliseEmail(email: string): string {
+function normaliseEmail(email: string): string {
   return email.trim().toLowerCase();
 }
 

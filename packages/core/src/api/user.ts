@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { levelSchema } from '../grid';
 import { displayNameSchema, examDateSchema } from './inputs';
 
-export const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Choose a time like 08:30.' });
+const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Choose a time like 08:30.' });
 
 export const userSchema = z.object({
   id: z.string(),

@@ -34,7 +34,7 @@ const textSchema = z.string().trim().min(1);
 const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 const itemSchema = z.object({ id: idSchema, chapterId: idSchema, level: levelSchema });
 
-export const chapterSchema = z.object({
+const chapterSchema = z.object({
   id: idSchema,
   title: textSchema,
   order: z.int().positive(),
@@ -48,8 +48,7 @@ export type Chapter = z.infer<typeof chapterSchema>;
 export const factSchema = itemSchema.extend({ text: textSchema });
 export type Fact = z.infer<typeof factSchema>;
 
-export const cardSchema = itemSchema.extend({ front: textSchema, back: textSchema });
-export type Card = z.infer<typeof cardSchema>;
+const cardSchema = itemSchema.extend({ front: textSchema, back: textSchema });
 
 export const mcqSchema = itemSchema.extend({
   topic: z.enum(TOPICS),

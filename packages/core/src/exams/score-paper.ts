@@ -24,7 +24,7 @@ export interface PaperResult {
   band: Band;
 }
 
-export function scoreQuizItems(items: QuizItem[]): PartScore {
+function scoreQuizItems(items: QuizItem[]): PartScore {
   const earned = items.filter(isAnswerCorrect).length;
   return { earned, possible: items.length, percent: calculatePercent(earned, items.length) };
 }

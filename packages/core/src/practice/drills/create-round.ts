@@ -6,7 +6,7 @@ import type { ErrorRates } from './history';
 import { createNamingItem } from './naming';
 import type { DrillKind, PracticeRound } from './round';
 
-export const ROUND_ITEM_COUNTS: Record<DrillKind, number> = { naming: 5, structure: 3 };
+const ROUND_ITEM_COUNTS: Record<DrillKind, number> = { naming: 5, structure: 3 };
 
 export type RoundRequest = Pick<PracticeRound, 'id' | 'userId' | 'kind' | 'level'>;
 

@@ -38,13 +38,11 @@ const namingRoundSchema = roundBaseSchema.extend({
   kind: z.literal('naming'),
   items: z.array(namingItemSchema),
 });
-export type NamingRound = z.infer<typeof namingRoundSchema>;
 
 const structureRoundSchema = roundBaseSchema.extend({
   kind: z.literal('structure'),
   items: z.array(structureItemSchema),
 });
-export type StructureRound = z.infer<typeof structureRoundSchema>;
 
 export const practiceRoundSchema = z.discriminatedUnion('kind', [
   namingRoundSchema,
@@ -59,7 +57,7 @@ export const DRILL_TITLES: Record<DrillKind, string> = {
 };
 
 /** For a right answer after the first section. Each further section costs one point. */
-export const MAX_NAMING_POINTS = 5;
+const MAX_NAMING_POINTS = 5;
 
 export function getAvailablePoints({ sectionIndex }: NamingItem): number {
   return MAX_NAMING_POINTS - sectionIndex;

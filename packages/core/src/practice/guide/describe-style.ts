@@ -4,7 +4,7 @@ import type { WineStyle } from '../../wine';
 const MAX_SUMMARY_GRAPE_COUNT = 2;
 
 /** For example "Red" or "Sparkling rosé". */
-export function formatStyleType({ type, colour }: WineStyle): string {
+function formatStyleType({ type, colour }: WineStyle): string {
   return capitaliseText(type === colour || type === 'fortified' ? type : `${type} ${colour}`);
 }
 

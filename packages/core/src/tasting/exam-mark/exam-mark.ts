@@ -25,7 +25,7 @@ export interface MarkTotal extends Marks {
   passed: boolean;
 }
 
-export interface ExamSection extends Marks {
+interface ExamSection extends Marks {
   section: GridSection;
   lines: ExamLine[];
 }

@@ -5,5 +5,5 @@ export { type Grape, GRAPES } from './grapes';
 export { resolveMisspeltGrape } from './misspellings';
 export { normaliseName } from './normalise';
 export { isWithinPlace, type Place, PLACES } from './places';
-export { matchRegionGuess, type RegionMatch } from './region-guess';
+export { matchRegionGuess } from './region-guess';
 export { suggestCountries, suggestGrapes, suggestPlaces } from './suggest';

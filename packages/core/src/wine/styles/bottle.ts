@@ -16,7 +16,7 @@ import { readLabelColour } from './label-colour';
 import { findAppellationGrape, findCustomaryGrape, findGrapesInText } from './label-grapes';
 import type { WineDetails } from './types';
 
-export interface BottleGrape {
+interface BottleGrape {
   grape: Grape;
   /** The stated percentage. */
   share?: number;

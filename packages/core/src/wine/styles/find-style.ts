@@ -13,7 +13,7 @@ import type { WineStyle, WineTypeAndColour } from './types';
 /** In percentage points above a fortified style's alcohol. */
 const MIN_REFORTIFIED_ABV_EXCESS = 2;
 
-export type StyleMatchLevel = 'appellation' | 'region' | 'country' | 'grape';
+type StyleMatchLevel = 'appellation' | 'region' | 'country' | 'grape';
 
 export interface StyleMatch {
   style: WineStyle;

@@ -13,7 +13,7 @@ type Alternatives<Value extends string> =
   Value | `${Value} or ${Value}` | `${Value} or ${Value} or ${Value}`;
 
 /** The accepted steps of a Level 3 scale, typical step first: `'high or medium+'`. */
-export type RangeNotation<Field extends ScaleField> = Alternatives<FullScaleValue<Field>>;
+type RangeNotation<Field extends ScaleField> = Alternatives<FullScaleValue<Field>>;
 
 type OptionalProfileField = 'clarity' | 'tannin';
 
@@ -21,7 +21,7 @@ type OptionalProfileField = 'clarity' | 'tannin';
 export type AgeingField = 'development' | 'readiness';
 
 /** A style at its `typicalAge`. An omitted `clarity` is clear, and an omitted `tannin` is low. */
-export type StyleProfile = {
+type StyleProfile = {
   [Field in Exclude<ScaleField, OptionalProfileField | AgeingField>]: RangeNotation<Field>;
 } & { [Field in OptionalProfileField]?: RangeNotation<Field> };
 
@@ -53,14 +53,14 @@ export type StyleAgeing = { description: string } & (
   | { years?: never; development: RangeNotation<'development'> }
 );
 
-export interface StyleAromas {
+interface StyleAromas {
   primary: readonly string[];
   secondary: readonly string[];
   /** Present in a bottle only once it is no longer youthful. */
   tertiary: readonly string[];
 }
 
-export interface LookAlike {
+interface LookAlike {
   styleId: string;
   /** How to tell the two apart, in the student's words. */
   difference: string;
@@ -71,7 +71,7 @@ export interface WineTypeAndColour {
   colour: WineColour;
 }
 
-export type StyleChapterId =
+type StyleChapterId =
   | 'principal-whites'
   | 'principal-reds'
   | 'regional-whites'

@@ -1,8 +1,8 @@
-export const MAX_DECK_MEGABYTES = 5;
+const MAX_DECK_MEGABYTES = 5;
 export const MAX_DECK_BYTES = MAX_DECK_MEGABYTES * 1_000_000;
 
 export const DECK_SIZE_MESSAGE = `This is over the limit of ${MAX_DECK_MEGABYTES} MB. Split the deck into smaller files.`;
-export const DECK_ENCODING_MESSAGE =
+const DECK_ENCODING_MESSAGE =
   "This file isn't UTF-8 text, so its accents would be garbled. Save it again as “CSV UTF-8”, or copy its rows and paste them here.";
 const DOCUMENT_MESSAGE =
   "This is a workbook, a document or an Anki package, which isn't plain text. Save it as “CSV UTF-8”, or in Anki export “Notes in Plain Text”.";
