@@ -8,6 +8,7 @@ import {
 import { scanWritesSince } from './batches';
 import type { Database } from './database';
 import { dropOtherFormats, listTables, openTable, writeFormatVersion } from './database-formats';
+import { executeQuery } from './queries';
 import { getRepository } from './repositories';
 
 async function copyCollection(
@@ -34,7 +35,7 @@ async function copyCollection(
   } finally {
     await source.close();
   }
-  const copiedCount = await database[name].count().exec();
+  const copiedCount = await executeQuery(database[name].count());
   if (copiedCount !== sourceCount) {
     throw new Error(`migration of ${name} stored ${copiedCount} of ${sourceCount} records`);
   }

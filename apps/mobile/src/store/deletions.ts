@@ -3,6 +3,7 @@ import { getNow } from '../services/clock';
 import { eraseQuizAnswers } from './daily-goals';
 import type { CollectionName, Database } from './database';
 import type { Envelope } from './envelope';
+import { executeQuery } from './queries';
 import { createRepository, isWriteConflict } from './repository';
 import { removeCachedSummaries } from './summary-view';
 
@@ -29,7 +30,7 @@ async function eraseDocument(
   name: CollectionName,
   id: string,
 ): Promise<Envelope | null> {
-  const document = await database[name].findOne(id).exec();
+  const document = await executeQuery(database[name].findOne(id));
   if (!document) return null;
   const deletion = { id, createdAt: getNow().instant, unpurgedCollection: name };
   await deletions.upsertRecord(database, id, () => deletion);
@@ -82,7 +83,7 @@ export async function purgeDeletions(database: Database, unpurged: StoredDeletio
   for (const name of new Set(unpurged.flatMap((deletion) => deletion.unpurgedCollection ?? []))) {
     const ids = unpurged.filter((item) => item.unpurgedCollection === name).map(({ id }) => id);
     // A record that still exists was interrupted while being deleted or restored, and is kept.
-    const survivors = await database[name].findByIds(ids).exec();
+    const survivors = await executeQuery(database[name].findByIds(ids));
     await database.deletions.bulkRemove([...survivors.keys()]);
     const deletedIds = ids.filter((id) => !survivors.has(id));
     await removeCachedSummaries(database, name, deletedIds);

@@ -1,6 +1,7 @@
 import { summariseOwnCard, type OwnCard } from '@coach/core/study';
 import { map, type Observable } from 'rxjs';
 import type { Database } from './database';
+import { executeQuery } from './queries';
 import { createRepository } from './repository';
 import { createSummaryView } from './summary-view';
 
@@ -24,7 +25,7 @@ export function observeHasQuestionCard(
 
 /** Erases the cards in one write. No backup holds them yet, so no deletion needs recording. */
 export async function undoCardImport(database: Database, cards: OwnCard[]): Promise<void> {
-  const documents = await database.ownCards.findByIds(cards.map(({ id }) => id)).exec();
+  const documents = await executeQuery(database.ownCards.findByIds(cards.map(({ id }) => id)));
   const writes = [...documents.values()].map((document) => {
     const previous = document.toMutableJSON(true);
     return { previous, document: { ...previous, sortKey: 0, record: {}, _deleted: true } };

@@ -1,5 +1,6 @@
 import { buildDraftTasting, buildGradedTasting } from '@coach/core/tasting/test';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { firstValueFrom } from 'rxjs';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createTestDatabaseService } from '../../test/services';
 import { openDatabase } from './database';
 import { tastings } from './tastings';
@@ -52,4 +53,16 @@ test("another account sees none of the first account's records", async () => {
   await database.close();
   database = await openDatabase(service, 'second');
   expect(await tastings.findNewest(database)).toEqual([]);
+});
+
+test.each([
+  ['findNewest', () => tastings.findNewest(database)],
+  ['observeNewest', () => firstValueFrom(tastings.observeNewest(database))],
+])('%s succeeds after one failed read', async (_name, readRecords) => {
+  vi.spyOn(database.tastings.storageInstance, 'query').mockRejectedValueOnce(
+    new Error('SQLITE_IOERR'),
+  );
+  await expect(readRecords()).rejects.toThrow('SQLITE_IOERR');
+
+  expect(await readRecords()).toHaveLength(3);
 });

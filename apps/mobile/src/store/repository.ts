@@ -2,6 +2,7 @@ import { RxError, type MangoQuery, type RxDocument } from 'rxdb/plugins/core';
 import { map, type Observable } from 'rxjs';
 import type { CollectionName, Database } from './database';
 import { createDocumentMetadata, MAX_SORT_KEY, type Envelope } from './envelope';
+import { executeQuery, observeQuery } from './queries';
 
 const CONFLICT_STATUS = 409;
 
@@ -56,29 +57,31 @@ export function createRepository<Record extends { id: string }>(
   }
 
   async function findById(database: Database, id: string): Promise<Record | null> {
-    const document = await database[name].findOne(id).exec();
+    const document = await executeQuery(database[name].findOne(id));
     return document && unwrapRecord(document);
   }
 
   function observeById(database: Database, id: string): Observable<Record | null> {
-    return database[name].findOne(id).$.pipe(map((document) => document && unwrapRecord(document)));
+    return observeQuery(database[name].findOne(id)).pipe(
+      map((document) => document && unwrapRecord(document)),
+    );
   }
 
   /** In the order of `ids`, without those that are not stored. */
   function observeByIds(database: Database, ids: string[]): Observable<Record[]> {
-    return database[name]
-      .findByIds(ids)
-      .$.pipe(map((documents) => ids.flatMap((id) => documents.get(id) ?? []).map(unwrapRecord)));
+    return observeQuery(database[name].findByIds(ids)).pipe(
+      map((documents) => ids.flatMap((id) => documents.get(id) ?? []).map(unwrapRecord)),
+    );
   }
 
   async function findNewest(database: Database, options: ListOptions = {}): Promise<Record[]> {
-    const documents = await database[name].find(createListQuery(options)).exec();
+    const documents = await executeQuery(database[name].find(createListQuery(options)));
     return documents.map(unwrapRecord);
   }
 
   function observeNewest(database: Database, options: ListOptions = {}): Observable<Record[]> {
     const query = database[name].find(createListQuery(options));
-    return query.$.pipe(map((documents) => documents.map(unwrapRecord)));
+    return observeQuery(query).pipe(map((documents) => documents.map(unwrapRecord)));
   }
 
   /** Inserts in one transaction, and skips each record whose id is already stored. */
@@ -95,7 +98,7 @@ export function createRepository<Record extends { id: string }>(
     id: string,
     getNext: (current: Record | null) => Record | null,
   ): Promise<boolean> {
-    const document = await database[name].findOne(id).exec();
+    const document = await executeQuery(database[name].findOne(id));
     const current = document && unwrapRecord(document);
     const next = getNext(current);
     if (next === null || next === current) return false;
@@ -148,7 +151,6 @@ export function createRepository<Record extends { id: string }>(
 
   return {
     name,
-    wrapRecord,
     findById,
     observeById,
     observeByIds,

@@ -4,6 +4,7 @@ import type { Moment } from '@coach/core/calendar';
 import { scanRecords } from '../../store/batches';
 import type { Database } from '../../store/database';
 import { deletions, purgeDeletions } from '../../store/deletions';
+import { executeQuery } from '../../store/queries';
 
 /** Keeps a quiz deleted a moment ago out of the file. A full disk must not prevent the backup. */
 async function tryPurgeDeletions(database: Database) {
@@ -20,7 +21,8 @@ export async function createBackup(
 ): Promise<string> {
   await tryPurgeDeletions(database);
   let totalCount = 0;
-  for (const name of BACKUP_COLLECTION_NAMES) totalCount += await database[name].count().exec();
+  for (const name of BACKUP_COLLECTION_NAMES)
+    totalCount += await executeQuery(database[name].count());
 
   const writer = createBackupWriter(user, now);
   let writtenCount = 0;
