@@ -4,8 +4,7 @@ import { concatMap, filter, merge, type Subscription } from 'rxjs';
 import type { Services } from '../services/context';
 import type { Database } from '../store/database';
 import { flags } from '../store/flags';
-
-const WAITING_QUERY = { group: 'waiting' };
+import { observeGroup } from './observe-group';
 
 /** Sends waiting flags. One that fails stays waiting until the next trigger. */
 export function startFlagSender(services: Services, database: Database): Subscription {
@@ -15,12 +14,12 @@ export function startFlagSender(services: Services, database: Database): Subscri
   }
 
   async function sendWaitingFlags() {
-    const waitingFlags = await flags.findNewest(database, WAITING_QUERY);
+    const waitingFlags = await flags.findNewest(database, { group: 'waiting' }).catch(() => []);
     await Promise.allSettled(waitingFlags.map(sendFlag));
   }
 
   return merge(
-    flags.observeNewest(database, WAITING_QUERY),
+    observeGroup(flags, database, 'waiting'),
     services.auth.session$.pipe(filter(Boolean)),
     services.connectivity.isOnline$.pipe(filter(Boolean)),
     services.connectivity.foreground$,

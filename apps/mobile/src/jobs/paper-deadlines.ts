@@ -5,6 +5,7 @@ import { getNow } from '../services/clock';
 import type { Services } from '../services/context';
 import type { Database } from '../store/database';
 import { mockPapers } from '../store/mock-papers';
+import { observeGroup } from './observe-group';
 
 /** One long timer would run late after the phone has slept or its clock has changed. */
 const POLL_INTERVAL_MS = 1000;
@@ -27,8 +28,7 @@ export function startPaperDeadlines(
     }
   }
 
-  return mockPapers
-    .observeNewest(database, { group: 'running' })
+  return observeGroup(mockPapers, database, 'running')
     .pipe(
       switchMap((papers) =>
         papers.length > 0 ? timer(0, POLL_INTERVAL_MS).pipe(map(() => papers)) : EMPTY,

@@ -5,6 +5,7 @@ import { getNow } from '../../services/clock';
 import type { DeviceServices } from '../../services/context';
 import type { Database } from '../../store/database';
 import type { Repository } from '../../store/repository';
+import { observeGroup } from '../observe-group';
 import { callGradingService, type GradingServices, type ServiceCall } from './call-service';
 import { classifyFailure, type GradingFailure } from './failure';
 
@@ -124,7 +125,7 @@ export function startQueue<Item extends QueueItem, Reply>(
   }
 
   const { isOnline$, foreground$ } = services.connectivity;
-  const waitingItems$ = repository.observeNewest(database, { group: 'waiting' });
+  const waitingItems$ = observeGroup(repository, database, 'waiting');
   subscription.add(
     combineLatest([waitingItems$, isOnline$]).subscribe(([items, isNowOnline]) => {
       if (isNowOnline !== isOnline) attemptedKeys.clear();
