@@ -1,6 +1,16 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
-import { defer, distinctUntilChanged, map, merge, Observable } from 'rxjs';
+import {
+  catchError,
+  connect,
+  defer,
+  distinctUntilChanged,
+  map,
+  merge,
+  Observable,
+  of,
+  takeUntil,
+} from 'rxjs';
 import type { ConnectivityService } from '../services/connectivity';
 
 const networkChange$ = new Observable<NetworkState>((subscriber) => {
@@ -8,8 +18,12 @@ const networkChange$ = new Observable<NetworkState>((subscriber) => {
   return () => subscription.remove();
 });
 
+const initialState$ = defer(getNetworkStateAsync).pipe(catchError(() => of<NetworkState>({})));
+
 export const connectivityService: ConnectivityService = {
-  isOnline$: merge(defer(getNetworkStateAsync), networkChange$).pipe(
+  isOnline$: networkChange$.pipe(
+    // A change that arrives before the initial state is newer than it.
+    connect((change$) => merge(initialState$.pipe(takeUntil(change$)), change$)),
     // An unknown state counts as online, so that the request itself decides.
     map((state) => state.isConnected !== false),
     distinctUntilChanged(),
