@@ -141,6 +141,17 @@ describe('restarting', () => {
     expect(onEnd.mock.calls).toEqual([['interrupted']]);
   });
 
+  test('a restart that throws ends the session', async () => {
+    const { onEnd } = await startSession();
+    recogniser.start.mockImplementation(() => {
+      throw new Error('the recogniser is not available');
+    });
+
+    endRun();
+
+    expect(onEnd.mock.calls).toEqual([['unavailable']]);
+  });
+
   test('a recogniser that ignores the stop is aborted', async () => {
     const { onEnd, stop } = await startSession();
     recogniser.stop.mockImplementation(() => undefined);

@@ -54,14 +54,19 @@ export function startRun(options: RunOptions, listener: RunListener): () => void
     for (const subscription of subscriptions) subscription.remove();
   }
 
-  recogniser.start({
-    ...options,
-    continuous: true,
-    interimResults: true,
-    maxAlternatives: 1,
-    iosTaskHint: 'dictation',
-    contextualStrings: CONTEXTUAL_STRINGS,
-    volumeChangeEventOptions: { enabled: true },
-  });
+  try {
+    recogniser.start({
+      ...options,
+      continuous: true,
+      interimResults: true,
+      maxAlternatives: 1,
+      iosTaskHint: 'dictation',
+      contextualStrings: CONTEXTUAL_STRINGS,
+      volumeChangeEventOptions: { enabled: true },
+    });
+  } catch (error) {
+    detachListener();
+    throw error;
+  }
   return detachListener;
 }

@@ -71,11 +71,15 @@ export function startListening(
   }
 
   function beginRun(options: RunOptions) {
-    detachRun = startRun(options, {
-      onResult: handleResult,
-      onVolume,
-      onEnd: (outcome) => handleRunEnd(options, outcome),
-    });
+    try {
+      detachRun = startRun(options, {
+        onResult: handleResult,
+        onVolume,
+        onEnd: (outcome) => handleRunEnd(options, outcome),
+      });
+    } catch {
+      endSession('unavailable');
+    }
   }
 
   function stopSession() {
