@@ -184,6 +184,19 @@ describe('settings', () => {
     expect(await screen.findByText(/Notifications aren't allowed/)).toBeOnTheScreen();
   });
 
+  test('the reminder switch recovers from a failed permission check', async () => {
+    const reminders = createTestReminderService();
+    const hasPermission = jest.spyOn(reminders, 'hasPermission');
+    hasPermission.mockResolvedValueOnce(true).mockRejectedValueOnce(new Error('no activity'));
+    const { connectivity } = await renderApp('/settings', { reminders });
+    expect(screen.getByLabelText('Daily reminders')).not.toBeChecked();
+
+    connectivity.foreground$.next();
+    await advanceTime();
+
+    expect(screen.getByLabelText('Daily reminders')).toBeChecked();
+  });
+
   test('a deletion that cannot reach the server erases nothing', async () => {
     const { auth, databases } = await renderApp('/delete-account');
     auth.deleteAccount = () => Promise.reject(new ApiError('service_unavailable'));

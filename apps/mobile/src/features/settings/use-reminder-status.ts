@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { startWith, switchMap } from 'rxjs';
+import { catchError, EMPTY, from, startWith, switchMap } from 'rxjs';
 import { getReminderStatus, setRemindersEnabled, type ReminderStatus } from '../../jobs/reminders';
 import { useServices } from '../../services/context';
 import { showToast } from '../../ui/toast';
@@ -13,7 +13,8 @@ export function useReminderStatus(userId: string) {
     const subscription = services.connectivity.foreground$
       .pipe(
         startWith(undefined),
-        switchMap(() => getReminderStatus(services, userId)),
+        // After a failed check, the previous status stays.
+        switchMap(() => from(getReminderStatus(services, userId)).pipe(catchError(() => EMPTY))),
       )
       .subscribe(setStatus);
     return () => subscription.unsubscribe();
