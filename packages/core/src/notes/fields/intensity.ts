@@ -75,6 +75,8 @@ export function resolveIntensityField(
 export function findImpliedField(degree: Term<'degree'>): ScaleField | undefined {
   const next = getJoinedNext(degree);
   if (degree.value === 'pronounced') {
+    // "Deep ruby, pronounced, blackberry…" goes on to the nose without a heading.
+    if (degree.section === 'appearance' && degree.next?.kind === 'aroma') return 'noseIntensity';
     const describesOneAroma =
       isKind(findNext(degree, ['adjective']), ['aroma', 'noun', 'unknown']) &&
       next?.text !== 'notes';
@@ -85,5 +87,9 @@ export function findImpliedField(degree: Term<'degree'>): ScaleField | undefined
   }
   const isDepth = degree.value === 'pale' || (degree.value === 'deep' && next?.kind !== 'unknown');
   if (!isDepth || describesOtherNoun(degree) || isLabel(findTopic(degree), 'rim')) return undefined;
-  return (degree.section ?? 'appearance') === 'appearance' ? 'colourIntensity' : undefined;
+  // Only a colour is pale, so a bare "pale" counts out of order too: "dry, high acid, pale".
+  const isBarePale =
+    degree.value === 'pale' && !next && isKind(degree.previous, ['subject', 'sweetness']);
+  const isInAppearance = (degree.section ?? 'appearance') === 'appearance';
+  return isInAppearance || (isBarePale && !degree.isReasoning) ? 'colourIntensity' : undefined;
 }
