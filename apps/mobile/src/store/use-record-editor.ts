@@ -1,6 +1,7 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useDatabase, useLiveQuery } from './context';
 import type { Repository } from './repository';
+import { useWriteQueue } from './use-write-queue';
 
 /** Must be idempotent: it is replayed over the stored record until its write is acknowledged. */
 export type RecordChange<Record> = (record: Record) => Record;
@@ -11,7 +12,7 @@ function applyChanges<Record>(record: Record, changes: RecordChange<Record>[]): 
 
 /**
  * Edits a record optimistically: a change shows at once and is stored as soon as the previous
- * write ends. After a failed write the changes stay on screen, and go out with the next one.
+ * write ends. After a failed write the changes stay on screen, and are retried with the next one.
  * `initialRecord` stands for a record that is not stored until its first change.
  */
 export function useRecordEditor<Record extends { id: string }>(
@@ -21,41 +22,15 @@ export function useRecordEditor<Record extends { id: string }>(
 ) {
   const database = useDatabase();
   const storedRecord = useLiveQuery(repository.observeById, id);
-  const [unsavedChanges, setUnsavedChanges] = useState<RecordChange<Record>[]>([]);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const changeQueue = useRef(unsavedChanges);
-  const lastWrite = useRef(Promise.resolve(true));
-
-  /** Resolves to whether every change so far is stored. */
-  const saveChanges = useCallback((): Promise<boolean> => {
-    lastWrite.current = lastWrite.current.then(async () => {
-      const changes = changeQueue.current;
-      if (changes.length === 0) return true;
-      try {
-        await repository.upsertRecord(database, id, (current) => {
-          const record = current ?? initialRecord;
-          return record && applyChanges(record, changes);
-        });
-      } catch {
-        setHasSaveFailed(true);
-        return false;
-      }
-      changeQueue.current = changeQueue.current.slice(changes.length);
-      setUnsavedChanges(changeQueue.current);
-      setHasSaveFailed(false);
-      return true;
-    });
-    return lastWrite.current;
-  }, [repository, database, id, initialRecord]);
-
-  const applyChange = useCallback(
-    (change: RecordChange<Record>): Promise<boolean> => {
-      changeQueue.current = [...changeQueue.current, change];
-      setUnsavedChanges(changeQueue.current);
-      return saveChanges();
-    },
-    [saveChanges],
+  const writeChanges = useCallback(
+    (changes: RecordChange<Record>[]) =>
+      repository.upsertRecord(database, id, (current) => {
+        const record = current ?? initialRecord;
+        return record && applyChanges(record, changes);
+      }),
+    [repository, database, id, initialRecord],
   );
+  const { unsavedChanges, applyChange, saveChanges, hasSaveFailed } = useWriteQueue(writeChanges);
 
   const record = useMemo(() => {
     if (storedRecord === undefined) return undefined;

@@ -47,13 +47,13 @@ export function useGoalEditor(day: Day, step: GoalStep) {
   }
 
   function changeCard(item: CardItem) {
-    reviewLog.logItem(item);
+    void reviewLog.applyChange(item);
     changeGoal((current, now) => setGoalCard(current, item, now));
   }
 
   /** Resolves to whether every change so far is stored. */
   async function saveChanges() {
-    return (await reviewLog.saveItems()) && editor.saveChanges();
+    return (await reviewLog.saveChanges()) && editor.saveChanges();
   }
 
   const hasSaveFailed = editor.hasSaveFailed || reviewLog.hasSaveFailed;

@@ -26,7 +26,7 @@ export function ExtraRoundScreen({ course, isOwnCardsOnly, onKeepGoing }: ExtraR
   const database = useDatabase();
   const { examDate } = useUser();
   const throwError = useErrorBoundary();
-  const { logItem, saveItems, hasSaveFailed } = useReviewLog();
+  const { applyChange, saveChanges, hasSaveFailed } = useReviewLog();
   // Held in state, so that a new content pack does not draw the round again.
   const [drawContext] = useState({ database, course, examDate, isOwnCardsOnly });
   const [round, setRound] = useState<CardRound>();
@@ -36,12 +36,12 @@ export function ExtraRoundScreen({ course, isOwnCardsOnly, onKeepGoing }: ExtraR
   }, [drawContext, throwError]);
 
   function changeCard(item: CardItem) {
-    logItem(item);
+    void applyChange(item);
     setRound((current) => current && { ...current, items: replaceCardItem(current.items, item) });
   }
 
   async function runOnceSaved(action: () => void) {
-    if (await saveItems()) action();
+    if (await saveChanges()) action();
   }
 
   const title = isOwnCardsOnly ? 'My cards' : GOAL_STEP_LABELS.cards.title;
@@ -57,7 +57,7 @@ export function ExtraRoundScreen({ course, isOwnCardsOnly, onKeepGoing }: ExtraR
           {round.isAhead && (
             <Banner message={`You're up to date, so these cards come early.${aheadAdvice}`} />
           )}
-          {hasSaveFailed && <SaveErrorBanner onRetry={saveItems} />}
+          {hasSaveFailed && <SaveErrorBanner onRetry={saveChanges} />}
         </>
       }
       finishAction={{ label: 'Done', onPress: () => void runOnceSaved(navigateBack) }}
