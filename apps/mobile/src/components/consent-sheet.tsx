@@ -1,6 +1,5 @@
 import { useServices } from '../services/context';
-import { Button } from '../ui/button';
-import { Sheet } from '../ui/sheet';
+import { ConfirmationSheet } from '../ui/confirmation-sheet';
 import { Text } from '../ui/text';
 import { showSaveError } from '../ui/toast';
 
@@ -24,18 +23,16 @@ export function ConsentSheet({ declineLabel, onAllow, onDecline, onClose }: Cons
   }
 
   return (
-    <Sheet
+    <ConfirmationSheet
       title="Allow AI marking?"
+      confirmLabel="Allow AI marking"
+      declineLabel={declineLabel}
+      onConfirm={grantConsent}
+      onDecline={onDecline}
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Allow AI marking" onPress={grantConsent} />
-          <Button label={declineLabel} variant="secondary" onPress={onDecline} />
-        </>
-      }
     >
       <Text>{CONSENT_EXPLANATION}</Text>
       <Text colour="muted">You can turn it off in Settings at any time.</Text>
-    </Sheet>
+    </ConfirmationSheet>
   );
 }

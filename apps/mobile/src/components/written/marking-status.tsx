@@ -11,13 +11,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useUser } from '../../services/use-session';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { usePalette } from '../../ui/theme';
 import { showSaveError } from '../../ui/toast';
-import { ConsentSheet } from '../consent-sheet';
+import { AiGradingButton } from '../ai-grading-button';
 import { getWaitingTitle, UNGRADED_MESSAGES, WAITING_MESSAGES } from '../grading-messages';
 import { SelfMarkSheet } from './self-mark-sheet';
 
@@ -31,6 +30,30 @@ function describeStatus({ status, waitingReason, ungradedReason }: MarkableAnswe
     : { icon: PenLine, title, message: 'You can leave this screen. The mark will be kept.' };
 }
 
+interface MarkingButtonProps extends Pick<MarkableAnswer, 'waitingReason'> {
+  onStart: () => void;
+}
+
+function MarkingButton({ waitingReason, onStart }: MarkingButtonProps) {
+  switch (waitingReason) {
+    case 'signIn':
+      return (
+        <Button label="Sign in" variant="secondary" onPress={() => router.navigate('/sign-in')} />
+      );
+    case 'connection':
+      return <Button label="Retry" variant="secondary" onPress={onStart} />;
+    default:
+      return (
+        <AiGradingButton
+          label="Mark with AI"
+          variant="secondary"
+          declineLabel="Keep it ungraded"
+          onStart={onStart}
+        />
+      );
+  }
+}
+
 interface MarkingStatusProps<Answer> {
   answer: Answer;
   /** Stores `getNext` of the stored answer, and rejects if the write fails. */
@@ -42,14 +65,11 @@ export function MarkingStatus<Answer extends MarkableAnswer>({
   answer,
   onUpdate,
 }: MarkingStatusProps<Answer>) {
-  const { aiConsent } = useUser();
   const palette = usePalette();
-  const [openSheet, setOpenSheet] = useState<'consent' | 'selfMark'>();
+  const [isSelfMarkOpen, setIsSelfMarkOpen] = useState(false);
   const { status, waitingReason } = answer;
-  const closeSheet = () => setOpenSheet(undefined);
 
   function startMarking() {
-    closeSheet();
     onUpdate(requestMarking).catch(showSaveError);
   }
 
@@ -59,45 +79,27 @@ export function MarkingStatus<Answer extends MarkableAnswer>({
     );
   }
 
-  function getMarkingAction() {
-    if (waitingReason === 'signIn')
-      return { label: 'Sign in', onPress: () => router.navigate('/sign-in') };
-    if (waitingReason === 'connection') return { label: 'Retry', onPress: startMarking };
-    return {
-      label: 'Mark with AI',
-      onPress: aiConsent ? startMarking : () => setOpenSheet('consent'),
-    };
-  }
-
   return (
     <EmptyState {...describeStatus(answer)}>
       {status === 'waiting' && !waitingReason ? (
         <ActivityIndicator aria-label="Marking" color={palette.accent} />
       ) : (
         <Column gap="sm">
-          <Button variant="secondary" {...getMarkingAction()} />
+          <MarkingButton waitingReason={waitingReason} onStart={startMarking} />
           <Button
             label="Mark it myself"
             variant="secondary"
-            onPress={() => setOpenSheet('selfMark')}
+            onPress={() => setIsSelfMarkOpen(true)}
           />
           {waitingReason && <Button label="Save ungraded" variant="text" onPress={saveUngraded} />}
         </Column>
       )}
-      {openSheet === 'consent' && (
-        <ConsentSheet
-          declineLabel="Keep it ungraded"
-          onAllow={startMarking}
-          onDecline={closeSheet}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'selfMark' && (
+      {isSelfMarkOpen && (
         <SelfMarkSheet
           question={answer.question}
           answer={answer.answer}
           onSave={(indexes) => onUpdate((current, now) => applySelfMark(current, indexes, now))}
-          onClose={closeSheet}
+          onClose={() => setIsSelfMarkOpen(false)}
         />
       )}
     </EmptyState>

@@ -6,8 +6,7 @@ import {
 } from '@coach/core/exams';
 import { requestMarking, type MarkableAnswer } from '@coach/core/study';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { ConsentSheet } from '../../../components/consent-sheet';
+import { AiGradingButton } from '../../../components/ai-grading-button';
 import { useCourse } from '../../../components/course';
 import {
   AI_DISCLAIMER,
@@ -15,10 +14,8 @@ import {
   UNGRADED_MESSAGES,
 } from '../../../components/grading-messages';
 import { getNow } from '../../../services/clock';
-import { useUser } from '../../../services/use-session';
 import { useDatabase } from '../../../store/context';
 import { mockPapers } from '../../../store/mock-papers';
-import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
@@ -53,12 +50,8 @@ function AnswerRow({ paperId, answer }: { paperId: string; answer: MarkableAnswe
 
 function MarkAllButton({ paperId }: { paperId: string }) {
   const database = useDatabase();
-  const { aiConsent } = useUser();
-  const [isConsentOpen, setIsConsentOpen] = useState(false);
-  const closeConsent = () => setIsConsentOpen(false);
 
   function startMarking() {
-    closeConsent();
     const now = getNow();
     const enqueueAnswer = (answer: MarkableAnswer) =>
       answer.status === 'ungraded' ? requestMarking(answer, now) : answer;
@@ -69,22 +62,15 @@ function MarkAllButton({ paperId }: { paperId: string }) {
 
   return (
     <>
-      <Button
+      <AiGradingButton
         label="Mark with AI"
         variant="secondary"
-        onPress={aiConsent ? startMarking : () => setIsConsentOpen(true)}
+        declineLabel="I'll mark them myself"
+        onStart={startMarking}
       />
       <Text variant="detail" colour="muted" align="center">
         Or open an answer and mark it yourself.
       </Text>
-      {isConsentOpen && (
-        <ConsentSheet
-          declineLabel="I'll mark them myself"
-          onAllow={startMarking}
-          onDecline={closeConsent}
-          onClose={closeConsent}
-        />
-      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { ActivityIndicator } from 'react-native';
+import { AiGradingButton } from '../../../components/ai-grading-button';
 import {
   getWaitingTitle,
   UNGRADED_MESSAGES,
@@ -13,7 +14,6 @@ import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Column } from '../../../ui/layout';
 import { usePalette } from '../../../ui/theme';
-import { AiGradingButton } from './ai-grading-button';
 import { useTastingUpdate } from './use-tasting-update';
 
 function WaitingStatus({ tasting: { id, waitingReason } }: { tasting: Tasting }) {

@@ -9,12 +9,12 @@ import {
   type Tasting,
 } from '@coach/core/tasting';
 import type { WineReveal } from '@coach/core/wine';
+import { AiGradingButton } from '../../../components/ai-grading-button';
 import { FlagButton } from '../../../components/flag-button';
 import { getWaitingTitle, UNGRADED_MESSAGES } from '../../../components/grading-messages';
 import { Banner } from '../../../ui/banner';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { AiGradingButton } from './ai-grading-button';
 import { useTastingUpdate } from './use-tasting-update';
 
 /** The bottle goes with a flag, because it moves the key away from its style's. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ConsentSheet } from '../../../components/consent-sheet';
-import { useUser } from '../../../services/use-session';
-import { Button } from '../../../ui/button';
+import { useUser } from '../services/use-session';
+import { Button } from '../ui/button';
+import { ConsentSheet } from './consent-sheet';
 
 interface AiGradingButtonProps {
   label: string;
