@@ -12,6 +12,7 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { showSaveError, showToast } from '../../ui/toast';
+import { useExclusiveTask } from '../../ui/use-exclusive-task';
 
 const DENIED_MESSAGE =
   "Reminders are off, because notifications aren't allowed. Settings shows how to turn them on.";
@@ -19,7 +20,6 @@ const DENIED_MESSAGE =
 function OnboardingForm({ user }: { user: User }) {
   const services = useServices();
   const [areRemindersEnabled, setAreRemindersEnabled] = useState(services.reminders.isSupported);
-  const [isFinishing, setIsFinishing] = useState(false);
 
   async function applyReminderChoice() {
     const status = await setRemindersEnabled(services, user.id, areRemindersEnabled);
@@ -27,21 +27,19 @@ function OnboardingForm({ user }: { user: User }) {
   }
 
   async function finishOnboarding() {
-    setIsFinishing(true);
     await applyReminderChoice().catch(() =>
       showToast("Reminders couldn't be set. Try again in Settings."),
     );
-    await services.auth.updateProfile({ isOnboarded: true }).catch(showSaveError);
-    setIsFinishing(false);
+    await services.auth.updateProfile({ isOnboarded: true });
   }
+
+  const { isRunning, startTask } = useExclusiveTask(finishOnboarding, showSaveError);
 
   return (
     <Screen
       title="Welcome"
       onBack={null}
-      footer={
-        <Button label="Continue" isBusy={isFinishing} onPress={() => void finishOnboarding()} />
-      }
+      footer={<Button label="Continue" isBusy={isRunning} onPress={startTask} />}
     >
       <Text variant="quote" colour="muted">
         A few choices before the first glass, {user.displayName}. Your tastings and progress will

@@ -1,12 +1,11 @@
 import { formatDay } from '@coach/core/calendar';
-import { randomUUID } from 'expo-crypto';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
-import { useCallback, useRef } from 'react';
 import { BackupSuggestion } from '../../components/backup-suggestion';
 import { NextStepRow } from '../../components/next-step-row';
 import { SessionBanner } from '../../components/session-banner';
+import { useNewRecordId } from '../../components/use-new-record-id';
 import { useToday } from '../../components/use-today';
 import { useUser } from '../../services/use-session';
 import { useLiveQuery } from '../../store/context';
@@ -21,18 +20,12 @@ import { observeRecentWork } from './observe-recent-work';
 import { RecentWork } from './recent-work';
 
 function NewTastingButton() {
-  // One id for each visit to Home, so that a double tap opens one tasting.
-  const tastingId = useRef('');
-  useFocusEffect(
-    useCallback(() => {
-      tastingId.current = randomUUID();
-    }, []),
-  );
+  const tastingId = useNewRecordId();
   return (
     <Button
       label="New tasting"
       icon={Mic}
-      onPress={() => router.navigate(`/tasting/${tastingId.current}`)}
+      onPress={() => router.navigate(`/tasting/${tastingId}`)}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { SIGN_IN_CODE_LENGTH, signInWithCodeRequestSchema } from '@coach/core/api';
-import { useState } from 'react';
 import { RequestField, SubmitButton } from '../../../components/account/request-form-parts';
 import { useRequestForm } from '../../../components/account/use-request-form';
 import { useServices } from '../../../services/context';
@@ -8,12 +7,12 @@ import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
+import { useExclusiveTask } from '../../../ui/use-exclusive-task';
 
 const codeFormSchema = signInWithCodeRequestSchema.pick({ code: true });
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
   const { auth, preferences } = useServices();
-  const [isResending, setIsResending] = useState(false);
   const form = useRequestForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
@@ -23,14 +22,12 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     },
   });
 
-  function resendCode() {
-    setIsResending(true);
-    auth
-      .requestSignInCode(email)
-      .then(() => showToast('A new code is on its way.'))
-      .catch(form.showFailure)
-      .finally(() => setIsResending(false));
+  async function resendCode() {
+    await auth.requestSignInCode(email);
+    showToast('A new code is on its way.');
   }
+
+  const { isRunning, startTask } = useExclusiveTask(resendCode, form.showFailure);
 
   return (
     <Screen
@@ -50,7 +47,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         autoFocus
         isLast
       />
-      <Button label="Send a new code" variant="text" isBusy={isResending} onPress={resendCode} />
+      <Button label="Send a new code" variant="text" isBusy={isRunning} onPress={startTask} />
     </Screen>
   );
 }
