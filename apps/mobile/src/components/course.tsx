@@ -1,4 +1,4 @@
-import { selectCourse, type ContentPack } from '@coach/core/content';
+import { selectCourse, type Chapter, type ContentPack } from '@coach/core/content';
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { retry } from 'rxjs';
 import { observePack } from '../jobs/content';
@@ -30,4 +30,9 @@ export function CourseProvider({ children }: { children: ReactNode }) {
 /** The content of the student's level, or undefined while it loads. */
 export function useCourse(): ContentPack | undefined {
   return use(CourseContext);
+}
+
+/** Undefined while the course loads, and for a chapter that is not in it. */
+export function useChapter(chapterId: string | undefined): Chapter | undefined {
+  return useCourse()?.chapters.find(({ id }) => id === chapterId);
 }

@@ -9,7 +9,7 @@ import { Row } from '../ui/layout';
 import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
 import { usePalette } from '../ui/theme';
-import { useCourse } from './course';
+import { useChapter } from './course';
 import { SWATCHES } from './note/swatches';
 
 function openStyle({ id }: WineStyle) {
@@ -62,7 +62,7 @@ export function StyleGuideRow({
 
 /** Renders nothing unless the student's course has the style's chapter. */
 export function StyleChapterRow({ wineStyle }: { wineStyle: WineStyle }) {
-  const chapter = useCourse()?.chapters.find(({ id }) => id === wineStyle.chapterId);
+  const chapter = useChapter(wineStyle.chapterId);
   if (!chapter) return null;
   return (
     <ListRow

@@ -12,7 +12,7 @@ import { useDatabase, useLiveQuery } from '../../store/context';
 import type { Database } from '../../store/database';
 import { ownCards } from '../../store/own-cards';
 import { IconButton } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { EmptyScreen } from '../../ui/empty-screen';
 import { LoadingScreen, Screen } from '../../ui/screen';
 import { CardFields } from './card-fields';
 
@@ -64,12 +64,11 @@ export function EditCardScreen() {
   if (card === undefined) return <LoadingScreen title={TITLE} />;
   if (card) return <EditCardForm card={card} />;
   return (
-    <Screen title={TITLE}>
-      <EmptyState
-        icon={SearchX}
-        title="This card has been deleted"
-        message="Go back to see your other cards."
-      />
-    </Screen>
+    <EmptyScreen
+      screenTitle={TITLE}
+      icon={SearchX}
+      title="This card has been deleted"
+      message="Go back to see your other cards."
+    />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCourse } from '../../components/course';
+import { useChapter } from '../../components/course';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACE, usePalette, type ColourRole } from '../../ui/theme';
@@ -14,7 +14,7 @@ interface CardFaceProps {
 
 /** A fact, or one side of a flash card, under the title of its chapter. It fills the free height. */
 export function CardFace({ chapterId, background = 'surface', hint, children }: CardFaceProps) {
-  const chapter = useCourse()?.chapters.find(({ id }) => id === chapterId);
+  const chapter = useChapter(chapterId);
   const backgroundColor = usePalette()[background];
   return (
     <Panel style={[styles.face, { backgroundColor }]}>

@@ -1,23 +1,21 @@
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
+import { EmptyScreen } from '../../ui/empty-screen';
 
 export function MissingPaperScreen() {
   return (
-    <Screen title="Mock">
-      <EmptyState
-        icon={FileX}
-        title="There is nothing to show here"
-        message="This mock was deleted, is still running, or was sat on another phone."
-      >
-        <Button
-          label="Go to the exam room"
-          variant="secondary"
-          onPress={() => router.dismissTo('/exams')}
-        />
-      </EmptyState>
-    </Screen>
+    <EmptyScreen
+      screenTitle="Mock"
+      icon={FileX}
+      title="There is nothing to show here"
+      message="This mock was deleted, is still running, or was sat on another phone."
+    >
+      <Button
+        label="Go to the exam room"
+        variant="secondary"
+        onPress={() => router.dismissTo('/exams')}
+      />
+    </EmptyScreen>
   );
 }

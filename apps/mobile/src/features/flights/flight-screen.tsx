@@ -3,8 +3,8 @@ import WineOff from 'lucide-react-native/icons/wine-off';
 import { useLiveQuery } from '../../store/context';
 import { observeFlightWithGlasses } from '../../store/flights';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { LoadingScreen, Screen } from '../../ui/screen';
+import { EmptyScreen } from '../../ui/empty-screen';
+import { LoadingScreen } from '../../ui/screen';
 import { FlightResultScreen } from './result/flight-result-screen';
 import { RunningFlight } from './running/running-flight';
 
@@ -15,19 +15,18 @@ export function FlightScreen() {
   if (stored === undefined) return <LoadingScreen title="Flight" />;
   if (stored === null || stored.glasses.length === 0) {
     return (
-      <Screen title="Flight">
-        <EmptyState
-          icon={WineOff}
-          title="This flight isn't here"
-          message="Its wines were deleted, or it was made on another phone."
-        >
-          <Button
-            label="New flight"
-            variant="secondary"
-            onPress={() => router.replace('/flight/new')}
-          />
-        </EmptyState>
-      </Screen>
+      <EmptyScreen
+        screenTitle="Flight"
+        icon={WineOff}
+        title="This flight isn't here"
+        message="Its wines were deleted, or it was made on another phone."
+      >
+        <Button
+          label="New flight"
+          variant="secondary"
+          onPress={() => router.replace('/flight/new')}
+        />
+      </EmptyScreen>
     );
   }
   return stored.flight.endedAt ? <FlightResultScreen {...stored} /> : <RunningFlight {...stored} />;

@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
 import BookX from 'lucide-react-native/icons/book-x';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
+import { EmptyScreen } from '../../ui/empty-screen';
 
 export function MissingContentScreen({ noun }: { noun: 'chapter' | 'quiz' | 'question' }) {
   return (
-    <Screen title="Theory">
-      <EmptyState
-        icon={BookX}
-        title={`This ${noun} isn't in your course`}
-        message="It belongs to a higher level, or has been withdrawn. You can change your level in Settings."
-      >
-        <Button label="See my chapters" onPress={() => router.dismissTo('/theory')} />
-      </EmptyState>
-    </Screen>
+    <EmptyScreen
+      screenTitle="Theory"
+      icon={BookX}
+      title={`This ${noun} isn't in your course`}
+      message="It belongs to a higher level, or has been withdrawn. You can change your level in Settings."
+    >
+      <Button label="See my chapters" onPress={() => router.dismissTo('/theory')} />
+    </EmptyScreen>
   );
 }

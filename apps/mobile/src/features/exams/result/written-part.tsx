@@ -7,7 +7,7 @@ import {
 import { requestMarking, type MarkableAnswer } from '@coach/core/study';
 import { router } from 'expo-router';
 import { AiGradingButton } from '../../../components/ai-grading-button';
-import { useCourse } from '../../../components/course';
+import { useChapter } from '../../../components/course';
 import {
   AI_DISCLAIMER,
   getWaitingTitle,
@@ -31,7 +31,7 @@ function describeMarking(answer: MarkableAnswer): string {
 
 function AnswerRow({ paperId, answer }: { paperId: string; answer: MarkableAnswer }) {
   const { question, mark } = answer;
-  const chapter = useCourse()?.chapters.find(({ id }) => id === question.chapterId);
+  const chapter = useChapter(question.chapterId);
   return (
     <ListRow
       title={chapter?.title ?? 'Written question'}

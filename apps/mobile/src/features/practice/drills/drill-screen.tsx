@@ -3,8 +3,8 @@ import { getStyle } from '@coach/core/wine';
 import { useLocalSearchParams } from 'expo-router';
 import WineOff from 'lucide-react-native/icons/wine-off';
 import { SaveErrorBanner } from '../../../components/save-error-banner';
-import { EmptyState } from '../../../ui/empty-state';
-import { LoadingScreen, Screen } from '../../../ui/screen';
+import { EmptyScreen } from '../../../ui/empty-screen';
+import { LoadingScreen } from '../../../ui/screen';
 import { NamingStep } from './naming-step';
 import { RoundReview } from './round-review';
 import { StructureStep } from './structure-step';
@@ -19,13 +19,12 @@ export function DrillScreen() {
   if (round === undefined) return <LoadingScreen title={title} />;
   if (round === null) {
     return (
-      <Screen title={title}>
-        <EmptyState
-          icon={WineOff}
-          title="This round isn't here"
-          message="It was deleted, or played on another phone. Start a new one from Practice."
-        />
-      </Screen>
+      <EmptyScreen
+        screenTitle={title}
+        icon={WineOff}
+        title="This round isn't here"
+        message="It was deleted, or played on another phone. Start a new one from Practice."
+      />
     );
   }
 

@@ -8,7 +8,7 @@ import { FlagButton } from '../../../components/flag-button';
 import { StyleChapterRow } from '../../../components/style-row';
 import { useUser } from '../../../services/use-session';
 import { Button } from '../../../ui/button';
-import { EmptyState } from '../../../ui/empty-state';
+import { EmptyScreen } from '../../../ui/empty-screen';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
@@ -65,11 +65,9 @@ export function StyleScreen() {
   const wineStyle = getStyle(id);
   if (!wineStyle) {
     return (
-      <Screen title={TITLE}>
-        <EmptyState icon={SearchX} title="This style isn't in the guide">
-          <Button label="Browse the styles" onPress={() => router.replace('/styles')} />
-        </EmptyState>
-      </Screen>
+      <EmptyScreen screenTitle={TITLE} icon={SearchX} title="This style isn't in the guide">
+        <Button label="Browse the styles" onPress={() => router.replace('/styles')} />
+      </EmptyScreen>
     );
   }
 
