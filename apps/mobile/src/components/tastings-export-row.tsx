@@ -2,6 +2,7 @@ import { formatTastingsCsv } from '@coach/core/export';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { getNow } from '../services/clock';
 import { useServices } from '../services/context';
+import { readAllRecords } from '../store/batches';
 import { useDatabase } from '../store/context';
 import { tastings } from '../store/tastings';
 import { ListRow } from '../ui/list-row';
@@ -13,7 +14,7 @@ export function TastingsExportRow() {
   const { files } = useServices();
 
   async function exportTastings() {
-    const records = await tastings.findNewest(database);
+    const records = await readAllRecords(database, tastings);
     if (records.length === 0) {
       showToast('No tastings to export yet. Start your first from Home.');
       return;

@@ -5,7 +5,9 @@ import {
   type RxDocumentData,
   type RxStorageInstance,
 } from 'rxdb/plugins/core';
+import type { Database } from './database';
 import type { Envelope } from './envelope';
+import type { Repository } from './repository';
 
 // Bulk work goes straight to the storage, because RxDB's queries would cache every document.
 
@@ -78,6 +80,16 @@ export function scanRecords(storage: Storage, handleBatch: (records: StoredRecor
     { selector: { _deleted: false }, path: 'sortKey', getKey: ({ sortKey }) => sortKey, minKey: 0 },
     (documents) => handleBatch(documents.map(({ record }) => record as StoredRecord)),
   );
+}
+
+/** Newest first. Unlike `findNewest`, it yields to the UI and caches nothing. */
+export async function readAllRecords<Entity extends { id: string }>(
+  database: Database,
+  { name }: Repository<Entity>,
+): Promise<Entity[]> {
+  const records: unknown[] = [];
+  await scanRecords(database[name].storageInstance, (batch) => records.push(...batch));
+  return records as Entity[];
 }
 
 /** Includes deleted documents, which RxDB's own queries hide. */

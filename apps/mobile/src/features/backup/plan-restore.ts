@@ -4,8 +4,9 @@ import {
   type BackupCollectionName,
   type StoredRecord,
 } from '@coach/core/backup';
-import { scanRecords, splitIntoBatches } from '../../store/batches';
+import { readAllRecords, splitIntoBatches } from '../../store/batches';
 import type { Database } from '../../store/database';
+import { deletions } from '../../store/deletions';
 
 const WORK_COLLECTION_NAMES = BACKUP_COLLECTION_NAMES.filter((name) => name !== 'deletions');
 
@@ -45,11 +46,7 @@ export async function findStoredKeys(database: Database, ids: string[]): Promise
 }
 
 export async function findDeletionIds(database: Database): Promise<string[]> {
-  const ids: string[] = [];
-  await scanRecords(database.deletions.storageInstance, (records) => {
-    for (const { id } of records) ids.push(id);
-  });
-  return ids;
+  return (await readAllRecords(database, deletions)).map(({ id }) => id);
 }
 
 /** Writes nothing. */
