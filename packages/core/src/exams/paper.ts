@@ -175,3 +175,12 @@ export function updateWrittenAnswers(
   const hasChanged = writtenAnswers.some((answer, index) => answer !== paper.writtenAnswers[index]);
   return hasChanged ? { ...paper, writtenAnswers, updatedAt: now.instant } : paper;
 }
+
+/** Queues each ungraded answer for AI marking. */
+export function requestPaperMarking(paper: MockPaper, now: Moment): MockPaper {
+  return updateWrittenAnswers(
+    paper,
+    (answer) => (answer.status === 'ungraded' ? requestMarking(answer, now) : answer),
+    now,
+  );
+}

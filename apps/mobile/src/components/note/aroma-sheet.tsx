@@ -2,9 +2,8 @@ import { MAX_AROMA_COUNT, MAX_NAME_LENGTH } from '@coach/core/grid';
 import { capitaliseText } from '@coach/core/text';
 import {
   AROMA_CLUSTERS,
-  AROMA_FAMILIES,
-  findAroma,
-  normaliseName,
+  parseTypedAromas,
+  searchAromaFamilies,
   type AromaCluster,
 } from '@coach/core/wine';
 import Plus from 'lucide-react-native/icons/plus';
@@ -27,23 +26,6 @@ interface AromaSheetProps {
   aromas: string[];
   onChange: (aromas: string[]) => void;
   onClose: () => void;
-}
-
-/** A query searches every cluster. */
-function filterFamilies(cluster: AromaCluster, query: string) {
-  const searchText = normaliseName(query);
-  if (searchText === '') return AROMA_FAMILIES.filter((family) => family.cluster === cluster);
-  return AROMA_FAMILIES.map((family) => ({
-    ...family,
-    aromas: family.aromas.filter((name) => normaliseName(name).includes(searchText)),
-  })).filter((family) => family.aromas.length > 0);
-}
-
-function parseTypedAromas(text: string): string[] {
-  const names = text
-    .split(/[,;]/)
-    .map((name) => findAroma(name)?.name ?? name.trim().toLowerCase());
-  return names.filter(Boolean);
 }
 
 export function AromaSheet({ title, aromas, onChange, onClose }: AromaSheetProps) {
@@ -100,7 +82,7 @@ export function AromaSheet({ title, aromas, onChange, onClose }: AromaSheetProps
           onSelect={setCluster}
         />
       )}
-      {filterFamilies(cluster, query).map((family) => (
+      {searchAromaFamilies(cluster, query).map((family) => (
         <Column key={`${family.cluster} ${family.name}`} gap="sm">
           <Text variant="heading" headingLevel={3}>
             {capitaliseText(family.name)}

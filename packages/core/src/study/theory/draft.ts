@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Moment } from '../../calendar';
 import { quizItemSchema } from '../attempt';
 
 // A submitted draft is emptied instead of deleted, because a deleted row would keep its text.
@@ -30,3 +31,14 @@ export const answerDraftSchema = z.discriminatedUnion('kind', [
   quizDraftSchema,
 ]);
 export type AnswerDraft = z.infer<typeof answerDraftSchema>;
+
+export function createWrittenDraft(questionId: string, { instant }: Moment): WrittenDraft {
+  return { id: questionId, kind: 'written', createdAt: instant, updatedAt: instant, answer: '' };
+}
+
+export function createQuizDraft(
+  fields: Pick<QuizDraft, 'id' | 'attemptId' | 'items'>,
+  { instant }: Moment,
+): QuizDraft {
+  return { ...fields, kind: 'quiz', createdAt: instant, updatedAt: instant, itemIndex: 0 };
+}

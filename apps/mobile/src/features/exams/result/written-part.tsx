@@ -1,10 +1,10 @@
 import {
   isLongEnoughToMark,
-  updateWrittenAnswers,
+  requestPaperMarking,
   WRITTEN_PART_MARKS,
   type MockPaper,
 } from '@coach/core/exams';
-import { requestMarking, type MarkableAnswer } from '@coach/core/study';
+import type { MarkableAnswer } from '@coach/core/study';
 import { router } from 'expo-router';
 import { AiGradingButton } from '../../../components/ai-grading-button';
 import { useChapter } from '../../../components/course';
@@ -52,11 +52,8 @@ function MarkAllButton({ paperId }: { paperId: string }) {
   const database = useDatabase();
 
   function startMarking() {
-    const now = getNow();
-    const enqueueAnswer = (answer: MarkableAnswer) =>
-      answer.status === 'ungraded' ? requestMarking(answer, now) : answer;
     mockPapers
-      .updateRecord(database, paperId, (paper) => updateWrittenAnswers(paper, enqueueAnswer, now))
+      .updateRecord(database, paperId, (paper) => requestPaperMarking(paper, getNow()))
       .catch(showSaveError);
   }
 

@@ -1,5 +1,6 @@
 import {
   createQuizAttempt,
+  createQuizDraft,
   type LatestResults,
   type QuizDraft,
   type QuizItem,
@@ -88,16 +89,8 @@ export function QuizSession({ draftId, drawItems, title, emptyScreen }: QuizSess
 
   const createInitialDraft = (): QuizDraft => {
     if (storedDraft && storedDraft.items.length > 0) return storedDraft;
-    const { instant } = getNow();
-    return {
-      id: draftId,
-      kind: 'quiz',
-      createdAt: instant,
-      updatedAt: instant,
-      attemptId: randomUUID(),
-      items: drawItems(results),
-      itemIndex: 0,
-    };
+    const fields = { id: draftId, attemptId: randomUUID(), items: drawItems(results) };
+    return createQuizDraft(fields, getNow());
   };
   return (
     <QuizSteps title={title} emptyScreen={emptyScreen} createInitialDraft={createInitialDraft} />

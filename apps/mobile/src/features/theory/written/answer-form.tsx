@@ -1,6 +1,11 @@
 import { writtenAnswerSchema } from '@coach/core/api';
 import type { WrittenQuestion } from '@coach/core/content';
-import { createWrittenAttempt, setAnswerUngraded, type WrittenDraft } from '@coach/core/study';
+import {
+  createWrittenAttempt,
+  createWrittenDraft,
+  setAnswerUngraded,
+  type WrittenDraft,
+} from '@coach/core/study';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -16,11 +21,6 @@ import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
 import { useAttemptDraft } from '../use-attempt-draft';
 
-function createBlankDraft(questionId: string): WrittenDraft {
-  const { instant } = getNow();
-  return { id: questionId, kind: 'written', createdAt: instant, updatedAt: instant, answer: '' };
-}
-
 interface AnswerFormProps {
   question: WrittenQuestion;
   chapterTitle: string;
@@ -31,7 +31,7 @@ export function AnswerForm({ question, chapterTitle, storedDraft }: AnswerFormPr
   const { id: userId, aiConsent } = useUser();
   const { draft, updateDraft, submitAttempt, saveChanges, hasSaveFailed } = useAttemptDraft(
     writtenDrafts,
-    () => storedDraft ?? createBlankDraft(question.id),
+    () => storedDraft ?? createWrittenDraft(question.id, getNow()),
   );
   const [isErrorShown, setIsErrorShown] = useState(false);
   const [isConsentOpen, setIsConsentOpen] = useState(false);
