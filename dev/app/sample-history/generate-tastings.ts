@@ -26,7 +26,7 @@ import {
 } from '@coach/core/wine';
 import type { Simulation, StudyMoment } from './simulation';
 
-/** The wines that a course pours, as the id of a style and the region on the label. */
+/** The sample wines, as the id of a style and the region on the label. */
 const REGIONS_BY_STYLE_ID = {
   chablis: 'Chablis',
   sancerre: 'Sancerre',
@@ -177,14 +177,14 @@ function generateTasting(
     : markUngraded(revealed, 'studentChoice', moment);
 }
 
-/** No wine is poured again until all have been. */
+/** Draws without replacement, and starts again once every wine has been used. */
 export function generateTastings(simulation: Simulation, count: number): Tasting[] {
   const wines = Object.entries(REGIONS_BY_STYLE_ID);
-  const unpouredWines = new Set<(typeof wines)[number]>();
+  const remainingWines = new Set<(typeof wines)[number]>();
   return simulation.spreadMoments(count).map((moment, index) => {
-    if (unpouredWines.size === 0) wines.forEach((wine) => unpouredWines.add(wine));
-    const wine = simulation.pickItem([...unpouredWines]);
-    unpouredWines.delete(wine);
+    if (remainingWines.size === 0) wines.forEach((wine) => remainingWines.add(wine));
+    const wine = simulation.pickItem([...remainingWines]);
+    remainingWines.delete(wine);
     return generateTasting(simulation, moment, wine, (index + 1) % UNGRADED_INTERVAL !== 0);
   });
 }

@@ -13,31 +13,34 @@ export function useDatabase(): Database {
 
 /**
  * The latest result of a live query, or undefined while it loads. A failed query is thrown to the
- * screen's error boundary. `observe` and `argument` must keep their identity between renders.
+ * screen's error boundary. `observeResult` and `argument` must keep their identity between renders.
  * The query pauses while its screen is covered, so that hidden screens cost a write nothing.
  */
 export function useLiveQuery<Result>(
-  observe: (database: Database) => Observable<Result>,
+  observeResult: (database: Database) => Observable<Result>,
 ): Result | undefined;
 export function useLiveQuery<Result, Argument>(
-  observe: (database: Database, argument: Argument) => Observable<Result>,
+  observeResult: (database: Database, argument: Argument) => Observable<Result>,
   argument: Argument,
 ): Result | undefined;
 export function useLiveQuery<Result>(
-  observe: (database: Database, argument: unknown) => Observable<Result>,
+  observeResult: (database: Database, argument: unknown) => Observable<Result>,
   argument?: unknown,
 ): Result | undefined {
-  const { result, isStale } = useRetainedLiveQuery(observe, argument);
+  const { result, isStale } = useRetainedLiveQuery(observeResult, argument);
   return isStale ? undefined : result;
 }
 
 /** Like `useLiveQuery`, but keeps the previous argument's result while the next one loads. */
 export function useRetainedLiveQuery<Result, Argument>(
-  observe: (database: Database, argument: Argument) => Observable<Result>,
+  observeResult: (database: Database, argument: Argument) => Observable<Result>,
   argument: Argument,
 ) {
   const database = useDatabase();
-  const query = useMemo(() => observe(database, argument), [observe, database, argument]);
+  const query = useMemo(
+    () => observeResult(database, argument),
+    [observeResult, database, argument],
+  );
   const [latest, setLatest] = useState<{ query: unknown; result?: Result; error?: unknown }>();
 
   useFocusEffect(

@@ -28,8 +28,8 @@ function getFilePath() {
   return path.join(directory, 'coach-sample.db');
 }
 
-/** Runs `writeCount` writes, then refuses all the others, as if the process had died there. */
-function createDyingService(databaseDirectory, writeCount) {
+/** Runs `writeCount` writes, then refuses all the others, as if the process had been killed. */
+function createFailingService(databaseDirectory, writeCount) {
   let remainingCount = writeCount;
   function countWrite() {
     if (remainingCount-- <= 0) throw new Error('SQLITE_IOERR');
@@ -118,8 +118,8 @@ test('a migration that stops after any of its writes is completed by the next la
   for (let writeCount = 1; hasStopped; writeCount += 1) {
     const copyDirectory = createTemporaryDirectory();
     cpSync(sourceDirectory, copyDirectory, { recursive: true });
-    const dyingService = createDyingService(copyDirectory, writeCount);
-    hasStopped = await runWithDatabase(dyingService, () => false, buildMigrations()).catch(
+    const failingService = createFailingService(copyDirectory, writeCount);
+    hasStopped = await runWithDatabase(failingService, () => false, buildMigrations()).catch(
       () => true,
     );
     service = createFileDatabaseService(copyDirectory);

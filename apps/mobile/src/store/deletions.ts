@@ -83,9 +83,9 @@ export async function purgeDeletions(database: Database, unpurged: StoredDeletio
   for (const name of new Set(unpurged.flatMap((deletion) => deletion.unpurgedCollection ?? []))) {
     const ids = unpurged.filter((item) => item.unpurgedCollection === name).map(({ id }) => id);
     // A record that still exists was interrupted while being deleted or restored, and is kept.
-    const survivors = await executeQuery(database[name].findByIds(ids));
-    await database.deletions.bulkRemove([...survivors.keys()]);
-    const deletedIds = ids.filter((id) => !survivors.has(id));
+    const storedDocuments = await executeQuery(database[name].findByIds(ids));
+    await database.deletions.bulkRemove([...storedDocuments.keys()]);
+    const deletedIds = ids.filter((id) => !storedDocuments.has(id));
     await removeCachedSummaries(database, name, deletedIds);
     if (name === 'attempts') await eraseQuizAnswers(database, deletedIds);
   }

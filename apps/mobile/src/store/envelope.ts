@@ -4,13 +4,13 @@ import { getDefaultRevision, getDefaultRxDocumentMeta, type RxJsonSchema } from 
  * The document of every collection: a record from core, with the keys that it is queried by.
  * RxDB sees only this envelope, so a new optional field of a record needs no migration.
  */
-export interface Envelope<Record = unknown> {
+export interface Envelope<Entity = unknown> {
   id: string;
   /** The one value that a collection is filtered by, such as a tasting's status. */
   group: string;
   /** Ascends from newest to oldest, because RxDB uses an index only for ascending sorts. */
   sortKey: number;
-  record: Record;
+  record: Entity;
 }
 
 /** Epoch milliseconds in the year 2286. */

@@ -43,49 +43,49 @@ export function isWriteConflict(error: unknown): boolean {
 }
 
 /** Typed reads and writes for the records of one collection. */
-export function createRepository<Record extends { id: string }>(
+export function createRepository<Entity extends { id: string }>(
   name: CollectionName,
-  getIndexKeys: (record: Record) => IndexKeys,
+  getIndexKeys: (record: Entity) => IndexKeys,
 ) {
-  function wrapRecord(record: Record): Envelope<Record> {
+  function wrapRecord(record: Entity): Envelope<Entity> {
     const { instant, group = '' } = getIndexKeys(record);
     return { id: record.id, group, sortKey: getSortKey(instant), record };
   }
 
-  function unwrapRecord(document: RxDocument<Envelope>): Record {
-    return document.toJSON(true).record as Record;
+  function unwrapRecord(document: RxDocument<Envelope>): Entity {
+    return document.toJSON(true).record as Entity;
   }
 
-  async function findById(database: Database, id: string): Promise<Record | null> {
+  async function findById(database: Database, id: string): Promise<Entity | null> {
     const document = await executeQuery(database[name].findOne(id));
     return document && unwrapRecord(document);
   }
 
-  function observeById(database: Database, id: string): Observable<Record | null> {
+  function observeById(database: Database, id: string): Observable<Entity | null> {
     return observeQuery(database[name].findOne(id)).pipe(
       map((document) => document && unwrapRecord(document)),
     );
   }
 
   /** In the order of `ids`, without those that are not stored. */
-  function observeByIds(database: Database, ids: string[]): Observable<Record[]> {
+  function observeByIds(database: Database, ids: string[]): Observable<Entity[]> {
     return observeQuery(database[name].findByIds(ids)).pipe(
       map((documents) => ids.flatMap((id) => documents.get(id) ?? []).map(unwrapRecord)),
     );
   }
 
-  async function findNewest(database: Database, options: ListOptions = {}): Promise<Record[]> {
+  async function findNewest(database: Database, options: ListOptions = {}): Promise<Entity[]> {
     const documents = await executeQuery(database[name].find(createListQuery(options)));
     return documents.map(unwrapRecord);
   }
 
-  function observeNewest(database: Database, options: ListOptions = {}): Observable<Record[]> {
+  function observeNewest(database: Database, options: ListOptions = {}): Observable<Entity[]> {
     const query = database[name].find(createListQuery(options));
     return observeQuery(query).pipe(map((documents) => documents.map(unwrapRecord)));
   }
 
   /** Inserts in one transaction, and skips each record whose id is already stored. */
-  async function insertRecords(database: Database, records: Record[]): Promise<void> {
+  async function insertRecords(database: Database, records: Entity[]): Promise<void> {
     await database[name].bulkInsert(records.map(wrapRecord));
   }
 
@@ -96,7 +96,7 @@ export function createRepository<Record extends { id: string }>(
   async function upsertRecord(
     database: Database,
     id: string,
-    getNext: (current: Record | null) => Record | null,
+    getNext: (current: Entity | null) => Entity | null,
   ): Promise<boolean> {
     const document = await executeQuery(database[name].findOne(id));
     const current = document && unwrapRecord(document);
@@ -112,18 +112,18 @@ export function createRepository<Record extends { id: string }>(
   }
 
   /** Like `upsertRecord`, but does nothing when the record does not exist. */
-  function updateRecord(database: Database, id: string, getNext: (current: Record) => Record) {
+  function updateRecord(database: Database, id: string, getNext: (current: Entity) => Entity) {
     return upsertRecord(database, id, (current) => current && getNext(current));
   }
 
   /**
-   * Stores `merge(stored, record)` for each record in one transaction, unless that is `stored`
-   * itself, and resolves to the ids written. `merge` runs again after a write conflict.
+   * Stores `mergeRecord(stored, record)` for each record in one transaction, unless that is `stored`
+   * itself, and resolves to the ids written. `mergeRecord` runs again after a write conflict.
    */
   async function mergeRecords(
     database: Database,
-    records: Record[],
-    merge: (stored: Record | null, record: Record) => Record,
+    records: Entity[],
+    mergeRecord: (stored: Entity | null, record: Entity) => Entity,
   ): Promise<string[]> {
     const { storageInstance } = database[name];
     const ids = records.map(({ id }) => id);
@@ -131,8 +131,8 @@ export function createRepository<Record extends { id: string }>(
     const documentsById = new Map(documents.map((document) => [document.id, document]));
     const rows = records.flatMap((record) => {
       const previous = documentsById.get(record.id);
-      const stored = previous && !previous._deleted ? (previous.record as Record) : null;
-      const next = merge(stored, record);
+      const stored = previous && !previous._deleted ? (previous.record as Entity) : null;
+      const next = mergeRecord(stored, record);
       if (next === stored) return [];
       return { previous, document: { ...wrapRecord(next), ...createDocumentMetadata() } };
     });
@@ -146,7 +146,7 @@ export function createRepository<Record extends { id: string }>(
     const writtenIds = rows.map(({ document }) => document.id).filter((id) => !conflictIds.has(id));
     if (conflictIds.size === 0) return writtenIds;
     const conflicts = records.filter(({ id }) => conflictIds.has(id));
-    return [...writtenIds, ...(await mergeRecords(database, conflicts, merge))];
+    return [...writtenIds, ...(await mergeRecords(database, conflicts, mergeRecord))];
   }
 
   return {
@@ -163,4 +163,4 @@ export function createRepository<Record extends { id: string }>(
   };
 }
 
-export type Repository<Record extends { id: string }> = ReturnType<typeof createRepository<Record>>;
+export type Repository<Entity extends { id: string }> = ReturnType<typeof createRepository<Entity>>;

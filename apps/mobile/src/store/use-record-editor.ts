@@ -4,9 +4,9 @@ import type { Repository } from './repository';
 import { useWriteQueue } from './use-write-queue';
 
 /** Must be idempotent: it is replayed over the stored record until its write is acknowledged. */
-export type RecordChange<Record> = (record: Record) => Record;
+export type RecordChange<Entity> = (record: Entity) => Entity;
 
-function applyChanges<Record>(record: Record, changes: RecordChange<Record>[]): Record {
+function applyChanges<Entity>(record: Entity, changes: RecordChange<Entity>[]): Entity {
   return changes.reduce((current, change) => change(current), record);
 }
 
@@ -15,15 +15,15 @@ function applyChanges<Record>(record: Record, changes: RecordChange<Record>[]): 
  * write ends. After a failed write the changes stay on screen, and are retried with the next one.
  * `initialRecord` stands for a record that is not stored until its first change.
  */
-export function useRecordEditor<Record extends { id: string }>(
-  repository: Repository<Record>,
+export function useRecordEditor<Entity extends { id: string }>(
+  repository: Repository<Entity>,
   id: string,
-  initialRecord: Record | null = null,
+  initialRecord: Entity | null = null,
 ) {
   const database = useDatabase();
   const storedRecord = useLiveQuery(repository.observeById, id);
   const writeChanges = useCallback(
-    (changes: RecordChange<Record>[]) =>
+    (changes: RecordChange<Entity>[]) =>
       repository.upsertRecord(database, id, (current) => {
         const record = current ?? initialRecord;
         return record && applyChanges(record, changes);

@@ -15,7 +15,7 @@ import { showToast, ToastHost } from './toast';
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
-const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+const announceWithOptions = AccessibilityInfo.announceForAccessibilityWithOptions;
 
 function renderScreen(props) {
   renderRouter({
@@ -44,12 +44,12 @@ describe('a screen reader', () => {
     ['an error banner', <Banner tone="error" message="Not saved" />],
   ])('reads out %s', (_name, element) => {
     render(element);
-    expect(announce.mock.calls).toEqual([['Not saved', { queue: true }]]);
+    expect(announceWithOptions.mock.calls).toEqual([['Not saved', { queue: true }]]);
   });
 
   test('reads out a toast', () => {
     showToast('Deleted');
-    expect(announce.mock.calls).toEqual([['Deleted', { queue: true }]]);
+    expect(announceWithOptions.mock.calls).toEqual([['Deleted', { queue: true }]]);
   });
 });
 

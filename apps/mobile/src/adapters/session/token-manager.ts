@@ -5,10 +5,10 @@ import type { SessionStore } from './session-store';
 
 const REFRESH_LOCK_NAME = 'token-refresh';
 
-/** Runs `send` with the access token of `userId`, and once more after a refresh if it had expired. */
+/** Runs `sendRequest` with the access token of `userId`, and once more after a refresh if it had expired. */
 export type SendAuthorised = <Reply>(
   userId: string,
-  send: (accessToken: string) => Promise<Reply>,
+  sendRequest: (accessToken: string) => Promise<Reply>,
 ) => Promise<Reply>;
 
 interface StoredTokens extends Tokens {
@@ -43,14 +43,14 @@ export function createTokenManager(
   /** Marks the session as expired if the server answers that `tokens` belong to an ended one. */
   async function sendWithTokens<Reply>(
     userId: string,
-    send: (tokens: Tokens) => Promise<Reply>,
+    sendRequest: (tokens: Tokens) => Promise<Reply>,
   ): Promise<Reply> {
     if (sessionStore.loadSession()?.user.id !== userId) throw new ApiError('session_ended');
     const tokens = readTokens();
     try {
       // A phone restored from a backup has the session but not its tokens.
       if (!tokens) throw new ApiError('session_ended');
-      return await send(tokens);
+      return await sendRequest(tokens);
     } catch (error) {
       if (hasErrorCode(error, 'session_ended') && areCurrent(tokens)) {
         sessionStore.patchSession(userId, { isExpired: true });
@@ -72,7 +72,7 @@ export function createTokenManager(
     if (areCurrent(expiredTokens)) writeTokens(newTokens);
   }
 
-  /** Calls in one tab share a refresh. Tabs take turns, because reusing a token ends the session. */
+  /** Calls in one tab share a refresh, under a lock, because reusing a token ends the session. */
   function refreshTokens(userId: string, expiredTokens: Tokens | null): Promise<void> {
     activeRefresh ??= tabs
       .runExclusively(REFRESH_LOCK_NAME, () => replaceTokens(userId, expiredTokens))
@@ -82,8 +82,8 @@ export function createTokenManager(
     return activeRefresh;
   }
 
-  const sendAuthorised: SendAuthorised = async (userId, send) => {
-    const attemptSend = () => sendWithTokens(userId, ({ accessToken }) => send(accessToken));
+  const sendAuthorised: SendAuthorised = async (userId, sendRequest) => {
+    const attemptSend = () => sendWithTokens(userId, ({ accessToken }) => sendRequest(accessToken));
     const tokens = readTokens();
     try {
       return await attemptSend();

@@ -70,7 +70,7 @@ export function useDictation() {
   useEffect(() => {
     // The check that follows a permission prompt must not close the question that follows it too.
     function showKnownFailure(knownFailure?: SpeechFailure) {
-      setFailure((shown) => (shown === 'remoteNotAllowed' ? shown : knownFailure));
+      setFailure((current) => (current === 'remoteNotAllowed' ? current : knownFailure));
     }
     // If the check itself fails, the first attempt to listen reports the cause.
     const checkSpeech = () => void speech.getKnownFailure().then(showKnownFailure, () => undefined);
@@ -79,7 +79,7 @@ export function useDictation() {
       if (state === 'active') checkSpeech();
     });
     return () => subscription.remove();
-  }, [speech, stopListening]);
+  }, [speech]);
 
   return {
     isListening,

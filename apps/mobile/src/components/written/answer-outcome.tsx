@@ -6,16 +6,16 @@ import { AnswerSection } from './answer-section';
 import { MarkReport } from './mark-report';
 import { MarkingStatus } from './marking-status';
 
-interface AnswerOutcomeProps<Record extends { id: string }> {
-  repository: Pick<Repository<Record>, 'updateRecord'>;
-  record: Record;
+interface AnswerOutcomeProps<Entity extends { id: string }> {
+  repository: Pick<Repository<Entity>, 'updateRecord'>;
+  record: Entity;
 }
 
 /** A stored answer's mark, or the ways to get one. */
-export function AnswerOutcome<Record extends MarkableAnswer & { id: string }>({
+export function AnswerOutcome<Entity extends MarkableAnswer & { id: string }>({
   repository,
   record,
-}: AnswerOutcomeProps<Record>) {
+}: AnswerOutcomeProps<Entity>) {
   const database = useDatabase();
   const { id, question, answer, mark } = record;
   if (mark) return <MarkReport question={question} answer={answer} mark={mark} />;

@@ -20,7 +20,7 @@ const OUTCOMES = ['low', 'exact', 'high'] as const;
 const DOT_SIZE = 12;
 const DOTS_PER_ROW = 5;
 
-/** One dot for each wine, piled over how it was called. */
+/** One dot for each wine, stacked by outcome. */
 function BiasDotPlot({ field, direction, counts }: PalateBias) {
   const palette = usePalette();
   return (
@@ -32,7 +32,7 @@ function BiasDotPlot({ field, direction, counts }: PalateBias) {
           : { borderColor: palette.outline };
         return (
           <Column key={outcome} fills gap="sm" justify="flex-end">
-            <View aria-hidden style={styles.pile}>
+            <View aria-hidden style={styles.dotStack}>
               {Array.from({ length: counts[outcome] }, (_, index) => (
                 <View key={index} style={[styles.dot, dotStyle]} />
               ))}
@@ -96,7 +96,7 @@ export function CalibrationSection({ tastings }: { tastings: TastingSummary[] })
 
 const styles = StyleSheet.create({
   report: { paddingBottom: SPACE.md },
-  pile: {
+  dotStack: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     justifyContent: 'center',

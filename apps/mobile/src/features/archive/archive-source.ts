@@ -16,14 +16,14 @@ interface ArchivedRecord {
   day: Day;
 }
 
-interface ArchiveKind<Record extends ArchivedRecord> {
+interface ArchiveKind<Entity extends ArchivedRecord> {
   filterLabel: string;
   /** Must list its records by `createdAt`. */
-  repository: Repository<Record>;
-  getTitle: (record: Record) => string;
+  repository: Repository<Entity>;
+  getTitle: (record: Entity) => string;
   /** What finds the record in a search, besides its title. */
-  listKeywords?: (record: Record) => string[];
-  renderRow: (record: Record) => ReactNode;
+  listKeywords?: (record: Entity) => string[];
+  renderRow: (record: Entity) => ReactNode;
 }
 
 export interface ArchiveItem extends ArchivedRecord, DeletionTarget {
@@ -38,13 +38,13 @@ export interface ArchiveSource {
 }
 
 /** Hides a kind's record type, so that all kinds can be merged into one list. */
-export function createArchiveSource<Record extends ArchivedRecord>({
+export function createArchiveSource<Entity extends ArchivedRecord>({
   filterLabel,
   repository,
   getTitle,
   listKeywords = () => [],
   renderRow,
-}: ArchiveKind<Record>): ArchiveSource {
+}: ArchiveKind<Entity>): ArchiveSource {
   const searchIndex = createSummaryView(
     repository,
     SEARCH_INDEX_VERSION,
@@ -57,9 +57,9 @@ export function createArchiveSource<Record extends ArchivedRecord>({
   );
 
   // An unchanged record keeps its item, so its memoised row is not rendered again.
-  const itemsByRecord = new WeakMap<Record, ArchiveItem>();
+  const itemsByRecord = new WeakMap<Entity, ArchiveItem>();
 
-  function getItem(record: Record): ArchiveItem {
+  function getItem(record: Entity): ArchiveItem {
     const { id, createdAt, day } = record;
     const item = itemsByRecord.get(record) ?? {
       id,
@@ -73,7 +73,7 @@ export function createArchiveSource<Record extends ArchivedRecord>({
     return item;
   }
 
-  const mapToItems = map((records: Record[]) => records.map(getItem));
+  const mapToItems = map((records: Entity[]) => records.map(getItem));
 
   return {
     filterLabel,

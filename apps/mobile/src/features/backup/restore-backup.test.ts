@@ -88,7 +88,7 @@ describe('properties', () => {
       ]);
       return { ...Object.fromEntries(entries), deletions: deleted };
     });
-  const choices = fc.record({ revivesDeleted: fc.boolean(), appliesDeletions: fc.boolean() });
+  const choices = fc.record({ restoresDeleted: fc.boolean(), appliesDeletions: fc.boolean() });
 
   test('restoring twice is the same as once', () =>
     fc.assert(
@@ -101,7 +101,7 @@ describe('properties', () => {
     ));
 
   test.each([
-    ['keeps', { revivesDeleted: true }],
+    ['keeps', { restoresDeleted: true }],
     ['deletes', { appliesDeletions: true }],
   ])(
     'two files give one result in either order, if the student %s what one side deleted',
@@ -146,7 +146,7 @@ describe('a tasting deleted on this phone', () => {
   });
 
   test('comes back if the student asks', async () => {
-    expect(await restoreAfterDeletion({ revivesDeleted: true })).toMatchObject({
+    expect(await restoreAfterDeletion({ restoresDeleted: true })).toMatchObject({
       tastings: [TASTING],
       deletions: [],
     });

@@ -24,7 +24,7 @@ export interface RestoreOptions {
   /** The account that the restored records will belong to. */
   userId: string;
   /** Brings back the backup's records that were deleted on this phone. */
-  revivesDeleted?: boolean;
+  restoresDeleted?: boolean;
   /** Deletes this phone's records that the backup lists as deleted. */
   appliesDeletions?: boolean;
   /** Receives a fraction. */
@@ -38,15 +38,15 @@ export interface RestoreResult {
 
 interface Step {
   weight: number;
-  run: () => Promise<unknown>;
+  runStep: () => Promise<unknown>;
 }
 
 async function runSteps(steps: Step[], onProgress: RestoreOptions['onProgress']) {
   const yieldToUi = createYielder();
   const totalWeight = steps.reduce((sum, { weight }) => sum + weight, 0);
   let doneWeight = 0;
-  for (const { weight, run } of steps) {
-    await run();
+  for (const { weight, runStep } of steps) {
+    await runStep();
     doneWeight += weight;
     onProgress?.(doneWeight / totalWeight);
     await yieldToUi();
@@ -62,11 +62,11 @@ async function removeDeletionsOfStoredRecords(database: Database) {
 export async function restoreBackup(
   database: Database,
   backup: Backup,
-  { userId, revivesDeleted, appliesDeletions, onProgress }: RestoreOptions,
+  { userId, restoresDeleted, appliesDeletions, onProgress }: RestoreOptions,
 ): Promise<RestoreResult> {
   const { deletedOnPhone, deletedInBackup } = await planRestore(database, backup);
   const skippedKeys = [
-    ...(revivesDeleted ? [] : deletedOnPhone),
+    ...(restoresDeleted ? [] : deletedOnPhone),
     ...(appliesDeletions ? [] : deletedInBackup),
   ];
   const skippedIds = new Set(skippedKeys.map(({ id }) => id));
@@ -82,20 +82,20 @@ export async function restoreBackup(
 
   const deletionSteps = result.deleted.map(({ name, id }) => ({
     weight: 1,
-    run: () => deleteRecords(database, [{ repository: { name }, id }]),
+    runStep: () => deleteRecords(database, [{ repository: { name }, id }]),
   }));
   const mergeSteps = BACKUP_COLLECTION_NAMES.flatMap((name) => {
     const records = collections[name].filter(({ id }) => !skippedIds.has(id));
     return splitIntoBatches(records).map((batch) => ({
       weight: 1,
-      run: () => mergeBatch(name, batch),
+      runStep: () => mergeBatch(name, batch),
     }));
   });
-  const revivalStep = { weight: 1, run: () => removeDeletionsOfStoredRecords(database) };
+  const cleanupStep = { weight: 1, runStep: () => removeDeletionsOfStoredRecords(database) };
   const cacheSteps = listCacheFlushers().map((flushCache) => ({
     weight: CACHE_STEP_WEIGHT,
-    run: () => flushCache(database),
+    runStep: () => flushCache(database),
   }));
-  await runSteps([...deletionSteps, ...mergeSteps, revivalStep, ...cacheSteps], onProgress);
+  await runSteps([...deletionSteps, ...mergeSteps, cleanupStep, ...cacheSteps], onProgress);
   return result;
 }

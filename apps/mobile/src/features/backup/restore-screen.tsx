@@ -22,7 +22,7 @@ import { useRestore } from './use-restore';
 export function RestoreScreen({ backup, plan, onClose }: OpenedBackup & { onClose: () => void }) {
   const user = useUser();
   const { progress, result, hasFailed, startRestore } = useRestore(backup);
-  const [revivesDeleted, setRevivesDeleted] = useState(false);
+  const [restoresDeleted, setRestoresDeleted] = useState(false);
   const [appliesSettings, setAppliesSettings] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const recordKeys = useMemo(() => listRecordKeys(backup), [backup]);
@@ -31,7 +31,7 @@ export function RestoreScreen({ backup, plan, onClose }: OpenedBackup & { onClos
 
   function confirmRestore(appliesDeletions: boolean) {
     setIsSheetOpen(false);
-    startRestore({ revivesDeleted, appliesDeletions, appliesSettings });
+    startRestore({ restoresDeleted, appliesDeletions, appliesSettings });
   }
 
   function requestRestore() {
@@ -67,8 +67,8 @@ export function RestoreScreen({ backup, plan, onClose }: OpenedBackup & { onClos
         <SwitchRow
           label="Bring back what I deleted"
           detail={describeRecords(plan.deletedOnPhone)}
-          value={revivesDeleted}
-          onChange={setRevivesDeleted}
+          value={restoresDeleted}
+          onChange={setRestoresDeleted}
         />
       )}
       {describeSettings(backup.settings) !== describeSettings(user) && (

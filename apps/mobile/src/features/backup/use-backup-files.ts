@@ -61,18 +61,18 @@ export function useBackupFiles() {
     if (result.status === 'picked') await openText(result.content, showProgress);
   }
 
-  const saving = useProgressTask('Making your backup', saveFile, () =>
+  const saveTask = useProgressTask('Making your backup', saveFile, () =>
     setErrorMessage(SAVE_FAILURE_MESSAGE),
   );
-  const opening = useProgressTask('Checking the file', openFile, (error) =>
+  const openTask = useProgressTask('Checking the file', openFile, (error) =>
     setErrorMessage(PROBLEM_MESSAGES[error instanceof BackupError ? error.problem : 'unreadable']),
   );
   return {
-    progress: saving.progress ?? opening.progress,
+    progress: saveTask.progress ?? openTask.progress,
     errorMessage,
     openedBackup,
-    saveBackup: saving.startTask,
-    openBackup: opening.startTask,
+    saveBackup: saveTask.startTask,
+    openBackup: openTask.startTask,
     closeBackup: () => setOpenedBackup(undefined),
   };
 }

@@ -8,7 +8,7 @@ import { restoreBackup, type RestoreResult } from './restore-backup';
 import { useProgressTask, type ShowProgress } from './use-progress-task';
 
 interface RestoreChoices {
-  revivesDeleted: boolean;
+  restoresDeleted: boolean;
   appliesDeletions: boolean;
   appliesSettings: boolean;
 }

@@ -3,7 +3,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 
-/** Takes the place of a screen that crashed. */
+/** Replaces a screen that threw while rendering. */
 export function ErrorScreen({ retry }: { retry: () => unknown }) {
   return (
     <Screen title="Sorry" footer={<Button label="Try again" onPress={retry} />}>

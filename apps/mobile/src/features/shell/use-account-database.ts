@@ -15,19 +15,19 @@ export function useAccountDatabase(userId: string) {
 
   useEffect(() => {
     // A teardown that is added after the unsubscription runs at once.
-    const lifetime = new Subscription();
+    const subscription = new Subscription();
     openDatabase(services.databases, userId).then(
       (database) => {
-        lifetime.add(startJobs(services, database, showToast));
-        lifetime.add(() => void database.close());
-        if (!lifetime.closed) setState({ status: 'open', database });
+        subscription.add(startJobs(services, database, showToast));
+        subscription.add(() => void database.close());
+        if (!subscription.closed) setState({ status: 'open', database });
       },
       (error: unknown) => {
         console.warn('openDatabase failed', error);
         setState({ status: 'failed' });
       },
     );
-    return () => lifetime.unsubscribe();
+    return () => subscription.unsubscribe();
   }, [services, userId, attemptNumber]);
 
   return { state, reopenDatabase: () => setAttemptNumber(attemptNumber + 1) };

@@ -9,7 +9,7 @@ export type ServiceCall<Reply> = (grading: GradingService, signal: AbortSignal) 
 async function attemptCall<Reply>(
   { auth, grading }: GradingServices,
   userId: string,
-  call: ServiceCall<Reply>,
+  callService: ServiceCall<Reply>,
 ): Promise<Reply> {
   const session = auth.getSession();
   if (session?.user.id !== userId || session.isExpired) throw new ApiError('session_ended');
@@ -18,7 +18,7 @@ async function attemptCall<Reply>(
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), AI_TIMEOUT_MS);
   try {
-    return await call(grading, controller.signal);
+    return await callService(grading, controller.signal);
   } catch (error) {
     throw controller.signal.aborted ? new ApiError('model_timeout', { cause: error }) : error;
   } finally {
@@ -33,12 +33,12 @@ async function attemptCall<Reply>(
 export async function callGradingService<Reply>(
   services: GradingServices,
   userId: string,
-  call: ServiceCall<Reply>,
+  callService: ServiceCall<Reply>,
 ): Promise<Reply> {
   try {
-    return await attemptCall(services, userId, call);
+    return await attemptCall(services, userId, callService);
   } catch (error) {
     if (!(error instanceof ApiError && isRetryableAiError(error.code))) throw error;
-    return attemptCall(services, userId, call);
+    return attemptCall(services, userId, callService);
   }
 }

@@ -80,7 +80,7 @@ test('the request holds no transcript', async () => {
   });
 });
 
-test('a tasting that was in flight when the app died is graded at the next launch', async () => {
+test('a tasting that was in flight when the app was killed is graded at the next launch', async () => {
   deferReply();
   await enqueueTasting();
   queue.unsubscribe();
