@@ -5,6 +5,8 @@ import { phoneSpeechService } from '../src/adapters/phone/speech';
 import { AppFrame } from '../src/features/shell/app-frame';
 import { ServicesContext } from '../src/services/context';
 import { openDatabase } from '../src/store/database';
+import { DOUBLE_TAP_MS } from '../src/ui/double-tap-guard';
+import { fakeRecogniser } from './fake-recogniser';
 import { createTestServices } from './services';
 
 /**
@@ -43,6 +45,21 @@ export async function pressElement(element) {
 
 export async function pressButton(name) {
   await pressElement(await screen.findByRole('button', { name }));
+}
+
+/** For a button inside a DoubleTapGuard. */
+export async function pressGuardedButton(name) {
+  await advanceTime(DOUBLE_TAP_MS);
+  await pressButton(name);
+}
+
+export async function selectOption(name) {
+  await pressElement(await screen.findByRole('radio', { name }));
+}
+
+export async function speakPhrase(phrase) {
+  act(() => void fakeRecogniser.emitFinal(phrase));
+  await advanceTime();
 }
 
 export async function typeText(label, text) {

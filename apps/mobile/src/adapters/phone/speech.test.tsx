@@ -132,7 +132,8 @@ describe('restarting', () => {
   test('a minute of silence does not end the session', async () => {
     const { onEnd } = await startSession();
     for (let runIndex = 0; runIndex < 20; runIndex += 1) endRun('no-speech');
-    expect([recogniser.start.mock.calls.length, onEnd.mock.calls]).toEqual([21, []]);
+    expect(recogniser.start).toHaveBeenCalledTimes(21);
+    expect(onEnd).not.toHaveBeenCalled();
   });
 
   test('repeated errors end the session', async () => {
@@ -157,7 +158,8 @@ describe('restarting', () => {
     recogniser.stop.mockImplementation(() => undefined);
     stop();
     jest.runOnlyPendingTimers();
-    expect([recogniser.abort.mock.calls.length, onEnd.mock.calls.length]).toEqual([1, 1]);
+    expect(recogniser.abort).toHaveBeenCalledTimes(1);
+    expect(onEnd).toHaveBeenCalledTimes(1);
   });
 
   test('a stop during the permission prompt never starts the recogniser', async () => {
@@ -179,7 +181,8 @@ describe('privacy and permission', () => {
   test('without an offline model, nothing starts until the student agrees', async () => {
     recogniser.getSupportedLocales.mockResolvedValue({ installedLocales: ['de-DE'] });
     const { onEnd } = await startSession();
-    expect([onEnd.mock.calls, recogniser.start.mock.calls]).toEqual([[['remoteNotAllowed']], []]);
+    expect(onEnd.mock.calls).toEqual([['remoteNotAllowed']]);
+    expect(recogniser.start).not.toHaveBeenCalled();
   });
 
   test('remote recognition starts once the student agrees', async () => {

@@ -1,4 +1,3 @@
-import pack from '@coach/content/pack.json';
 import { buildQuizAttempt } from '@coach/core/study/test';
 import { markUngraded } from '@coach/core/tasting';
 import {
@@ -11,7 +10,8 @@ import {
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BehaviorSubject, NEVER } from 'rxjs';
-import { pressButton, pressElement, renderApp, typeText } from '../../../test/render-app';
+import { packCache } from '../../../test/pack-cache';
+import { pressButton, renderApp, selectOption, typeText } from '../../../test/render-app';
 import { attempts } from '../../store/attempts';
 import { tastings } from '../../store/tastings';
 
@@ -26,10 +26,6 @@ function listTitles() {
   return screen.queryAllByText(/^(Pauillac 2018|Loire)$/).map(({ props }) => props.children);
 }
 
-async function selectView(name) {
-  await pressElement(await screen.findByRole('radio', { name }));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 describe('archive', () => {
@@ -41,7 +37,7 @@ describe('archive', () => {
 
   test('a filter shows one kind', async () => {
     await renderApp('/archive', { records: RECORDS });
-    await selectView('Tastings');
+    await selectOption('Tastings');
     expect(listTitles()).toEqual(['Pauillac 2018']);
   });
 
@@ -102,12 +98,9 @@ describe('analytics', () => {
   });
 
   test('a topic that was never tested says so, and opens its quiz', async () => {
-    const packCache = {
-      readPack: async () => JSON.stringify({ ...pack, version: pack.version + 1 }),
-    };
     await renderApp('/analytics', { records: RECORDS, packCache });
     const navigate = jest.spyOn(router, 'navigate').mockImplementation();
-    await selectView('Theory');
+    await selectOption('Theory');
     await pressButton(/Show all/);
     await pressButton('Sherry, Not tested');
     expect(navigate).toHaveBeenCalledWith('/chapter/sherry/quiz');
@@ -115,7 +108,7 @@ describe('analytics', () => {
 
   test('calibration says how many more tastings it needs', async () => {
     await renderApp('/analytics', { records: RECORDS });
-    await selectView('Palate');
+    await selectOption('Palate');
     expect(screen.getByText(/at least 6 more graded tastings/)).toBeOnTheScreen();
   });
 
@@ -125,7 +118,7 @@ describe('analytics', () => {
       buildGradedTasting({ id: `tasting-${index}`, grid }),
     );
     await renderApp('/analytics', { records: [[tastings, records]] });
-    await selectView('Palate');
+    await selectOption('Palate');
     expect(
       screen.getByText('You call tannin about one step low, in 7 of 7 wines.'),
     ).toBeOnTheScreen();

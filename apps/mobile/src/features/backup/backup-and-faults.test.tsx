@@ -1,4 +1,3 @@
-import pack from '@coach/content/pack.json';
 import { readBackup } from '@coach/core/backup';
 import { buildBackupText } from '@coach/core/backup/test';
 import { buildSubmittedPaper } from '@coach/core/exams/test';
@@ -14,10 +13,12 @@ import {
   NOW,
 } from '@coach/core/tasting/test';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { packCache } from '../../../test/pack-cache';
 import {
   advanceTime,
   pressButton,
   pressElement,
+  pressGuardedButton,
   renderApp,
   typeText,
 } from '../../../test/render-app';
@@ -28,11 +29,9 @@ import { dailyGoals } from '../../store/daily-goals';
 import { deletions } from '../../store/deletions';
 import { flights } from '../../store/flights';
 import { tastings } from '../../store/tastings';
-import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 import { SAVE_ERROR_MESSAGE } from '../../ui/toast';
 
 const TASTING = buildGradedTasting({ createdAt: '2020-01-01T12:00:00.000Z', day: '2020-01-01' });
-const PACK_JSON = JSON.stringify({ ...pack, version: pack.version + 1 });
 const DELETION = { id: TASTING.id, createdAt: NOW.instant };
 const WITH_TASTING = { records: [[tastings, [TASTING]]] };
 const SUGGESTION = /kept only on this phone\.$/;
@@ -46,8 +45,7 @@ async function openBackupFile(text, options) {
 }
 
 async function finishRestore(buttonName = 'Restore') {
-  await advanceTime(DOUBLE_TAP_MS);
-  await pressButton(buttonName);
+  await pressGuardedButton(buttonName);
   await screen.findByText('Backup restored');
 }
 
@@ -124,8 +122,7 @@ describe('restoring', () => {
     await openBackupFile(buildBackupText({ deletions: [DELETION] }), WITH_TASTING);
     await pressButton('Restore');
     await finishRestore(choice);
-    await advanceTime(DOUBLE_TAP_MS);
-    await pressButton('Done');
+    await pressGuardedButton('Done');
     await screen.findByText('Morning facts');
     expect(screen.queryAllByText('Pauillac 2018')).toHaveLength(expected);
   });
@@ -225,7 +222,6 @@ describe('a refused write', () => {
   ];
 
   async function renderWithFullDisk(url) {
-    const packCache = { readPack: async () => PACK_JSON };
     const services = await renderApp(url, { records, packCache, user: { aiConsent: true } });
     services.databases.disk.isFull = true;
     services.preferences.setItem = () => {
@@ -263,8 +259,7 @@ describe('a refused write', () => {
   ])('is shown on the sheet for %s', async (_, url, openingButton, savingButton) => {
     await renderWithFullDisk(url);
     await pressButton(openingButton);
-    await advanceTime(DOUBLE_TAP_MS);
-    await pressButton(savingButton);
+    await pressGuardedButton(savingButton);
     expect(await screen.findByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
   });
 

@@ -1,14 +1,14 @@
-import pack from '@coach/content/pack.json';
 import { createCardItem, createOwnCard } from '@coach/core/study';
 import { buildGoal } from '@coach/core/study/daily/test';
 import { buildQuizAttempt, VOUVRAY_QUESTION } from '@coach/core/study/test';
 import { buildGradedTasting } from '@coach/core/tasting/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { packCache } from '../../../test/pack-cache';
 import {
-  advanceTime,
   pressButton,
   pressElement,
+  pressGuardedButton,
   renderApp,
   typeText,
 } from '../../../test/render-app';
@@ -17,11 +17,8 @@ import { attempts } from '../../store/attempts';
 import { dailyGoals } from '../../store/daily-goals';
 import { ownCards } from '../../store/own-cards';
 import { tastings } from '../../store/tastings';
-import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 import { SAVE_ERROR_MESSAGE } from '../../ui/toast';
 
-const PACK_JSON = JSON.stringify({ ...pack, version: pack.version + 1 });
-const packCache = { readPack: async () => PACK_JSON };
 const CARD = createOwnCard(
   { id: 'card-1', userId: 'sample', front: 'Côte-Rôtie', back: 'Syrah' },
   getNow(),
@@ -96,8 +93,7 @@ describe('importing', () => {
     await typeText('Or paste your cards', 'Fino\tDry\nCôte-Rôtie\tSyrah');
     await pressButton('Preview');
     expect(await screen.findByText('Duplicates (1)')).toBeOnTheScreen();
-    await advanceTime(DOUBLE_TAP_MS);
-    await pressButton('Add 1 card');
+    await pressGuardedButton('Add 1 card');
     expect(await screen.findByText('2 cards')).toBeOnTheScreen();
   });
 
@@ -114,8 +110,7 @@ describe('importing', () => {
     const { files } = await renderApp('/my-cards/import', { records });
     files.fileToPick = { text: 'Fino,Dry\nPort,Sweet' };
     await pressButton('Choose a file');
-    await advanceTime(DOUBLE_TAP_MS);
-    await pressButton('Add 2 cards');
+    await pressGuardedButton('Add 2 cards');
     await screen.findByText('3 cards');
     await pressButton('Undo');
     expect(await screen.findByText('1 card')).toBeOnTheScreen();

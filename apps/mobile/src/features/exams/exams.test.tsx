@@ -7,20 +7,20 @@ import { MARKING_REPLY } from '@coach/core/study/test';
 import { LATER } from '@coach/core/tasting/test';
 import { formatCount } from '@coach/core/text';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { packCache } from '../../../test/pack-cache';
 import {
   advanceTime,
   pressButton,
   pressElement,
+  pressGuardedButton,
   renderApp,
+  selectOption,
   typeText,
 } from '../../../test/render-app';
 import { getNow } from '../../services/clock';
 import { mockPapers } from '../../store/mock-papers';
 import { ownCards } from '../../store/own-cards';
 import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
-
-const PACK_JSON = JSON.stringify({ ...pack, version: pack.version + 1 });
-const PACK_CACHE = { readPack: async () => PACK_JSON };
 
 function renderRunningPaper(url = '/exams/paper-1') {
   const paper = buildPaper({ choices: [null, null], texts: [''], now: getNow() });
@@ -32,18 +32,9 @@ function renderUnmarkedPaper(url, options) {
   return renderApp(url, { records: [[mockPapers, [paper]]], ...options });
 }
 
-async function selectOption(name) {
-  await pressElement(await screen.findByRole('radio', { name }));
-}
-
-async function pressGuardedButton(name) {
-  await advanceTime(DOUBLE_TAP_MS);
-  await pressButton(name);
-}
-
 describe('sitting a paper', () => {
   test('a double tap starts one paper', async () => {
-    await renderApp('/exams', { packCache: PACK_CACHE });
+    await renderApp('/exams', { packCache });
     await pressButton('Sit a mock');
     await advanceTime(DOUBLE_TAP_MS);
     const button = screen.getByRole('button', { name: 'Start the clock' });
@@ -134,7 +125,7 @@ describe('the result', () => {
 
 describe('the plan', () => {
   test('asks for an exam date', async () => {
-    await renderApp('/plan', { packCache: PACK_CACHE });
+    await renderApp('/plan', { packCache });
     await pressButton('Set exam date');
     expect(screen).toHavePathname('/settings');
   });
@@ -145,7 +136,7 @@ describe('the plan', () => {
       LATER,
     );
     await renderApp('/plan', {
-      packCache: PACK_CACHE,
+      packCache,
       user: { level: 'DIP', examDate: addDays(getNow().day, 40) },
       records: [[ownCards, [card]]],
     });
@@ -154,7 +145,7 @@ describe('the plan', () => {
   });
 
   test("Home's next step moves on once it is done", async () => {
-    await renderApp('/', { packCache: PACK_CACHE, user: { examDate: addDays(getNow().day, 40) } });
+    await renderApp('/', { packCache, user: { examDate: addDays(getNow().day, 40) } });
     await pressButton(/^Next: Read “How to taste/);
     await pressButton('Back');
     expect(await screen.findByRole('button', { name: 'Next: Review 80 cards' })).toBeOnTheScreen();

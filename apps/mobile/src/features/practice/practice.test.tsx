@@ -1,12 +1,13 @@
 import { buildPracticeRound } from '@coach/core/practice/test';
 import { createNote } from '@coach/core/tasting';
-import { act, screen } from '@testing-library/react-native';
-import { fakeRecogniser } from '../../../test/fake-recogniser';
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   pressButton,
-  pressElement,
+  pressGuardedButton,
   renderApp,
+  selectOption,
+  speakPhrase,
   typeText,
 } from '../../../test/render-app';
 import { practiceRounds } from '../../store/practice-rounds';
@@ -19,23 +20,19 @@ function renderRound(overrides) {
   return renderApp(`/drill/${round.id}`, { records: [[practiceRounds, [round]]] });
 }
 
-async function pressGuardedControl(name, role = 'button') {
-  await advanceTime(DOUBLE_TAP_MS);
-  await pressElement(screen.getByRole(role, { name }));
-}
-
 describe('drills', () => {
   test('Name the wine keeps the nose back until it is asked for', async () => {
     await renderRound({ items: [NAMING_ITEM] });
     expect(screen.queryByText(/oyster shell/)).toBeNull();
-    await pressGuardedControl('Show the nose');
+    await pressGuardedButton('Show the nose');
     expect(screen.getByText(/oyster shell/)).toBeOnTheScreen();
   });
 
   test('an answer that cannot be saved stays on screen, with an error', async () => {
     const { databases } = await renderRound({ items: [NAMING_ITEM] });
     databases.disk.isFull = true;
-    await pressGuardedControl('Chablis', 'radio');
+    await advanceTime(DOUBLE_TAP_MS);
+    await selectOption('Chablis');
     expect(screen.getByText('Right: 5 of 5 points')).toBeOnTheScreen();
     expect(screen.getByRole('alert', { name: /aren't saved yet/ })).toBeOnTheScreen();
   });
@@ -43,7 +40,7 @@ describe('drills', () => {
   test('an unfinished round resumes where it was left', async () => {
     await renderApp('/practice');
     await pressButton(/^Name the wine/);
-    await pressGuardedControl('Show the nose');
+    await pressGuardedButton('Show the nose');
     await pressButton('Back');
     await pressButton(/Unfinished/);
     expect(await screen.findByRole('button', { name: 'Show the palate' })).toBeOnTheScreen();
@@ -55,8 +52,8 @@ describe('drills', () => {
       items: [{ styleId: 'chablis', note: createNote('L3') }],
     });
     await pressButton('Start listening');
-    act(() => void fakeRecogniser.emitFinal('dry with high acidity'));
-    await pressGuardedControl('Check');
+    await speakPhrase('dry with high acidity');
+    await pressGuardedButton('Check');
     expect(screen.getByText('4 of 16 points')).toBeOnTheScreen();
   });
 });

@@ -10,11 +10,12 @@ import {
   advanceTime,
   pressButton,
   pressElement,
+  pressGuardedButton,
   renderApp,
+  selectOption,
   typeText,
 } from '../../../test/render-app';
 import { attempts } from '../../store/attempts';
-import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 
 const ANSWER = 'The climate is cool, so the acidity stays high.';
 
@@ -45,15 +46,6 @@ const PACK = {
 
 function renderCourse(url, options) {
   return renderApp(url, { packCache: { readPack: async () => JSON.stringify(PACK) }, ...options });
-}
-
-async function selectOption(name) {
-  await pressElement(await screen.findByRole('radio', { name }));
-}
-
-async function closeResult() {
-  await advanceTime(DOUBLE_TAP_MS);
-  await pressButton('Done');
 }
 
 describe('chapter', () => {
@@ -106,7 +98,7 @@ describe('quiz', () => {
     await pressButton(/1 question to put right/);
     await selectOption('Chenin Blanc');
     await pressButton('See my score');
-    await closeResult();
+    await pressGuardedButton('Done');
     await pressButton(/My mistakes/);
     expect(await screen.findByText('No mistakes to put right')).toBeOnTheScreen();
   });
@@ -149,7 +141,7 @@ describe('written question', () => {
   test('marking replaces the draft with its mark in the list', async () => {
     await writeAnswer(ANSWER);
     await pressButton('Mark');
-    await closeResult();
+    await pressGuardedButton('Done');
     expect(await screen.findByText('Level 2 · Last mark 7 / 10')).toBeOnTheScreen();
   });
 
@@ -203,12 +195,18 @@ describe('written question', () => {
     expect(screen.getByText(/^Marked by a test examiner/)).toBeOnTheScreen();
   });
 
-  test('a flag on the feedback says that it sends the answer, and does', async () => {
+  test('a flag on the feedback says that it sends the answer', async () => {
+    await writeAnswer(ANSWER);
+    await pressButton('Mark');
+    await pressButton('Flag this feedback as wrong');
+    expect(screen.getByText(/your answer with its marks/)).toBeOnTheScreen();
+  });
+
+  test('a flag on the feedback carries the answer', async () => {
     const flags = { sendFlag: jest.fn(async () => undefined) };
     await writeAnswer(ANSWER, { flags });
     await pressButton('Mark');
     await pressButton('Flag this feedback as wrong');
-    expect(screen.getByText(/your answer with its marks/)).toBeOnTheScreen();
     await pressButton('Send flag');
     expect(flags.sendFlag.mock.calls[0][0].feedback).toContain(ANSWER);
   });
