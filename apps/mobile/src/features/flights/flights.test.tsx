@@ -1,6 +1,12 @@
 import { endFlight } from '@coach/core/flights';
 import { buildFlight } from '@coach/core/flights/test';
-import { buildGradedTasting, GRADING_REPLY, LATER, RED_STRUCTURE } from '@coach/core/tasting/test';
+import {
+  buildGradedTasting,
+  GRADING_REPLY,
+  LATER,
+  PAUILLAC,
+  RED_STRUCTURE,
+} from '@coach/core/tasting/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fakeRecogniser } from '../../../test/fake-recogniser';
 import {
@@ -120,4 +126,21 @@ test('Home shows a flight whose time ran out in place of its glasses', async () 
   await pressElement(screen.getByText('Home'));
   expect(await screen.findByRole('button', { name: /Ready to reveal/ })).toBeOnTheScreen();
   expect(screen.queryByText(/of a flight/)).toBeNull();
+});
+
+test('Reveal names the glass', async () => {
+  await renderFlight(buildEndedFlight(), '/tasting/id-2/reveal');
+  expect(await screen.findByText('Reveal wine 2')).toBeOnTheScreen();
+});
+
+test('one tap marks every ungraded glass against the style guide', async () => {
+  const { flight, glasses } = buildEndedFlight();
+  const ungradedGlasses = glasses.map((glass) => ({
+    ...glass,
+    wine: PAUILLAC,
+    status: 'ungraded',
+  }));
+  await renderFlight({ flight, glasses: ungradedGlasses });
+  await pressButton('Mark 2 wines against the style guide');
+  expect(await screen.findByText('0 of 42 exam-style marks')).toBeOnTheScreen();
 });

@@ -18,6 +18,7 @@ import { Column } from '../../../ui/layout';
 import { navigateBack, Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { GlassResult } from './glass-result';
+import { StyleGuideButton } from './style-guide-button';
 
 function describeFlight(flight: Flight): string {
   const minutesTaken = getMinutesTaken(flight);
@@ -75,6 +76,7 @@ export function FlightResultScreen({ flight, glasses }: FlightWithGlasses) {
         </Text>
         <FlightTotal flight={flight} glasses={glasses} />
       </Column>
+      <StyleGuideButton glasses={glasses} />
       {glasses.some((glass) => getBlindGrid(glass) !== glass.grid) && (
         <Banner message="These marks are for your blind calls, without the edits made after the reveal." />
       )}

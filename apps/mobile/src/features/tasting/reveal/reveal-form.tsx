@@ -9,11 +9,12 @@ import { TypeFields } from './type-fields';
 import { useRevealForm, type RevealFormOptions } from './use-reveal-form';
 
 interface RevealFormProps extends RevealFormOptions {
+  title: string;
   /** Shown above the fields. */
   children: ReactNode;
 }
 
-export function RevealForm({ children, ...options }: RevealFormProps) {
+export function RevealForm({ title, children, ...options }: RevealFormProps) {
   const form = useRevealForm(options);
   const footer = (
     <>
@@ -31,7 +32,7 @@ export function RevealForm({ children, ...options }: RevealFormProps) {
     </>
   );
   return (
-    <Screen title="Reveal" footer={footer}>
+    <Screen title={title} footer={footer}>
       {children}
       <LabelScan form={form} />
       <IdentityFields form={form} />

@@ -79,6 +79,7 @@ export function RevealScreen() {
     <FlightGate tasting={tasting} action="reveal">
       <RevealForm
         key={formKey}
+        title={tasting.glass ? `Reveal wine ${tasting.glass.number}` : 'Reveal'}
         initialDraft={tasting.revealDraft ?? createRevealDraft(tasting.wine)}
         onChange={(draft) => void applyChange((current) => setRevealDraft(current, draft))}
         onSubmit={submitWine}
