@@ -1,4 +1,5 @@
 import type { Mcq } from '@coach/core/content';
+import { sumBy } from '@coach/core/numbers';
 
 export type GuessStrategy = 'longest' | 'shortest';
 type Question = Pick<Mcq, 'options' | 'correctIndex'>;
@@ -6,7 +7,7 @@ type Question = Pick<Mcq, 'options' | 'correctIndex'>;
 /** The expected percentage score of always choosing by option length. Ties split the mark. */
 export function scoreGuesser(questions: Question[], strategy: GuessStrategy): number {
   if (questions.length === 0) return 0;
-  const totalScore = questions.reduce((sum, question) => sum + scoreGuess(question, strategy), 0);
+  const totalScore = sumBy(questions, (question) => scoreGuess(question, strategy));
   return (100 * totalScore) / questions.length;
 }
 

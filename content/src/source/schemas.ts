@@ -7,6 +7,7 @@ import {
   WRITTEN_MAX_SCORE,
 } from '@coach/core/content';
 import { levelSchema } from '@coach/core/grid';
+import { sumBy } from '@coach/core/numbers';
 import { z } from 'zod';
 import { normalizeText } from '../normalize-text';
 
@@ -87,7 +88,7 @@ function hasDistinctOptions({ answer, distractors }: z.infer<typeof optionsSchem
 const markingPointsSchema = z
   .array(z.strictObject({ text: textSchema, marks: positiveIntegerSchema }))
   .superRefine((points, context) => {
-    const totalMarks = points.reduce((sum, point) => sum + point.marks, 0);
+    const totalMarks = sumBy(points, (point) => point.marks);
     if (totalMarks !== WRITTEN_MAX_SCORE) {
       context.addIssue(`add up to ${totalMarks} marks; expected ${WRITTEN_MAX_SCORE}`);
     }

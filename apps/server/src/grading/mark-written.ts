@@ -1,4 +1,5 @@
 import type { MarkWrittenRequest, MarkWrittenResponse } from '@coach/core/api';
+import { sumBy } from '@coach/core/numbers';
 import type { Examiner } from './examiner';
 
 /** The examiner only says which points were made. The score and `missed` follow from that. */
@@ -13,7 +14,7 @@ export async function markWritten(
   const missedPoints = points.filter(({ index }) => !madeIndexes.has(index));
   return {
     ...examiner.source,
-    score: madePoints.reduce((total, point) => total + point.marks, 0),
+    score: sumBy(madePoints, (point) => point.marks),
     madePointIndexes: madePoints.map((point) => point.index),
     missed: missedPoints.map((point) => point.text),
     modelAnswer: request.modelAnswer,

@@ -1,4 +1,5 @@
 import { FIELD_LABELS, getScale, getStepOffset } from '../grid';
+import { sumBy } from '../numbers';
 import {
   CALIBRATION_EXERCISES,
   type BiasDirection,
@@ -75,7 +76,7 @@ function findBias(tastings: TastingSummary[], field: CalibratedField): PalateBia
   const direction = counts.low > counts.high ? 'low' : 'high';
   if (!isHabit(errors, direction)) return undefined;
   const sign = direction === 'low' ? -1 : 1;
-  const stepTotal = errors.reduce((sum, { offset }) => sum + Math.max(0, sign * offset), 0);
+  const stepTotal = sumBy(errors, ({ offset }) => Math.max(0, sign * offset));
   const stepCount = Math.round(stepTotal / counts[direction]);
   return { field, direction, stepCount, counts, wineCount: errors.length };
 }

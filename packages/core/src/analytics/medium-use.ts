@@ -1,4 +1,5 @@
 import { FULL_SCALES, SCALE_FIELDS, type FieldKey } from '../grid';
+import { sumBy } from '../numbers';
 import { calculatePercent } from '../tasting';
 import { MIN_CALIBRATION_TASTING_COUNT, RECENT_TASTING_COUNT } from './calibration';
 import { getSignTestPValue } from './sign-test';
@@ -38,8 +39,7 @@ export function measureMediumUse(tastings: TastingSummary[]): MediumUse | undefi
     .filter(({ total }) => total > 0);
   if (wines.length < MIN_CALIBRATION_TASTING_COUNT) return undefined;
 
-  const sumCounts = (key: 'total' | 'called' | 'expected') =>
-    wines.reduce((sum, wine) => sum + wine[key], 0);
+  const sumCounts = (key: 'total' | 'called' | 'expected') => sumBy(wines, (wine) => wine[key]);
   const callPercent = calculatePercent(sumCounts('called'), sumCounts('total'));
   const keyPercent = calculatePercent(sumCounts('expected'), sumCounts('total'));
 

@@ -1,7 +1,7 @@
 import type { Level } from '../grid';
+import { groupBy, selectBest } from '../lists';
 import { isStyleAtLevel } from '../practice/level-styles';
 import { getStyle, getStyleRanges, STYLES, type WineStyle } from '../wine';
-import { selectBest } from '../wine/styles/select-best';
 import { listGrapeConfusions, type GrapeConfusion } from './grape-confusions';
 import type { TastingSummary } from './tasting-summary';
 
@@ -64,8 +64,8 @@ export function suggestNextPair(
   const lookAlikes = listLookAlikePairs();
   const tastedIds = new Set(tastings.map(({ styleId }) => styleId));
   // The styles that many others are compared with are the classics, which shops stock.
-  const mentionCounts = new Map<WineStyle, number>();
-  for (const { first } of lookAlikes) mentionCounts.set(first, (mentionCounts.get(first) ?? 0) + 1);
+  const pairsByStyle = groupBy(lookAlikes, ({ first }) => first);
+  const countMentions = (style: WineStyle) => pairsByStyle.get(style)?.length ?? 0;
 
   const countAtLevel = ({ first, second }: WinePair) =>
     [first, second].filter((style) => isStyleAtLevel(style, level)).length;
@@ -74,8 +74,7 @@ export function suggestNextPair(
   const countAffordable = ({ first, second }: WinePair) =>
     [first, second].filter((style) => getStyleRanges(style).quality.typical !== 'outstanding')
       .length;
-  const getRenown = ({ first, second }: WinePair) =>
-    (mentionCounts.get(first) ?? 0) * (mentionCounts.get(second) ?? 0);
+  const getRenown = ({ first, second }: WinePair) => countMentions(first) * countMentions(second);
 
   function selectPair(pairs: WinePair[]) {
     const [pair] = selectBest(pairs, [countAtLevel, countAffordable, countUntasted, getRenown]);

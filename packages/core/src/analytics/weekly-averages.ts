@@ -1,4 +1,5 @@
 import { addDays, getWeekStart, type Day } from '../calendar';
+import { sumBy } from '../numbers';
 import { calculatePercent } from '../tasting';
 import { toWholePercent } from './whole-percent';
 
@@ -30,7 +31,7 @@ export interface WeeklyPage {
 function averageWeek(scores: DatedScore[], weekStart: Day): WeeklyAverage {
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
   const weekScores = scores.filter(({ day }) => day >= weekStart && day < nextWeekStart);
-  const total = weekScores.reduce((sum, { scorePercent }) => sum + scorePercent, 0);
+  const total = sumBy(weekScores, ({ scorePercent }) => scorePercent);
   const itemCount = weekScores.length;
   return {
     weekStart,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_ANSWER_LENGTH, markingPointSchema, WRITTEN_MAX_SCORE } from '../content/pack';
 import { completeAnswerKeySchema, gridValuesSchema, levelSchema } from '../grid';
+import { sumBy } from '../numbers';
 import { FOCUS_POINT_COUNT } from '../tasting/focus-points';
 import { wineRevealSchema } from '../wine/reveal';
 import { writtenAnswerSchema } from './inputs';
@@ -63,7 +64,7 @@ export const markWrittenRequestSchema = z.object({
     .array(markingPointSchema.extend({ text: questionTextSchema }))
     .max(WRITTEN_MAX_SCORE)
     .refine(
-      (points) => points.reduce((total, point) => total + point.marks, 0) === WRITTEN_MAX_SCORE,
+      (points) => sumBy(points, (point) => point.marks) === WRITTEN_MAX_SCORE,
       `the marks of points must add up to ${WRITTEN_MAX_SCORE}`,
     ),
   modelAnswer: questionTextSchema,

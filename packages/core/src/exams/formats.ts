@@ -1,6 +1,6 @@
 import type { Mcq, Topic } from '../content';
 import type { Level } from '../grid';
-import { sumBy } from './sum';
+import { sumBy } from '../numbers';
 
 export interface PaperSection {
   title: string;

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { sumBy } from '../numbers';
 import { countSectionQuestions, estimateReadiness, isInSection, PAPER_FORMATS } from '.';
 import { addDays } from '../calendar';
 import { TOPICS } from '../content';
 import { createSeededRandom, shuffleItems } from '../random';
-import { sumBy } from './sum';
 import { COURSES } from './test/course';
 
 const TODAY = '2027-03-01';

@@ -1,10 +1,10 @@
 import type { Day } from '../calendar';
 import type { ContentPack, Mcq } from '../content';
 import type { Level } from '../grid';
+import { sumBy } from '../numbers';
 import type { AttemptSummary } from '../study';
 import { collectEvidence, type QuestionEvidence } from './evidence';
 import { countSectionQuestions, isInSection, PAPER_FORMATS } from './formats';
-import { sumBy } from './sum';
 
 export const MIN_READINESS_QUESTIONS = 40;
 const MIN_SECTION_QUESTIONS = 3;

@@ -1,9 +1,9 @@
 import type { Level } from '../grid';
+import { sumBy } from '../numbers';
 import { isAnswerCorrect, type MarkableAnswer, type QuizItem } from '../study';
 import { calculatePercent, PASS_PERCENT } from '../tasting/percent';
 import { isInSection, PAPER_FORMATS, WRITTEN_PART_MARKS } from './formats';
 import type { MockPaper } from './paper';
-import { sumBy } from './sum';
 
 export const BAND_LABELS = {
   fail: 'Not yet',

@@ -1,5 +1,6 @@
 import type { Moment } from '../calendar';
 import type { Mcq } from '../content';
+import { groupBy } from '../lists';
 import { shuffleItems, type Random } from '../random';
 import { calculatePercent } from '../tasting/percent';
 import type { QuizAttempt, QuizItem } from './attempt';
@@ -32,10 +33,8 @@ export function createQuizAttempt(
 
 /** Undefined when every answer is correct. */
 export function findMostMissedChapterId(items: QuizItem[]): string | undefined {
-  const missCounts = new Map<string, number>();
-  for (const { question } of items.filter((item) => !isAnswerCorrect(item))) {
-    missCounts.set(question.chapterId, (missCounts.get(question.chapterId) ?? 0) + 1);
-  }
-  const [chapterId] = [...missCounts].sort(([, a], [, b]) => b - a)[0] ?? [];
+  const missedItems = items.filter((item) => !isAnswerCorrect(item));
+  const missesByChapter = groupBy(missedItems, ({ question }) => question.chapterId);
+  const [chapterId] = [...missesByChapter].sort(([, a], [, b]) => b.length - a.length)[0] ?? [];
   return chapterId;
 }

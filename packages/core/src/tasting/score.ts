@@ -13,6 +13,7 @@ import {
   type Level,
   type WineColour,
 } from '../grid';
+import { sumBy } from '../numbers';
 import { isFortifiedWine, isGrapeGuessCorrect, matchRegionGuess, type WineDetails } from '../wine';
 import { getNoteFields } from './note';
 import { calculatePercent, PASS_PERCENT } from './percent';
@@ -139,8 +140,8 @@ function getLineValue(value: GridValues[FieldKey]): GradeLine['userValue'] {
 }
 
 export function sumLines(lines: GradeLine[]): Score {
-  const totalEarned = lines.reduce((sum, line) => sum + line.earned, 0);
-  const totalPossible = lines.reduce((sum, line) => sum + line.possible, 0);
+  const totalEarned = sumBy(lines, (line) => line.earned);
+  const totalPossible = sumBy(lines, (line) => line.possible);
   const percent = calculatePercent(totalEarned, totalPossible);
   return { lines, totalEarned, totalPossible, percent, passed: percent >= PASS_PERCENT };
 }

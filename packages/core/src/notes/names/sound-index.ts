@@ -1,5 +1,7 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
+import { createLazyGetter } from '../../caching';
+import { groupBy } from '../../lists';
 import { normaliseWord } from '../text/tokenize';
 import { PRONUNCIATION_RULES } from '../vocabulary/names';
 import {
@@ -33,8 +35,6 @@ const MIN_TYPO_LENGTH = 6;
 const MIN_LESSER_NAME_LENGTH = 7;
 const MAX_LENGTH_DIFFERENCE = 4;
 
-let pronunciationsBySound: Map<string, Pronunciation[]> | undefined;
-
 function createPronunciation(entry: NameEntry, letters: string): Pronunciation {
   return { entry, letters, code: doubleMetaphone(letters)[0] };
 }
@@ -55,17 +55,10 @@ function isCommonlySaid({ isWellKnown, item, spelling }: NameEntry): boolean {
 }
 
 /** Groups the well-known names by their first sound. */
-function buildSoundIndex(): Map<string, Pronunciation[]> {
-  const index = new Map<string, Pronunciation[]>();
-  const entries = listNameEntries().filter(isCommonlySaid);
-  for (const pronunciation of entries.flatMap(listPronunciations)) {
-    const sound = pronunciation.code.charAt(0);
-    const bucket = index.get(sound);
-    if (bucket) bucket.push(pronunciation);
-    else index.set(sound, [pronunciation]);
-  }
-  return index;
-}
+const getSoundIndex = createLazyGetter(() => {
+  const pronunciations = listNameEntries().filter(isCommonlySaid).flatMap(listPronunciations);
+  return groupBy(pronunciations, ({ code }) => code.charAt(0));
+});
 
 function measureDifference(letters: string, codes: string[], name: Pronunciation): number {
   const spelling = distance(letters, name.letters) / Math.max(letters.length, name.letters.length);
@@ -107,12 +100,11 @@ function selectClosest(
  * requires a name of `kind`, lesser names are tried as well.
  */
 export function findClosestName(letters: string, kind?: NameEntry['kind']): SoundMatch | undefined {
-  pronunciationsBySound ??= buildSoundIndex();
   const codes = doubleMetaphone(letters);
   const closest = selectClosest(
     letters,
     codes,
-    pronunciationsBySound.get(codes[0].charAt(0)) ?? [],
+    getSoundIndex().get(codes[0].charAt(0)) ?? [],
     kind,
   );
   return closest ?? (kind && selectClosest(letters, codes, listNearSpellings(letters), kind));

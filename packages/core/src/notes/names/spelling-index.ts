@@ -1,3 +1,5 @@
+import { createLazyGetter } from '../../caching';
+import { groupBy } from '../../lists';
 import { WELL_KNOWN_GRAPES } from '../../wine/data/grapes';
 import { WELL_KNOWN_COUNTRIES, WELL_KNOWN_REGIONS } from '../../wine/data/places';
 import { GRAPES, PLACES, type Grape, type Place } from '../../wine/names';
@@ -24,9 +26,6 @@ export const WELL_KNOWN_NAMES = new Set([...WELL_KNOWN_GRAPES, ...WELL_KNOWN_PLA
 const PREFIX_LENGTH = 3;
 const MAX_CHANCE_LENGTH = 5;
 const PLAIN_PREFIX = /^[A-Za-z]{4}/;
-
-let entries: NameEntry[] | undefined;
-let entriesByPrefix: Map<string, NameEntry[]> | undefined;
 
 function expandWord(word: string): string {
   return NAME_ABBREVIATIONS.get(word) ?? word;
@@ -64,30 +63,23 @@ function createEntries(
   return result;
 }
 
-export function listNameEntries(): NameEntry[] {
-  entries ??= createEntries('grape', GRAPES, new Set(WELL_KNOWN_GRAPES)).concat(
+export const listNameEntries = createLazyGetter(() =>
+  createEntries('grape', GRAPES, new Set(WELL_KNOWN_GRAPES)).concat(
     createEntries('place', PLACES, new Set(WELL_KNOWN_PLACES)),
-  );
-  return entries;
-}
+  ),
+);
 
 /** Only prefixes are normalised here. Normalising thousands of whole names would drop a frame. */
-function buildPrefixIndex(): Map<string, NameEntry[]> {
-  const index = new Map<string, NameEntry[]>();
-  for (const entry of listNameEntries()) {
+const getPrefixIndex = createLazyGetter(() =>
+  groupBy(listNameEntries(), (entry) => {
     const key = PLAIN_PREFIX.test(entry.spelling) ? entry.spelling : getEntryKey(entry);
-    const prefix = key.slice(0, PREFIX_LENGTH).toLowerCase();
-    const bucket = index.get(prefix);
-    if (bucket) bucket.push(entry);
-    else index.set(prefix, [entry]);
-  }
-  return index;
-}
+    return key.slice(0, PREFIX_LENGTH).toLowerCase();
+  }),
+);
 
 /** The entries whose key starts with the same three letters as `key`. */
 export function listEntriesByPrefix(key: string): NameEntry[] {
-  entriesByPrefix ??= buildPrefixIndex();
-  return entriesByPrefix.get(key.slice(0, PREFIX_LENGTH)) ?? [];
+  return getPrefixIndex().get(key.slice(0, PREFIX_LENGTH)) ?? [];
 }
 
 /** Every entry that is spelled as `name`: several for a homonym. */

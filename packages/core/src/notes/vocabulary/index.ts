@@ -1,3 +1,4 @@
+import { createLazyGetter } from '../../caching';
 import { AROMA_FAMILIES, AROMA_SYNONYMS } from '../../wine/aromas';
 import type { Meaning } from '../terms/term';
 import { addPattern, type PhraseIndex } from '../text/phrase-index';
@@ -17,8 +18,6 @@ import {
 } from './values';
 
 type PhraseTable<Key extends string> = Readonly<Record<Key, readonly string[]>>;
-
-let vocabulary: PhraseIndex<Meaning> | undefined;
 
 function listAromaPhrases(): PhraseTable<string> {
   const phrases: Record<string, string[]> = {};
@@ -55,7 +54,4 @@ function buildVocabulary(): PhraseIndex<Meaning> {
   return index;
 }
 
-export function getVocabulary(): PhraseIndex<Meaning> {
-  vocabulary ??= buildVocabulary();
-  return vocabulary;
-}
+export const getVocabulary = createLazyGetter(buildVocabulary);

@@ -1,5 +1,6 @@
 import type { TastingSummary } from '../../analytics';
 import type { FieldKey } from '../../grid';
+import { sumBy } from '../../numbers';
 import { STRUCTURE_FIELDS } from '../level-ranges';
 import type { DrillKind, PracticeRound } from './round';
 
@@ -39,8 +40,8 @@ export function summariseRound(round: PracticeRound): RoundSummary {
 function getTastingResults({ styleId, results }: TastingSummary, kind: DrillKind): StyleResult[] {
   const lines = results.filter(([field]) => FIELDS_BY_DRILL[kind].includes(field));
   if (styleId === undefined || lines.length === 0) return [];
-  const totalEarned = lines.reduce((sum, [, earned]) => sum + earned, 0);
-  const totalPossible = lines.reduce((sum, [, , possible]) => sum + possible, 0);
+  const totalEarned = sumBy(lines, ([, earned]) => earned);
+  const totalPossible = sumBy(lines, ([, , possible]) => possible);
   return [[styleId, totalEarned / totalPossible]];
 }
 

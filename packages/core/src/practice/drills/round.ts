@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { gridValuesSchema, levelSchema } from '../../grid';
+import { sumBy } from '../../numbers';
 import { calculatePercent, noteSchema, scoreSchema } from '../../tasting';
 
 const namingItemSchema = z.object({
@@ -73,8 +74,8 @@ export function getItemPoints(item: NamingItem | StructureItem) {
 
 export function getRoundScore({ items }: PracticeRound) {
   const points = items.map(getItemPoints);
-  const earned = points.reduce((sum, item) => sum + item.earned, 0);
-  const possible = points.reduce((sum, item) => sum + item.possible, 0);
+  const earned = sumBy(points, (item) => item.earned);
+  const possible = sumBy(points, (item) => item.possible);
   return { earned, possible, percent: calculatePercent(earned, possible) };
 }
 

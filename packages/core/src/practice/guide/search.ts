@@ -1,4 +1,5 @@
 import MiniSearch from 'minisearch';
+import { createLazyGetter } from '../../caching';
 import {
   findGrape,
   findPlace,
@@ -8,7 +9,6 @@ import {
   type Place,
   type WineStyle,
 } from '../../wine';
-import { createLazyGetter } from '../../wine/names/lazy';
 import { getStylePlaces } from '../../wine/styles/lookup';
 
 const FIELD_BOOSTS = { name: 8, grapes: 3, origin: 3, type: 2, aromas: 0.5 };

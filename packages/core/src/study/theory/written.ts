@@ -1,6 +1,7 @@
 import type { MarkWrittenRequest, MarkWrittenResponse } from '../../api';
 import type { Moment } from '../../calendar';
 import type { MarkingPoint } from '../../content';
+import { sumBy } from '../../numbers';
 import type { UngradedReason } from '../../tasting/grading-state';
 import { calculatePercent } from '../../tasting/percent';
 import type { MarkableAnswer, WrittenAttempt, WrittenMark } from '../attempt';
@@ -27,9 +28,8 @@ export function createMarkingRequest({ question, answer }: MarkableAnswer): Mark
 }
 
 export function sumMadeMarks(points: MarkingPoint[], madePointIndexes: number[]): number {
-  return points
-    .filter((_point, index) => madePointIndexes.includes(index))
-    .reduce((total, point) => total + point.marks, 0);
+  const madePoints = points.filter((_point, index) => madePointIndexes.includes(index));
+  return sumBy(madePoints, (point) => point.marks);
 }
 
 /** The first mark is final, so a marked answer is returned unchanged. */

@@ -7,6 +7,7 @@ import {
   type GridSection,
   type Level,
 } from '../../grid';
+import { sumBy } from '../../numbers';
 import { calculatePercent, PASS_PERCENT } from '../percent';
 import type { MarkingInput } from '../score';
 import { markDescriptors, type DescriptorLine } from './descriptor-line';
@@ -42,8 +43,8 @@ export function hasExamMark(level: Level): boolean {
 }
 
 export function sumMarks(parts: Marks[]): MarkTotal {
-  const earned = parts.reduce((sum, part) => sum + part.earned, 0);
-  const possible = parts.reduce((sum, part) => sum + part.possible, 0);
+  const earned = sumBy(parts, (part) => part.earned);
+  const possible = sumBy(parts, (part) => part.possible);
   const percent = calculatePercent(earned, possible);
   return { earned, possible, percent, passed: percent >= PASS_PERCENT };
 }

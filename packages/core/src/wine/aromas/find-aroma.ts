@@ -1,3 +1,4 @@
+import { createLazyGetter } from '../../caching';
 import { AROMA_FAMILIES, AROMA_SYNONYMS, type AromaCluster } from '../data/aromas';
 import { toSingular } from './singular';
 
@@ -6,8 +7,6 @@ export interface Aroma {
   family: string;
   cluster: AromaCluster;
 }
-
-let aromasByKey: Map<string, Aroma> | undefined;
 
 function createKey(text: string): string {
   return text
@@ -31,8 +30,9 @@ function buildIndex(): Map<string, Aroma> {
   return index;
 }
 
+const getAromaIndex = createLazyGetter(buildIndex);
+
 /** Looks a descriptor up by name or synonym, ignoring case, accents, spacing and plurals. */
 export function findAroma(text: string): Aroma | undefined {
-  aromasByKey ??= buildIndex();
-  return aromasByKey.get(createKey(text));
+  return getAromaIndex().get(createKey(text));
 }

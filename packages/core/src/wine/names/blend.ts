@@ -1,6 +1,6 @@
+import { createLazyGetter } from '../../caching';
 import { BLEND_ABBREVIATIONS, GRAPE_QUALIFIERS } from '../data/grapes';
 import { getGrapeByKey, type Grape, isFamilyName } from './grapes';
-import { createLazyGetter } from './lazy';
 import { matchLongestName } from './name-index';
 import { toNameKey } from './normalise';
 

@@ -1,5 +1,5 @@
+import { createLazyGetter } from '../../caching';
 import { BLACK_GRAPES, GRAPE_FAMILIES, type GrapeEntry, WHITE_GRAPES } from '../data/grapes';
-import { createLazyGetter } from './lazy';
 import { buildNameIndex } from './name-index';
 import { toNameKey } from './normalise';
 

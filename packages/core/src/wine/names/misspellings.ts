@@ -1,11 +1,11 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
+import { createLazyGetter } from '../../caching';
 import { WELL_KNOWN_GRAPES } from '../data/grapes';
 import { WELL_KNOWN_REGIONS } from '../data/places';
 import type { BlendComponent } from './blend';
 import { findPlace } from './find-place';
 import { getGrapeByKey } from './grapes';
-import { createLazyGetter } from './lazy';
 import { toNameKey } from './normalise';
 import { splitSegments } from './place-mentions';
 import type { Place } from './places';

@@ -1,6 +1,6 @@
+import { createLazyGetter } from '../../caching';
 import { CLASSIFICATION_TERMS, PLACE_QUALIFIERS } from '../data/places';
 import { getGrapeByKey } from './grapes';
-import { createLazyGetter } from './lazy';
 import { buildNameIndex, matchLongestName } from './name-index';
 import { splitWords, toNameKey } from './normalise';
 import { isCountry, type Place, PLACES } from './places';

@@ -1,7 +1,7 @@
+import { createLazyGetter } from '../../caching';
 import { WELL_KNOWN_GRAPES } from '../data/grapes';
 import { WELL_KNOWN_COUNTRIES, WELL_KNOWN_REGIONS } from '../data/places';
 import { GRAPES } from './grapes';
-import { createLazyGetter } from './lazy';
 import { buildSearchEntries, searchNames } from './name-search';
 import { isCountry, type Place, PLACES } from './places';
 

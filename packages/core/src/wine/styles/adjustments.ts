@@ -1,7 +1,7 @@
+import { clamp } from '../../numbers';
 import { HIGH_VOLUME_PLACES, LABEL_TIERS, type LabelTier } from '../data/styles/label-terms';
 import { isWithinPlace, type Place } from '../names';
 import type { Bottle } from './bottle';
-import { clamp } from './clamp';
 import { isStillType } from './key-wine-type';
 import { hasTerm, toLabelText } from './label';
 import { getStylePlaces } from './lookup';

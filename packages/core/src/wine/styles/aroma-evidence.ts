@@ -1,7 +1,7 @@
+import { memoiseByKey } from '../../caching';
 import type { GridValues } from '../../grid';
 import { type Aroma, findAroma } from '../aromas';
 import { STYLES } from '../data/styles';
-import { memoiseByKey } from './memoise';
 import type { WineStyle } from './types';
 
 /** The fraction of its weight that an aroma keeps when the style only has others of its family. */

@@ -1,3 +1,4 @@
+import { memoiseByKey } from '../../caching';
 import {
   getAlcoholStep,
   getColourScale,
@@ -8,7 +9,6 @@ import {
   SCALE_FIELDS,
   type ScaleField,
 } from '../../grid';
-import { memoiseByKey } from './memoise';
 import { getStyleRanges } from './ranges';
 import type { WineStyle } from './types';
 

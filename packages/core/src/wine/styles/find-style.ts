@@ -1,3 +1,4 @@
+import { selectBest } from '../../lists';
 import { STYLES } from '../data/styles';
 import { DEFAULT_STYLE_IDS } from '../data/styles/grape-styles';
 import type { Grape } from '../names';
@@ -7,7 +8,6 @@ import { getFallbackStyles, listsGrape } from './lookup';
 import { assumeLocalGrapes, findOriginStyles, getAlcoholFit, getLabelFit } from './origin-styles';
 import { getPlaceDistance, getSharedRegionDistance, isTopLevelRegion } from './place-distance';
 import { getTypicalIndex, isFineStyle } from './ranges';
-import { selectBest } from './select-best';
 import type { WineStyle, WineTypeAndColour } from './types';
 
 /** In percentage points above a fortified style's alcohol. */

@@ -1,5 +1,5 @@
+import { memoiseByKey } from '../../caching';
 import { normaliseName } from '../names';
-import { memoiseByKey } from './memoise';
 
 /** Normalises `text` and pads it with spaces, so that a term can only match whole words. */
 export function toLabelText(text: string): string {

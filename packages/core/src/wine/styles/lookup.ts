@@ -1,8 +1,7 @@
+import { createLazyGetter, memoiseByKey } from '../../caching';
 import { STYLES } from '../data/styles';
 import { GRAPES_BY_FALLBACK_STYLE } from '../data/styles/grape-styles';
 import { type Grape, type Place, PLACES } from '../names';
-import { createLazyGetter } from '../names/lazy';
-import { memoiseByKey } from './memoise';
 import type { WineStyle } from './types';
 
 const getStylesById = createLazyGetter(() => new Map(STYLES.map((style) => [style.id, style])));

@@ -1,10 +1,10 @@
+import { selectBest } from '../../lists';
 import { STYLES } from '../data/styles';
 import { findGrape, type Grape } from '../names';
 import { type Bottle, getLeadGrape } from './bottle';
 import { getMatchLength } from './label';
 import { listsGrape } from './lookup';
 import { getPlaceDistance } from './place-distance';
-import { selectBest } from './select-best';
 import type { WineStyle } from './types';
 
 const GRAPE_FIT = { none: 0, unknown: 1, partial: 2, principal: 3 } as const;

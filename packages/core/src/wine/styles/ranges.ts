@@ -1,3 +1,4 @@
+import { memoiseByKey } from '../../caching';
 import {
   FULL_SCALES,
   getColourScale,
@@ -5,9 +6,8 @@ import {
   type ScaleField,
   type WineColour,
 } from '../../grid';
+import { clamp, sumBy } from '../../numbers';
 import { getStageNotation } from './ageing';
-import { clamp } from './clamp';
-import { memoiseByKey } from './memoise';
 import type { FullScaleValue, ScaleRange, StepShifts, StyleRanges, WineStyle } from './types';
 
 /**
@@ -80,7 +80,7 @@ export function shiftRanges(
   shifts: readonly StepShifts[],
 ): StyleRanges {
   return buildRanges((field) => {
-    const totalShift = shifts.reduce((sum, shift) => sum + (shift[field] ?? 0), 0);
+    const totalShift = sumBy(shifts, (shift) => shift[field] ?? 0);
     return shiftRange(ranges[field], getStyleScale(field, wineColour), totalShift);
   });
 }

@@ -1,4 +1,5 @@
 import { FULL_SCALES } from '../../grid';
+import { selectBest } from '../../lists';
 import {
   FORTIFIED_SWEETNESS_TERMS,
   SPARKLING_SWEETNESS_TERMS,
@@ -11,7 +12,6 @@ import type { Bottle } from './bottle';
 import { isStillType } from './key-wine-type';
 import { getMatchLength } from './label';
 import { getStyleRanges, getTypicalIndex } from './ranges';
-import { selectBest } from './select-best';
 import type { FullScaleValue, StepShifts, WineStyle } from './types';
 
 const TERMS_BY_TYPE: Record<WineType, SweetnessTerms> = {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../numbers';
 import { HEADER_SEARCH_ROW_COUNT, parseHeader } from './columns';
 import { hasTwoSides, readRows, type Row } from './rows';
 
@@ -47,14 +48,11 @@ export function detectDelimiter(lines: string[], declaredDelimiter?: string): st
     ({ delimiter, structuralPattern, weight, punctuationWeight }) => ({
       delimiter,
       firstIndex: text.indexOf(delimiter),
-      score: readRows(lines, delimiter, SAMPLE_ROW_COUNT)
-        .filter(hasTwoSides)
-        .map(
-          ({ source }) =>
-            source.split('\n').length *
-            (structuralPattern.test(source) ? weight : punctuationWeight),
-        )
-        .reduce((sum, rowWeight) => sum + rowWeight, 0),
+      score: sumBy(
+        readRows(lines, delimiter, SAMPLE_ROW_COUNT).filter(hasTwoSides),
+        ({ source }) =>
+          source.split('\n').length * (structuralPattern.test(source) ? weight : punctuationWeight),
+      ),
     }),
   );
   // In a tie the earlier one wins, since a back is likelier than a front to hold a list.
