@@ -1,3 +1,4 @@
+import { formatCount } from '@coach/core/text';
 import { createHash } from 'node:crypto';
 import {
   contentPackSchema,
@@ -47,10 +48,7 @@ function mergeOptions({ answer, distractors, ...mcq }: SourceMcq) {
 
 function addRubric(question: SourceWrittenQuestion) {
   const rubric = question.points
-    .map(
-      ({ text, marks }, index) =>
-        `${index + 1}. ${text} (${marks} ${marks === 1 ? 'mark' : 'marks'})`,
-    )
+    .map(({ text, marks }, index) => `${index + 1}. ${text} (${formatCount(marks, 'mark')})`)
     .join('\n');
   return { ...question, rubric, maxScore: WRITTEN_MAX_SCORE };
 }

@@ -1,4 +1,4 @@
-import { normalizeText } from '../normalize-text';
+import { normaliseText } from '../normalise-text';
 
 /** The Jaccard index of two sets of content words from which their texts count as the same. */
 const SIMILARITY_THRESHOLD = 0.75;
@@ -40,7 +40,7 @@ export function findSimilarPairs<Entry>(
 }
 
 function getContentWords(text: string): Set<string> {
-  const words = normalizeText(text).match(/[\p{Letter}\p{Number}]+/gu) ?? [];
+  const words = normaliseText(text).match(/[\p{Letter}\p{Number}]+/gu) ?? [];
   return new Set(words.filter((word) => !STOP_WORDS.has(word)).map(removePluralSuffix));
 }
 

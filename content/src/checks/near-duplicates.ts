@@ -1,4 +1,4 @@
-import { normalizeText } from '../normalize-text';
+import { normaliseText } from '../normalise-text';
 import { formatLocation, type Problem, type SourceLocation } from '../problem';
 import type { SourceChapter } from '../source/read-chapter';
 import type { SourceRecord } from '../source/read-records';
@@ -45,7 +45,7 @@ function findIdenticalPrompts(items: LocatedWording[]): [LocatedWording, Located
   const pairs: [LocatedWording, LocatedWording][] = [];
   const itemsByPrompt = new Map<string, LocatedWording>();
   for (const item of items) {
-    const prompt = normalizeText(item.prompt);
+    const prompt = normaliseText(item.prompt);
     const original = itemsByPrompt.get(prompt);
     if (original) pairs.push([original, item]);
     else itemsByPrompt.set(prompt, item);

@@ -9,7 +9,7 @@ import {
 import { levelSchema } from '@coach/core/grid';
 import { sumBy } from '@coach/core/numbers';
 import { z } from 'zod';
-import { normalizeText } from '../normalize-text';
+import { normaliseText } from '../normalise-text';
 
 export const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 export const ID_RULE = 'must be lower-case letters and digits, joined by hyphens';
@@ -81,7 +81,7 @@ export const sourceMcqSchema = itemSchema
 export type SourceMcq = z.infer<typeof sourceMcqSchema>;
 
 function hasDistinctOptions({ answer, distractors }: z.infer<typeof optionsSchema>): boolean {
-  const options = [answer, ...distractors].map(normalizeText);
+  const options = [answer, ...distractors].map(normaliseText);
   return new Set(options).size === options.length;
 }
 

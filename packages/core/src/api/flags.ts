@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatCount } from '../text';
 import { storedTextSchema } from './inputs';
 
 export const FLAG_KINDS = ['question', 'card', 'answer-key', 'feedback'] as const;
@@ -10,7 +11,7 @@ const MAX_ID_LENGTH = 128;
 
 const flagCommentSchema = storedTextSchema.max(
   MAX_FLAG_COMMENT_LENGTH,
-  `Keep to ${MAX_FLAG_COMMENT_LENGTH.toLocaleString('en-GB')} characters.`,
+  `Keep to ${formatCount(MAX_FLAG_COMMENT_LENGTH, 'character')}.`,
 );
 
 const idSchema = storedTextSchema.min(1).max(MAX_ID_LENGTH);

@@ -1,6 +1,7 @@
 /** The rules of each input, shared by the app's forms and the server. Students read the messages. */
 import { z } from 'zod';
 import { MAX_ANSWER_LENGTH, MIN_ANSWER_LENGTH } from '../content/pack';
+import { formatCount } from '../text';
 import { MIN_BIRTH_YEAR } from './age';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -73,4 +74,4 @@ export const writtenAnswerSchema = z
   .string('Write your answer.')
   .trim()
   .min(MIN_ANSWER_LENGTH, `Write at least ${MIN_ANSWER_LENGTH} characters.`)
-  .max(MAX_ANSWER_LENGTH, `Keep to ${MAX_ANSWER_LENGTH.toLocaleString('en-GB')} characters.`);
+  .max(MAX_ANSWER_LENGTH, `Keep to ${formatCount(MAX_ANSWER_LENGTH, 'character')}.`);

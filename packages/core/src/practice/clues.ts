@@ -1,6 +1,6 @@
 import { FIELD_LABELS, formatValue, type GridValues, type Level, type ScaleField } from '../grid';
+import { formatList } from '../text';
 import { getTellingCalls, type WineStyle } from '../wine';
-import { formatList } from './format-list';
 
 const MAX_CLUES_PER_KIND = 2;
 

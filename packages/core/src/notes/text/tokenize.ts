@@ -1,3 +1,4 @@
+import { removeAccents } from '../../text';
 import { toSingular } from '../../wine/aromas';
 import { ABBREVIATIONS, FILLERS, MEDIUM_WORDS, SYMBOL_WORDS } from '../vocabulary/spelling';
 
@@ -25,7 +26,7 @@ const DASHES = new Set(['-', '–', '—']);
 
 export function normaliseWord(lowerCaseWord: string): string {
   if (!/[^ -~]|'/.test(lowerCaseWord)) return lowerCaseWord;
-  return lowerCaseWord.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
+  return removeAccents(lowerCaseWord).replace(/['’]/g, '');
 }
 
 /** Whether the dash at `index` is the minus of "medium-" or "medium (-)". */

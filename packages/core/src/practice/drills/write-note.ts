@@ -5,10 +5,9 @@ import {
   type ScaleField,
   type ScaleValue,
 } from '../../grid';
-import { capitaliseText } from '../../text';
+import { capitaliseText, formatList } from '../../text';
 import type { WineType } from '../../wine';
 import { formatCall } from '../clues';
-import { formatList } from '../format-list';
 
 const READINESS_PHRASES: Record<ScaleValue<'readiness'>, string> = {
   'too young': 'too young to drink',

@@ -1,7 +1,7 @@
 import { getStepOffset, type Level, type ScaleField } from '../../grid';
+import { formatList } from '../../text';
 import { getStyleKey, type WineStyle } from '../../wine';
 import { findClues, getLookAlikeTips } from '../clues';
-import { formatList } from '../format-list';
 import { getLevelRanges, STRUCTURE_FIELDS, type LevelRange } from '../level-ranges';
 
 const MAX_CONTRAST_COUNT = 3;

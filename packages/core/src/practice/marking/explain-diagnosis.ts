@@ -1,7 +1,7 @@
 import { FIELD_LABELS, formatValue } from '../../grid';
+import { formatList } from '../../text';
 import type { TellingCall } from '../../wine';
 import { formatClues, getLookAlikeTips } from '../clues';
-import { formatList } from '../format-list';
 import type { Assessment, NoteDiagnosis, Verdict } from './diagnose-note';
 
 const MAX_LISTED_COUNT = 3;

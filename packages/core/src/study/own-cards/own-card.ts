@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Moment } from '../../calendar';
+import { formatCount } from '../../text';
 
 export const MAX_CARD_SIDE_LENGTH = 2000;
 
@@ -8,7 +9,10 @@ function createSideSchema(side: 'front' | 'back') {
     .string()
     .trim()
     .min(1, `Write something on the ${side}.`)
-    .max(MAX_CARD_SIDE_LENGTH, `Keep the ${side} to 2,000 characters.`);
+    .max(
+      MAX_CARD_SIDE_LENGTH,
+      `Keep the ${side} to ${formatCount(MAX_CARD_SIDE_LENGTH, 'character')}.`,
+    );
 }
 
 export const cardTextSchema = z.object({

@@ -1,4 +1,4 @@
-import { foldText } from '../theory/search-terms';
+import { foldText } from '../../text';
 import type { CardText } from './own-card';
 
 // Folding thousands of cards on every keystroke would delay typing.

@@ -1,21 +1,10 @@
+import { foldText } from '../../text';
+
 const MIN_TERM_LENGTH = 2;
 const MIN_PLURAL_LENGTH = 5;
 const STOP_WORDS = new Set(
   'an and are do does for how in is of the to what where which why'.split(' '),
 );
-const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe' };
-
-function foldLetter(letter: string): string {
-  return LIGATURES[letter] ?? letter.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-}
-
-/**
- * Lower case without accents. Unlike `normaliseName`, it touches only the accented letters and
- * splits no words, so that it can run over the whole course during the first search.
- */
-export function foldText(text: string): string {
-  return text.toLowerCase().replace(/[\u00df-\u036f]/g, foldLetter);
-}
 
 /** A term matches the start of a word, so "tannin" finds both the singular and the plural. */
 function removePluralSuffix(word: string): string {

@@ -1,6 +1,7 @@
 import type { Chapter } from '../../content';
 import type { Level } from '../../grid';
-import { findTerm, foldText, isWordCharacter } from './search-terms';
+import { foldText } from '../../text';
+import { findTerm, isWordCharacter } from './search-terms';
 import { isSectionAboveLevel, splitSections, type ChapterSection } from './sections';
 
 export interface CourseSearchResult {

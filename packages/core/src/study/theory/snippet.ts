@@ -1,4 +1,5 @@
-import { findTerm, foldText } from './search-terms';
+import { foldText } from '../../text';
+import { findTerm } from './search-terms';
 
 const SNIPPET_WORD_COUNT = 20;
 const LEADING_WORD_COUNT = 6;

@@ -1,4 +1,5 @@
 import { createLazyGetter } from '../../caching';
+import { foldText } from '../../text';
 import { AROMA_FAMILIES, AROMA_SYNONYMS, type AromaCluster } from '../data/aromas';
 import { toSingular } from './singular';
 
@@ -9,10 +10,7 @@ export interface Aroma {
 }
 
 function createKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
+  return foldText(text)
     .split(/[^a-z0-9]+/)
     .map(toSingular)
     .join('');

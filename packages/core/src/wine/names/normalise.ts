@@ -1,13 +1,4 @@
-/** Letters that Unicode decomposition leaves whole. */
-const TRANSLITERATIONS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-};
+import { foldText } from '../../text';
 
 const WORD_EQUIVALENTS = new Map([
   ['st', 'saint'],
@@ -27,11 +18,7 @@ export function normaliseName(text: string): string {
 
 /** The words of `normaliseName(text)`. */
 export function splitWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđı]/g, (letter) => TRANSLITERATIONS[letter] ?? letter)
+  return foldText(text)
     .replace(/([aou])e+/g, '$1')
     .replace(/['’‘`´]s\b/g, 's')
     .split(/[^\p{L}\p{N}]+/u)
