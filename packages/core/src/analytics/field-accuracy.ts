@@ -1,5 +1,5 @@
 import { getFields, type FieldKey } from '../grid';
-import { calculatePercent } from '../tasting';
+import { calculatePercent } from '../marks';
 import type { TastingSummary } from './tasting-summary';
 
 export interface FieldAccuracy {

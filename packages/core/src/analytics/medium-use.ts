@@ -1,6 +1,6 @@
 import { FULL_SCALES, SCALE_FIELDS, type FieldKey } from '../grid';
+import { calculatePercent } from '../marks';
 import { sumBy } from '../numbers';
-import { calculatePercent } from '../tasting';
 import { MIN_CALIBRATION_TASTING_COUNT, RECENT_TASTING_COUNT } from './calibration';
 import { getSignTestPValue } from './sign-test';
 import type { TastingSummary } from './tasting-summary';

@@ -1,6 +1,6 @@
 import type { Chapter } from '../content';
+import { calculatePercent } from '../marks';
 import type { AttemptSummary } from '../study';
-import { calculatePercent } from '../tasting';
 
 export interface TopicScore {
   chapterId: string;

@@ -1,6 +1,6 @@
 import { addDays, getWeekStart, type Day } from '../calendar';
+import { calculatePercent } from '../marks';
 import { sumBy } from '../numbers';
-import { calculatePercent } from '../tasting';
 import { toWholePercent } from './whole-percent';
 
 const CHART_WEEK_COUNT = 8;

@@ -1,4 +1,4 @@
-import { PASS_PERCENT } from '../tasting';
+import { PASS_PERCENT } from '../marks';
 
 /** Rounds to the nearest integer, except that a score under the pass mark never rounds up to it. */
 export function toWholePercent(percent: number): number {

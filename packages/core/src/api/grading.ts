@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { MAX_ANSWER_LENGTH, markingPointSchema, WRITTEN_MAX_SCORE } from '../content/pack';
+import { MAX_ANSWER_LENGTH, markingPointSchema, WRITTEN_MAX_SCORE } from '../content';
+import { FOCUS_POINT_COUNT } from '../grading';
 import { completeAnswerKeySchema, gridValuesSchema, levelSchema } from '../grid';
 import { sumBy } from '../numbers';
-import { FOCUS_POINT_COUNT } from '../tasting/focus-points';
 import { wineRevealSchema } from '../wine/reveal';
 import { writtenAnswerSchema } from './inputs';
 

@@ -1,6 +1,6 @@
 /** The rules of each input, shared by the app's forms and the server. Students read the messages. */
 import { z } from 'zod';
-import { MAX_ANSWER_LENGTH, MIN_ANSWER_LENGTH } from '../content/pack';
+import { MAX_ANSWER_LENGTH, MIN_ANSWER_LENGTH } from '../content';
 import { formatCount } from '../text';
 import { MIN_BIRTH_YEAR } from './age';
 

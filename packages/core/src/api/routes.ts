@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { contentPackSchema } from '../content/pack';
+import { contentPackSchema } from '../content';
 import {
   deleteAccountRequestSchema,
   emailRequestSchema,

@@ -1,7 +1,7 @@
 import type { Level } from '../grid';
+import { calculatePercent, type Marks, meetsPassMark } from '../marks';
 import { sumBy } from '../numbers';
 import { isAnswerCorrect, type MarkableAnswer, type QuizItem } from '../study';
-import { calculatePercent, PASS_PERCENT } from '../tasting/percent';
 import { isInSection, PAPER_FORMATS, WRITTEN_PART_MARKS } from './formats';
 import type { MockPaper } from './paper';
 
@@ -13,9 +13,7 @@ export const BAND_LABELS = {
 };
 export type Band = keyof typeof BAND_LABELS;
 
-export interface PartScore {
-  earned: number;
-  possible: number;
+export interface PartScore extends Marks {
   percent: number;
 }
 
@@ -63,7 +61,7 @@ export function getBand(level: Level, percent: number): Band {
   const { merit, distinction } = PAPER_FORMATS[level].bands;
   if (percent >= distinction) return 'distinction';
   if (percent >= merit) return 'merit';
-  return percent >= PASS_PERCENT ? 'pass' : 'fail';
+  return meetsPassMark(percent) ? 'pass' : 'fail';
 }
 
 /** The parts weigh the same, and each must pass. Null until the paper is submitted and marked. */
@@ -74,6 +72,6 @@ export function getPaperResult(paper: MockPaper): PaperResult | null {
     sumBy(scores, (score) => score.percent),
     100 * scores.length,
   );
-  const hasFailedPart = scores.some((score) => score.percent < PASS_PERCENT);
+  const hasFailedPart = scores.some((score) => !meetsPassMark(score.percent));
   return { percent, band: hasFailedPart ? 'fail' : getBand(paper.level, percent) };
 }

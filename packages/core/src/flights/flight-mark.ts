@@ -1,12 +1,10 @@
+import { type Marks, type MarkTotal, sumMarks } from '../marks';
 import {
   examMark,
+  type ExamMark,
   getBlindGrid,
   getBlindScore,
   hasExamMark,
-  sumMarks,
-  type ExamMark,
-  type Marks,
-  type MarkTotal,
   type Tasting,
 } from '../tasting';
 

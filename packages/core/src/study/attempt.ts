@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { mcqSchema, writtenQuestionSchema } from '../content';
-import { ungradedReasonSchema, waitingReasonSchema } from '../tasting/grading-state';
+import { ungradedReasonSchema, waitingReasonSchema } from '../grading';
 
 // Each item holds its own copy of the question, so that its review survives a new content pack.
 

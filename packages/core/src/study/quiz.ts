@@ -1,8 +1,8 @@
 import type { Moment } from '../calendar';
 import type { Mcq } from '../content';
 import { groupBy } from '../lists';
+import { calculatePercent } from '../marks';
 import { shuffleItems, type Random } from '../random';
-import { calculatePercent } from '../tasting/percent';
 import type { QuizAttempt, QuizItem } from './attempt';
 
 /** An unanswered item with the question's options shuffled. */

@@ -1,9 +1,8 @@
+import { FOCUS_POINT_COUNT } from '../grading';
 import { FIELD_LABELS, formatValue, type Level } from '../grid';
 import { getLineStepOffset } from './describe-line';
 import { FIELD_ADVICE } from './field-advice';
 import { scoreTasting, type GradeLine, type ScoringInput } from './score';
-
-export const FOCUS_POINT_COUNT = 3;
 
 function describeCall({ fieldKey, userValue, keyValue, earned, possible }: GradeLine): string {
   const label = FIELD_LABELS[fieldKey];

@@ -13,10 +13,9 @@ import {
   type Level,
   type WineColour,
 } from '../grid';
-import { sumBy } from '../numbers';
+import { sumMarks } from '../marks';
 import { isFortifiedWine, isGrapeGuessCorrect, matchRegionGuess, type WineDetails } from '../wine';
 import { getNoteFields } from './note';
-import { calculatePercent, PASS_PERCENT } from './percent';
 
 export const VINTAGE_TOLERANCE_YEARS = 2;
 
@@ -139,13 +138,6 @@ function getLineValue(value: GridValues[FieldKey]): GradeLine['userValue'] {
   return value === undefined || Array.isArray(value) || isBlankValue(value) ? null : value;
 }
 
-export function sumLines(lines: GradeLine[]): Score {
-  const totalEarned = sumBy(lines, (line) => line.earned);
-  const totalPossible = sumBy(lines, (line) => line.possible);
-  const percent = calculatePercent(totalEarned, totalPossible);
-  return { lines, totalEarned, totalPossible, percent, passed: percent >= PASS_PERCENT };
-}
-
 /** A blank call earns 0 and counts in the total; a field without an expected value has no line. */
 export function scoreTasting(input: ScoringInput): Score {
   const calledValues = getCalledValues(input);
@@ -157,5 +149,6 @@ export function scoreTasting(input: ScoringInput): Score {
     const line = { fieldKey, userValue: getLineValue(calledValues[fieldKey]), keyValue, possible };
     return { ...line, earned: scoreCall(line, input) };
   });
-  return sumLines(lines);
+  const { earned, possible, percent, passed } = sumMarks(lines);
+  return { lines, totalEarned: earned, totalPossible: possible, percent, passed };
 }

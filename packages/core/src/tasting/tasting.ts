@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Moment } from '../calendar';
+import { type UngradedReason, ungradedReasonSchema, waitingReasonSchema } from '../grading';
 import { gridValuesSchema, type GridValues, type Level } from '../grid';
 import { wineRevealSchema, type WineReveal } from '../wine';
 import { createGrade, gradeSchema, type SourcedKey } from './grade';
-import { ungradedReasonSchema, waitingReasonSchema, type UngradedReason } from './grading-state';
 import { createNote, editNote, noteSchema, type NoteEdit } from './note';
 import { revealDraftSchema, type RevealDraft } from './reveal-form';
 import { scoreTasting, type Score } from './score';

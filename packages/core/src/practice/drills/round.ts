@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { gridValuesSchema, levelSchema } from '../../grid';
-import { sumBy } from '../../numbers';
-import { calculatePercent, noteSchema, scoreSchema } from '../../tasting';
+import { type Marks, type MarkTotal, sumMarks } from '../../marks';
+import { noteSchema, scoreSchema } from '../../tasting';
 
 const namingItemSchema = z.object({
   styleId: z.string(),
@@ -64,7 +64,7 @@ export function getAvailablePoints({ sectionIndex }: NamingItem): number {
   return MAX_NAMING_POINTS - sectionIndex;
 }
 
-export function getItemPoints(item: NamingItem | StructureItem) {
+export function getItemPoints(item: NamingItem | StructureItem): Marks {
   if ('optionIds' in item) {
     const earned = item.answerId === item.styleId ? getAvailablePoints(item) : 0;
     return { earned, possible: MAX_NAMING_POINTS };
@@ -72,11 +72,8 @@ export function getItemPoints(item: NamingItem | StructureItem) {
   return { earned: item.score?.totalEarned ?? 0, possible: item.score?.totalPossible ?? 0 };
 }
 
-export function getRoundScore({ items }: PracticeRound) {
-  const points = items.map(getItemPoints);
-  const earned = sumBy(points, (item) => item.earned);
-  const possible = sumBy(points, (item) => item.possible);
-  return { earned, possible, percent: calculatePercent(earned, possible) };
+export function getRoundScore({ items }: PracticeRound): MarkTotal {
+  return sumMarks(items.map(getItemPoints));
 }
 
 export function isRoundFinished({ itemIndex, items }: PracticeRound): boolean {

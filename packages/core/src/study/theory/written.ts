@@ -1,9 +1,9 @@
 import type { MarkWrittenRequest, MarkWrittenResponse } from '../../api';
 import type { Moment } from '../../calendar';
 import type { MarkingPoint } from '../../content';
+import type { UngradedReason } from '../../grading';
+import { calculatePercent } from '../../marks';
 import { sumBy } from '../../numbers';
-import type { UngradedReason } from '../../tasting/grading-state';
-import { calculatePercent } from '../../tasting/percent';
 import type { MarkableAnswer, WrittenAttempt, WrittenMark } from '../attempt';
 
 /** The attempt starts as `waiting`, which queues it for the grading service. */

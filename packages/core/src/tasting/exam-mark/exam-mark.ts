@@ -7,24 +7,13 @@ import {
   type GridSection,
   type Level,
 } from '../../grid';
-import { sumBy } from '../../numbers';
-import { calculatePercent, PASS_PERCENT } from '../percent';
+import { type Marks, type MarkTotal, sumMarks } from '../../marks';
 import type { MarkingInput } from '../score';
 import { markDescriptors, type DescriptorLine } from './descriptor-line';
 import { listDroppedMarks } from './dropped-marks';
 import { markScales, type ScaleLine } from './scale-line';
 
 export type ExamLine = ScaleLine | DescriptorLine;
-
-export interface Marks {
-  earned: number;
-  possible: number;
-}
-
-export interface MarkTotal extends Marks {
-  percent: number;
-  passed: boolean;
-}
 
 interface ExamSection extends Marks {
   section: GridSection;
@@ -40,13 +29,6 @@ export interface ExamMark extends MarkTotal {
 /** Level 2 has no tasting paper. */
 export function hasExamMark(level: Level): boolean {
   return level !== 'L2';
-}
-
-export function sumMarks(parts: Marks[]): MarkTotal {
-  const earned = sumBy(parts, (part) => part.earned);
-  const possible = sumBy(parts, (part) => part.possible);
-  const percent = calculatePercent(earned, possible);
-  return { earned, possible, percent, passed: percent >= PASS_PERCENT };
 }
 
 /**
