@@ -2,15 +2,11 @@ import {
   findCountry,
   findPlace,
   getImpliedGrapes,
+  listPlaceNames,
   normaliseName,
   parseBlend,
-  type Place,
   type WineReveal,
 } from '../wine';
-
-function listPlaceNames(place: Place): string[] {
-  return [place.name, ...place.synonyms, ...place.parents.flatMap(listPlaceNames)];
-}
 
 /** The wine's own details, every name of its grapes, and every region that contains it. */
 export function listWineNames(wine: WineReveal): string[] {

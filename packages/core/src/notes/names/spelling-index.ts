@@ -1,8 +1,14 @@
 import { createLazyGetter } from '../../caching';
 import { groupBy } from '../../lists';
-import { WELL_KNOWN_GRAPES } from '../../wine/data/grapes';
-import { WELL_KNOWN_COUNTRIES, WELL_KNOWN_REGIONS } from '../../wine/data/places';
-import { GRAPES, PLACES, type Grape, type Place } from '../../wine/names';
+import {
+  type Grape,
+  GRAPES,
+  type Place,
+  PLACES,
+  WELL_KNOWN_COUNTRIES,
+  WELL_KNOWN_GRAPES,
+  WELL_KNOWN_REGIONS,
+} from '../../wine/names';
 import type { Meaning } from '../terms/term';
 import type { Match } from '../text/phrase-index';
 import { isJoined, normaliseWord, type Token } from '../text/tokenize';

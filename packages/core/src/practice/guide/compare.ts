@@ -1,6 +1,6 @@
 import { getStepOffset, type Level, type ScaleField } from '../../grid';
 import { formatList } from '../../text';
-import { getStyleKey, type WineStyle } from '../../wine';
+import { getStyleKey, listAllAromas, type WineStyle } from '../../wine';
 import { findClues, getLookAlikeTips } from '../clues';
 import { getLevelRanges, STRUCTURE_FIELDS, type LevelRange } from '../level-ranges';
 
@@ -60,8 +60,8 @@ function describeTellingAromas(style: WineStyle, otherStyle: WineStyle, level: L
   return [`For ${style.name}, look for ${formatList(aromas.slice(0, MAX_CONTRAST_COUNT))}.`];
 }
 
-function hasAroma({ aromas }: WineStyle, name: string): boolean {
-  return [aromas.primary, aromas.secondary, aromas.tertiary].some((names) => names.includes(name));
+function hasAroma(style: WineStyle, name: string): boolean {
+  return listAllAromas(style).includes(name);
 }
 
 export function compareStyles(first: WineStyle, second: WineStyle, level: Level) {

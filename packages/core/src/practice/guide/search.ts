@@ -4,30 +4,28 @@ import {
   findGrape,
   findPlace,
   getStyle,
+  getStylePlaces,
+  listAllAromas,
+  listPlaceNames,
   normaliseName,
-  STYLES,
   type Place,
+  STYLES,
   type WineStyle,
 } from '../../wine';
-import { getStylePlaces } from '../../wine/styles/lookup';
 
 const FIELD_BOOSTS = { name: 8, grapes: 3, origin: 3, type: 2, aromas: 0.5 };
 /** The share of a word's letters that may be wrong. */
 const FUZZINESS = 0.25;
 
-function listPlaceNames(place: Place): string[] {
-  return [place.name, ...place.synonyms, ...place.parents.flatMap(listPlaceNames)];
-}
-
 function createDocument(style: WineStyle) {
-  const { id, name, grapes, aromas, country } = style;
+  const { id, name, grapes, country } = style;
   return {
     id,
     name,
     grapes: grapes.flatMap((grape) => [grape, ...(findGrape(grape)?.synonyms ?? [])]).join(' '),
     origin: [...new Set([country, ...getStylePlaces(style).flatMap(listPlaceNames)])].join(' '),
     type: [style.type, style.colour, ...style.labelWords].join(' '),
-    aromas: [...aromas.primary, ...aromas.secondary, ...aromas.tertiary].join(' '),
+    aromas: listAllAromas(style).join(' '),
   };
 }
 

@@ -2,19 +2,19 @@ import { getYear } from '../../calendar';
 import { projectOntoScale, SCALE_FIELDS, type GridValues } from '../../grid';
 import { getBlindGrid, getCalledValues, getExpectedValues, type Tasting } from '../../tasting';
 import {
+  EVIDENCE_FIELDS,
   getTellingCalls,
   isGrapeGuessCorrect,
   matchRegionGuess,
   parseBlend,
   rankStyles,
-  referenceKey,
   type ReferenceKey,
+  referenceKey,
+  resolveAromas,
   type TellingCalls,
   type WineReveal,
   type WineStyle,
 } from '../../wine';
-import { resolveAromas } from '../../wine/styles/aroma-evidence';
-import { EVIDENCE_FIELDS } from '../../wine/styles/call-evidence';
 import { findClues, type Clues } from '../clues';
 import { isStyleAtLevel } from '../level-styles';
 import { getTastingReference } from './style-guide-key';

@@ -23,9 +23,7 @@ import {
   type SourcedKey,
   type Tasting,
 } from '../../tasting';
-import { getPossibleWineTypes, isFortifiedWine, type WineReveal } from '../../wine';
-
-const SWEET_STEPS: readonly GridValues['sweetness'][] = ['medium-sweet', 'sweet', 'luscious'];
+import { getPossibleWineTypes, isFortifiedWine, isSweetStep, type WineReveal } from '../../wine';
 
 /** From the reveal where it tells, and otherwise from the tutor's sweetness and colour. */
 function getWineType(wine: WineReveal, tutorGrid: GridValues): AnswerKey['wineType'] | undefined {
@@ -33,7 +31,7 @@ function getWineType(wine: WineReveal, tutorGrid: GridValues): AnswerKey['wineTy
   const impliedType = possibleTypes.length === 1 ? possibleTypes[0] : undefined;
   const type = wine.type ?? impliedType?.type;
   if (type && type !== 'sparkling' && type !== 'fortified') return type;
-  if (SWEET_STEPS.includes(tutorGrid.sweetness)) return 'sweet';
+  if (isSweetStep(tutorGrid.sweetness)) return 'sweet';
   const calledColour = WINE_COLOURS.find((colour) =>
     getColourScale(colour, 'L3').some((hue) => hue === tutorGrid.colour),
   );

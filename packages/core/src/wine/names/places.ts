@@ -54,3 +54,8 @@ export function isUmbrellaZone(place: Place): boolean {
 export function isWithinPlace(inner: Place, outer: Place): boolean {
   return inner === outer || inner.parents.some((parent) => isWithinPlace(parent, outer));
 }
+
+/** Every name of `place` and of the places that contain it. */
+export function listPlaceNames(place: Place): string[] {
+  return [place.name, ...place.synonyms, ...place.parents.flatMap(listPlaceNames)];
+}

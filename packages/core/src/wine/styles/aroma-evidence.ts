@@ -2,6 +2,7 @@ import { memoiseByKey } from '../../caching';
 import type { GridValues } from '../../grid';
 import { type Aroma, findAroma } from '../aromas';
 import { STYLES } from '../data/styles';
+import { listAllAromas } from './style-aromas';
 import type { WineStyle } from './types';
 
 /** The fraction of its weight that an aroma keeps when the style only has others of its family. */
@@ -16,8 +17,8 @@ export function resolveAromas({ aromaNotes = [], flavourNotes = [] }: GridValues
 
 const getFamily = memoiseByKey((name: string) => findAroma(name)?.family);
 
-const getAromaSets = memoiseByKey(({ aromas }: WineStyle) => {
-  const names = [...aromas.primary, ...aromas.secondary, ...aromas.tertiary];
+const getAromaSets = memoiseByKey((style: WineStyle) => {
+  const names = listAllAromas(style);
   return { names: new Set(names), families: new Set(names.map(getFamily)) };
 });
 

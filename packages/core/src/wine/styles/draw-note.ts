@@ -1,4 +1,5 @@
 import { type GridValues, type Level, projectOntoScale, SCALE_FIELDS } from '../../grid';
+import type { Random } from '../../random';
 import { getStyleRanges } from './ranges';
 import { listStyleAromas } from './style-aromas';
 import type { WineStyle } from './types';
@@ -6,7 +7,7 @@ import type { WineStyle } from './types';
 /** The typical value is twice as likely as any other accepted value. */
 function drawValue<Value>(
   range: { typical: Value; accepted: readonly Value[] },
-  random: () => number,
+  random: Random,
 ): Value {
   const values = [range.typical, ...range.accepted];
   return values[Math.floor(random() * values.length)] ?? range.typical;
@@ -14,9 +15,9 @@ function drawValue<Value>(
 
 /**
  * Draws a note that an examiner would accept for `style`, on the scales of `level` and without
- * grape, region or vintage. `random` returns a number from 0 up to but excluding 1.
+ * grape, region or vintage.
  */
-export function drawStyleNote(style: WineStyle, level: Level, random: () => number): GridValues {
+export function drawStyleNote(style: WineStyle, level: Level, random: Random): GridValues {
   const ranges = getStyleRanges(style);
   const development = drawValue(ranges.development, random);
   const aromas = listStyleAromas(style, development);

@@ -1,10 +1,14 @@
 export { STYLES } from '../data/styles';
+export { resolveAromas } from './aroma-evidence';
+export { EVIDENCE_FIELDS } from './call-evidence';
 export { drawStyleNote } from './draw-note';
 export { getImpliedGrapes } from './implied-grapes';
-export { getStyle } from './lookup';
+export { isSweetStep } from './key-wine-type';
+export { getStyle, getStylePlaces } from './lookup';
 export { getStyleRanges } from './ranges';
 export { rankStyles } from './rank-styles';
 export { getStyleKey, type ReferenceKey, referenceKey } from './reference-key';
+export { listAllAromas } from './style-aromas';
 export { getTellingCalls, type TellingCall, type TellingCalls } from './telling-calls';
 export type { WineDetails, WineStyle } from './types';
 export { getPossibleWineTypes, isFortifiedWine } from './wine-types';

@@ -1,9 +1,11 @@
-import { type AnswerKey, WINE_COLOURS, type WineColour } from '../../grid';
+import { type AnswerKey, type GridValues, WINE_COLOURS, type WineColour } from '../../grid';
 import type { WineType } from '../reveal';
 import { getStyleRanges } from './ranges';
-import type { FullScaleValue, WineStyle } from './types';
+import type { WineStyle } from './types';
 
-const SWEET_STEPS: readonly FullScaleValue<'sweetness'>[] = ['medium-sweet', 'sweet', 'luscious'];
+export function isSweetStep(sweetness: GridValues['sweetness']): boolean {
+  return sweetness === 'medium-sweet' || sweetness === 'sweet' || sweetness === 'luscious';
+}
 
 /** True for white, rosé and red, whose type is also their colour. */
 export function isStillType(type: WineType | null | undefined): type is WineColour {
@@ -16,5 +18,5 @@ export function getKeyWineType(
   sweetness = getStyleRanges(style).sweetness.typical,
 ): AnswerKey['wineType'] {
   if (isStillType(style.type) || style.type === 'sweet') return style.type;
-  return SWEET_STEPS.includes(sweetness) ? 'sweet' : style.colour;
+  return isSweetStep(sweetness) ? 'sweet' : style.colour;
 }

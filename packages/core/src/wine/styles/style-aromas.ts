@@ -13,6 +13,11 @@ const PRIMARY_AROMA_LIMITS = {
   tired: 1,
 };
 
+/** The aromas that the style shows at any age. */
+export function listAllAromas({ aromas }: WineStyle): string[] {
+  return [...aromas.primary, ...aromas.secondary, ...aromas.tertiary];
+}
+
 /** The aromas that the style shows at a stage of `development`. */
 export function listStyleAromas(
   { aromas }: WineStyle,
