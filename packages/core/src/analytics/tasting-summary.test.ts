@@ -39,10 +39,17 @@ test('correcting the wine marks the blind calls against the new key', () => {
   ]);
 });
 
-test('the lead grape has the largest share, and grapes go by their main name', () => {
-  const wine = { ...PAUILLAC, grapes: ['Cabernet Franc 30%', 'merlot 70%'] };
-  expect(buildTastingSummary({ wine, calls: { grapeGuess: 'SHIRAZ or Malbec' } })).toMatchObject({
-    leadGrape: 'Merlot',
-    calledGrape: 'Syrah',
-  });
+test.each([
+  [['Cabernet Franc 30%', 'merlot 70%']],
+  [['Cabernet Franc 10%', 'Merlot']],
+  [['Merlott', 'Cabernet Franc']],
+])('the lead grape of %j is Merlot', (grapes) => {
+  expect(buildTastingSummary({ wine: { ...PAUILLAC, grapes } }).leadGrape).toBe('Merlot');
+});
+
+test.each([
+  ['SHIRAZ or Malbec', 'Syrah'],
+  ['Tempranilo', 'Tempranillo'],
+])('the grape call "%s" is recorded as %s', (grapeGuess, expected) => {
+  expect(buildTastingSummary({ calls: { grapeGuess } }).calledGrape).toBe(expected);
 });

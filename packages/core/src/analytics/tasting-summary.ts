@@ -1,7 +1,7 @@
 import { getYear } from '../calendar';
 import type { FieldKey } from '../grid';
 import { getBlindScore, type GradeLine, type Tasting } from '../tasting';
-import { parseBlend, referenceKey } from '../wine';
+import { findGuessedGrape, findLeadGrape, referenceKey } from '../wine';
 
 /** A grade line as a tuple, because a long history holds tens of thousands. */
 type CallResult = [
@@ -21,13 +21,6 @@ export interface TastingSummary extends Pick<Tasting, 'id' | 'createdAt' | 'day'
   /** The main names of the wine's lead grape and of the first grape called, where known. */
   leadGrape?: string;
   calledGrape?: string;
-}
-
-function getLeadGrapeName(grapes: string[]): string | undefined {
-  const blend = parseBlend(grapes);
-  const hasAllShares = blend.every(({ share }) => share !== undefined);
-  if (hasAllShares) blend.sort((a, b) => (b.share ?? 0) - (a.share ?? 0));
-  return blend[0]?.grape?.name;
 }
 
 /** Null for a tasting that has no grade yet. */
@@ -51,7 +44,7 @@ export function summariseTasting(tasting: Tasting): TastingSummary | null {
       line.keyValue,
     ]),
     styleId: reference?.isApproximate ? undefined : reference?.style.id,
-    leadGrape: getLeadGrapeName(wine.grapes),
-    calledGrape: grapeCall ? parseBlend([String(grapeCall)])[0]?.grape?.name : undefined,
+    leadGrape: findLeadGrape(wine.grapes)?.name,
+    calledGrape: grapeCall ? findGuessedGrape(String(grapeCall))?.name : undefined,
   };
 }

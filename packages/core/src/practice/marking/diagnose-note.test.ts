@@ -131,3 +131,8 @@ test('the finish alone does not fault a conclusion', () => {
   const tasting = buildWaitingTasting({ level: 'L2', wine, grid });
   expect(diagnoseNote(tasting).assessment.verdict).toBe('closeCall');
 });
+
+test('a misspelt grape call is diagnosed as that grape', () => {
+  const diagnoseGuess = (grapeGuess) => diagnoseChablis({ ...CHABLIS_NOTE, grapeGuess });
+  expect(diagnoseGuess('Voignier')).toEqual(diagnoseGuess('Viognier'));
+});

@@ -3,13 +3,13 @@ import { projectOntoScale, SCALE_FIELDS, type GridValues } from '../../grid';
 import { getBlindGrid, getCalledValues, getExpectedValues, type Tasting } from '../../tasting';
 import {
   EVIDENCE_FIELDS,
+  findGuessedGrape,
   getTellingCalls,
   isGrapeGuessCorrect,
   matchRegionGuess,
-  parseBlend,
   rankStyles,
-  type ReferenceKey,
   referenceKey,
+  type ReferenceKey,
   resolveAromas,
   type TellingCalls,
   type WineReveal,
@@ -104,7 +104,7 @@ function findTellingCalls(
 }
 
 function findGuessedStyle({ day }: Tasting, grid: GridValues, { type, colour }: WineStyle) {
-  const grape = parseBlend([grid.grapeGuess ?? ''])[0]?.grape;
+  const grape = findGuessedGrape(grid.grapeGuess ?? '');
   if (!grape) return undefined;
   const guessedWine = { grapes: [grape.name], region: grid.regionGuess, type, colour };
   const reference = referenceKey(guessedWine, getYear(day));

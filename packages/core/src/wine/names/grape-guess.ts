@@ -1,7 +1,8 @@
 import { type BlendComponent, parseBlend, parseBlendEntry } from './blend';
-import { isFamilyName } from './grapes';
+import { type Grape, isFamilyName } from './grapes';
 import { resolveMisspeltGrape } from './misspellings';
 import { toNameKey } from './normalise';
+import { getShare } from './shares';
 
 const MIN_SIGNIFICANT_SHARE = 25;
 
@@ -15,18 +16,17 @@ export function isGrapeGuessCorrect(guess: string, revealedGrapes: readonly stri
   const [guessed] = parseBlendEntry(guess, revealedKeys);
   if (!guessed) return false;
 
-  const minShare = Math.min(MIN_SIGNIFICANT_SHARE, getLargestShare(blend));
+  const largestShare = Math.max(...blend.map((component) => getShare(component, blend)));
+  const minShare = Math.min(MIN_SIGNIFICANT_SHARE, largestShare);
   return blend
     .filter(({ share }) => share === undefined || share >= minShare)
     .some((revealed) => isSameGrape(resolveMisspeltGrape(guessed), resolveMisspeltGrape(revealed)));
 }
 
-/** Components without a stated share divide the remainder equally. */
-function getLargestShare(blend: readonly BlendComponent[]): number {
-  const statedShares = blend.flatMap(({ share }) => share ?? []);
-  const unstatedCount = blend.length - statedShares.length;
-  const remainder = 100 - statedShares.reduce((sum, share) => sum + share, 0);
-  return Math.max(...statedShares, unstatedCount > 0 ? remainder / unstatedCount : 0);
+/** The first grape of `guess`; undefined if its name is unknown. */
+export function findGuessedGrape(guess: string): Grape | undefined {
+  const [component] = parseBlendEntry(guess);
+  return component && resolveMisspeltGrape(component).grape;
 }
 
 function isSameGrape(first: BlendComponent, second: BlendComponent): boolean {

@@ -8,6 +8,7 @@ import {
   parseBlend,
   type Place,
   resolveMisspeltGrape,
+  sortByShare,
 } from '../names';
 import type { WineType } from '../reveal';
 import { isStillType } from './key-wine-type';
@@ -80,16 +81,6 @@ export function readBottle(wine: WineDetails, year?: number): Bottle {
 export function getLeadGrape({ blend }: Bottle, colour: WineColour): Grape | undefined {
   const grapeColour = colour === 'white' ? 'white' : 'black';
   return (blend.find(({ grape }) => grape.colour === grapeColour) ?? blend[0])?.grape;
-}
-
-/** Grapes without a stated share divide the remainder equally. */
-function sortByShare(blend: BottleGrape[]): BottleGrape[] {
-  const statedTotal = blend.reduce((sum, { share = 0 }) => sum + share, 0);
-  const unstatedShare =
-    (100 - statedTotal) / blend.filter(({ share }) => share === undefined).length;
-  return blend.sort(
-    (first, second) => (second.share ?? unstatedShare) - (first.share ?? unstatedShare),
-  );
 }
 
 /** Shops often give a broad region and leave the appellation in the name. */
