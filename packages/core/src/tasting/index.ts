@@ -4,6 +4,7 @@ export * from './describe-line';
 export * from './exam-mark/exam-mark';
 export * from './field-advice';
 export * from './focus-points';
+export * from './format-wine';
 export * from './grade';
 export * from './note';
 export * from './reveal-form';

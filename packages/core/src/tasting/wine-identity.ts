@@ -16,17 +16,3 @@ function serialiseWine(wine: WineReveal): string {
 export function isSameWine(first: WineReveal, second: WineReveal): boolean {
   return serialiseWine(first) === serialiseWine(second);
 }
-
-/** For example "Rioja Reserva 2018". */
-export function formatWineTitle(wine: WineReveal): string {
-  const origin = wine.region || wine.country;
-  const nameRepeatsOrigin = normaliseName(wine.name ?? '').includes(normaliseName(origin));
-  return [!nameRepeatsOrigin && origin, wine.name, wine.vintage].filter(Boolean).join(' ');
-}
-
-/** For example "Tempranillo, Garnacha · Spain". */
-export function formatWineDetails(wine: WineReveal): string {
-  return [wine.grapes.join(', '), wine.producer, wine.region && wine.country]
-    .filter(Boolean)
-    .join(' · ');
-}
