@@ -31,3 +31,14 @@ test("a deck's first card is its newest", () => {
 test('a search needs every word, on either side and without accents', () => {
   expect(searchCards(TEXTS, 'SYRAH rotie')).toEqual([TEXTS[0]]);
 });
+
+test.each(['d’Asti', "d'Asti", '“sweet”', 'moscato-d’asti'])(
+  'a search for %s ignores the form of its punctuation',
+  (query) => {
+    const cards = [
+      { front: "Moscato d'Asti", back: '"Sweet"' },
+      { front: 'Moscato d’Asti', back: '“Sweet”' },
+    ];
+    expect(searchCards(cards, query)).toEqual(cards);
+  },
+);
