@@ -1,5 +1,8 @@
 /** Plural endings with their singular, most specific first. */
 const PLURAL_ENDINGS = [
+  ['brioches', 'brioche'],
+  ['kiwis', 'kiwi'],
+  ['litchis', 'litchi'],
   ['leaves', 'leaf'],
   ['ies', 'y'],
   ['ches', 'ch'],
