@@ -3,6 +3,7 @@ import type { Moment } from '../calendar';
 import { MIN_ANSWER_LENGTH, type WrittenQuestion } from '../content';
 import { isPastDeadline } from '../flights';
 import { LEVEL_LABELS, levelSchema, type Level } from '../grid';
+import { createRecordDates, datedRecordSchema } from '../record';
 import {
   applySelfMark,
   markableAnswerSchema,
@@ -20,13 +21,7 @@ const MINUTE_MS = 60_000;
  * A paper holds its answers and their marks, so that handing it in or deleting it is one write.
  * A question index counts through `quizItems` and then through `writtenAnswers`.
  */
-export const mockPaperSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  /** The student's calendar day at `createdAt`. */
-  day: z.iso.date(),
+export const mockPaperSchema = datedRecordSchema.extend({
   level: levelSchema,
   deadline: z.iso.datetime(),
   /** When it was handed in; never after `deadline`. */
@@ -55,9 +50,7 @@ export function createPaper(
   return {
     id,
     userId,
-    createdAt: now.instant,
-    updatedAt: now.instant,
-    day: now.day,
+    ...createRecordDates(now),
     level,
     deadline: new Date(deadlineMs).toISOString(),
     quizItems,

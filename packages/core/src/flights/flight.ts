@@ -1,19 +1,14 @@
 import { z } from 'zod';
 import type { Moment } from '../calendar';
 import { levelSchema, type Level } from '../grid';
+import { createRecordDates, datedRecordSchema } from '../record';
 import { createTasting, type Tasting } from '../tasting';
 
 export const MAX_GLASS_COUNT = 6;
 
 const MS_PER_MINUTE = 60_000;
 
-export const flightSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  /** The student's calendar day at `createdAt`. */
-  day: z.iso.date(),
+export const flightSchema = datedRecordSchema.extend({
   level: levelSchema,
   /** One for each glass, in order. An id stays here after its tasting is deleted. */
   tastingIds: z.array(z.string()).min(1).max(MAX_GLASS_COUNT),
@@ -63,9 +58,7 @@ export function createFlight(
   const flight: Flight = {
     id,
     userId: user.id,
-    createdAt: now.instant,
-    updatedAt: now.instant,
-    day: now.day,
+    ...createRecordDates(now),
     level: user.level,
     tastingIds: glasses.map((glass) => glass.id),
     isBlankPage,

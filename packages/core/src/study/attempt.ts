@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { mcqSchema, writtenQuestionSchema } from '../content';
 import { ungradedReasonSchema, waitingReasonSchema } from '../grading';
+import { datedRecordSchema } from '../record';
 
 // Each item holds its own copy of the question, so that its review survives a new content pack.
 
@@ -12,13 +13,7 @@ export const quizItemSchema = z.object({
 });
 export type QuizItem = z.infer<typeof quizItemSchema>;
 
-const attemptBaseSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  /** The student's calendar day when the attempt began. */
-  day: z.iso.date(),
+const attemptBaseSchema = datedRecordSchema.extend({
   /** As listed in the archive, such as the chapter's title or "Evening quiz". */
   title: z.string(),
 });

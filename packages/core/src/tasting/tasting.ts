@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Moment } from '../calendar';
 import { type UngradedReason, ungradedReasonSchema, waitingReasonSchema } from '../grading';
 import { gridValuesSchema, type GridValues, type Level } from '../grid';
+import { createRecordDates, datedRecordSchema } from '../record';
 import { wineRevealSchema, type WineReveal } from '../wine';
 import { createGrade, gradeSchema, type SourcedKey } from './grade';
 import { createNote, editNote, noteSchema, type NoteEdit } from './note';
@@ -9,13 +10,8 @@ import { revealDraftSchema, type RevealDraft } from './reveal-form';
 import { scoreTasting, type Score } from './score';
 import { isSameWine } from './wine-identity';
 
-export const tastingSchema = noteSchema.extend({
-  id: z.string(),
-  userId: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  /** The student's calendar day at `createdAt`. */
-  day: z.iso.date(),
+export const tastingSchema = datedRecordSchema.extend({
+  ...noteSchema.shape,
   status: z.enum(['draft', 'revealed', 'waiting', 'graded', 'ungraded']),
   /** Absent from a waiting tasting until an attempt to send it has failed. */
   waitingReason: waitingReasonSchema.optional(),
@@ -42,9 +38,7 @@ export function createTasting(
     ...createNote(user.level),
     id,
     userId: user.id,
-    createdAt: now.instant,
-    updatedAt: now.instant,
-    day: now.day,
+    ...createRecordDates(now),
     status: 'draft',
   };
 }

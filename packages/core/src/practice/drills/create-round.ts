@@ -1,5 +1,6 @@
 import type { Moment } from '../../calendar';
 import type { Random } from '../../random';
+import { createRecordDates } from '../../record';
 import { createNote } from '../../tasting';
 import { drawStyles } from './draw-styles';
 import type { ErrorRates } from './history';
@@ -20,9 +21,7 @@ export function createRound(
   const styles = drawStyles(ROUND_ITEM_COUNTS[kind], level, errorRates, random);
   const base = {
     ...request,
-    createdAt: now.instant,
-    updatedAt: now.instant,
-    day: now.day,
+    ...createRecordDates(now),
     itemIndex: 0,
   };
   if (kind === 'naming') {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { gridValuesSchema, levelSchema } from '../../grid';
 import { type Marks, type MarkTotal, sumMarks } from '../../marks';
+import { datedRecordSchema } from '../../record';
 import { noteSchema, scoreSchema } from '../../tasting';
 
 const namingItemSchema = z.object({
@@ -23,13 +24,7 @@ const structureItemSchema = z.object({
 });
 export type StructureItem = z.infer<typeof structureItemSchema>;
 
-const roundBaseSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  /** The student's calendar day at `createdAt`. */
-  day: z.iso.date(),
+const roundBaseSchema = datedRecordSchema.extend({
   level: levelSchema,
   /** The item on screen; the number of items once the round is finished. */
   itemIndex: z.int().min(0),

@@ -1,18 +1,13 @@
 import { z } from 'zod';
 import type { Moment } from '../../calendar';
+import { createRecordDates, datedRecordSchema } from '../../record';
 
 const cardResultSchema = z.enum(['knew', 'missed']);
 export type CardResult = z.infer<typeof cardResultSchema>;
 
 /** One entry of the review log, from which every card's box and due date follow. */
-export const cardReviewSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
+export const cardReviewSchema = datedRecordSchema.extend({
   cardId: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  /** The student's calendar day at `createdAt`. */
-  day: z.iso.date(),
   /** Null once undone. A removed entry would come back when an older backup is merged. */
   result: cardResultSchema.nullable(),
 });
@@ -21,7 +16,7 @@ export type CardReview = z.infer<typeof cardReviewSchema>;
 export type CardAnswer = Pick<CardReview, 'id' | 'userId' | 'cardId' | 'result'>;
 
 export function createCardReview(answer: CardAnswer, now: Moment): CardReview {
-  return { ...answer, createdAt: now.instant, updatedAt: now.instant, day: now.day };
+  return { ...answer, ...createRecordDates(now) };
 }
 
 /** Creates, changes or undoes the entry of `answer`. Returns `review` itself if it is up to date. */

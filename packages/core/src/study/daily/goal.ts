@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Day, Moment } from '../../calendar';
 import { factSchema } from '../../content';
+import { datedRecordSchema } from '../../record';
 import { quizItemSchema, type QuizAttempt } from '../attempt';
 import { createQuizAttempt } from '../quiz';
 import { cardItemSchema, replaceCardItem, type CardItem } from './card-round';
@@ -38,13 +39,9 @@ const quizStateSchema = stepStateSchema.extend({
  * A step is absent until the student begins it. It then holds its own copy of what was drawn, so
  * that neither a change of level nor a new content pack alters the day.
  */
-export const dailyGoalSchema = z.object({
+export const dailyGoalSchema = datedRecordSchema.extend({
   /** Equal to `day`: there is one goal a day. */
   id: z.iso.date(),
-  userId: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  day: z.iso.date(),
   morning: factsStateSchema.optional(),
   cards: cardsStateSchema.optional(),
   quiz: quizStateSchema.optional(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Moment } from '../../calendar';
+import { recordSchema } from '../../record';
 import { formatCount } from '../../text';
 
 export const MAX_CARD_SIDE_LENGTH = 2000;
@@ -22,11 +23,9 @@ export const cardTextSchema = z.object({
 export type CardText = z.infer<typeof cardTextSchema>;
 
 /** A flash card that the student wrote, imported or made from a missed question. */
-export const ownCardSchema = cardTextSchema.extend({
-  id: z.string(),
+export const ownCardSchema = recordSchema.extend({
+  ...cardTextSchema.shape,
   userId: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
   /** The multiple-choice question that the card was made from. */
   questionId: z.string().optional(),
 });

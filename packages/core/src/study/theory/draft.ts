@@ -1,23 +1,18 @@
 import { z } from 'zod';
 import type { Moment } from '../../calendar';
+import { recordSchema } from '../../record';
 import { quizItemSchema } from '../attempt';
 
 // A submitted draft is emptied instead of deleted, because a deleted row would keep its text.
 
-const draftBaseSchema = z.object({
-  id: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-});
-
 /** Its `id` is the question's id. */
-const writtenDraftSchema = draftBaseSchema.extend({
+const writtenDraftSchema = recordSchema.extend({
   kind: z.literal('written'),
   answer: z.string(),
 });
 export type WrittenDraft = z.infer<typeof writtenDraftSchema>;
 
-const quizDraftSchema = draftBaseSchema.extend({
+const quizDraftSchema = recordSchema.extend({
   kind: z.literal('quiz'),
   /** Fixed when the quiz is drawn, so that submitting it twice stores one attempt. */
   attemptId: z.string(),

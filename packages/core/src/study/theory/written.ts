@@ -4,6 +4,7 @@ import type { MarkingPoint } from '../../content';
 import type { UngradedReason } from '../../grading';
 import { calculatePercent } from '../../marks';
 import { sumBy } from '../../numbers';
+import { createRecordDates } from '../../record';
 import type { MarkableAnswer, WrittenAttempt, WrittenMark } from '../attempt';
 
 /** The attempt starts as `waiting`, which queues it for the grading service. */
@@ -15,9 +16,7 @@ export function createWrittenAttempt(
     ...attempt,
     kind: 'written',
     answer: attempt.answer.trim(),
-    createdAt: now.instant,
-    updatedAt: now.instant,
-    day: now.day,
+    ...createRecordDates(now),
     status: 'waiting',
   };
 }
