@@ -49,7 +49,11 @@ function countDirections(errors: StepError[]): PalateBias['counts'] {
   return { low, exact: errors.length - low - high, high };
 }
 
-function isLopsided(errors: StepError[], direction: BiasDirection, maxPValue: number): boolean {
+function isSignificantSplit(
+  errors: StepError[],
+  direction: BiasDirection,
+  maxPValue: number,
+): boolean {
   const counts = countDirections(errors);
   const isLarger = counts[direction] === Math.max(counts.low, counts.high);
   return isLarger && getSignTestPValue(counts.low, counts.high) < maxPValue;
@@ -59,11 +63,11 @@ function isLopsided(errors: StepError[], direction: BiasDirection, maxPValue: nu
  * A dry wine can only be called too sweet, so random slips on a key at the end of its scale look
  * like a habit. Such wines are evidence only when the student errs that way in most wines.
  */
-function isHabit(errors: StepError[], direction: BiasDirection): boolean {
+function isSystematicBias(errors: StepError[], direction: BiasDirection): boolean {
   if (countDirections(errors)[direction] > errors.length / 2) {
-    return isLopsided(errors, direction, MAJORITY_P_VALUE);
+    return isSignificantSplit(errors, direction, MAJORITY_P_VALUE);
   }
-  return isLopsided(
+  return isSignificantSplit(
     errors.filter((error) => !error.isKeyAtScaleEnd),
     direction,
     MINORITY_P_VALUE,
@@ -74,7 +78,7 @@ function findBias(tastings: TastingSummary[], field: CalibratedField): PalateBia
   const errors = listStepErrors(tastings, field);
   const counts = countDirections(errors);
   const direction = counts.low > counts.high ? 'low' : 'high';
-  if (!isHabit(errors, direction)) return undefined;
+  if (!isSystematicBias(errors, direction)) return undefined;
   const sign = direction === 'low' ? -1 : 1;
   const stepTotal = sumBy(errors, ({ offset }) => Math.max(0, sign * offset));
   const stepCount = Math.round(stepTotal / counts[direction]);

@@ -67,18 +67,24 @@ export function suggestNextPair(
   const pairsByStyle = groupBy(lookAlikes, ({ first }) => first);
   const countMentions = (style: WineStyle) => pairsByStyle.get(style)?.length ?? 0;
 
-  const countAtLevel = ({ first, second }: WinePair) =>
+  const countStylesAtLevel = ({ first, second }: WinePair) =>
     [first, second].filter((style) => isStyleAtLevel(style, level)).length;
-  const countUntasted = ({ first, second }: WinePair) =>
+  const countUntastedStyles = ({ first, second }: WinePair) =>
     [first, second].filter(({ id }) => !tastedIds.has(id)).length;
-  const countAffordable = ({ first, second }: WinePair) =>
+  const countAffordableStyles = ({ first, second }: WinePair) =>
     [first, second].filter((style) => getStyleRanges(style).quality.typical !== 'outstanding')
       .length;
-  const getRenown = ({ first, second }: WinePair) => countMentions(first) * countMentions(second);
+  const getMentionProduct = ({ first, second }: WinePair) =>
+    countMentions(first) * countMentions(second);
 
   function selectPair(pairs: WinePair[]) {
-    const [pair] = selectBest(pairs, [countAtLevel, countAffordable, countUntasted, getRenown]);
-    return pair && { ...pair, untastedCount: countUntasted(pair) };
+    const [pair] = selectBest(pairs, [
+      countStylesAtLevel,
+      countAffordableStyles,
+      countUntastedStyles,
+      getMentionProduct,
+    ]);
+    return pair && { ...pair, untastedCount: countUntastedStyles(pair) };
   }
 
   for (const confusion of listGrapeConfusions(tastings).filter(({ isCorrected }) => !isCorrected)) {

@@ -35,8 +35,8 @@ test.each([
   ['(.*x', []],
 ])('the query "%s" finds %j', (query, expected) => {
   const isMatch = createSearchMatcher(query);
-  const found = Object.keys(WINES).filter((id) =>
+  const matchingIds = Object.keys(WINES).filter((id) =>
     isMatch(createSearchText(listWineNames(WINES[id]))),
   );
-  expect(found).toEqual(expected);
+  expect(matchingIds).toEqual(expected);
 });

@@ -22,8 +22,8 @@ import {
   mergeFlags,
   mergePapers,
   mergeTastings,
-  selectEarlier,
-  selectNewer,
+  selectEarlierRecord,
+  selectNewerRecord,
 } from './merge-rules';
 
 /** What the records of every collection have in common. */
@@ -33,17 +33,17 @@ export interface StoredRecord {
   userId?: string;
 }
 
-interface CollectionRules<Record = StoredRecord> {
-  schema: z.ZodType<Record>;
-  mergeVersions(first: Record, second: Record): Record;
-  cancelRequests(record: Record): Record;
+interface CollectionRules<Stored = StoredRecord> {
+  schema: z.ZodType<Stored>;
+  mergeVersions(first: Stored, second: Stored): Stored;
+  cancelRequests(record: Stored): Stored;
 }
 
 /** Checks the rules against the schema's type, then hides it so that all collections share a loop. */
-function defineRules<Record extends StoredRecord>(
-  schema: z.ZodType<Record>,
-  mergeVersions: (first: Record, second: Record) => Record,
-  cancelRequests = (record: Record) => record,
+function defineRules<Stored extends StoredRecord>(
+  schema: z.ZodType<Stored>,
+  mergeVersions: (first: Stored, second: Stored) => Stored,
+  cancelRequests = (record: Stored) => record,
 ): CollectionRules {
   return { schema, mergeVersions, cancelRequests };
 }
@@ -51,17 +51,17 @@ function defineRules<Record extends StoredRecord>(
 /** In the order of a restore: a record is stored before those that refer to it. */
 export const BACKUP_COLLECTIONS = {
   tastings: defineRules(tastingSchema, mergeTastings, cancelTastingRequest),
-  flights: defineRules(flightSchema, selectNewer),
-  practiceRounds: defineRules(practiceRoundSchema, selectNewer),
+  flights: defineRules(flightSchema, selectNewerRecord),
+  practiceRounds: defineRules(practiceRoundSchema, selectNewerRecord),
   attempts: defineRules(attemptSchema, mergeAttempts, cancelAttemptRequest),
-  answerDrafts: defineRules(answerDraftSchema, selectNewer),
+  answerDrafts: defineRules(answerDraftSchema, selectNewerRecord),
   mockPapers: defineRules(mockPaperSchema, mergePapers, cancelPaperRequests),
-  ownCards: defineRules(ownCardSchema, selectNewer),
-  cardReviews: defineRules(cardReviewSchema, selectNewer),
+  ownCards: defineRules(ownCardSchema, selectNewerRecord),
+  cardReviews: defineRules(cardReviewSchema, selectNewerRecord),
   chapterReads: defineRules(chapterReadSchema, mergeChapterReads),
   dailyGoals: defineRules(dailyGoalSchema, mergeDailyGoals),
   flags: defineRules(flagSchema, mergeFlags),
-  deletions: defineRules(deletionSchema, selectEarlier),
+  deletions: defineRules(deletionSchema, selectEarlierRecord),
 };
 
 export type BackupCollectionName = keyof typeof BACKUP_COLLECTIONS;

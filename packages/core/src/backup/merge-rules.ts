@@ -35,7 +35,7 @@ function getContentRank(value: unknown): Rank {
   return [json.length, json];
 }
 
-function selectHigher<Record>(first: Record, second: Record, getRank: (record: Record) => Rank) {
+function selectByRank<Value>(first: Value, second: Value, getRank: (value: Value) => Rank) {
   const order =
     compareRanks(getRank(first), getRank(second)) ||
     compareRanks(getContentRank(first), getContentRank(second));
@@ -44,20 +44,23 @@ function selectHigher<Record>(first: Record, second: Record, getRank: (record: R
 
 function mergeTimestamps(first: Timestamps, second: Timestamps): Timestamps {
   return {
-    createdAt: selectHigher(first.createdAt, second.createdAt, (instant) => [-Date.parse(instant)]),
-    updatedAt: selectHigher(first.updatedAt, second.updatedAt, (instant) => [Date.parse(instant)]),
+    createdAt: selectByRank(first.createdAt, second.createdAt, (instant) => [-Date.parse(instant)]),
+    updatedAt: selectByRank(first.updatedAt, second.updatedAt, (instant) => [Date.parse(instant)]),
   };
 }
 
-export function selectNewer<Record extends Timestamps>(first: Record, second: Record): Record {
-  return selectHigher(first, second, ({ updatedAt }) => [Date.parse(updatedAt)]);
+export function selectNewerRecord<Stored extends Timestamps>(
+  first: Stored,
+  second: Stored,
+): Stored {
+  return selectByRank(first, second, ({ updatedAt }) => [Date.parse(updatedAt)]);
 }
 
 // In the next three rules, a record that waits on this phone outranks its own restored copy,
 // whose request was cancelled.
 
 export function mergeTastings(first: Tasting, second: Tasting): Tasting {
-  return selectHigher(first, second, ({ updatedAt, status }) => [
+  return selectByRank(first, second, ({ updatedAt, status }) => [
     Date.parse(updatedAt),
     status === 'waiting',
   ]);
@@ -65,7 +68,7 @@ export function mergeTastings(first: Tasting, second: Tasting): Tasting {
 
 /** A mark is final, so a later failure to get one on another phone does not remove it. */
 export function mergeAttempts(first: Attempt, second: Attempt): Attempt {
-  return selectHigher(first, second, ({ updatedAt, status }) => [
+  return selectByRank(first, second, ({ updatedAt, status }) => [
     status === 'graded',
     Date.parse(updatedAt),
     status === 'waiting',
@@ -74,7 +77,7 @@ export function mergeAttempts(first: Attempt, second: Attempt): Attempt {
 
 /** A half-done copy is handed in by itself at its deadline, and must not replace the whole paper. */
 export function mergePapers(first: MockPaper, second: MockPaper): MockPaper {
-  return selectHigher(first, second, (paper) => [
+  return selectByRank(first, second, (paper) => [
     paper.endedAt ? listQuestionStates(paper).filter(({ isAnswered }) => isAnswered).length : -1,
     paper.writtenAnswers.filter(({ mark }) => mark).length,
     Date.parse(paper.updatedAt),
@@ -83,7 +86,7 @@ export function mergePapers(first: MockPaper, second: MockPaper): MockPaper {
 }
 
 export function mergeChapterReads(first: ChapterRead, second: ChapterRead): ChapterRead {
-  return { ...selectNewer(first, second), ...mergeTimestamps(first, second) };
+  return { ...selectNewerRecord(first, second), ...mergeTimestamps(first, second) };
 }
 
 function getStepRank(goal: DailyGoal, step: GoalStep): Rank {
@@ -101,18 +104,21 @@ function getStepRank(goal: DailyGoal, step: GoalStep): Rank {
 
 /** Each step comes from the version that got further in it. */
 export function mergeDailyGoals(first: DailyGoal, second: DailyGoal): DailyGoal {
-  let merged = { ...selectNewer(first, second), ...mergeTimestamps(first, second) };
+  let merged = { ...selectNewerRecord(first, second), ...mergeTimestamps(first, second) };
   for (const step of GOAL_STEPS) {
-    const state = selectHigher(first, second, (goal) => getStepRank(goal, step))[step];
+    const state = selectByRank(first, second, (goal) => getStepRank(goal, step))[step];
     if (state) merged = { ...merged, [step]: state };
   }
   return merged;
 }
 
 export function mergeFlags(first: Flag, second: Flag): Flag {
-  return selectHigher(first, second, ({ status }) => [status === 'sent']);
+  return selectByRank(first, second, ({ status }) => [status === 'sent']);
 }
 
-export function selectEarlier<Record extends { createdAt: string }>(first: Record, second: Record) {
-  return selectHigher(first, second, ({ createdAt }) => [-Date.parse(createdAt)]);
+export function selectEarlierRecord<Stored extends { createdAt: string }>(
+  first: Stored,
+  second: Stored,
+) {
+  return selectByRank(first, second, ({ createdAt }) => [-Date.parse(createdAt)]);
 }

@@ -97,7 +97,9 @@ function summariseWrittenAnswers(answers: AnsweredQuestion[]): Readiness['writte
 
 export function estimateReadiness({ level, course, attempts, today }: ReadinessSource): Readiness {
   const evidenceById = collectEvidence(attempts, today);
-  const listAnswered = (questions: { id: string; chapterId: string }[]): AnsweredQuestion[] =>
+  const listAnsweredQuestions = (
+    questions: { id: string; chapterId: string }[],
+  ): AnsweredQuestion[] =>
     questions.flatMap(({ id, chapterId }) => {
       const evidence = evidenceById.get(id);
       return evidence ? { ...evidence, chapterId } : [];
@@ -107,7 +109,7 @@ export function estimateReadiness({ level, course, attempts, today }: ReadinessS
   const paperSections = PAPER_FORMATS[level === 'DIP' ? 'L3' : level].sections;
   const samples = paperSections.map((section) => {
     const questions = course.mcqs.filter((question) => isInSection(question, section));
-    return { section, questions, answers: listAnswered(questions) };
+    return { section, questions, answers: listAnsweredQuestions(questions) };
   });
   const allAnswers = samples.flatMap(({ answers }) => answers);
   // Laplace's rule of succession adds one right and one wrong answer.
@@ -134,6 +136,6 @@ export function estimateReadiness({ level, course, attempts, today }: ReadinessS
       questionCount,
       percent: isTested ? Math.round(100 * rate) : null,
     })),
-    written: summariseWrittenAnswers(listAnswered(course.writtenQs)),
+    written: summariseWrittenAnswers(listAnsweredQuestions(course.writtenQs)),
   };
 }

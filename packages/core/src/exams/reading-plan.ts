@@ -3,7 +3,7 @@ import type { Chapter } from '../content';
 
 /** The most that a day asks for, however far behind the student is. */
 export const MAX_DAILY_CHAPTERS = 2;
-const WEEK_DAYS = 7;
+const DAYS_PER_WEEK = 7;
 const MAX_REVISION_DAYS = 7;
 const MAX_REVISION_SHARE = 0.25;
 
@@ -32,7 +32,10 @@ function getWeeklyShare(unreadCount: number, day: Day, examDate: Day): number {
   const daysLeft = countDaysBetween(day, examDate);
   const revisionDays = Math.min(MAX_REVISION_DAYS, Math.floor(daysLeft * MAX_REVISION_SHARE));
   const readingDays = daysLeft - revisionDays;
-  const daysThisWeek = Math.min(readingDays, WEEK_DAYS - countDaysBetween(getWeekStart(day), day));
+  const daysThisWeek = Math.min(
+    readingDays,
+    DAYS_PER_WEEK - countDaysBetween(getWeekStart(day), day),
+  );
   return Math.min(
     Math.ceil((unreadCount * daysThisWeek) / readingDays),
     MAX_DAILY_CHAPTERS * daysThisWeek,

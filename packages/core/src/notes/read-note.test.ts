@@ -11,7 +11,7 @@ function readGrid(text: string) {
   return readNote(text, 'L3').grid;
 }
 
-function listUnderlined(text: string) {
+function listSpanTexts(text: string) {
   return readNote(text, 'L3').spans.map(({ start, end, field }) => [text.slice(start, end), field]);
 }
 
@@ -149,7 +149,7 @@ describe('the wine reference', () => {
 
 describe('spans', () => {
   it('covers the words of each call', () => {
-    expect(listUnderlined('Pale lemon, I think, with medium (+) acidity')).toEqual([
+    expect(listSpanTexts('Pale lemon, I think, with medium (+) acidity')).toEqual([
       ['Pale', 'colourIntensity'],
       ['lemon', 'colour'],
       ['medium (+) acidity', 'acidity'],
@@ -157,21 +157,21 @@ describe('spans', () => {
   });
 
   it('leaves out the words between a field and its level', () => {
-    expect(listUnderlined('the body is quite full')).toEqual([
+    expect(listSpanTexts('the body is quite full')).toEqual([
       ['body', 'body'],
       ['full', 'body'],
     ]);
   });
 
   it('counts UTF-16 code units of the original text', () => {
-    expect(listUnderlined('🍷 Albarin\u0303o')).toEqual([['Albarin\u0303o', 'grapeGuess']]);
+    expect(listSpanTexts('🍷 Albarin\u0303o')).toEqual([['Albarin\u0303o', 'grapeGuess']]);
   });
 
   it('covers a mis-heard name as it was written', () => {
-    expect(listUnderlined('the grape is mall back')).toEqual([['mall back', 'grapeGuess']]);
+    expect(listSpanTexts('the grape is mall back')).toEqual([['mall back', 'grapeGuess']]);
   });
 
   it('leaves out what is denied', () => {
-    expect(listUnderlined('no vanilla')).toEqual([]);
+    expect(listSpanTexts('no vanilla')).toEqual([]);
   });
 });

@@ -8,7 +8,7 @@ import { readReadiness } from './fields/readiness';
 import { readStructure } from './fields/structure';
 import { resolveNames } from './names';
 import { scanTerms } from './terms/scan';
-import { tokenize } from './text/tokenize';
+import { tokeniseText } from './text/tokens';
 
 /** In characters. Screens enforce it; `readNote` itself takes any length, in linear time. */
 export const MAX_NOTE_LENGTH = 20_000;
@@ -20,7 +20,7 @@ export interface ReadNoteOptions {
 
 /** Reads a whole spoken or typed tasting note into the grid of `level`. */
 export function readNote(text: string, level: Level, options: ReadNoteOptions = {}): NoteReading {
-  const terms = applyContext(resolveNames(scanTerms(tokenize(text))));
+  const terms = applyContext(resolveNames(scanTerms(tokeniseText(text))));
   const calls = [
     ...readStructure(terms),
     ...readNamedValues(terms),

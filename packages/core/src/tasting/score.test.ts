@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { describeLine, scoreTasting } from '.';
 import { PAUILLAC, PERFECT_GRID, RED_KEY } from './test';
 
-function scoreWith({ level = 'L3', grid = {}, wine = {}, answerKey = {} }) {
+function scorePauillac({ level = 'L3', grid = {}, wine = {}, answerKey = {} }) {
   return scoreTasting({
     level,
     grid,
@@ -12,7 +12,7 @@ function scoreWith({ level = 'L3', grid = {}, wine = {}, answerKey = {} }) {
 }
 
 function getLine(fieldKey, overrides) {
-  return scoreWith(overrides).lines.find((line) => line.fieldKey === fieldKey);
+  return scorePauillac(overrides).lines.find((line) => line.fieldKey === fieldKey);
 }
 
 describe('totals', () => {
@@ -21,7 +21,7 @@ describe('totals', () => {
     ['L3', 30],
     ['DIP', 30],
   ])('a perfect %s red earns all %i points', (level, points) => {
-    expect(scoreWith({ level, grid: PERFECT_GRID })).toMatchObject({
+    expect(scorePauillac({ level, grid: PERFECT_GRID })).toMatchObject({
       totalEarned: points,
       totalPossible: points,
       percent: 100,
@@ -30,7 +30,7 @@ describe('totals', () => {
   });
 
   test('blank calls earn nothing and count in the total', () => {
-    expect(scoreWith({})).toMatchObject({ totalEarned: 0, totalPossible: 30, passed: false });
+    expect(scorePauillac({})).toMatchObject({ totalEarned: 0, totalPossible: 30, passed: false });
   });
 
   test.each(['clarity', 'colour', 'development', 'aromaNotes'])('%s has no line', (field) => {
@@ -131,7 +131,7 @@ describe('conclusions', () => {
 
   test('the reveal overrules the identity in the key', () => {
     const answerKey = { grapeGuess: 'Syrah', regionGuess: 'Barossa', vintageGuess: 1999 };
-    expect(scoreWith({ grid: PERFECT_GRID, answerKey }).percent).toBe(100);
+    expect(scorePauillac({ grid: PERFECT_GRID, answerKey }).percent).toBe(100);
   });
 });
 

@@ -7,7 +7,7 @@ import {
   startsSentence,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import { LOOSE_DEGREES } from '../vocabulary/degrees';
 import { isHeading, isTarget, SCORES, type Candidate } from './scores';
 

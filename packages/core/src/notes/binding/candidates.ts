@@ -1,5 +1,5 @@
 import {
-  findNext,
+  findNextTerm,
   findTopic,
   getJoinedNext,
   introducesValue,
@@ -17,7 +17,7 @@ const UNUSUAL_PAIRING_WEIGHT = 0.4;
 
 /** Whether `degree` describes something that is not on the grid: "medium legs", "light cedar". */
 export function describesOtherNoun(degree: Term): boolean {
-  const noun = findNext(degree, ['adjective']);
+  const noun = findNextTerm(degree, ['adjective']);
   if (noun?.kind === 'aroma')
     return degree.kind === 'degree' && AROMA_DEGREES.includes(degree.value);
   if (isLabel(noun, 'quality')) return degree.value === 'high' || degree.value === 'low';

@@ -1,5 +1,5 @@
 import { MAX_ABV } from '../../grid';
-import { findNext, isKind, isSubject, startsWithWord } from '../terms/navigation';
+import { findNextTerm, isKind, isSubject, startsWithWord } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { DEGREE_VALUES } from '../vocabulary/degrees';
 import { SUBJECTS } from '../vocabulary/subjects';
@@ -10,7 +10,7 @@ const MIN_ABV = 4.5;
 export function isAlcoholFigure(term: Term): boolean {
   if (term.kind !== 'percentage' && term.kind !== 'number') return false;
   if (term.value < MIN_ABV || term.value > MAX_ABV) return false;
-  const measured = findNext(term, ['adjective', 'of', 'place']);
+  const measured = findNextTerm(term, ['adjective', 'of', 'place']);
   if (term.kind === 'number') return !isKind(measured, ['noun', 'unknown']);
   return measured?.kind !== 'grape' && !startsWithWord(measured, 'winemakingShare');
 }

@@ -4,8 +4,8 @@ import {
   introducesValue,
   isKind,
   isSubject,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import type { Subject } from '../vocabulary/subjects';
@@ -28,7 +28,10 @@ export function listSharedTargets(
   const shared: Term[] = [];
   let confirmedCount = 0;
   let hasConjunction = false;
-  for (const term of (isForward ? listFollowing : listPreceding)(target, MAX_LIST_TERM_COUNT)) {
+  for (const term of (isForward ? listFollowingTerms : listPrecedingTerms)(
+    target,
+    MAX_LIST_TERM_COUNT,
+  )) {
     if (term.kind === 'and') hasConjunction = true;
     if (term.kind === 'and' || term.text === 'the') continue;
     if (!isSubject(term, ...LISTABLE_SUBJECTS)) break;

@@ -1,5 +1,5 @@
 import {
-  findNext,
+  findNextTerm,
   findTopic,
   getJoinedNext,
   introducesValue,
@@ -10,7 +10,7 @@ import {
   startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import { LOOSE_DEGREES } from '../vocabulary/degrees';
 import { isHeading, isTarget, SCORES, type Candidate } from './scores';
 
@@ -42,7 +42,7 @@ function scoreForward(degree: Term, target: Term): number {
   if (isHeading(target)) return isLabel(target.next, 'condition') ? SCORES.weak : SCORES.indirect;
   // In "finish short mousse coarse", the mousse has a description of its own.
   const isDescribed =
-    isSubject(target, 'offGrid') && findNext(target, ['hedge'])?.kind === 'adjective';
+    isSubject(target, 'offGrid') && findNextTerm(target, ['hedge'])?.kind === 'adjective';
   return introducesValue(target) || isDescribed ? SCORES.indirect : SCORES.attributive;
 }
 

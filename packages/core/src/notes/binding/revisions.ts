@@ -1,4 +1,9 @@
-import { findPrevious, followsCorrection, getJoinedNext, LEAD_IN_KINDS } from '../terms/navigation';
+import {
+  findPreviousTerm,
+  followsCorrection,
+  getJoinedNext,
+  LEAD_IN_KINDS,
+} from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 import type { Degree } from '../vocabulary/degrees';
 import type { Binding } from './best-path';
@@ -21,7 +26,7 @@ function isRevision(degree: Term, previous: Binding): boolean {
   if (followsCorrection(degree)) return true;
   // "medium, no, it's opening up, medium plus"
   if (previous.degree.next?.kind === 'correction') return true;
-  const before = findPrevious(degree, GAP_KINDS);
+  const before = findPreviousTerm(degree, GAP_KINDS);
   const isAdjacent = before === previous.degree || before === previous.target;
   const isUnsettled =
     previous.degree.isExcluded ||

@@ -1,12 +1,12 @@
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   getJoinedNext,
   introducesValue,
   isKind,
   isName,
   isSubject,
-  listPreceding,
+  listPrecedingTerms,
   startsWithWord,
 } from '../terms/navigation';
 import { setMeaning, type Term, type TermKind } from '../terms/term';
@@ -30,7 +30,7 @@ function classifyNo(term: Term): 'denial' | 'correction' {
   if (isKind(next, DENIABLE_KINDS) || next.value === 'potential' || next.value === 'hazy') {
     return 'denial';
   }
-  const previous = findPrevious(term, ['hedge', 'correction']);
+  const previous = findPreviousTerm(term, ['hedge', 'correction']);
   if (next.kind === 'hue' && previous?.kind === 'aroma') return 'denial';
   if (next.kind === 'development' && next.text.includes('development')) return 'denial';
   return !previous || isKind(previous, CONNECTING_KINDS) ? 'denial' : 'correction';
@@ -38,8 +38,8 @@ function classifyNo(term: Term): 'denial' | 'correction' {
 
 /** "Barolo would be paler" compares; "it would improve" predicts; "acid would be high" calls. */
 function classifyWould(term: Term): 'habit' | 'comparison' | 'modal' | 'expectation' | 'would' {
-  if (findNext(term, ['hedge', 'denial', 'copula'])?.kind === 'readiness') return 'modal';
-  const preceding = listPreceding(term, 4);
+  if (findNextTerm(term, ['hedge', 'denial', 'copula'])?.kind === 'readiness') return 'modal';
+  const preceding = listPrecedingTerms(term, 4);
   const isOwnCall = isKind(preceding[0], ['verdict', 'label']) && term.next?.kind === 'copula';
   if (isOwnCall || preceding[0]?.text === 'i') return 'would';
   if (preceding.some(isName)) return 'habit';

@@ -1,16 +1,16 @@
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   getJoinedPrevious,
   hasOwnSubject,
   isKind,
   isName,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
   startsSentence,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import { excludeList, VALUE_KINDS } from './scope';
 
 const MAX_ASIDE_LENGTH = 14;
@@ -20,7 +20,7 @@ const RETURN_KINDS: TermKind[] = ['contrast', 'deixis', 'verdict', 'correction',
 
 /** Excludes the first description after `cue` in its clause, and those joined to it. */
 function excludeFirstList(cue: Term): void {
-  for (const term of listFollowing(cue, MAX_VALUE_DISTANCE)) {
+  for (const term of listFollowingTerms(cue, MAX_VALUE_DISTANCE)) {
     if (!isJoined(term) || isKind(term, ['contrast', 'verdict', 'readiness'])) return;
     if (term.kind === 'unknown' && term.previous?.kind === 'adjective') return;
     if (term.kind === 'copula' && hasOwnSubject(term) && term.previous !== cue) return;
@@ -36,7 +36,7 @@ function excludeFirstList(cue: Term): void {
  * end, as in unpunctuated speech, only the first description is excluded.
  */
 function excludeAside(cue: Term): void {
-  const following = listFollowing(cue, MAX_ASIDE_LENGTH);
+  const following = listFollowingTerms(cue, MAX_ASIDE_LENGTH);
   if (!isJoined(following[0])) return;
   const returnIndex = following.findIndex((term) => isKind(term, RETURN_KINDS));
   const after = following.at(-1)?.next;
@@ -51,10 +51,10 @@ function excludeAside(cue: Term): void {
 
 /** Handles "a Barossa Shiraz would be deeper", where the name is no guess. */
 function excludeHabit(cue: Term): void {
-  const name = listPreceding(cue, 4).find((term) => isKind(term, CLAUSE_SUBJECT_KINDS));
+  const name = listPrecedingTerms(cue, 4).find((term) => isKind(term, CLAUSE_SUBJECT_KINDS));
   if (!name || !isName(name)) {
     // "usually Riesling has…"
-    if (listFollowing(cue, 2).some(isName)) excludeAside(cue);
+    if (listFollowingTerms(cue, 2).some(isName)) excludeAside(cue);
     else excludeFirstList(cue);
     return;
   }
@@ -69,18 +69,18 @@ function excludeHabit(cue: Term): void {
 }
 
 /** "as expected" and "than I expected" look back, so what follows them is a call. */
-function looksBack(cue: Term): boolean {
-  return listPreceding(cue, 3).some((term) => ['as', 'than', 'what'].includes(term.text));
+function isBackReference(cue: Term): boolean {
+  return listPrecedingTerms(cue, 3).some((term) => ['as', 'than', 'what'].includes(term.text));
 }
 
 function excludeExpectation(cue: Term): void {
   excludeFirstList(cue);
   // "to be outstanding it would need…"
-  const goal = findPrevious(cue, ['pronoun', 'article', 'label']);
+  const goal = findPreviousTerm(cue, ['pronoun', 'article', 'label']);
   if (goal?.kind === 'quality' && goal.previous?.text === 'be') goal.isExcluded = true;
   if (!cue.text.startsWith('would')) return;
   // "an outstanding wine would have…"
-  const preceding = listPreceding(cue, 5);
+  const preceding = listPrecedingTerms(cue, 5);
   const articleIndex = preceding.findIndex(({ text }) => text === 'a' || text === 'an');
   if (articleIndex === -1 || preceding[0]?.kind === 'pronoun') return;
   for (const term of preceding.slice(0, articleIndex)) term.isExcluded = true;
@@ -91,13 +91,13 @@ function findComparedName(secondAs: Term): Term | undefined {
   const attribute = secondAs.previous;
   if (attribute?.previous?.kind !== 'as' && attribute?.previous?.kind !== 'approximation')
     return undefined;
-  const name = findNext(secondAs, ['article', 'adjective', 'aroma', 'in']);
+  const name = findNextTerm(secondAs, ['article', 'adjective', 'aroma', 'in']);
   return isName(name) ? name : undefined;
 }
 
 /** Excludes the other wine of "reminds me of a Syrah from the Rhône". */
 function excludeComparedNames(cue: Term): void {
-  for (const term of listFollowing(cue, MAX_VALUE_DISTANCE)) {
+  for (const term of listFollowingTerms(cue, MAX_VALUE_DISTANCE)) {
     if (!isJoined(term) || isKind(term, RETURN_KINDS) || term.kind === 'copula') return;
     if (isName(term)) term.isExcluded = true;
   }
@@ -106,7 +106,7 @@ function excludeComparedNames(cue: Term): void {
 /** Excludes what the student expected, and what they say of other wines. */
 export function excludeComparisons(terms: Term[]): void {
   for (const term of terms) {
-    if (term.kind === 'expectation' && !looksBack(term)) excludeExpectation(term);
+    if (term.kind === 'expectation' && !isBackReference(term)) excludeExpectation(term);
     else if (term.kind === 'habit') excludeHabit(term);
     else if (term.kind === 'as') excludeList(findComparedName(term), ['or']);
     else if (term.kind === 'comparison') {

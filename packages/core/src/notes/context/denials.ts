@@ -1,16 +1,16 @@
 import {
-  findNext,
+  findNextTerm,
   getJoinedNext,
   hasOwnSubject,
   introducesValue,
   isKind,
   isName,
   LEAD_IN_KINDS,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import { excludeList, VALUE_KINDS } from './scope';
 
 const MAX_DENIAL_DISTANCE = 7;
@@ -18,12 +18,12 @@ const TRANSPARENT_KINDS: TermKind[] = [...LEAD_IN_KINDS, 'have', 'of', 'from', '
 
 /** The value that `denial` applies to: "not really getting any vanilla". */
 function findDeniedValue(denial: Term): Term | undefined {
-  for (const term of listFollowing(denial, MAX_DENIAL_DISTANCE)) {
+  for (const term of listFollowingTerms(denial, MAX_DENIAL_DISTANCE)) {
     if (!isJoined(term)) return undefined;
     if (isKind(term, VALUE_KINDS)) return term;
     // In "not complex good quality", the adjective is what is denied.
     if (term.kind === 'adjective') {
-      const modified = findNext(term, ['adjective', 'place']);
+      const modified = findNextTerm(term, ['adjective', 'place']);
       return modified?.kind === 'aroma' ? modified : undefined;
     }
     const startsClause =
@@ -38,10 +38,10 @@ function findDeniedValue(denial: Term): Term | undefined {
 
 /** The value ruled out by "too pale for Syrah" or "lacks the length to be outstanding". */
 function findUnreachedValue(cue: Term): Term | undefined {
-  for (const term of listFollowing(cue, MAX_DENIAL_DISTANCE)) {
+  for (const term of listFollowingTerms(cue, MAX_DENIAL_DISTANCE)) {
     if (term.kind === 'contrast' || term.kind === 'verdict') return undefined;
     if (term.kind !== 'for' && term.kind !== 'to') continue;
-    const value = findNext(term, [...LEAD_IN_KINDS, 'from', 'adjective', 'correction']);
+    const value = findNextTerm(term, [...LEAD_IN_KINDS, 'from', 'adjective', 'correction']);
     if (isName(value) || value?.kind === 'quality') return value;
   }
   return undefined;
@@ -69,7 +69,7 @@ export function excludeDenials(terms: Term[]): void {
         break;
       }
       case 'rejection':
-        excludeList(listPreceding(term, 4).find(isName), []);
+        excludeList(listPrecedingTerms(term, 4).find(isName), []);
         break;
       default:
     }

@@ -1,6 +1,6 @@
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   findTopic,
   getJoinedNext,
   getJoinedPrevious,
@@ -8,8 +8,8 @@ import {
   isLabel,
   isSubject,
   LEAD_IN_KINDS,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
 } from '../terms/navigation';
 import { setMeaning, type Term } from '../terms/term';
 import { isQualityCall } from './grades';
@@ -19,7 +19,7 @@ const MAX_SUBJECT_DISTANCE = 6;
 
 /** "sweet, ripe fruit", "sweet and sour cherry" */
 function startsAdjectiveList(term: Term): boolean {
-  const noun = listFollowing(term, 4).find((later) => !isKind(later, ['adjective', 'and']));
+  const noun = listFollowingTerms(term, 4).find((later) => !isKind(later, ['adjective', 'and']));
   const isNoun = isKind(noun, ['aroma', 'noun']) || isLabel(noun, 'core');
   return isNoun && getJoinedPrevious(noun)?.kind === 'adjective';
 }
@@ -29,16 +29,16 @@ function isDryCall(dry: Term, topic: Term | undefined): boolean {
   if (isSubject(topic, 'palate') || dry.previous?.kind === 'copula') return true;
   const next = getJoinedNext(dry);
   if (next?.kind !== 'aroma') return next?.kind !== 'noun';
-  return listFollowing(dry, MAX_SUBJECT_DISTANCE).some((later) => isSubject(later, 'acidity'));
+  return listFollowingTerms(dry, MAX_SUBJECT_DISTANCE).some((later) => isSubject(later, 'acidity'));
 }
 
 /** "Nose: clean, sweet, floral" */
 function isInNoseDescription(term: Term): boolean {
   if (!isKind(term.next, ['aroma', 'adjective', 'and'])) return false;
-  const heading = listPreceding(term, MAX_SUBJECT_DISTANCE).find((earlier) =>
+  const heading = listPrecedingTerms(term, MAX_SUBJECT_DISTANCE).find((earlier) =>
     isSubject(earlier, 'nose', 'aromas', 'palate'),
   );
-  const nextSubject = listFollowing(term, MAX_SUBJECT_DISTANCE).find(
+  const nextSubject = listFollowingTerms(term, MAX_SUBJECT_DISTANCE).find(
     ({ kind }) => kind === 'subject',
   );
   return isSubject(heading, 'nose', 'aromas') && (!nextSubject || isSubject(nextSubject, 'palate'));
@@ -48,7 +48,7 @@ function isInNoseDescription(term: Term): boolean {
 function isSweetCall(sweet: Term, topic: Term | undefined): boolean {
   if (sweet.text === 'sweets' || isInNoseDescription(sweet)) return false;
   if (isSubject(topic, 'palate') && sweet.previous?.kind === 'copula') return true;
-  const modified = findNext(sweet, ['adjective']);
+  const modified = findNextTerm(sweet, ['adjective']);
   if (isSubject(modified, 'aromas', 'flavours', 'nose')) return false;
   if (startsAdjectiveList(sweet) && !isSubject(topic, 'palate')) return false;
   return !isKind(modified, ['aroma', 'noun', 'unknown']) && modified?.text !== 'dark';
@@ -73,7 +73,7 @@ function isClarityCall(term: Term): boolean {
   if (precedesColour(term)) return true;
   const noun = findPredicatedNoun(term);
   if (noun && !isSubject(noun, 'appearance', 'colour')) return false;
-  const topic = findPrevious(term, [...LEAD_IN_KINDS, 'and', 'adjective']);
+  const topic = findPreviousTerm(term, [...LEAD_IN_KINDS, 'and', 'adjective']);
   if (term.value === 'hazy' || topic?.kind === 'hue') return true;
   if (isLabel(topic, 'clarity') || isSubject(topic, 'appearance', 'colour')) return true;
   const next = getJoinedNext(term);

@@ -1,6 +1,6 @@
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   getJoinedNext,
   getJoinedPrevious,
   introducesValue,
@@ -8,7 +8,7 @@ import {
   isLabel,
   isSubject,
   LEAD_IN_KINDS,
-  listFollowing,
+  listFollowingTerms,
   startsWithWord,
 } from '../terms/navigation';
 import type { Label, Term, TermKind } from '../terms/term';
@@ -20,7 +20,7 @@ const PRAISABLE_LABELS: Label[] = ['clarity', 'core', 'development'];
 
 /** In "good quality oak", the quality is the oak's. */
 function qualifiesNoun(qualityLabel: Term): boolean {
-  const noun = findNext(qualityLabel, ['adjective', 'place']);
+  const noun = findNextTerm(qualityLabel, ['adjective', 'place']);
   if (!noun || introducesValue(noun)) return false;
   if (noun.value === 'oak') return true;
   return noun === qualityLabel.next && (isSubject(noun, 'tannin') || noun.text === 'fruit');
@@ -29,12 +29,12 @@ function qualifiesNoun(qualityLabel: Term): boolean {
 /** The noun that `grade` precedes. After an article it may be past a comma: "a good, long finish". */
 function findModifiedNoun(grade: Term): Term | undefined {
   if (grade.previous?.kind === 'article') {
-    const noun = listFollowing(grade, 3).find(
+    const noun = listFollowingTerms(grade, 3).find(
       (term) => !isKind(term, ['adjective', 'degree', 'unknown']),
     );
     if (isLabel(noun, 'wine') || isKind(noun, ['subject', 'noun'])) return noun;
   }
-  return findNext(grade, ['adjective']);
+  return findNextTerm(grade, ['adjective']);
 }
 
 /** Whether `grade` stands where a verdict is due, so that an unknown next word is not its noun. */
@@ -61,7 +61,7 @@ function praisesNextWord(grade: Term, topic: Term | undefined): boolean {
 function praisesPairing(grade: Term): boolean {
   return (
     isKind(getJoinedNext(grade), ['with', 'as', 'in']) &&
-    listFollowing(grade, MAX_FOOD_DISTANCE).some((term) => startsWithWord(term, 'food'))
+    listFollowingTerms(grade, MAX_FOOD_DISTANCE).some((term) => startsWithWord(term, 'food'))
   );
 }
 
@@ -72,7 +72,7 @@ export function isQualityCall(grade: Term<'quality'>): boolean {
   if (isLabel(next, 'wine')) return grade.text !== 'excellent';
   if (next?.kind === 'readiness') return !startsWithWord(next, 'ageingNoun');
 
-  const topic = findPrevious(grade, TOPIC_GAP_KINDS);
+  const topic = findPreviousTerm(grade, TOPIC_GAP_KINDS);
   if (isLabel(topic, 'quality') && topic?.previous?.kind !== 'quality') return true;
   if (praisesPairing(grade) || grade.previous?.kind === 'from') return false;
   // "it's good to have a change"

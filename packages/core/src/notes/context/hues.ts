@@ -1,7 +1,7 @@
 import { findAroma } from '../../wine/aromas';
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   findTopic,
   getJoinedNext,
   getJoinedPrevious,
@@ -13,7 +13,7 @@ import {
   startsSentence,
 } from '../terms/navigation';
 import { setMeaning, type Term, type TermKind } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import { DEGREE_VALUES } from '../vocabulary/degrees';
 import { SUBJECTS } from '../vocabulary/subjects';
 
@@ -35,13 +35,13 @@ const REVISION_KINDS: TermKind[] = [
 ];
 
 function describesRim(hue: Term): boolean {
-  const after = findNext(hue, ['in', 'article', 'adjective']);
+  const after = findNextTerm(hue, ['in', 'article', 'adjective']);
   if (after && isLabel(after, 'rim') && !introducesValue(after)) {
     // In "ruby watery rim" and "core ruby rim garnet", the rim has a description of its own.
     const isCore = isLabel(findTopic(hue), 'core') && getJoinedNext(after)?.kind === 'hue';
     if (!isCore && after.previous?.kind !== 'adjective') return true;
   }
-  const before = findPrevious(hue, ['copula', 'hedge', 'article', 'degree']);
+  const before = findPreviousTerm(hue, ['copula', 'hedge', 'article', 'degree']);
   if (before?.kind === 'trace') return true;
   if (!before || !isLabel(before, 'rim') || startsSentence(hue)) return false;
   return introducesValue(before) || !(isLabel(after, 'core') || getJoinedPrevious(before));
@@ -49,23 +49,23 @@ function describesRim(hue: Term): boolean {
 
 function isNamedAsColour(hue: Term): boolean {
   const topic = findTopic(hue);
-  const after = findNext(hue, ['in', 'article']);
+  const after = findNextTerm(hue, ['in', 'article']);
   if (isSubject(after, 'colour', 'appearance') || isLabel(after, 'core')) return true;
   // In "gold in colour, lemon and lime", the word "colour" belongs to the gold.
   if (!topic || !isSubject(topic, 'colour', 'appearance')) return false;
-  return introducesValue(topic) || findPrevious(topic, ['in'])?.kind !== 'hue';
+  return introducesValue(topic) || findPreviousTerm(topic, ['in'])?.kind !== 'hue';
 }
 
 /** The purple of "ruby with light purple hues". */
 function isSecondaryTint(hue: Term, state: AppearanceState): boolean {
   if (!state.isOpen || !state.hasColour || isNamedAsColour(hue) || findAroma(hue.text))
     return false;
-  return findPrevious(hue, ['degree', 'adjective', 'article', 'hedge'])?.kind === 'with';
+  return findPreviousTerm(hue, ['degree', 'adjective', 'article', 'hedge'])?.kind === 'with';
 }
 
 /** Whether `hue` corrects or extends the one before: "gold, no, lemon", "lemon to gold". */
 function continuesHue(hue: Term): boolean {
-  const previous = findPrevious(hue, REVISION_KINDS);
+  const previous = findPreviousTerm(hue, REVISION_KINDS);
   if (previous?.kind !== 'hue') return false;
   return (
     previous !== hue.previous ||
@@ -75,7 +75,7 @@ function continuesHue(hue: Term): boolean {
 }
 
 function findDepth(hue: Term): Term | undefined {
-  let before = findPrevious(hue, ['adjective', 'of']);
+  let before = findPreviousTerm(hue, ['adjective', 'of']);
   if (isSubject(before, 'intensity', 'depth')) before = before?.previous;
   return before?.kind === 'degree' && DEGREE_VALUES.colourIntensity?.[before.value]
     ? before
@@ -86,7 +86,7 @@ function findDepth(hue: Term): Term | undefined {
 function isObject(hue: Term): boolean {
   if (!isJoined(hue) || hue.next?.text === 'hue') return false;
   if (hue.value === 'salmon' && hue.previous?.kind === 'unknown') return true;
-  return isKind(findPrevious(hue, ['adjective', 'article']), ['have', 'with', 'for']);
+  return isKind(findPreviousTerm(hue, ['adjective', 'article']), ['have', 'with', 'for']);
 }
 
 function isWineColour(hue: Term<'hue'>, state: AppearanceState): boolean {

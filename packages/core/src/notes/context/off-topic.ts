@@ -1,10 +1,10 @@
 import {
-  findPrevious,
+  findPreviousTerm,
   getJoinedPrevious,
   hasOwnSubject,
   isKind,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 import { AMBIGUOUS_NAMES, NAME_ALIASES } from '../vocabulary/names';
@@ -40,15 +40,15 @@ function hasWineTerm(start: Term, direction: 'previous' | 'next'): boolean {
 
 /** "the weather was dry" */
 function hasUnrelatedSubject(value: Term): boolean {
-  const verb = value.text.startsWith('is ') ? value : findPrevious(value, ['hedge']);
+  const verb = value.text.startsWith('is ') ? value : findPreviousTerm(value, ['hedge']);
   if (verb !== value && (verb?.kind !== 'copula' || hasOwnSubject(verb))) return false;
   return isKind(getJoinedPrevious(verb), UNRELATED_KINDS);
 }
 
 function isInUnrelatedSentence(value: Term): boolean {
   const unrelatedTerms = [
-    ...listPreceding(value, MAX_CLAUSE_DISTANCE),
-    ...listFollowing(value, MAX_CLAUSE_DISTANCE),
+    ...listPrecedingTerms(value, MAX_CLAUSE_DISTANCE),
+    ...listFollowingTerms(value, MAX_CLAUSE_DISTANCE),
   ].filter((term) => isKind(term, UNRELATED_KINDS));
   return unrelatedTerms.length >= MIN_UNRELATED_WORD_COUNT || hasUnrelatedSubject(value);
 }

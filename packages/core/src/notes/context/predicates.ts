@@ -4,18 +4,18 @@ import {
   hasOwnSubject,
   introducesValue,
   isKind,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 
 const MAX_PREDICATE_LENGTH = 5;
 
 /** The noun that `term` is predicated of, as in "the finish is good" or "Balance: good". */
 export function findPredicatedNoun(term: Term): Term | undefined {
   let previous = term;
-  for (const candidate of listPreceding(term, MAX_PREDICATE_LENGTH)) {
+  for (const candidate of listPrecedingTerms(term, MAX_PREDICATE_LENGTH)) {
     if (previous.separator === 'comma') return undefined;
     if (isKind(candidate, ['subject', 'noun', 'aroma'])) {
       const isListed = previous.separator === 'dash' && !isJoined(candidate);
@@ -43,6 +43,6 @@ export function hasOwnValue(subject: Term): boolean {
 
 /** Whether `term` is the first word of "clear and pale lemon". */
 export function precedesColour(term: Term): boolean {
-  const following = listFollowing(term, MAX_PREDICATE_LENGTH);
+  const following = listFollowingTerms(term, MAX_PREDICATE_LENGTH);
   return following.find((later) => !isKind(later, ['and', 'adjective', 'degree']))?.kind === 'hue';
 }

@@ -1,9 +1,9 @@
 import {
-  findNext,
+  findNextTerm,
   isKind,
   isSubject,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
   startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
@@ -20,19 +20,21 @@ const MAX_CORRECTION_DISTANCE = 12;
 
 function isProse(term: Term): boolean {
   if (isKind(term, PROSE_KINDS) || isSubject(term, 'offGrid', 'depth')) return true;
-  return startsWithWord(term, 'determiner') && findNext(term, ['hedge'])?.kind === 'degree';
+  return startsWithWord(term, 'determiner') && findNextTerm(term, ['hedge'])?.kind === 'degree';
 }
 
 /** Whether the student announced a change of mind shortly before `term`. */
 export function isInCorrection(term: Term): boolean {
-  return listPreceding(term, MAX_CORRECTION_DISTANCE).some(({ kind }) => kind === 'correction');
+  return listPrecedingTerms(term, MAX_CORRECTION_DISTANCE).some(
+    ({ kind }) => kind === 'correction',
+  );
 }
 
 /** Whether `term` is part of a remark or an argument, as opposed to a run of calls or a correction. */
 export function isInProse(term: Term): boolean {
   if (isInCorrection(term)) return false;
   return (
-    listPreceding(term, MAX_PROSE_DISTANCE).some(isProse) ||
-    listFollowing(term, MAX_PROSE_DISTANCE).some(isProse)
+    listPrecedingTerms(term, MAX_PROSE_DISTANCE).some(isProse) ||
+    listFollowingTerms(term, MAX_PROSE_DISTANCE).some(isProse)
   );
 }

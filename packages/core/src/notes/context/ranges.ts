@@ -1,7 +1,13 @@
 import { areSynonyms } from '../names';
-import { getJoinedNext, isKind, isName, listFollowing, listPreceding } from '../terms/navigation';
+import {
+  getJoinedNext,
+  isKind,
+  isName,
+  listFollowingTerms,
+  listPrecedingTerms,
+} from '../terms/navigation';
 import { linkTerms, setMeaning, type Term, type TermKind } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 
 const FIGURE_KINDS: TermKind[] = ['number', 'percentage', 'year'];
 // prettier-ignore
@@ -62,7 +68,7 @@ function isSameValue(first: Term, second: Term): boolean {
 /** Returns the other end of a range or choice that starts at `first`. */
 function findRangeEnd(first: Term): Term | undefined {
   if (!isKind(first, RANGE_KINDS)) return undefined;
-  const following = listFollowing(first, 4);
+  const following = listFollowingTerms(first, 4);
   const endIndex = following.findIndex((term) => !isKind(term, CONNECTOR_KINDS));
   const second = following[endIndex];
   if (!second || isSameValue(first, second)) return undefined;
@@ -75,7 +81,7 @@ function findRangeEnd(first: Term): Term | undefined {
 
 /** "change the acidity from high to medium" has the form of a range. */
 function isReplacement(first: Term): boolean {
-  const preceding = listPreceding(first, 5);
+  const preceding = listPrecedingTerms(first, 5);
   return preceding[0]?.kind === 'from' && preceding.some((term) => term.kind === 'correction');
 }
 

@@ -1,4 +1,4 @@
-import { findNext, getJoinedNext, isKind, isName } from '../terms/navigation';
+import { findNextTerm, getJoinedNext, isKind, isName } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 
 // prettier-ignore
@@ -12,7 +12,7 @@ const MODIFIER_KINDS: TermKind[] = ['hedge', 'article', 'adjective'];
 
 /** The last term of the description that starts at `first`: "high ripe tannins", "Rioja Tempranillo". */
 function findItemEnd(first: Term): Term {
-  const next = findNext(first, ['adjective']);
+  const next = findNextTerm(first, ['adjective']);
   if (!next) return first;
   if (first.kind === 'degree' && isKind(next, ['subject', 'hue', 'aroma'])) return next;
   return first.kind === 'place' && next.kind === 'grape' ? next : first;
@@ -21,7 +21,7 @@ function findItemEnd(first: Term): Term {
 function findNextItem(itemEnd: Term, conjunctions: readonly TermKind[]): Term | undefined {
   const conjunction = getJoinedNext(itemEnd);
   if (conjunction && isKind(conjunction, conjunctions))
-    return findNext(conjunction, MODIFIER_KINDS);
+    return findNextTerm(conjunction, MODIFIER_KINDS);
   // The middle of "oak, vanilla or toast".
   const next = itemEnd.next;
   const isList = next?.kind === itemEnd.kind && (next.kind === 'aroma' || isName(next));

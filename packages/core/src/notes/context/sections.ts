@@ -1,5 +1,5 @@
 import type { GridSection } from '../../grid';
-import { isKind, isSubject, listPreceding, startsSentence } from '../terms/navigation';
+import { isKind, isSubject, listPrecedingTerms, startsSentence } from '../terms/navigation';
 import type { Label, Term } from '../terms/term';
 import { SUBJECTS } from '../vocabulary/subjects';
 import { precedesColour } from './predicates';
@@ -23,7 +23,7 @@ function startsConclusions(term: Term): boolean {
 
 /** Whether `term` continues a sentence about the palate. */
 function continuesPalate(term: Term): boolean {
-  return listPreceding(term, MAX_HEADING_DISTANCE).some((earlier) =>
+  return listPrecedingTerms(term, MAX_HEADING_DISTANCE).some((earlier) =>
     isSubject(earlier, 'palate', 'finish'),
   );
 }

@@ -1,5 +1,5 @@
 import type { Binding } from '../binding';
-import { followsCorrection, getJoinedNext, isKind, listPreceding } from '../terms/navigation';
+import { followsCorrection, getJoinedNext, isKind, listPrecedingTerms } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { createCall, type Call } from './call';
 
@@ -9,7 +9,9 @@ const MAX_SHARE_DISTANCE = 3;
 function measuresSomethingElse(percentage: Term): boolean {
   if (!Number.isInteger(percentage.value)) return false;
   if (isKind(getJoinedNext(percentage), ['of', 'other', 'unknown', 'noun'])) return true;
-  return listPreceding(percentage, MAX_SHARE_DISTANCE).some(({ kind }) => kind === 'percentage');
+  return listPrecedingTerms(percentage, MAX_SHARE_DISTANCE).some(
+    ({ kind }) => kind === 'percentage',
+  );
 }
 
 /** A figure never replaces a level that was called in words, unless it corrects it. */

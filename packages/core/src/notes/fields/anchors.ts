@@ -1,7 +1,7 @@
 import { findPredicatedNoun } from '../context/predicates';
 import { isInProse } from '../context/prose';
 import {
-  findPrevious,
+  findPreviousTerm,
   findTopic,
   getJoinedNext,
   getJoinedPrevious,
@@ -9,13 +9,13 @@ import {
   isKind,
   isLabel,
   isSubject,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
   startsSentence,
   startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 
 const MAX_STRUCTURE_DISTANCE = 6;
 const FIGURATIVE_WORDS = ['sweet', 'luscious', 'tired'];
@@ -31,12 +31,12 @@ function isWholeSentence(term: Term): boolean {
 }
 
 function followsVerdict(term: Term): boolean {
-  return findPrevious(term, VERDICT_GAP_KINDS)?.kind === 'verdict';
+  return findPreviousTerm(term, VERDICT_GAP_KINDS)?.kind === 'verdict';
 }
 
 /** Whether `value` is said of the wine itself: "it's dry", "I'd say garnet", "Youthful." */
 function isSaidOfWine(value: Term): boolean {
-  const verb = findPrevious(value, ['hedge', 'article']);
+  const verb = findPreviousTerm(value, ['hedge', 'article']);
   if (verb?.kind === 'copula' && (hasOwnSubject(verb) || verb.previous?.kind === 'deixis'))
     return true;
   return isLabel(findTopic(value), 'wine') || followsVerdict(value) || isWholeSentence(value);
@@ -58,14 +58,14 @@ function isStructure(term: Term): boolean {
 
 /** Sweetness opens the palate: it follows the heading or comes before the structure. */
 function isAnchoredSweetness(sweetness: Term<'sweetness'>): boolean {
-  const following = listFollowing(sweetness, MAX_STRUCTURE_DISTANCE);
+  const following = listFollowingTerms(sweetness, MAX_STRUCTURE_DISTANCE);
   if (isSubject(findTopic(sweetness), 'palate') || isSubject(following[0], 'palate')) return true;
   if (isSaidOfWine(sweetness) || isSubject(findPredicatedNoun(sweetness), 'palate')) return true;
   // "Off-dry" and "medium sweet" describe nothing else.
   if (sweetness.value.includes('-')) return true;
   return (
     following.some(isStructure) &&
-    !listPreceding(sweetness, MAX_STRUCTURE_DISTANCE).some(isStructure)
+    !listPrecedingTerms(sweetness, MAX_STRUCTURE_DISTANCE).some(isStructure)
   );
 }
 
@@ -77,7 +77,7 @@ function isAnchoredHue(hue: Term): boolean {
 /** Whether `value`, without its field's name, stands where a call is due. Others are mentions. */
 export function isAnchored(value: Term, hasFirmCall: boolean): boolean {
   if (value.kind === 'quality') return isAnchoredGrade(value);
-  if (value.isReasoning || startsWithWord(findPrevious(value, ['hedge']), 'impressionVerb'))
+  if (value.isReasoning || startsWithWord(findPreviousTerm(value, ['hedge']), 'impressionVerb'))
     return false;
   if (hasFirmCall && isFigurative(value)) return isSaidOfWine(value);
   if (value.kind === 'sweetness') return isAnchoredSweetness(value);

@@ -1,11 +1,11 @@
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   getJoinedNext,
   introducesValue,
   isKind,
   isSubject,
-  listPreceding,
+  listPrecedingTerms,
   startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
@@ -27,22 +27,22 @@ export function getCueField(term: Term | undefined): DescriptorField | undefined
 
 /** Whether `cue` is either half of "aromas and flavours" or "the nose and on the palate". */
 export function isPairedCue(cue: Term): boolean {
-  const before = findPrevious(cue, ['in', 'article']);
+  const before = findPreviousTerm(cue, ['in', 'article']);
   const after = getJoinedNext(cue);
   const partner =
     (before?.kind === 'and' || before?.kind === 'or' ? getCueField(before.previous) : undefined) ??
-    (after?.kind === 'and' ? getCueField(findNext(after, ['in', 'article'])) : undefined);
+    (after?.kind === 'and' ? getCueField(findNextTerm(after, ['in', 'article'])) : undefined);
   return partner !== undefined && partner !== getCueField(cue);
 }
 
 /** The nearest cue before `list` in its sentence: "flavours of ripe peach". */
 export function findLeadingCue({ first }: DescriptorList): Term | undefined {
-  return listPreceding(first, MAX_CUE_DISTANCE).find(getCueField);
+  return listPrecedingTerms(first, MAX_CUE_DISTANCE).find(getCueField);
 }
 
 /** Whether a partial result ends on the next heading: "on the nose cherry plum on the palate". */
 function isPendingHeading(cue: Term, list: DescriptorList): boolean {
-  const preceding = listPreceding(list.first, MAX_CUE_DISTANCE);
+  const preceding = listPrecedingTerms(list.first, MAX_CUE_DISTANCE);
   const section = preceding[0]?.section;
   if (cue.next || (section !== 'appearance' && section !== 'nose')) return false;
   const isPunctuated = preceding.some(({ separator }) => separator === 'comma');
@@ -58,18 +58,19 @@ function endsClause(cue: Term): boolean {
 
 /** The noun of "peach and melon flavours", unless it starts a list of its own. */
 function findHeadNoun({ last }: DescriptorList): Term | undefined {
-  const noun = findNext(last, ['noun', 'adjective']);
+  const noun = findNextTerm(last, ['noun', 'adjective']);
   if (!noun || !isSubject(noun, 'aromas', 'flavours') || introducesValue(noun)) return undefined;
-  const startsList = isKind(findNext(noun, LIST_GAP_KINDS), ['of', 'aroma', 'degree']);
+  const startsList = isKind(findNextTerm(noun, LIST_GAP_KINDS), ['of', 'aroma', 'degree']);
   return endsClause(noun) || !startsList ? noun : undefined;
 }
 
 /** The last words of "peach comes through on the palate", unless they open the next section. */
 function findLocation(list: DescriptorList): Term | undefined {
-  const cue = findNext(list.last, PREDICATE_KINDS);
+  const cue = findNextTerm(list.last, PREDICATE_KINDS);
   if (!cue || !getCueField(cue)) return undefined;
   const hasPreposition =
-    startsWithWord(cue, 'preposition') || findPrevious(cue, ['hedge', 'article'])?.kind === 'in';
+    startsWithWord(cue, 'preposition') ||
+    findPreviousTerm(cue, ['hedge', 'article'])?.kind === 'in';
   return hasPreposition && endsClause(cue) && !isPendingHeading(cue, list) ? cue : undefined;
 }
 

@@ -1,4 +1,4 @@
-import { findPrevious, isKind, isLabel, startsSentence } from '../terms/navigation';
+import { findPreviousTerm, isKind, isLabel, startsSentence } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 
 /** Descriptors that are named together, and so share their cue: "ripe peach, lime and some toast". */
@@ -18,7 +18,7 @@ function isGrapeAroma(term: Term): boolean {
   if (!isLabel(term, 'grape') || !/^grapes?$/.test(term.text)) return false;
   if (isKind(term.next, ['grape', 'copula']) || term.next?.separator === 'colon') return false;
   return (
-    findPrevious(term, ['and'])?.kind === 'aroma' ||
+    findPreviousTerm(term, ['and'])?.kind === 'aroma' ||
     term.next?.kind === 'aroma' ||
     (term.next?.kind === 'and' && term.next.next?.kind === 'aroma')
   );

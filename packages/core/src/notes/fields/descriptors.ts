@@ -1,10 +1,10 @@
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   isKind,
   isLabel,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
   startsWithWord,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
@@ -29,7 +29,7 @@ function isConclusion(term: Term): boolean {
 
 /** "it will develop leather and tobacco" names aromas that the wine does not have yet. */
 function isPredicted({ first }: DescriptorList): boolean {
-  for (const term of listPreceding(first, MAX_PREDICTION_DISTANCE)) {
+  for (const term of listPrecedingTerms(first, MAX_PREDICTION_DISTANCE)) {
     if (term.kind === 'modal') return term.previous?.text !== 'i' && term.previous?.text !== 'you';
     if (term.value === 'potential' || term.value === 'needsTime') return true;
     if (isKind(term, ['correction', 'reason', 'pronoun', 'degree'])) return false;
@@ -39,22 +39,26 @@ function isPredicted({ first }: DescriptorList): boolean {
 
 /** "Riesling, because of the lime and petrol" */
 function followsConclusion({ first }: DescriptorList): boolean {
-  const reason = listPreceding(first, MAX_REASON_DISTANCE).find(({ kind }) => kind === 'reason');
-  return reason !== undefined && listPreceding(reason, MAX_CONCLUSION_DISTANCE).some(isConclusion);
+  const reason = listPrecedingTerms(first, MAX_REASON_DISTANCE).find(
+    ({ kind }) => kind === 'reason',
+  );
+  return (
+    reason !== undefined && listPrecedingTerms(reason, MAX_CONCLUSION_DISTANCE).some(isConclusion)
+  );
 }
 
 /** "the lime and petrol point to Riesling" */
 function leadsToConclusion({ first, last }: DescriptorList): boolean {
   // "aromas of lime suggest Riesling" describes the wine as well.
-  if (findPrevious(first, ['of', 'adjective'])?.kind === 'subject') return false;
-  const verb = findNext(last, ['noun', 'hedge', 'subject']);
+  if (findPreviousTerm(first, ['of', 'adjective'])?.kind === 'subject') return false;
+  const verb = findNextTerm(last, ['noun', 'hedge', 'subject']);
   if (!verb || !startsWithWord(verb, 'inferenceVerb')) return false;
-  return listFollowing(verb, MAX_CONCLUSION_DISTANCE).some(isConclusion);
+  return listFollowingTerms(verb, MAX_CONCLUSION_DISTANCE).some(isConclusion);
 }
 
 /** "I'm also getting mint" goes back to the glass, even in the middle of an argument. */
 function isAfterthought({ first }: DescriptorList): boolean {
-  const preceding = listPreceding(first, MAX_CONCLUSION_DISTANCE);
+  const preceding = listPrecedingTerms(first, MAX_CONCLUSION_DISTANCE);
   return (
     preceding.some((term) => startsWithWord(term, 'perceptionVerb')) &&
     preceding.some((term) => startsWithWord(term, 'addition'))

@@ -1,7 +1,7 @@
 import type { Binding } from '../binding';
 import { isInCorrection } from '../context/prose';
 import {
-  findPrevious,
+  findPreviousTerm,
   followsCorrection,
   getJoinedNext,
   isKind,
@@ -18,7 +18,7 @@ function isLoose({ degree, target }: Binding): boolean {
 
 /** "the acid is high" asserts a level, whereas "the high acid lifts it" only refers to one. */
 function isReference({ degree, direction, target }: Binding): boolean {
-  const leadIn = findPrevious(degree, ['hedge']);
+  const leadIn = findPreviousTerm(degree, ['hedge']);
   if (leadIn?.kind === 'possibility') return true;
   if (direction === 'backward') return false;
   if (leadIn?.text === 'the' || isKind(leadIn, ['with', 'of', 'for'])) return true;

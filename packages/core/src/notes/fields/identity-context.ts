@@ -1,11 +1,11 @@
 import { isInProse } from '../context/prose';
 import {
-  findNext,
+  findNextTerm,
   getJoinedNext,
   hasOwnSubject,
   isKind,
   isSubject,
-  listPreceding,
+  listPrecedingTerms,
   startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
@@ -19,7 +19,7 @@ const UNRELATED_KINDS: TermKind[] = ['unknown', 'noun'];
 
 /** The terms before `name` in a phrase such as "a young Merlot from Chile", and the one before them. */
 function splitPhrase(name: Term): { phrase: Term[]; leadIn: Term | undefined } {
-  const preceding = listPreceding(name, MAX_PHRASE_LENGTH);
+  const preceding = listPrecedingTerms(name, MAX_PHRASE_LENGTH);
   const leadInIndex = preceding.findIndex((term) => !isKind(term, PHRASE_KINDS));
   const phrase = leadInIndex === -1 ? preceding : preceding.slice(0, leadInIndex);
   return { phrase, leadIn: preceding[leadInIndex] };
@@ -38,7 +38,7 @@ function isComparingLike({ text, previous }: Term): boolean {
 export function isUnrelatedName(name: Term): boolean {
   const { phrase, leadIn } = splitPhrase(name);
   if (phrase.some(isComparingLike)) return true;
-  const hasOtherName = [...phrase, findNext(name, LINK_KINDS)].some(
+  const hasOtherName = [...phrase, findNextTerm(name, LINK_KINDS)].some(
     (term) => isKind(term, NAME_KINDS) && term?.kind !== name.kind,
   );
   if (hasOtherName || startsWithWord(leadIn, 'originCue')) return false;

@@ -1,11 +1,11 @@
 import { MIN_VINTAGE } from '../../grid';
 import { containsPlace } from '../names';
 import {
-  findPrevious,
+  findPreviousTerm,
   findTopic,
   isKind,
   isLabel,
-  listPreceding,
+  listPrecedingTerms,
   startsSentence,
   startsWithWord,
 } from '../terms/navigation';
@@ -29,7 +29,7 @@ const BLEND_KINDS: TermKind[] = [
 /** Whether `grape` follows another in a blend. Only the first grape of a call counts. */
 function continuesBlend(grape: Term): boolean {
   if (startsSentence(grape) || isLabel(findTopic(grape), 'grape')) return false;
-  const previous = listPreceding(grape, MAX_PHRASE_LENGTH).find(
+  const previous = listPrecedingTerms(grape, MAX_PHRASE_LENGTH).find(
     (term) => !isKind(term, BLEND_KINDS),
   );
   return previous?.kind === 'grape' && !previous.isExcluded;
@@ -37,7 +37,7 @@ function continuesBlend(grape: Term): boolean {
 
 /** "drink by 2030" and "planted in 1978" give no vintage. */
 function isOtherDate(year: Term): boolean {
-  const preposition = findPrevious(year, ['hedge']);
+  const preposition = findPreviousTerm(year, ['hedge']);
   if (isKind(preposition, ['until', 'to'])) return preposition?.previous?.kind !== 'year';
   // "28 12 2018"
   if (preposition?.kind === 'number' && preposition.previous?.kind === 'number') return true;

@@ -1,8 +1,8 @@
 import type { ScaleField } from '../../grid';
 import { describesOtherNoun } from '../binding';
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   findTopic,
   followsCorrection,
   getJoinedNext,
@@ -10,11 +10,11 @@ import {
   isLabel,
   isSubject,
   LEAD_IN_KINDS,
-  listFollowing,
+  listFollowingTerms,
   startsSentence,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 
 /** A degree and the bare word "intensity", in either order. */
 interface IntensityPhrase {
@@ -37,7 +37,7 @@ function findSectionField({ degree, first, last }: IntensityPhrase) {
   if (degree.section === 'palate' || degree.section === 'conclusions') return 'flavourIntensity';
   if (degree.value === 'deep') return 'colourIntensity';
 
-  const next = listFollowing(last, 4).find((term) =>
+  const next = listFollowingTerms(last, 4).find((term) =>
     isKind(term, ['aroma', 'development', 'hue', 'subject']),
   );
   if (isKind(next, ['aroma', 'development']) || isSubject(next, 'aromas')) return 'noseIntensity';
@@ -55,7 +55,7 @@ export function resolveIntensityField(
   calledFields: ReadonlySet<ScaleField>,
 ): ScaleField | undefined {
   const [first, last] = degree.start < subject.start ? [degree, subject] : [subject, degree];
-  const complement = findNext(last, ['of', 'in', 'article', 'adjective']);
+  const complement = findNextTerm(last, ['of', 'in', 'article', 'adjective']);
   const namedField = findNamedField({ degree, first, last }, complement);
   if (namedField || subject.isReasoning) return namedField;
 
@@ -78,9 +78,9 @@ export function findImpliedField(degree: Term<'degree'>): ScaleField | undefined
     // "Deep ruby, pronounced, blackberry…" goes on to the nose without a heading.
     if (degree.section === 'appearance' && degree.next?.kind === 'aroma') return 'noseIntensity';
     const describesOneAroma =
-      isKind(findNext(degree, ['adjective']), ['aroma', 'noun', 'unknown']) &&
+      isKind(findNextTerm(degree, ['adjective']), ['aroma', 'noun', 'unknown']) &&
       next?.text !== 'notes';
-    const opensNose = isSubject(findPrevious(degree, [...LEAD_IN_KINDS, 'have']), 'nose');
+    const opensNose = isSubject(findPreviousTerm(degree, [...LEAD_IN_KINDS, 'have']), 'nose');
     return degree.section === 'nose' && (opensNose || !describesOneAroma)
       ? 'noseIntensity'
       : undefined;

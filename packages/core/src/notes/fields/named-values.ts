@@ -10,7 +10,7 @@ import {
   startsSentence,
 } from '../terms/navigation';
 import type { Term } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import { LABELLED_WORDS } from '../vocabulary/values';
 import { isAnchored, isFigurative } from './anchors';
 import { createCall, type Call } from './call';

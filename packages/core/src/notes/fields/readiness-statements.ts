@@ -1,18 +1,18 @@
 import {
-  findNext,
-  findPrevious,
+  findNextTerm,
+  findPreviousTerm,
   findTopic,
   getJoinedNext,
   getJoinedPrevious,
   isKind,
   isLabel,
   isSubject,
-  listFollowing,
-  listPreceding,
+  listFollowingTerms,
+  listPrecedingTerms,
   startsWithWord,
 } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import { AGEING_ANSWERS } from '../vocabulary/readiness';
 
 export type Statement =
@@ -26,7 +26,7 @@ const AUXILIARY_GAP_KINDS: TermKind[] = ['hedge', 'copula', 'verdict', 'to', 'ot
 
 /** Whether a denial governs `term`: "doesn't have the fruit to age", "I doubt it will keep". */
 function isDenied(term: Term): boolean {
-  const preceding = listPreceding(term, MAX_DENIAL_DISTANCE);
+  const preceding = listPrecedingTerms(term, MAX_DENIAL_DISTANCE);
   if (preceding.slice(0, MAX_DOUBT_DISTANCE).some(({ kind }) => kind === 'doubt')) return true;
   if (startsWithWord(term, 'clauseOpener')) return preceding[0]?.kind === 'denial';
   let later = term;
@@ -36,7 +36,7 @@ function isDenied(term: Term): boolean {
     if (isKind(earlier, ['contrast', 'readiness', 'quality', 'correction', 'aroma'])) return false;
     // A verb starts the clause, unless the denial belongs to it.
     if (isKind(earlier, ['modal', 'have', 'copula', 'verdict'])) {
-      return findPrevious(earlier, ['hedge'])?.kind === 'denial';
+      return findPreviousTerm(earlier, ['hedge'])?.kind === 'denial';
     }
     later = earlier;
   }
@@ -69,7 +69,7 @@ function hasDrinkingWindow({ next }: Term): boolean {
 /** Whether "drink now" is qualified by a future that no phrase covers: "…, or wait a few years". */
 function offersLaterDrinking(ready: Term): boolean {
   if (!isKind(ready.next, ['contrast', 'or'])) return false;
-  for (const term of listFollowing(ready, MAX_CLAUSE_LENGTH)) {
+  for (const term of listFollowingTerms(ready, MAX_CLAUSE_LENGTH)) {
     if (isKind(term, ['denial', 'doubt', 'readiness']) || startsWithWord(term, 'deadline'))
       return false;
     if (startsWithWord(term, 'future')) return true;
@@ -79,7 +79,7 @@ function offersLaterDrinking(ready: Term): boolean {
 
 /** Whether a verb such as "keep" or "age" is said of the wine's future. */
 function isPrediction(verb: Term): boolean {
-  const before = findPrevious(verb, AUXILIARY_GAP_KINDS);
+  const before = findPreviousTerm(verb, AUXILIARY_GAP_KINDS);
   if (isLabel(before, 'readiness')) return true;
   // "the finish will last", "can't keep the glass still"
   const hasObject = startsWithWord(getJoinedNext(verb), 'object');
@@ -102,14 +102,14 @@ function isPotentialLacking(potential: Term): boolean {
 
 /** Ageing as a subject states nothing until its predicate: "further ageing is not advised". */
 function readAgeingPredicate(verb: Term): Statement | undefined {
-  const predicate = verb.kind === 'denial' ? verb : findNext(verb, ['hedge']);
+  const predicate = verb.kind === 'denial' ? verb : findNextTerm(verb, ['hedge']);
   return predicate?.kind === 'denial' ? 'willNotImprove' : undefined;
 }
 
 function readPotential(term: Term): Statement | undefined {
   if (isReadinessHeading(term)) return undefined;
   // The second half of "not for keeping or further ageing" adds nothing.
-  if (findPrevious(term, ['or'])?.value === 'potential' && isJoined(term)) return undefined;
+  if (findPreviousTerm(term, ['or'])?.value === 'potential' && isJoined(term)) return undefined;
   if (isDenied(term) || isPotentialLacking(term)) return 'willNotImprove';
   const next = getJoinedNext(term);
   const hasPredicate = isKind(next, ['copula', 'modal', 'would', 'denial']);
@@ -120,7 +120,7 @@ function readPotential(term: Term): Statement | undefined {
 /** "needs time in the glass" is about serving the wine. */
 function isAboutAeration(term: Term): boolean {
   if (term.value === 'ready' || !isKind(getJoinedNext(term), ['in', 'with', 'to'])) return false;
-  return listFollowing(term, MAX_AERATION_DISTANCE).some((later) =>
+  return listFollowingTerms(term, MAX_AERATION_DISTANCE).some((later) =>
     startsWithWord(later, 'aeration'),
   );
 }
@@ -130,7 +130,7 @@ function readPhrase(term: Term<'readiness'>): Statement | undefined {
     return undefined;
   const isDirectlyDenied =
     isJoined(term) &&
-    isKind(findPrevious(term, ['hedge', 'contrast', 'copula']), ['denial', 'doubt']);
+    isKind(findPreviousTerm(term, ['hedge', 'contrast', 'copula']), ['denial', 'doubt']);
   switch (term.value) {
     case 'keep':
       if (!isPrediction(term)) return undefined;

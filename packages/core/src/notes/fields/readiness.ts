@@ -1,5 +1,5 @@
 import type { ScaleValue } from '../../grid';
-import { listPreceding, startsWithWord } from '../terms/navigation';
+import { listPrecedingTerms, startsWithWord } from '../terms/navigation';
 import type { Term } from '../terms/term';
 import { createCall, type Call } from './call';
 import { readStatement, type Statement } from './readiness-statements';
@@ -51,7 +51,9 @@ export function readReadiness(terms: Term[]): Call[] {
       calls.push(createCall('development', 'tired', term));
       continue;
     }
-    const precedingKinds = listPreceding(term, MAX_CORRECTION_DISTANCE).map(({ kind }) => kind);
+    const precedingKinds = listPrecedingTerms(term, MAX_CORRECTION_DISTANCE).map(
+      ({ kind }) => kind,
+    );
     const isCorrection = precedingKinds.includes('correction');
     const isException =
       term.value === 'improve' &&

@@ -1,4 +1,4 @@
-import { findPrevious, findTopic, getJoinedNext, isKind, isLabel } from '../terms/navigation';
+import { findPreviousTerm, findTopic, getJoinedNext, isKind, isLabel } from '../terms/navigation';
 import type { Term, TermKind } from '../terms/term';
 
 const IDENTITY_KINDS: TermKind[] = ['grape', 'place', 'year'];
@@ -25,7 +25,7 @@ export function findRequiredKind(first: Term, last: Term): 'grape' | 'place' | u
 export function suggestsName(first: Term, last: Term): boolean {
   if (isKind(last.next, IDENTITY_KINDS)) return true;
   if (first !== last && last.kind === 'unknown' && last.next?.kind === 'from') return true;
-  const before = findPrevious(first, ['article', 'hedge', 'adjective']);
+  const before = findPreviousTerm(first, ['article', 'hedge', 'adjective']);
   if (!before || isKind(before, ANNOUNCING_KINDS) || isLabel(before, 'conclusions')) return true;
   if (before.kind === 'readiness' || before.kind === 'quality') return first.previous === before;
   return (

@@ -1,6 +1,6 @@
 import { findTopic, getJoinedNext, isKind, isLabel, isName } from '../terms/navigation';
 import { setMeaning, type Term } from '../terms/term';
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import { AMBIGUOUS_NAMES, NAME_ALIASES } from '../vocabulary/names';
 import { findRequiredKind, suggestsName } from './evidence';
 import { findEntries } from './spelling-index';

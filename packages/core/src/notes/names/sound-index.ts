@@ -2,7 +2,7 @@ import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { createLazyGetter } from '../../caching';
 import { groupBy } from '../../lists';
-import { normaliseWord } from '../text/tokenize';
+import { normaliseWord } from '../text/tokens';
 import { PRONUNCIATION_RULES } from '../vocabulary/names';
 import {
   createNameKey,
@@ -79,7 +79,7 @@ function listNearSpellings(letters: string): Pronunciation[] {
     .map((entry) => createPronunciation(entry, getEntryKey(entry)));
 }
 
-function selectClosest(
+function selectClosestMatch(
   letters: string,
   codes: string[],
   names: Pronunciation[],
@@ -101,11 +101,11 @@ function selectClosest(
  */
 export function findClosestName(letters: string, kind?: NameEntry['kind']): SoundMatch | undefined {
   const codes = doubleMetaphone(letters);
-  const closest = selectClosest(
+  const closest = selectClosestMatch(
     letters,
     codes,
     getSoundIndex().get(codes[0].charAt(0)) ?? [],
     kind,
   );
-  return closest ?? (kind && selectClosest(letters, codes, listNearSpellings(letters), kind));
+  return closest ?? (kind && selectClosestMatch(letters, codes, listNearSpellings(letters), kind));
 }

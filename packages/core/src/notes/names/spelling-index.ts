@@ -11,7 +11,7 @@ import {
 } from '../../wine/names';
 import type { Meaning } from '../terms/term';
 import type { Match } from '../text/phrase-index';
-import { isJoined, normaliseWord, type Token } from '../text/tokenize';
+import { isJoined, normaliseWord, type Token } from '../text/tokens';
 import { NAME_ABBREVIATIONS, NAME_ALIASES } from '../vocabulary/names';
 
 /** One way of writing a grape or a place. */

@@ -1,4 +1,4 @@
-import { isJoined } from '../text/tokenize';
+import { isJoined } from '../text/tokens';
 import type { Subject } from '../vocabulary/subjects';
 import { WORD_CLASSES, type WordClass } from '../vocabulary/word-classes';
 import type { Label, Term, TermKind } from './term';
@@ -44,7 +44,7 @@ export function getJoinedPrevious(term: Term | undefined): Term | undefined {
 }
 
 /** The first later term that is not of `skippedKinds`, unless punctuation intervenes. */
-export function findNext(term: Term, skippedKinds: readonly TermKind[]): Term | undefined {
+export function findNextTerm(term: Term, skippedKinds: readonly TermKind[]): Term | undefined {
   let candidate = getJoinedNext(term);
   for (let count = 0; count < MAX_SKIP_COUNT && isKind(candidate, skippedKinds); count += 1) {
     candidate = getJoinedNext(candidate);
@@ -53,7 +53,7 @@ export function findNext(term: Term, skippedKinds: readonly TermKind[]): Term | 
 }
 
 /** The nearest earlier term that is not of `skippedKinds`, whatever the punctuation. */
-export function findPrevious(term: Term, skippedKinds: readonly TermKind[]): Term | undefined {
+export function findPreviousTerm(term: Term, skippedKinds: readonly TermKind[]): Term | undefined {
   let candidate = term.previous;
   for (let count = 0; count < MAX_SKIP_COUNT && isKind(candidate, skippedKinds); count += 1) {
     candidate = candidate?.previous;
@@ -62,7 +62,7 @@ export function findPrevious(term: Term, skippedKinds: readonly TermKind[]): Ter
 }
 
 /** Up to `maxCount` terms before `term` in its sentence, nearest first. */
-export function listPreceding(term: Term, maxCount: number): Term[] {
+export function listPrecedingTerms(term: Term, maxCount: number): Term[] {
   const terms: Term[] = [];
   let current = term;
   while (terms.length < maxCount && current.previous && !startsSentence(current)) {
@@ -73,7 +73,7 @@ export function listPreceding(term: Term, maxCount: number): Term[] {
 }
 
 /** Up to `maxCount` terms after `term` in its sentence, nearest first. */
-export function listFollowing(term: Term, maxCount: number): Term[] {
+export function listFollowingTerms(term: Term, maxCount: number): Term[] {
   const terms: Term[] = [];
   let current = term.next;
   while (terms.length < maxCount && current && !startsSentence(current)) {
@@ -91,7 +91,7 @@ export const LEAD_IN_KINDS: readonly TermKind[] = [
 
 /** The term that the value `term` is said of or follows on from. */
 export function findTopic(term: Term): Term | undefined {
-  return findPrevious(term, LEAD_IN_KINDS);
+  return findPreviousTerm(term, LEAD_IN_KINDS);
 }
 
 export function followsCorrection(term: Term): boolean {

@@ -1,7 +1,7 @@
 import { matchName } from '../names/spelling-index';
 import { matchNumber } from '../text/numbers';
 import { matchPhrase, type Match } from '../text/phrase-index';
-import type { Token } from '../text/tokenize';
+import type { Token } from '../text/tokens';
 import { getVocabulary } from '../vocabulary';
 import { createTerm, linkTerms, type Meaning, type Term } from './term';
 
@@ -23,7 +23,7 @@ function matchVocabulary(tokens: Token[], start: number): Match<Meaning> | undef
   return matchPhrase(vocabulary, tokens, start, match.tokenCount - 1) ?? match;
 }
 
-function selectLonger(first: Match<Meaning> | undefined, second: Match<Meaning> | undefined) {
+function selectLongerMatch(first: Match<Meaning> | undefined, second: Match<Meaning> | undefined) {
   return (second?.tokenCount ?? 0) > (first?.tokenCount ?? 0) ? second : first;
 }
 
@@ -32,8 +32,9 @@ export function scanTerms(tokens: Token[]): Term[] {
   const terms: Term[] = [];
   let index = 0;
   for (let first = tokens[0]; first; first = tokens[index]) {
-    const phrase = selectLonger(matchVocabulary(tokens, index), matchNumber(tokens, index));
-    const { value, tokenCount } = selectLonger(phrase, matchName(tokens, index)) ?? UNKNOWN_WORD;
+    const phrase = selectLongerMatch(matchVocabulary(tokens, index), matchNumber(tokens, index));
+    const { value, tokenCount } =
+      selectLongerMatch(phrase, matchName(tokens, index)) ?? UNKNOWN_WORD;
     const matched = tokens.slice(index, index + tokenCount);
     const text = matched.map((token) => token.word).join(' ');
     terms.push(createTerm(value, text, first, (matched.at(-1) ?? first).end));

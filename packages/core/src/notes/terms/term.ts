@@ -1,5 +1,5 @@
 import type { GridSection } from '../../grid';
-import type { Separator } from '../text/tokenize';
+import type { Separator } from '../text/tokens';
 import type { Degree } from '../vocabulary/degrees';
 import type { GRAMMAR_PHRASES } from '../vocabulary/grammar';
 import type { ORDINARY_PHRASES } from '../vocabulary/ordinary-words';

@@ -1,6 +1,6 @@
 import { NUMBER_WORDS } from '../vocabulary/spelling';
 import type { Match } from './phrase-index';
-import { isJoined, type Token } from './tokenize';
+import { isJoined, type Token } from './tokens';
 
 export interface NumberMeaning {
   kind: 'year' | 'percentage' | 'number';

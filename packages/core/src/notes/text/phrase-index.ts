@@ -1,5 +1,5 @@
 import { toSingular } from '../../wine/aromas';
-import { isJoined, type Token } from './tokenize';
+import { isJoined, type Token } from './tokens';
 
 interface Slot {
   keys: string[];

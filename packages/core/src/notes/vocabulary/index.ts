@@ -2,7 +2,7 @@ import { createLazyGetter } from '../../caching';
 import { AROMA_FAMILIES, AROMA_SYNONYMS } from '../../wine/aromas';
 import type { Meaning } from '../terms/term';
 import { addPattern, type PhraseIndex } from '../text/phrase-index';
-import { normaliseWord } from '../text/tokenize';
+import { normaliseWord } from '../text/tokens';
 import { DEGREE_PHRASES } from './degrees';
 import { GRAMMAR_PHRASES } from './grammar';
 import { ORDINARY_PHRASES } from './ordinary-words';

@@ -62,25 +62,25 @@ describe.each(['naming', 'structure'])('a simulated student of the %s drill', (k
 });
 
 describe('real tastings', () => {
-  const summarise = (wine, grid) => [summariseTasting(buildGradedTasting({ wine, grid }))];
+  const summariseWine = (wine, grid) => [summariseTasting(buildGradedTasting({ wine, grid }))];
 
   test('a wine that was not identified comes up in Name the wine', () => {
-    const errorRates = getErrorRates('naming', [], summarise(BAROLO, RED_STRUCTURE));
+    const errorRates = getErrorRates('naming', [], summariseWine(BAROLO, RED_STRUCTURE));
     expect(measureFrequency('barolo', errorRates)).toBeGreaterThan(0.9);
   });
 
   test('a wine whose structure was right is not favoured in Call the structure', () => {
-    const errorRates = getErrorRates('structure', [], summarise(BAROLO, RED_STRUCTURE));
+    const errorRates = getErrorRates('structure', [], summariseWine(BAROLO, RED_STRUCTURE));
     expect(measureFrequency('barolo', errorRates)).toBeLessThan(0.05);
   });
 
   test('a wine whose structure was wrong comes up in Call the structure', () => {
-    const errorRates = getErrorRates('structure', [], summarise(BAROLO, { tannin: 'low' }));
+    const errorRates = getErrorRates('structure', [], summariseWine(BAROLO, { tannin: 'low' }));
     expect(measureFrequency('barolo', errorRates)).toBeGreaterThan(0.9);
   });
 
   test("a missed wine above the student's level brings up its grape's classic", () => {
-    const tastings = summarise({ ...BAROLO, region: 'Barbaresco' }, RED_STRUCTURE);
+    const tastings = summariseWine({ ...BAROLO, region: 'Barbaresco' }, RED_STRUCTURE);
     expect(measureFrequency('barolo', getErrorRates('naming', [], tastings))).toBeGreaterThan(0.9);
   });
 });

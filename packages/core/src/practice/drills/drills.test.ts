@@ -98,17 +98,19 @@ describe('answering Name the wine', () => {
   const round = buildRound('naming');
   const { styleId, optionIds } = round.items[0];
   const rivalId = optionIds.find((id) => id !== styleId);
-  const getEarned = ({ items }) => getItemPoints(items[0]).earned;
+  const getEarnedPoints = ({ items }) => getItemPoints(items[0]).earned;
 
   test('an earlier answer earns more', () => {
     const rounds = [0, 1, 2, 3].map((index) =>
       answerNamingItem(showSection(round, 0, index), 0, styleId),
     );
-    expect(rounds.map(getEarned)).toEqual([5, 4, 3, 2]);
+    expect(rounds.map(getEarnedPoints)).toEqual([5, 4, 3, 2]);
   });
 
   test('a wrong answer earns nothing, even if it is then changed', () => {
-    expect(getEarned(answerNamingItem(answerNamingItem(round, 0, rivalId), 0, styleId))).toBe(0);
+    expect(getEarnedPoints(answerNamingItem(answerNamingItem(round, 0, rivalId), 0, styleId))).toBe(
+      0,
+    );
   });
 
   test('a wrong answer is explained from the note', () => {

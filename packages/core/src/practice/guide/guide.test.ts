@@ -36,21 +36,26 @@ test("a range is put onto the level's scale", () => {
 });
 
 describe('comparing two styles', () => {
-  const compare = (firstId, secondId) => compareStyles(getStyle(firstId), getStyle(secondId), 'L3');
+  const compareStylesById = (firstId, secondId) =>
+    compareStyles(getStyle(firstId), getStyle(secondId), 'L3');
 
   test("look-alikes get the guide's own tip first", () => {
-    expect(compare('chablis', 'muscadet').tips[0]).toMatch(/^Muscadet is lighter/);
+    expect(compareStylesById('chablis', 'muscadet').tips[0]).toMatch(/^Muscadet is lighter/);
   });
 
   test('any other pair gets its widest difference first', () => {
-    expect(compare('chablis', 'sauternes').tips[0]).toMatch(/^Chablis: typically drier, /);
+    expect(compareStylesById('chablis', 'sauternes').tips[0]).toMatch(
+      /^Chablis: typically drier, /,
+    );
   });
 
   test("a Fino's low step is still more alcohol than a Mâcon's medium", () => {
-    expect(compare('fino', 'macon').tips.join(' ')).toContain('higher in alcohol');
+    expect(compareStylesById('fino', 'macon').tips.join(' ')).toContain('higher in alcohol');
   });
 
   test('two whites are not compared on tannin', () => {
-    expect(compare('chablis', 'sancerre').fields.map(({ field }) => field)).not.toContain('tannin');
+    expect(compareStylesById('chablis', 'sancerre').fields.map(({ field }) => field)).not.toContain(
+      'tannin',
+    );
   });
 });

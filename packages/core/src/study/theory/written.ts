@@ -32,7 +32,7 @@ export function sumMadeMarks(points: MarkingPoint[], madePointIndexes: number[])
 }
 
 /** The first mark is final, so a marked answer is returned unchanged. */
-function updateUnmarked<Answer extends MarkableAnswer>(
+function updateUnmarkedAnswer<Answer extends MarkableAnswer>(
   answer: Answer,
   changes: Partial<MarkableAnswer>,
   now: Moment,
@@ -54,11 +54,15 @@ function setMark<Answer extends MarkableAnswer>(
 ): Answer {
   const score = sumMadeMarks(answer.question.points, mark.madePointIndexes);
   const scorePercent = calculatePercent(score, answer.question.maxScore);
-  return updateUnmarked(answer, { status: 'graded', mark: { ...mark, score }, scorePercent }, now);
+  return updateUnmarkedAnswer(
+    answer,
+    { status: 'graded', mark: { ...mark, score }, scorePercent },
+    now,
+  );
 }
 
 export function requestMarking<Answer extends MarkableAnswer>(answer: Answer, now: Moment): Answer {
-  return updateUnmarked(answer, { status: 'waiting' }, now);
+  return updateUnmarkedAnswer(answer, { status: 'waiting' }, now);
 }
 
 export function setAnswerUngraded<Answer extends MarkableAnswer>(
@@ -66,7 +70,7 @@ export function setAnswerUngraded<Answer extends MarkableAnswer>(
   ungradedReason: UngradedReason,
   now: Moment,
 ): Answer {
-  return updateUnmarked(answer, { status: 'ungraded', ungradedReason }, now);
+  return updateUnmarkedAnswer(answer, { status: 'ungraded', ungradedReason }, now);
 }
 
 export function applyMarkingReply<Answer extends MarkableAnswer>(

@@ -41,16 +41,18 @@ export function getTellingCalls(
   rivalStyle: WineStyle,
   trueRanges = getStyleRanges(trueStyle),
 ): TellingCalls {
-  const getLead = (values: GridValues, field: ScaleField) =>
+  const getPenaltyDifference = (values: GridValues, field: ScaleField) =>
     getCallPenalty(values, field, level, rivalStyle) -
     getCallPenalty(values, field, level, trueStyle);
 
   const calls = EVIDENCE_FIELDS.flatMap((field) => {
-    const project = (value: string) => projectOntoScale(field, value, level, trueStyle.colour);
-    const expected = project(trueRanges[field].typical);
+    const projectValue = (value: string) => projectOntoScale(field, value, level, trueStyle.colour);
+    const expected = projectValue(trueRanges[field].typical);
     const call = grid[field];
-    if (!expected || trueRanges[field].accepted.some((value) => project(value) === call)) return [];
-    const gain = getLead({ [field]: expected }, field) - getLead(grid, field);
+    if (!expected || trueRanges[field].accepted.some((value) => projectValue(value) === call))
+      return [];
+    const gain =
+      getPenaltyDifference({ [field]: expected }, field) - getPenaltyDifference(grid, field);
     return gain > 0 ? [{ field, call, expected, gain }] : [];
   })
     .sort((first, second) => second.gain - first.gain)

@@ -35,11 +35,11 @@ function createProblem(kind: DeckProblem['kind'], row: Row, message: string): De
   return { kind, line: row.line, message, excerpt };
 }
 
-function refuseDeck(message: string): DeckReading {
+function createFileErrorReading(message: string): DeckReading {
   return { cards: [], problems: [{ kind: 'file', line: 1, message }] };
 }
 
-function readNote({ cells }: Row, { columns, directives }: Table): CardText {
+function readCardSides({ cells }: Row, { columns, directives }: Table): CardText {
   const readSide = (indexes: number[]) =>
     indexes
       .map((index) => convertToPlainText(cells[index] ?? '', directives.isHtml))
@@ -82,10 +82,10 @@ function findOmission(row: Row, { columns }: Table): string | undefined {
  */
 export function readDeck(text: string, existingCards: CardText[] = []): DeckReading {
   const fileError = findFileError(text);
-  if (fileError) return refuseDeck(fileError);
+  if (fileError) return createFileErrorReading(fileError);
 
   const table = readTable(text, MAX_DECK_CARD_COUNT);
-  if (table.rows.length > MAX_DECK_CARD_COUNT) return refuseDeck(CARD_COUNT_MESSAGE);
+  if (table.rows.length > MAX_DECK_CARD_COUNT) return createFileErrorReading(CARD_COUNT_MESSAGE);
 
   const cards: CardText[] = [];
   const problems = table.titleRows.map((row) =>
@@ -107,7 +107,7 @@ export function readDeck(text: string, existingCards: CardText[] = []): DeckRead
   }
 
   for (const row of table.rows) {
-    const note = readNote(row, table);
+    const note = readCardSides(row, table);
     const rowError = findRowError(row, note, table);
     const rowCards = rowError ? [] : expandCloze(note);
     const error = rowError ?? findEmptySideError(row, rowCards);
@@ -117,7 +117,7 @@ export function readDeck(text: string, existingCards: CardText[] = []): DeckRead
     }
     const previousCount = cards.length;
     for (const card of rowCards) addCard(card, row);
-    if (cards.length > MAX_DECK_CARD_COUNT) return refuseDeck(CARD_COUNT_MESSAGE);
+    if (cards.length > MAX_DECK_CARD_COUNT) return createFileErrorReading(CARD_COUNT_MESSAGE);
     const omission = cards.length > previousCount && findOmission(row, table);
     if (omission) problems.push(createProblem('partial', row, omission));
   }

@@ -64,7 +64,7 @@ function classifySeparator(gap: string, previous: Token | undefined): Separator 
 }
 
 /** Splits `text` into words, numbers and signs. Hesitations ("um") are dropped. */
-export function tokenize(text: string): Token[] {
+export function tokeniseText(text: string): Token[] {
   const tokens: Token[] = [];
   let previous: Token | undefined;
   for (const { 0: source, index: start } of text.matchAll(TOKEN_PATTERN)) {
