@@ -8,8 +8,14 @@ function listConfusions(grapeGuesses) {
   );
 }
 
-test('synonyms count as one mistake, and the most frequent comes first', () => {
-  expect(listConfusions(['Cabernet Sauvignon', 'Shiraz', 'syrah', 'Malbec'])).toMatchObject([
+test('synonyms count as one mistake', () => {
+  expect(listConfusions(['Shiraz', 'syrah'])).toMatchObject([
+    { calledGrape: 'Syrah', mistakeCount: 2 },
+  ]);
+});
+
+test('the most frequent mistake comes first', () => {
+  expect(listConfusions(['Cabernet Sauvignon', 'Syrah', 'Syrah', 'Malbec'])).toMatchObject([
     { grape: 'Cabernet Sauvignon', calledGrape: 'Syrah', mistakeCount: 2, wineCount: 4 },
     { grape: 'Cabernet Sauvignon', calledGrape: 'Malbec', mistakeCount: 1, wineCount: 4 },
   ]);

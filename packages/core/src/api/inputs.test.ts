@@ -54,7 +54,9 @@ test('removes null characters from a name', () => {
   expect(displayNameSchema.parse('Stu\0dent')).toBe('Student');
 });
 
-test('counts the characters of an answer after trimming', () => {
-  expect(writtenAnswerSchema.safeParse(` ${'a'.repeat(19)} `).success).toBe(false);
-  expect(writtenAnswerSchema.safeParse(` ${'a'.repeat(1500)} `).success).toBe(true);
+test.each([
+  [19, false],
+  [1500, true],
+])('an answer of %i characters between spaces is valid: %s', (length, expected) => {
+  expect(writtenAnswerSchema.safeParse(` ${'a'.repeat(length)} `).success).toBe(expected);
 });

@@ -32,12 +32,14 @@ describe('a new flight', () => {
     expect([glasses.length, flight.deadline]).toEqual([glassCount, deadline]);
   });
 
-  test('it passes through its schemas unchanged', () => {
-    const { flight, glasses } = buildFlight();
-    expect([flightSchema.parse(flight), tastingSchema.parse(glasses[0])]).toEqual([
-      flight,
-      glasses[0],
-    ]);
+  test('it passes through its schema unchanged', () => {
+    const { flight } = buildFlight();
+    expect(flightSchema.parse(flight)).toEqual(flight);
+  });
+
+  test("a glass passes through a tasting's schema unchanged", () => {
+    const [glass] = buildFlight().glasses;
+    expect(tastingSchema.parse(glass)).toEqual(glass);
   });
 
   test.each([0, 7, 1.5])('%d glasses are refused', (glassCount) => {

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readNote } from '.';
 import { hasDescriptors, parseNoteCases, stripPunctuation, type NoteCase } from './test/note-cases';
 
@@ -18,11 +18,11 @@ function readComparedFields(text: string, noteCase: NoteCase) {
 describe.each(readdirSync(CASES_DIRECTORY))('%s', (fileName) => {
   const noteCases = parseNoteCases(readFileSync(new URL(fileName, CASES_DIRECTORY), 'utf8'));
 
-  it.each(noteCases)('$kind: $text', (noteCase) => {
+  test.each(noteCases)('$kind: $text', (noteCase) => {
     expect(readComparedFields(noteCase.text, noteCase)).toStrictEqual(noteCase.expect);
   });
 
-  it.each(noteCases.filter((noteCase) => !noteCase.needsPunctuation))(
+  test.each(noteCases.filter((noteCase) => !noteCase.needsPunctuation))(
     '$kind, without punctuation: $text',
     (noteCase) => {
       const text = stripPunctuation(noteCase.text);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MAX_NOTE_LENGTH, readNote } from '.';
 import { getScale, gridValuesSchema, LEVELS, SCALE_FIELDS, type Level } from '../grid';
 import { parseNoteCases, stripPunctuation } from './test/note-cases';
@@ -24,14 +24,14 @@ function assertForAnyNote(check: (text: string, level: Level) => void): void {
 }
 
 describe('for any text', () => {
-  it('returns a valid grid without throwing', () => {
+  test('returns a valid grid without throwing', () => {
     assertForAnyNote((text, level) => {
       const { grid } = readNote(text, level);
       expect(gridValuesSchema.parse(grid)).toEqual(grid);
     });
   });
 
-  it("sets only values on the level's scales", () => {
+  test("sets only values on the level's scales", () => {
     assertForAnyNote((text, level) => {
       const { grid } = readNote(text, level);
       for (const field of SCALE_FIELDS.filter((key) => key in grid)) {
@@ -40,7 +40,7 @@ describe('for any text', () => {
     });
   });
 
-  it('returns sorted, non-overlapping spans inside the text', () => {
+  test('returns sorted, non-overlapping spans inside the text', () => {
     assertForAnyNote((text, level) => {
       let previousEnd = 0;
       for (const { start, end } of readNote(text, level).spans) {
@@ -53,14 +53,14 @@ describe('for any text', () => {
   });
 
   // The converse does not hold: one phrase can set two fields, and spans cannot overlap.
-  it('has spans only for fields that it sets', () => {
+  test('has spans only for fields that it sets', () => {
     assertForAnyNote((text, level) => {
       const { grid, spans } = readNote(text, level);
       for (const { field } of spans) expect(grid).toHaveProperty(field);
     });
   });
 
-  it('ignores case', () => {
+  test('ignores case', () => {
     assertForAnyNote((text, level) => {
       const upperCaseText = text.replace(/[a-zé]/g, (letter) => letter.toUpperCase());
       expect(readNote(upperCaseText, level)).toEqual(readNote(text, level));
@@ -80,7 +80,7 @@ describe('for any unpunctuated run of calls', () => {
       ),
     );
 
-  it.each(['LEVEL FIELD', 'FIELD LEVEL', 'the FIELD is LEVEL', 'LEVEL in FIELD'])(
+  test.each(['LEVEL FIELD', 'FIELD LEVEL', 'the FIELD is LEVEL', 'LEVEL in FIELD'])(
     'binds every "%s"',
     (template) => {
       fc.assert(
@@ -98,7 +98,7 @@ describe('for any unpunctuated run of calls', () => {
   );
 });
 
-it('reads to the end of a note of MAX_NOTE_LENGTH', () => {
+test('reads to the end of a note of MAX_NOTE_LENGTH', () => {
   const text = ' low acidity'.padStart(MAX_NOTE_LENGTH, 'high acidity, ');
   expect(readNote(text, 'L3').grid).toEqual({ acidity: 'low' });
 });

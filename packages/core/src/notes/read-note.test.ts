@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readNote } from '.';
 import { MAX_AROMA_COUNT } from '../grid';
 import { AROMA_FAMILIES, AROMA_SYNONYMS } from '../wine/aromas';
@@ -16,22 +16,22 @@ function listSpanTexts(text: string) {
 }
 
 describe('what is set', () => {
-  it('sets depth and colour from "pale lemon", and nothing else', () => {
+  test('sets depth and colour from "pale lemon", and nothing else', () => {
     expect(readGrid('Pale lemon')).toStrictEqual({ colourIntensity: 'pale', colour: 'lemon' });
   });
 
-  it('returns an empty grid for an empty note', () => {
+  test('returns an empty grid for an empty note', () => {
     expect(readNote('', 'L3')).toStrictEqual({ grid: {}, spans: [] });
   });
 
-  it('leaves out the fields that the level lacks', () => {
+  test('leaves out the fields that the level lacks', () => {
     expect(readNote('clear, youthful, drink now, 2019', 'L2')).toStrictEqual({
       grid: {},
       spans: [],
     });
   });
 
-  it('reads a typed note and its spoken form alike', () => {
+  test('reads a typed note and its spoken form alike', () => {
     const expected = { acidity: 'medium+', body: 'full' };
     expect(readGrid('Acidity: Med (+)\r\nBody: Full')).toEqual(expected);
     expect(readGrid('acidity medium plus um body full')).toEqual(expected);
@@ -39,35 +39,35 @@ describe('what is set', () => {
 });
 
 describe('context', () => {
-  it.each(['lemon', 'orange'])('reads %s as a colour after a depth', (word) => {
+  test.each(['lemon', 'orange'])('reads %s as a colour after a depth', (word) => {
     expect(readGrid(`deep ${word}`)).toEqual({ colourIntensity: 'deep', colour: word });
   });
 
-  it.each(['lemon', 'orange'])('reads %s as an aroma on the nose', (word) => {
+  test.each(['lemon', 'orange'])('reads %s as an aroma on the nose', (word) => {
     expect(readGrid(`on the nose ${word}`)).toEqual({ aromaNotes: [word] });
   });
 
-  it('reads "light" as an intensity or a body', () => {
+  test('reads "light" as an intensity or a body', () => {
     expect(readGrid('light nose, light body')).toEqual({ noseIntensity: 'light', body: 'light' });
   });
 
-  it('takes no sweetness from "sweet spice" or "dry herbs"', () => {
+  test('takes no sweetness from "sweet spice" or "dry herbs"', () => {
     expect(readGrid('sweet spice and dry herbs')).toEqual({
       aromaNotes: ['sweet spice', 'dried herbs'],
     });
   });
 
-  it.each(['a good finish', 'high quality tannins'])('takes no call from "%s"', (text) => {
+  test.each(['a good finish', 'high quality tannins'])('takes no call from "%s"', (text) => {
     expect(readGrid(text)).toEqual({});
   });
 });
 
 describe('changes of mind', () => {
-  it('keeps the last call of a field', () => {
+  test('keeps the last call of a field', () => {
     expect(readGrid('high acid, no, medium plus')).toEqual({ acidity: 'medium+' });
   });
 
-  it.each([
+  test.each([
     ['a denial', 'not sweet'],
     ['a range', 'medium to full body'],
     ['talk of another wine', 'a Barolo would have high tannins'],
@@ -77,47 +77,47 @@ describe('changes of mind', () => {
 });
 
 describe('partial results', () => {
-  it('keeps the aromas when the note so far ends on the next heading', () => {
+  test('keeps the aromas when the note so far ends on the next heading', () => {
     expect(readGrid('on the nose cherry and plum on the palate')).toEqual({
       aromaNotes: ['cherry', 'plum'],
     });
   });
 
-  it('sets nothing from a degree whose field is still to come', () => {
+  test('sets nothing from a degree whose field is still to come', () => {
     expect(readGrid('high acidity medium plus')).toEqual({ acidity: 'high' });
   });
 });
 
 describe('alcohol', () => {
-  it('sets medium for "medium plus"', () => {
+  test('sets medium for "medium plus"', () => {
     expect(readGrid('medium plus alcohol')).toEqual({ alcohol: 'medium' });
   });
 
-  it('sets medium for "moderate"', () => {
+  test('sets medium for "moderate"', () => {
     expect(readGrid('moderate alcohol')).toEqual({ alcohol: 'medium' });
   });
 
-  it('sets the step of a figure and keeps the figure', () => {
+  test('sets the step of a figure and keeps the figure', () => {
     expect(readGrid('17.5% alcohol')).toEqual({ alcohol: 'high', abvGuess: 17.5 });
   });
 
-  it('drops the figure when a step is called later', () => {
+  test('drops the figure when a step is called later', () => {
     expect(readGrid('14% alcohol, actually medium')).toStrictEqual({ alcohol: 'medium' });
   });
 });
 
 describe('vintage', () => {
-  it('accepts currentYear', () => {
+  test('accepts currentYear', () => {
     expect(readNote('2024', 'L3', { currentYear: 2024 }).grid).toEqual({ vintageGuess: 2024 });
   });
 
-  it('rejects a year after currentYear', () => {
+  test('rejects a year after currentYear', () => {
     expect(readNote('2025', 'L3', { currentYear: 2024 }).grid).toEqual({});
   });
 });
 
 describe('the wine reference', () => {
-  it('reads every descriptor under each of its names', () => {
+  test('reads every descriptor under each of its names', () => {
     const unread = AROMA_NAMES.flatMap((name) =>
       [name, ...(AROMA_SYNONYMS[name] ?? [])].filter(
         (spelling) => !readGrid(`aromas of fig and ${spelling}`).aromaNotes?.includes(name),
@@ -126,18 +126,18 @@ describe('the wine reference', () => {
     expect(unread).toEqual([]);
   });
 
-  it('keeps at most MAX_AROMA_COUNT descriptors', () => {
+  test('keeps at most MAX_AROMA_COUNT descriptors', () => {
     expect(readGrid(AROMA_NAMES.join(', ')).aromaNotes).toHaveLength(MAX_AROMA_COUNT);
   });
 
-  it('reads every grape', () => {
+  test('reads every grape', () => {
     const unread = GRAPES.filter(
       (grape) => findGrape(readGrid(`the grape is ${grape.name}`).grapeGuess ?? '') !== grape,
     );
     expect(unread.map(({ name }) => name)).toEqual([]);
   });
 
-  it('reads every place', () => {
+  test('reads every place', () => {
     const unread = PLACES.filter(
       ({ name }) =>
         findPlace(readGrid(`the region is ${stripPunctuation(name)}`).regionGuess ?? '') !==
@@ -148,7 +148,7 @@ describe('the wine reference', () => {
 });
 
 describe('spans', () => {
-  it('covers the words of each call', () => {
+  test('covers the words of each call', () => {
     expect(listSpanTexts('Pale lemon, I think, with medium (+) acidity')).toEqual([
       ['Pale', 'colourIntensity'],
       ['lemon', 'colour'],
@@ -156,22 +156,22 @@ describe('spans', () => {
     ]);
   });
 
-  it('leaves out the words between a field and its level', () => {
+  test('leaves out the words between a field and its level', () => {
     expect(listSpanTexts('the body is quite full')).toEqual([
       ['body', 'body'],
       ['full', 'body'],
     ]);
   });
 
-  it('counts UTF-16 code units of the original text', () => {
+  test('counts UTF-16 code units of the original text', () => {
     expect(listSpanTexts('🍷 Albarin\u0303o')).toEqual([['Albarin\u0303o', 'grapeGuess']]);
   });
 
-  it('covers a mis-heard name as it was written', () => {
+  test('covers a mis-heard name as it was written', () => {
     expect(listSpanTexts('the grape is mall back')).toEqual([['mall back', 'grapeGuess']]);
   });
 
-  it('leaves out what is denied', () => {
+  test('leaves out what is denied', () => {
     expect(listSpanTexts('no vanilla')).toEqual([]);
   });
 });

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { getStyle } from '../wine';
-import { isStyleAtLevel } from './level-styles';
+import {
+  getLevelStyles,
+  isStyleAtLevel,
+  LEVEL_2_STYLE_IDS,
+  LEVEL_3_STYLE_IDS,
+} from './level-styles';
 
 test.each([
   ['chianti', 'L2'],
@@ -11,4 +16,13 @@ test.each([
   ['vin-jaune', 'DIP'],
 ])('the style %s is first expected at %s', (id, expected) => {
   expect(['L2', 'L3', 'DIP'].find((level) => isStyleAtLevel(getStyle(id), level))).toBe(expected);
+});
+
+test('every style that a level lists exists, and is listed once', () => {
+  const ids = [...LEVEL_2_STYLE_IDS, ...LEVEL_3_STYLE_IDS];
+  expect(
+    getLevelStyles('L3')
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(ids.sort());
 });

@@ -8,8 +8,6 @@ import {
   finishItem,
   getItemPoints,
   getLevelStyles,
-  LEVEL_2_STYLE_IDS,
-  LEVEL_3_STYLE_IDS,
   markStructureItem,
   practiceRoundSchema,
   scoreStructure,
@@ -25,15 +23,6 @@ function buildRound(kind) {
   const request = { id: 'round-1', userId: 'sample', level: 'L3', kind };
   return createRound(request, new Map(), NOW, createSeededRandom(1));
 }
-
-test('every style that a level lists exists, and is listed once', () => {
-  const ids = [...LEVEL_2_STYLE_IDS, ...LEVEL_3_STYLE_IDS];
-  expect(
-    getLevelStyles('L3')
-      .map(({ id }) => id)
-      .sort(),
-  ).toEqual(ids.sort());
-});
 
 test.each(['naming', 'structure'])('a new %s round passes its schema', (kind) => {
   const round = buildRound(kind);

@@ -1,12 +1,12 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { AROMA_FAMILIES, AROMA_SYNONYMS, findAroma } from '.';
 
 describe('findAroma', () => {
-  it('returns the name, family and cluster of a descriptor', () => {
+  test('returns the name, family and cluster of a descriptor', () => {
     expect(findAroma('vanilla')).toEqual({ name: 'vanilla', family: 'oak', cluster: 'secondary' });
   });
 
-  it.each([
+  test.each([
     ['  Green APPLE ', 'green apple'],
     ['strawberries', 'strawberry'],
     ['peaches', 'peach'],
@@ -23,19 +23,19 @@ describe('findAroma', () => {
     expect(findAroma(text)?.name).toBe(expected);
   });
 
-  it.each(['', 'bicycle', 'constructor'])('returns undefined for "%s"', (text) => {
+  test.each(['', 'bicycle', 'constructor'])('returns undefined for "%s"', (text) => {
     expect(findAroma(text)).toBeUndefined();
   });
 });
 
 describe('the aroma lexicon', () => {
-  it('resolves every descriptor to itself, in its own family', () => {
+  test('resolves every descriptor to itself, in its own family', () => {
     for (const { name: family, cluster, aromas } of AROMA_FAMILIES) {
       for (const name of aromas) expect(findAroma(name)).toEqual({ name, family, cluster });
     }
   });
 
-  it('resolves every synonym to its descriptor', () => {
+  test('resolves every synonym to its descriptor', () => {
     for (const [name, synonyms] of Object.entries(AROMA_SYNONYMS)) {
       for (const synonym of synonyms) expect(findAroma(synonym)?.name).toBe(name);
     }

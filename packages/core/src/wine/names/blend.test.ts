@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { findGrape, parseBlend } from './blend';
 
 function listGrapeNames(entries: string[]) {
@@ -6,7 +6,7 @@ function listGrapeNames(entries: string[]) {
 }
 
 describe('findGrape', () => {
-  it.each([
+  test.each([
     ['shiraz', 'Syrah'],
     ['Syrah/Shiraz', 'Syrah'],
     ['Merlot 60%', 'Merlot'],
@@ -22,7 +22,7 @@ describe('findGrape', () => {
     expect(findGrape(text)?.name).toBe(expected);
   });
 
-  it.each(['', '60%', 'Merlo', 'Cabernet Volos', 'constructor', 'Merlot, Syrah'])(
+  test.each(['', '60%', 'Merlo', 'Cabernet Volos', 'constructor', 'Merlot, Syrah'])(
     'returns undefined for "%s"',
     (text) => {
       expect(findGrape(text)).toBeUndefined();
@@ -31,7 +31,7 @@ describe('findGrape', () => {
 });
 
 describe('parseBlend', () => {
-  it.each([
+  test.each([
     ['Grenache-Syrah', ['Grenache', 'Syrah']],
     ['Grenache & Syrah', ['Grenache', 'Syrah']],
     ['Garnacha y Tempranillo', ['Grenache', 'Tempranillo']],
@@ -47,7 +47,7 @@ describe('parseBlend', () => {
     expect(listGrapeNames([entry])).toEqual(expected);
   });
 
-  it.each([
+  test.each([
     ['Merlot 60%, Cabernet Sauvignon 40%', [60, 40]],
     ['60% Merlot / 40 % Cab Franc', [60, 40]],
     ['60% Merlot 40% Malbec', [60, 40]],
@@ -64,11 +64,11 @@ describe('parseBlend', () => {
     expect(parseBlend([entry]).map(({ share }) => share)).toEqual(expected);
   });
 
-  it('keeps an unknown name as typed', () => {
+  test('keeps an unknown name as typed', () => {
     expect(parseBlend(['Cabernet Volos 30%'])).toEqual([{ name: 'Cabernet Volos', share: 30 }]);
   });
 
-  it('merges synonyms across entries', () => {
+  test('merges synonyms across entries', () => {
     expect(listGrapeNames(['Shiraz', 'Viognier', 'Syrah'])).toEqual(['Syrah', 'Viognier']);
   });
 });

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { findCountry, findPlace } from './find-place';
 
 describe('findPlace', () => {
-  it.each([
+  test.each([
     ['Barolo DOCG', 'Barolo'],
     ['Barolo D.O.C.G.', 'Barolo'],
     ['Rioja DOCa', 'Rioja'],
@@ -24,7 +24,7 @@ describe('findPlace', () => {
     expect(findPlace(text)?.name).toBe(expected);
   });
 
-  it.each([
+  test.each([
     'Pauillac, Bordeaux',
     'France > Bordeaux > Pauillac',
     'Bordeaux (Pauillac)',
@@ -33,15 +33,15 @@ describe('findPlace', () => {
     expect(findPlace(text)?.name).toBe('Pauillac');
   });
 
-  it('takes the first of unrelated places', () => {
+  test('takes the first of unrelated places', () => {
     expect(findPlace('Rioja, Bordeaux, Pauillac')?.name).toBe('Rioja');
   });
 
-  it('reads unknown words after a place of the given country as a vineyard', () => {
+  test('reads unknown words after a place of the given country as a vineyard', () => {
     expect(findPlace('Barolo Cannubi', 'Italy')?.name).toBe('Barolo');
   });
 
-  it.each([
+  test.each([
     ['La Rioja', undefined, 'Spain'],
     ['La Rioja', 'Argentina', 'Argentina'],
     ['La Rioja, Argentina', undefined, 'Argentina'],
@@ -54,7 +54,7 @@ describe('findPlace', () => {
     expect(findPlace(text, country)?.country).toBe(expected);
   });
 
-  it.each([
+  test.each([
     '',
     'DOCG',
     'Barola',
@@ -67,13 +67,13 @@ describe('findPlace', () => {
     expect(findPlace(text)).toBeUndefined();
   });
 
-  it('returns undefined for a place outside the given country', () => {
+  test('returns undefined for a place outside the given country', () => {
     expect(findPlace('Córdoba', 'Spain')).toBeUndefined();
   });
 });
 
 describe('findCountry', () => {
-  it.each([
+  test.each([
     ['US', 'United States'],
     ['U.S.A.', 'United States'],
     ['España', 'Spain'],
@@ -84,7 +84,10 @@ describe('findCountry', () => {
     expect(findCountry(text)?.name).toBe(expected);
   });
 
-  it.each(['', 'Bordeaux', 'South Australia', 'Frances'])('returns undefined for "%s"', (text) => {
-    expect(findCountry(text)).toBeUndefined();
-  });
+  test.each(['', 'Bordeaux', 'South Australia', 'Frances'])(
+    'returns undefined for "%s"',
+    (text) => {
+      expect(findCountry(text)).toBeUndefined();
+    },
+  );
 });

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { isGrapeGuessCorrect } from './grape-guess';
 
 describe('isGrapeGuessCorrect', () => {
-  it.each([
+  test.each([
     ['Shiraz', 'Syrah'],
     ['gewurztraminer', 'Gewürztraminer'],
     ['Zinfandel', 'Primitivo'],
@@ -12,7 +12,7 @@ describe('isGrapeGuessCorrect', () => {
     expect(isGrapeGuessCorrect(guess, [revealed])).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['Syrah', 'Petite Sirah'],
     ['Muscat', 'Muscadet'],
     ['Muscat', 'Muscadelle'],
@@ -27,39 +27,39 @@ describe('isGrapeGuessCorrect', () => {
     expect(isGrapeGuessCorrect(guess, [revealed])).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['Muscat', 'Zibibbo'],
     ['Lambrusco di Sorbara', 'Lambrusco'],
   ])('matches a bare family name with a member: %s for %s', (guess, revealed) => {
     expect(isGrapeGuessCorrect(guess, [revealed])).toBe(true);
   });
 
-  it('accepts any grape of a blend without shares', () => {
+  test('accepts any grape of a blend without shares', () => {
     expect(
       isGrapeGuessCorrect('Mataro', ['Grenache', 'Syrah', 'Cinsault', 'Counoise', 'Mourvèdre']),
     ).toBe(true);
   });
 
-  it('accepts a share of exactly 25%', () => {
+  test('accepts a share of exactly 25%', () => {
     expect(isGrapeGuessCorrect('Malbec', ['Merlot 75%', 'Malbec 25%'])).toBe(true);
   });
 
-  it('rejects a share under 25%', () => {
+  test('rejects a share under 25%', () => {
     expect(isGrapeGuessCorrect('Malbec', ['Merlot 75,5%', 'Malbec 24,5%'])).toBe(false);
   });
 
-  it('accepts a share under 25% that is the largest', () => {
+  test('accepts a share under 25% that is the largest', () => {
     const blend = ['Syrah 22%', 'Grenache 22%', 'Cinsault 20%', 'Carignan 18%', 'Mourvèdre 18%'];
     expect(
       ['Syrah', 'Grenache', 'Cinsault'].map((guess) => isGrapeGuessCorrect(guess, blend)),
     ).toEqual([true, true, false]);
   });
 
-  it('rejects the only stated share when the remainder is larger', () => {
+  test('rejects the only stated share when the remainder is larger', () => {
     expect(isGrapeGuessCorrect('Viognier', ['Syrah', 'Viognier 5%'])).toBe(false);
   });
 
-  it.each([
+  test.each([
     'Merlot, Syrah',
     'Merlot or Syrah',
     'Merlot/Syrah',
@@ -71,18 +71,18 @@ describe('isGrapeGuessCorrect', () => {
     expect(isGrapeGuessCorrect(guess, ['Syrah'])).toBe(false);
   });
 
-  it('counts an unknown first name as the call', () => {
+  test('counts an unknown first name as the call', () => {
     expect(isGrapeGuessCorrect('Zarya, Merlot', ['Merlot'])).toBe(false);
   });
 
-  it.each(['cabernet-volós', 'Cabernet Volos Merlot'])(
+  test.each(['cabernet-volós', 'Cabernet Volos Merlot'])(
     'matches the unlisted name in "%s" as text',
     (guess) => {
       expect(isGrapeGuessCorrect(guess, ['Cabernet Volos'])).toBe(true);
     },
   );
 
-  it('rejects a blank guess for a blank reveal', () => {
+  test('rejects a blank guess for a blank reveal', () => {
     expect(isGrapeGuessCorrect(' ', [''])).toBe(false);
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { BLEND_ABBREVIATIONS, GRAPE_FAMILIES, WELL_KNOWN_GRAPES } from '../data/grapes';
 import { findGrape, GRAPES } from '.';
 import { listNames } from './name-index';
@@ -7,23 +7,23 @@ import { toNameKey } from './normalise';
 const allNames = GRAPES.flatMap(listNames);
 
 describe('GRAPES', () => {
-  it('has at least 300 grapes', () => {
+  test('has at least 300 grapes', () => {
     expect(GRAPES.length).toBeGreaterThanOrEqual(300);
   });
 
-  it('uses each name once', () => {
+  test('uses each name once', () => {
     const keys = allNames.map(toNameKey);
     expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
   });
 
-  it('resolves every name and synonym to its own grape', () => {
+  test('resolves every name and synonym to its own grape', () => {
     const unresolved = GRAPES.flatMap((grape) =>
       listNames(grape).filter((name) => findGrape(name) !== grape),
     );
     expect(unresolved).toEqual([]);
   });
 
-  it('has every name that the other lists refer to', () => {
+  test('has every name that the other lists refer to', () => {
     const references = [
       ...WELL_KNOWN_GRAPES,
       ...[...BLEND_ABBREVIATIONS.values()].flat(),
@@ -32,12 +32,12 @@ describe('GRAPES', () => {
     expect(references.filter((name) => !allNames.includes(name))).toEqual([]);
   });
 
-  it('lists family members by their main names', () => {
+  test('lists family members by their main names', () => {
     const members = GRAPE_FAMILIES.flatMap(({ grapes }) => grapes);
     expect(members.map((name) => findGrape(name)?.name)).toEqual(members);
   });
 
-  it.each([
+  test.each([
     ['Pinot Gris', 'white'],
     ['Grenache Blanc', 'white'],
     ['Grenache', 'black'],

@@ -1,12 +1,12 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { normaliseName } from './normalise';
 
 describe('normaliseName', () => {
-  it('returns lower-case words without accents or punctuation', () => {
+  test('returns lower-case words without accents or punctuation', () => {
     expect(normaliseName('  Châteauneuf-du-Pape! ')).toBe('chateauneuf du pape');
   });
 
-  it.each([
+  test.each([
     ['Gewürztraminer', 'Gewuerztraminer'],
     ['Gewürztraminer', 'GEWURZTRAMINER'],
     ['Spätburgunder', 'Spaetburgunder'],
@@ -22,7 +22,7 @@ describe('normaliseName', () => {
     expect(normaliseName(first)).toBe(normaliseName(second));
   });
 
-  it('keeps letters of other scripts', () => {
+  test('keeps letters of other scripts', () => {
     expect(normaliseName('Кубань, 山梨')).toBe('кубань 山梨');
   });
 });

@@ -1,15 +1,15 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { WELL_KNOWN_COUNTRIES, WELL_KNOWN_REGIONS } from '../data/places';
 import { findPlace, isWithinPlace, PLACES } from '.';
 import { buildNameIndex, listNames } from './name-index';
 import { toNameKey } from './normalise';
 
 describe('PLACES', () => {
-  it('has at least 1,200 places', () => {
+  test('has at least 1,200 places', () => {
     expect(PLACES.length).toBeGreaterThanOrEqual(1200);
   });
 
-  it('repeats no name but the known homonyms', () => {
+  test('repeats no name but the known homonyms', () => {
     const homonyms = [
       'Aegean',
       'Bendigo',
@@ -27,14 +27,14 @@ describe('PLACES', () => {
     expect(repeatedKeys.sort()).toEqual(homonyms.map(toNameKey));
   });
 
-  it('resolves every name and synonym to its own place, given the country', () => {
+  test('resolves every name and synonym to its own place, given the country', () => {
     const unresolved = PLACES.flatMap((place) =>
       listNames(place).filter((name) => findPlace(name, place.country) !== place),
     );
     expect(unresolved).toEqual([]);
   });
 
-  it('resolves every name followed by its parent and country', () => {
+  test('resolves every name followed by its parent and country', () => {
     const unresolved = PLACES.filter((place) =>
       place.parents.some(
         (parent) => findPlace(`${place.name}, ${parent.name}, ${place.country}`) !== place,
@@ -43,14 +43,14 @@ describe('PLACES', () => {
     expect(unresolved.map(({ name }) => name)).toEqual([]);
   });
 
-  it('has no place inside itself', () => {
+  test('has no place inside itself', () => {
     const cyclic = PLACES.filter((place) =>
       place.parents.some((parent) => isWithinPlace(parent, place)),
     );
     expect(cyclic).toEqual([]);
   });
 
-  it('has every well-known name', () => {
+  test('has every well-known name', () => {
     const names = new Set(PLACES.flatMap(listNames));
     expect(
       [...WELL_KNOWN_REGIONS, ...WELL_KNOWN_COUNTRIES].filter((name) => !names.has(name)),
@@ -59,7 +59,7 @@ describe('PLACES', () => {
 });
 
 describe('isWithinPlace', () => {
-  it.each([
+  test.each([
     ['Pauillac', 'Pauillac'],
     ['Pauillac', 'Left Bank'],
     ['Pomerol', 'Right Bank'],
@@ -75,7 +75,7 @@ describe('isWithinPlace', () => {
     expect(isWithinPlace(findPlace(inner)!, findPlace(outer)!)).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['Bordeaux', 'Pauillac'],
     ['Lalande-de-Pomerol', 'Pomerol'],
     ['Crozes-Hermitage', 'Hermitage'],

@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { matchRegionGuess } from './region-guess';
 
 const PAUILLAC = { region: 'Pauillac AOC', country: 'France' };
 const BAROSSA = { region: 'Barossa Valley', country: 'Australia' };
 
 describe('matchRegionGuess', () => {
-  it.each([
+  test.each([
     'pauillac',
     'Medoc',
     'Left Bank',
@@ -17,24 +17,31 @@ describe('matchRegionGuess', () => {
     expect(matchRegionGuess(guess, PAUILLAC)).toBe('region');
   });
 
-  it.each(['Margaux', 'Margaux, Bordeaux', 'Right Bank', 'Burgundy', 'France', 'Nowhere, France'])(
-    'matches only the country of a Pauillac for "%s"',
+  test.each([
+    'Margaux',
+    'Margaux, Bordeaux',
+    'Right Bank',
+    'Burgundy',
+    'France',
+    'Nowhere, France',
+  ])('matches only the country of a Pauillac for "%s"', (guess) => {
+    expect(matchRegionGuess(guess, PAUILLAC)).toBe('country');
+  });
+
+  test.each(['Rioja', 'Spain', 'Nowhere', ''])(
+    'matches nothing of a Pauillac for "%s"',
     (guess) => {
-      expect(matchRegionGuess(guess, PAUILLAC)).toBe('country');
+      expect(matchRegionGuess(guess, PAUILLAC)).toBe('none');
     },
   );
 
-  it.each(['Rioja', 'Spain', 'Nowhere', ''])('matches nothing of a Pauillac for "%s"', (guess) => {
-    expect(matchRegionGuess(guess, PAUILLAC)).toBe('none');
-  });
-
-  it('matches a place inside the revealed one', () => {
+  test('matches a place inside the revealed one', () => {
     expect(matchRegionGuess('Barolo DOCG', { region: 'Piemonte', country: 'Italia' })).toBe(
       'region',
     );
   });
 
-  it.each([
+  test.each([
     ['Rioja, Bordeaux', 'none'],
     ['rioja bordeaux napa', 'none'],
     ['Burgundy / Bordeaux', 'country'],
@@ -45,11 +52,11 @@ describe('matchRegionGuess', () => {
     expect(matchRegionGuess(guess, PAUILLAC)).toBe(expected);
   });
 
-  it('takes a blank country from the region', () => {
+  test('takes a blank country from the region', () => {
     expect(matchRegionGuess('Chablis', { region: 'Pauillac', country: '' })).toBe('country');
   });
 
-  it.each([
+  test.each([
     ['La Rioja', 'region'],
     ['Mendoza', 'country'],
     ['Rioja', 'none'],
@@ -58,15 +65,15 @@ describe('matchRegionGuess', () => {
     expect(matchRegionGuess(guess, { region: 'La Rioja', country: 'Argentina' })).toBe(expected);
   });
 
-  it('counts a state as a wine region', () => {
+  test('counts a state as a wine region', () => {
     expect(matchRegionGuess('South Australia', BAROSSA)).toBe('region');
   });
 
-  it('counts an umbrella zone as the country', () => {
+  test('counts an umbrella zone as the country', () => {
     expect(matchRegionGuess('South Eastern Australia', BAROSSA)).toBe('country');
   });
 
-  it.each([
+  test.each([
     ['South East Australia', 'region'],
     ['Riverina', 'region'],
     ['Margaret River', 'country'],
@@ -76,7 +83,7 @@ describe('matchRegionGuess', () => {
     ).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['France', 'region'],
     ['Languedoc', 'region'],
     ['Rioja', 'none'],
@@ -89,14 +96,14 @@ describe('matchRegionGuess', () => {
     },
   );
 
-  it.each(['France', 'Languedoc'])(
+  test.each(['France', 'Languedoc'])(
     'matches only the country for "%s" when the region is blank',
     (guess) => {
       expect(matchRegionGuess(guess, { region: '', country: 'France' })).toBe('country');
     },
   );
 
-  it.each([
+  test.each([
     ['colli etruschi', 'region'],
     ['Colli Etruschi, Italy', 'region'],
     ['Italy', 'country'],
@@ -108,7 +115,7 @@ describe('matchRegionGuess', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['Paro', 'region'],
     ['bhutan', 'country'],
     ['Punakha, Bhutan', 'country'],
@@ -117,7 +124,7 @@ describe('matchRegionGuess', () => {
     expect(matchRegionGuess(guess, { region: 'Paro', country: 'Bhutan' })).toBe(expected);
   });
 
-  it('matches nothing when guess and reveal are both blank', () => {
+  test('matches nothing when guess and reveal are both blank', () => {
     expect(matchRegionGuess('', { region: '', country: '' })).toBe('none');
   });
 });

@@ -1,24 +1,24 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { suggestCountries, suggestGrapes, suggestPlaces } from './suggest';
 
 describe('suggestGrapes', () => {
-  it('offers well-known grapes first', () => {
+  test('offers well-known grapes first', () => {
     expect(suggestGrapes('ch', 2)).toEqual([{ name: 'Chardonnay' }, { name: 'Chenin Blanc' }]);
   });
 
-  it('offers the synonym that matched, with the main name as detail', () => {
+  test('offers the synonym that matched, with the main name as detail', () => {
     expect(suggestGrapes('shir', 1)).toEqual([{ name: 'Shiraz', detail: 'Syrah' }]);
   });
 
-  it('matches the start of a later word', () => {
+  test('matches the start of a later word', () => {
     expect(suggestGrapes('velt', 1)).toEqual([{ name: 'Grüner Veltliner' }]);
   });
 
-  it('offers each grape once', () => {
+  test('offers each grape once', () => {
     expect(suggestGrapes('gewu', 5)).toEqual([{ name: 'Gewürztraminer' }]);
   });
 
-  it.each([
+  test.each([
     ['chardonay', 'Chardonnay'],
     ['reisling', 'Riesling'],
     ['shardonay', 'Chardonnay'],
@@ -27,29 +27,29 @@ describe('suggestGrapes', () => {
     expect(suggestGrapes(query, 1)[0]?.name).toBe(expected);
   });
 
-  it.each(['', ' - ', 'qqqqqq'])('offers nothing for "%s"', (query) => {
+  test.each(['', ' - ', 'qqqqqq'])('offers nothing for "%s"', (query) => {
     expect(suggestGrapes(query, 5)).toEqual([]);
   });
 });
 
 describe('suggestPlaces', () => {
-  it('offers well-known places first', () => {
+  test('offers well-known places first', () => {
     expect(suggestPlaces('bo', 1)).toEqual([
       { name: 'Bordeaux', country: 'France', detail: 'France' },
     ]);
   });
 
-  it('gives the nearest well-known region and the country as detail', () => {
+  test('gives the nearest well-known region and the country as detail', () => {
     expect(suggestPlaces('pauil', 1)[0]?.detail).toBe('Médoc, France');
   });
 
-  it('reads "st" both as Saint and as a prefix', () => {
+  test('reads "st" both as Saint and as a prefix', () => {
     expect(suggestPlaces('st', 5).map(({ name }) => name)).toEqual(
       expect.arrayContaining(['Stellenbosch', 'Saint-Émilion']),
     );
   });
 
-  it('offers each place of a homonym', () => {
+  test('offers each place of a homonym', () => {
     expect(
       suggestPlaces('la rioja', 5)
         .map(({ country }) => country)
@@ -57,7 +57,7 @@ describe('suggestPlaces', () => {
     ).toEqual(['Argentina', 'Spain']);
   });
 
-  it.each([
+  test.each([
     ['bordo', 'Bordeaux'],
     ['shablis', 'Chablis'],
     ['marlboro', 'Marlborough'],
@@ -68,11 +68,11 @@ describe('suggestPlaces', () => {
 });
 
 describe('suggestCountries', () => {
-  it('offers only countries', () => {
+  test('offers only countries', () => {
     expect(suggestCountries('aus', 5)).toEqual([{ name: 'Australia' }, { name: 'Austria' }]);
   });
 
-  it('offers a local name', () => {
+  test('offers a local name', () => {
     expect(suggestCountries('deutsch', 5)).toEqual([{ name: 'Deutschland' }]);
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getBlankFields, getScale, LEVELS, SCALE_FIELDS } from '../../grid';
 import { drawStyleNote, getStyle, getStyleRanges, STYLES } from '.';
 
@@ -6,7 +6,7 @@ const RANDOM_VALUES = [0, 0.5, 0.999];
 const chablis = getStyle('chablis')!;
 
 describe('drawStyleNote', () => {
-  it.each(RANDOM_VALUES)(
+  test.each(RANDOM_VALUES)(
     'stays inside the accepted ranges when random returns %f',
     (randomValue) => {
       for (const style of STYLES) {
@@ -18,7 +18,7 @@ describe('drawStyleNote', () => {
     },
   );
 
-  it.each(LEVELS)('uses only the scales of %s', (level) => {
+  test.each(LEVELS)('uses only the scales of %s', (level) => {
     for (const style of STYLES) {
       const note = drawStyleNote(style, level, () => 0.999);
       for (const field of SCALE_FIELDS.filter((name) => name in note)) {
@@ -27,7 +27,7 @@ describe('drawStyleNote', () => {
     }
   });
 
-  it("leaves only a white wine's tannin and identity blank", () => {
+  test("leaves only a white wine's tannin and identity blank", () => {
     expect(
       getBlankFields(
         drawStyleNote(chablis, 'L3', () => 0),
@@ -36,7 +36,7 @@ describe('drawStyleNote', () => {
     ).toEqual(['tannin', 'grapeGuess', 'regionGuess', 'vintageGuess']);
   });
 
-  it('varies with the random numbers', () => {
+  test('varies with the random numbers', () => {
     expect(drawStyleNote(chablis, 'L3', () => 0)).not.toEqual(
       drawStyleNote(chablis, 'L3', () => 0.999),
     );

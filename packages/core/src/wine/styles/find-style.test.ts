@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { GRAPES } from '../names';
 import { referenceKey, STYLES, type WineDetails } from '.';
 
@@ -6,7 +6,7 @@ const YEAR = 2026;
 
 describe('the style of a bottle', () => {
   // prettier-ignore
-  it.each<[string, WineDetails]>([
+  test.each<[string, WineDetails]>([
     ['chablis', { region: 'Chablis' }],
     ['chablis-cru', { region: 'Chablis 1er Cru Montmains' }],
     ['tuscan-sangiovese', { region: 'Toscana', grapes: ['Sangiovese'] }],
@@ -83,7 +83,7 @@ describe('the style of a bottle', () => {
     expect(referenceKey(wine, YEAR)?.style.id).toBe(expectedId);
   });
 
-  it.each<[string, WineDetails]>([
+  test.each<[string, WineDetails]>([
     ['saint-emilion', { region: 'Saint-Émilion', name: 'Château Cheval Blanc' }],
     ['left-bank-classed-growth', { region: 'Pauillac', name: 'Château La Rose' }],
     ['california-chardonnay', { region: 'Sonoma Coast', name: 'Red Barn Chardonnay' }],
@@ -91,7 +91,7 @@ describe('the style of a bottle', () => {
     expect(referenceKey(wine, YEAR)?.style.id).toBe(expectedId);
   });
 
-  it.each<[string, WineDetails]>([
+  test.each<[string, WineDetails]>([
     ['franciacorta', { region: 'Franciacorta', name: "Ca' del Bosco" }],
     ['mendoza-malbec', { region: 'Mendoza', name: 'Norton Malbec' }],
     ['niagara-chardonnay', { region: 'Okanagan Valley', name: 'Mission Hill Chardonnay' }],
@@ -100,7 +100,7 @@ describe('the style of a bottle', () => {
     expect(referenceKey(wine, YEAR)?.style.id).toBe(expectedId);
   });
 
-  it.each<[string, WineDetails]>([
+  test.each<[string, WineDetails]>([
     ['appellation', { region: 'Barolo' }],
     ['region', { region: 'Piemonte' }],
     ['country', { country: 'Italy' }],
@@ -109,30 +109,30 @@ describe('the style of a bottle', () => {
     expect(referenceKey({ ...origin, grapes: ['Nebbiolo'] }, YEAR)?.matchedBy).toBe(expectedLevel);
   });
 
-  it('is not a fine appellation for a wine of the whole country', () => {
+  test('is not a fine appellation for a wine of the whole country', () => {
     const style = referenceKey({ country: 'France', grapes: ['Merlot'], abv: 14 }, YEAR)?.style;
     expect(style?.id).toMatch(/pays-d-oc-red|bordeaux-rouge/);
   });
 
-  it('is reported as approximate for a grape that only resembles it', () => {
+  test('is reported as approximate for a grape that only resembles it', () => {
     expect(referenceKey({ grapes: ['Refosco'] }, YEAR)).toMatchObject({
       style: { id: 'lagrein-teroldego' },
       isApproximate: true,
     });
   });
 
-  it('is reported as approximate when the grape of a varietal region is assumed', () => {
+  test('is reported as approximate when the grape of a varietal region is assumed', () => {
     expect(referenceKey({ region: 'Napa Valley', type: 'red' }, YEAR)).toMatchObject({
       style: { id: 'napa-cabernet' },
       isApproximate: true,
     });
   });
 
-  it('is not approximate for an appellation that implies its grape', () => {
+  test('is not approximate for an appellation that implies its grape', () => {
     expect(referenceKey({ region: 'Chablis' }, YEAR)?.isApproximate).toBe(false);
   });
 
-  it('exists for every known grape', () => {
+  test('exists for every known grape', () => {
     const grapesWithoutKey = GRAPES.filter(
       ({ name, colour }) =>
         !referenceKey({ grapes: [name], type: colour === 'white' ? 'white' : 'red' }, YEAR),
@@ -140,7 +140,7 @@ describe('the style of a bottle', () => {
     expect(grapesWithoutKey).toEqual([]);
   });
 
-  it("is found again from each style's own details, in every one of its places", () => {
+  test("is found again from each style's own details, in every one of its places", () => {
     const mismatches = STYLES.flatMap(
       ({ id, type, colour, country, places, grapes, labelWords, abv }) =>
         (places.length > 0 ? places : ['']).flatMap((region) => {
@@ -160,7 +160,7 @@ describe('the style of a bottle', () => {
     expect(mismatches).toEqual([]);
   });
 
-  it.each<[string, WineDetails]>([
+  test.each<[string, WineDetails]>([
     ['an empty reveal', {}],
     [
       'unknown names',

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getImpliedGrapes, type WineDetails } from '.';
 
 describe('getImpliedGrapes', () => {
-  it.each<[string[], WineDetails]>([
+  test.each<[string[], WineDetails]>([
     [['Chardonnay'], { region: 'Chablis' }],
     [['Sauvignon Blanc'], { region: 'Saint-Bris' }],
     [['Pinot Noir'], { region: 'Sancerre', type: 'red' }],
@@ -17,7 +17,7 @@ describe('getImpliedGrapes', () => {
     expect(getImpliedGrapes(wine)).toEqual(expectedGrapes);
   });
 
-  it.each<WineDetails>([
+  test.each<WineDetails>([
     { region: 'Burgundy' },
     { region: 'Napa Valley', type: 'red' },
     { region: 'Alsace', type: 'white' },

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { GridValues, Level } from '../../grid';
 import { getStyleKey, rankStyles, STYLES } from '.';
 
@@ -16,24 +16,24 @@ function getBestStyle(grid: GridValues, level: Level = 'L3') {
 }
 
 describe('rankStyles', () => {
-  it.each(['L2', 'L3', 'DIP'] as const)('puts Barolo first for a classic note at %s', (level) => {
+  test.each(['L2', 'L3', 'DIP'] as const)('puts Barolo first for a classic note at %s', (level) => {
     expect(getBestStyle(NEBBIOLO_NOTE, level).id).toBe('barolo');
   });
 
-  it('puts every style first for its own typical note', () => {
+  test('puts every style first for its own typical note', () => {
     expect(
       STYLES.filter((style) => getBestStyle(getStyleKey(style)) !== style).map(({ id }) => id),
     ).toEqual([]);
   });
 
-  it('reads a flavour as it reads an aroma', () => {
+  test('reads a flavour as it reads an aroma', () => {
     const { aromaNotes, ...calls } = NEBBIOLO_NOTE;
     expect(rankStyles({ ...calls, flavourNotes: aromaNotes }, 'L3')).toEqual(
       rankStyles(NEBBIOLO_NOTE, 'L3'),
     );
   });
 
-  it('ignores the conclusions', () => {
+  test('ignores the conclusions', () => {
     const grid: GridValues = {
       ...NEBBIOLO_NOTE,
       grapeGuess: 'Gamay',
@@ -43,11 +43,11 @@ describe('rankStyles', () => {
     expect(rankStyles(grid, 'L3')).toEqual(rankStyles(NEBBIOLO_NOTE, 'L3'));
   });
 
-  it('lets the colour outweigh aromas of the other colour', () => {
+  test('lets the colour outweigh aromas of the other colour', () => {
     expect(getBestStyle({ ...NEBBIOLO_NOTE, colour: 'lemon' }).colour).toBe('white');
   });
 
-  it('reads an alcohol figure on the fortified bands for a fortified style', () => {
+  test('reads an alcohol figure on the fortified bands for a fortified style', () => {
     const grid: GridValues = {
       colour: 'lemon',
       sweetness: 'dry',
@@ -58,7 +58,7 @@ describe('rankStyles', () => {
     expect(rankStyles(grid, 'L3').find(({ style }) => style.id === 'fino')?.score).toBe(1);
   });
 
-  it('is empty for a grid without usable calls', () => {
+  test('is empty for a grid without usable calls', () => {
     expect(rankStyles({ grapeGuess: 'Merlot', aromaNotes: ['old library'] }, 'L3')).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   completeAnswerKeySchema,
   getStepOffset,
@@ -35,11 +35,11 @@ const generatedKeys = fc.sample(wineArbitrary, PROPERTY_OPTIONS).flatMap((wine) 
 });
 
 describe('referenceKey for generated wines', () => {
-  it('finds a key for many of them', () => {
+  test('finds a key for many of them', () => {
     expect(generatedKeys.length).toBeGreaterThan(1000);
   });
 
-  it('gives complete keys', () => {
+  test('gives complete keys', () => {
     expect(
       generatedKeys.filter(
         ({ answerKey }) => !completeAnswerKeySchema.safeParse(answerKey).success,
@@ -47,22 +47,23 @@ describe('referenceKey for generated wines', () => {
     ).toEqual([]);
   });
 
-  it('keeps every value inside its accepted range', () => {
-    for (const { answerKey, ranges } of generatedKeys) {
-      for (const field of SCALE_FIELDS.filter((name) => name in answerKey)) {
-        expect(ranges[field].accepted).toContain(answerKey[field]);
-      }
-    }
+  test('keeps every value inside its accepted range', () => {
+    const keysOutOfRange = generatedKeys.filter(({ answerKey, ranges }) =>
+      SCALE_FIELDS.some(
+        (field) => field in answerKey && !ranges[field].accepted.includes(answerKey[field]),
+      ),
+    );
+    expect(keysOutOfRange).toEqual([]);
   });
 
-  it.each(WINE_COLOURS)('flags a wine stated to be %s as that', (type) => {
+  test.each(WINE_COLOURS)('flags a wine stated to be %s as that', (type) => {
     const flags = generatedKeys
       .filter(({ wine }) => wine.type === type)
       .map(({ answerKey }) => answerKey.wineType);
     expect(new Set(flags)).toEqual(new Set([type]));
   });
 
-  it.each(['sparkling', 'fortified'])('gives a %s wine a style of that type', (type) => {
+  test.each(['sparkling', 'fortified'])('gives a %s wine a style of that type', (type) => {
     const styleTypes = generatedKeys
       .filter(({ wine }) => wine.type === type)
       .map(({ style }) => style.type);
@@ -71,7 +72,7 @@ describe('referenceKey for generated wines', () => {
 });
 
 describe('referenceKey', () => {
-  it.each<[string, WineDetails]>([
+  test.each<[string, WineDetails]>([
     ['white', { region: 'Champagne' }],
     ['rosé', { region: 'Champagne', name: 'Brut Rosé' }],
     ['sweet', { region: 'Champagne', name: 'Demi-Sec' }],
@@ -84,11 +85,11 @@ describe('referenceKey', () => {
     expect(getAnswerKey(wine).wineType).toBe(expectedType);
   });
 
-  it('gives a white wine no tannin', () => {
+  test('gives a white wine no tannin', () => {
     expect(getAnswerKey({ region: 'Chablis' })).not.toHaveProperty('tannin');
   });
 
-  it.each<[string, WineDetails]>([
+  test.each<[string, WineDetails]>([
     ['dry', { region: 'Prosecco', name: 'Brut' }],
     ['off-dry', { region: 'Prosecco', name: 'Extra Dry' }],
     ['medium-dry', { region: 'Prosecco', name: 'Dry' }],
@@ -109,19 +110,19 @@ describe('referenceKey', () => {
     expect(getAnswerKey(wine).sweetness).toBe(expectedSweetness);
   });
 
-  it('accepts only the step of a printed alcohol figure', () => {
+  test('accepts only the step of a printed alcohol figure', () => {
     expect(referenceKey({ region: 'Barolo', abv: 13.5 }, YEAR)?.ranges.alcohol).toEqual({
       typical: 'medium',
       accepted: ['medium'],
     });
   });
 
-  it('puts a fortified wine on the fortified alcohol bands', () => {
+  test('puts a fortified wine on the fortified alcohol bands', () => {
     expect(getAnswerKey({ region: 'Jerez', abv: 15 }).alcohol).toBe('low');
   });
 
   // prettier-ignore
-  it.each<[ScaleField, WineDetails, WineDetails]>([
+  test.each<[ScaleField, WineDetails, WineDetails]>([
     ['body', { abv: 14.5 }, { grapes: ['Merlot'], abv: 12.5 }],
     ['tannin', { grapes: ['Cabernet Sauvignon'] }, { region: 'Stellenbosch', grapes: ['Merlot'] }],
     ['finish', { name: 'Riserva' }, { region: 'Chianti' }],
@@ -138,7 +139,7 @@ describe('referenceKey', () => {
     expect(getStepOffset(field, 'L3', changedValue, getAnswerKey(wine)[field])).toBeGreaterThan(0);
   });
 
-  it('does not apply a tier that the style already describes', () => {
+  test('does not apply a tier that the style already describes', () => {
     const { style, ranges } = referenceKey(
       { region: 'Rioja', type: 'red', name: 'Gran Reserva' },
       YEAR,
@@ -146,7 +147,7 @@ describe('referenceKey', () => {
     expect(ranges).toEqual(getStyleRanges(style));
   });
 
-  it.each([
+  test.each([
     [2024, { development: 'youthful', readiness: 'too young', colour: 'ruby' }],
     [2016, { development: 'developing', readiness: 'can age', colour: 'ruby' }],
     [1996, { development: 'fully developed', readiness: 'drink now', colour: 'garnet' }],
@@ -155,42 +156,42 @@ describe('referenceKey', () => {
     expect(getAnswerKey({ region: 'Pauillac', vintage })).toMatchObject(expected);
   });
 
-  it('does not turn a simple white amber as soon as it tires', () => {
+  test('does not turn a simple white amber as soon as it tires', () => {
     expect(getAnswerKey({ region: 'Entre-Deux-Mers', vintage: 2019 })).toMatchObject({
       development: 'tired',
       colour: 'gold',
     });
   });
 
-  it('gives a Rioja Joven no oak aromas', () => {
+  test('gives a Rioja Joven no oak aromas', () => {
     expect(getAnswerKey({ region: 'Rioja', type: 'red', name: 'Joven' }).aromaNotes).not.toContain(
       'vanilla',
     );
   });
 
-  it('does not tire a wine that was aged before bottling', () => {
+  test('does not tire a wine that was aged before bottling', () => {
     expect(getAnswerKey({ region: 'Madeira', vintage: 1920 }).readiness).toBe('drink now');
   });
 
-  it('names tertiary aromas only once the wine has developed', () => {
+  test('names tertiary aromas only once the wine has developed', () => {
     const wine = { region: 'Clare Valley', grapes: ['Riesling'] };
     expect(getAnswerKey({ ...wine, vintage: 2025 }).aromaNotes).not.toContain('petrol');
     expect(getAnswerKey({ ...wine, vintage: 2016 }).aromaNotes).toContain('petrol');
   });
 
-  it('names toast in an unoaked Semillon only once it has aged', () => {
+  test('names toast in an unoaked Semillon only once it has aged', () => {
     const wine = { region: 'Hunter Valley', grapes: ['Semillon'] };
     expect(getAnswerKey({ ...wine, vintage: 2025 }).aromaNotes).not.toContain('toast');
     expect(getAnswerKey({ ...wine, vintage: 2014 }).aromaNotes).toContain('toast');
   });
 
-  it('drops oak aromas from an unoaked wine', () => {
+  test('drops oak aromas from an unoaked wine', () => {
     expect(
       getAnswerKey({ region: 'California', name: 'Unoaked Chardonnay' }).aromaNotes,
     ).not.toContain('vanilla');
   });
 
-  it('adds oak aromas to a barrel-aged wine', () => {
+  test('adds oak aromas to a barrel-aged wine', () => {
     expect(getAnswerKey({ region: 'Rueda', name: 'Fermentado en Barrica' }).aromaNotes).toContain(
       'vanilla',
     );

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { completeAnswerKeySchema, getAlcoholStep, SCALE_FIELDS } from '../../grid';
 import { AROMA_CLUSTERS, findAroma } from '../aromas';
 import {
@@ -28,39 +28,39 @@ function listDuplicates(values: readonly string[]): string[] {
 }
 
 describe('STYLES', () => {
-  it('has at least 200 styles', () => {
+  test('has at least 200 styles', () => {
     expect(STYLES.length).toBeGreaterThanOrEqual(200);
   });
 
-  it.each(['id', 'name', 'explanation'] as const)('repeats no %s', (field) => {
+  test.each(['id', 'name', 'explanation'] as const)('repeats no %s', (field) => {
     expect(listDuplicates(STYLES.map((style) => style[field]))).toEqual([]);
   });
 
-  it('gives a still style the colour of its type', () => {
+  test('gives a still style the colour of its type', () => {
     expect(listInvalidStyles(({ type, colour }) => !isStillType(type) || type === colour)).toEqual(
       [],
     );
   });
 
-  it('names grapes by their canonical names', () => {
+  test('names grapes by their canonical names', () => {
     const hasKnownGrapes = ({ grapes, blendingGrapes = [] }: WineStyle) =>
       grapes.length > 0 && [...grapes, ...blendingGrapes].every((name) => GRAPE_NAMES.has(name));
     expect(listInvalidStyles(hasKnownGrapes)).toEqual([]);
   });
 
-  it('names countries by their canonical names', () => {
+  test('names countries by their canonical names', () => {
     expect(
       listInvalidStyles(({ country }) => !country || findCountry(country)?.name === country),
     ).toEqual([]);
   });
 
-  it("names only places of the style's country", () => {
+  test("names only places of the style's country", () => {
     expect(
       listInvalidStyles((style) => getStylePlaces(style).length === style.places.length),
     ).toEqual([]);
   });
 
-  it.each(AROMA_CLUSTERS)('lists only lexicon names of the %s cluster under it', (cluster) => {
+  test.each(AROMA_CLUSTERS)('lists only lexicon names of the %s cluster under it', (cluster) => {
     const isInCluster = (name: string) =>
       findAroma(name)?.name === name &&
       (findAroma(name)?.cluster === cluster ||
@@ -68,18 +68,18 @@ describe('STYLES', () => {
     expect(listInvalidStyles(({ aromas }) => aromas[cluster].every(isInCluster))).toEqual([]);
   });
 
-  it('gives a typical bottle at least five aromas', () => {
+  test('gives a typical bottle at least five aromas', () => {
     expect(listInvalidStyles((style) => getStyleKey(style).aromaNotes!.length >= 5)).toEqual([]);
   });
 
-  it('has look-alikes that are other styles', () => {
+  test('has look-alikes that are other styles', () => {
     const hasValidLookAlikes = ({ id, lookAlikes }: WineStyle) =>
       lookAlikes.length > 0 &&
       lookAlikes.every(({ styleId }) => styleId !== id && getStyle(styleId));
     expect(listInvalidStyles(hasValidLookAlikes)).toEqual([]);
   });
 
-  it.each(SCALE_FIELDS)('accepts adjacent steps around the typical %s', (field) => {
+  test.each(SCALE_FIELDS)('accepts adjacent steps around the typical %s', (field) => {
     const hasValidRange = (style: WineStyle) => {
       const scale = getStyleScale(field, style.colour);
       const { typical, accepted } = getStyleRanges(style)[field];
@@ -92,14 +92,14 @@ describe('STYLES', () => {
     expect(listInvalidStyles(hasValidRange)).toEqual([]);
   });
 
-  it('has a typical alcohol step that agrees with its abv', () => {
+  test('has a typical alcohol step that agrees with its abv', () => {
     const hasConsistentAlcohol = (style: WineStyle) =>
       getStyleRanges(style).alcohol.typical ===
       getAlcoholStep(style.abv, style.type === 'fortified');
     expect(listInvalidStyles(hasConsistentAlcohol)).toEqual([]);
   });
 
-  it('has ageing stages in ascending order', () => {
+  test('has ageing stages in ascending order', () => {
     const hasOrderedStages = ({ ageing: { years } }: WineStyle) =>
       !years ||
       (years.developing < years.mature &&
@@ -108,19 +108,19 @@ describe('STYLES', () => {
     expect(listInvalidStyles(hasOrderedStages)).toEqual([]);
   });
 
-  it('describes a bottle that is not tired', () => {
+  test('describes a bottle that is not tired', () => {
     expect(
       listInvalidStyles((style) => !getStyleRanges(style).development.accepted.includes('tired')),
     ).toEqual([]);
   });
 
-  it('gives label words to a style that is identified by them', () => {
+  test('gives label words to a style that is identified by them', () => {
     expect(
       listInvalidStyles((style) => style.identifiedBy !== 'label' || style.labelWords.length > 0),
     ).toEqual([]);
   });
 
-  it('yields a complete answer key for every style', () => {
+  test('yields a complete answer key for every style', () => {
     expect(
       listInvalidStyles((style) => completeAnswerKeySchema.safeParse(getStyleKey(style)).success),
     ).toEqual([]);
@@ -128,11 +128,11 @@ describe('STYLES', () => {
 });
 
 describe('fallback tables', () => {
-  it('names only existing styles', () => {
+  test('names only existing styles', () => {
     expect(Object.keys(GRAPES_BY_FALLBACK_STYLE).filter((id) => !getStyle(id))).toEqual([]);
   });
 
-  it('names grapes by their canonical names', () => {
+  test('names grapes by their canonical names', () => {
     expect(
       Object.values(GRAPES_BY_FALLBACK_STYLE)
         .flat()
@@ -140,14 +140,14 @@ describe('fallback tables', () => {
     ).toEqual([]);
   });
 
-  it('covers every grape that leads a style', () => {
+  test('covers every grape that leads a style', () => {
     const coveredNames = new Set(Object.values(GRAPES_BY_FALLBACK_STYLE).flat());
     expect(
       listInvalidStyles(({ grapes }) => grapes.every((name) => coveredNames.has(name))),
     ).toEqual([]);
   });
 
-  it('has default styles of their own type and colour', () => {
+  test('has default styles of their own type and colour', () => {
     for (const [type, idsByColour] of Object.entries(DEFAULT_STYLE_IDS)) {
       for (const [colour, id] of Object.entries(idsByColour)) {
         expect(getStyle(id)).toMatchObject({ type, colour });
@@ -155,14 +155,14 @@ describe('fallback tables', () => {
     }
   });
 
-  it('names only existing places in the label terms', () => {
+  test('names only existing places in the label terms', () => {
     const names = [...HIGH_VOLUME_PLACES, ...LABEL_TIERS.flatMap(({ places = [] }) => places)];
     expect(names.filter((name) => !PLACES.some((place) => place.name === name))).toEqual([]);
   });
 });
 
 describe('appellation facts', () => {
-  it('names only existing places', () => {
+  test('names only existing places', () => {
     const names = [
       ...Object.keys(APPELLATION_GRAPES),
       ...COMMON_ORIGIN_TYPES.flatMap(({ places }) => places),
@@ -170,7 +170,7 @@ describe('appellation facts', () => {
     expect(names.filter((name) => !PLACES.some((place) => place.name === name))).toEqual([]);
   });
 
-  it('names grapes by their canonical names', () => {
+  test('names grapes by their canonical names', () => {
     const names = [
       ...Object.values(APPELLATION_GRAPES).flat(),
       ...COMMON_ORIGIN_TYPES.flatMap(({ grapes = [] }) => grapes),
@@ -178,7 +178,7 @@ describe('appellation facts', () => {
     expect(names.filter((name) => !GRAPE_NAMES.has(name))).toEqual([]);
   });
 
-  it('lists only names of grapes as ambiguous', () => {
+  test('lists only names of grapes as ambiguous', () => {
     expect(AMBIGUOUS_GRAPE_NAMES.filter((name) => !findGrape(name))).toEqual([]);
   });
 });

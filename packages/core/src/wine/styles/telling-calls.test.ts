@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { GridValues, Level } from '../../grid';
 import { getStyle, getStyleKey, getTellingCalls } from '.';
 
@@ -10,7 +10,7 @@ function compareWithBurgundy(grid: GridValues, level: Level = 'L3') {
 }
 
 describe('getTellingCalls', () => {
-  it('puts the most decisive call first', () => {
+  test('puts the most decisive call first', () => {
     expect(compareWithBurgundy(getStyleKey(burgundy)).calls[0]).toEqual({
       field: 'tannin',
       call: 'medium',
@@ -18,30 +18,30 @@ describe('getTellingCalls', () => {
     });
   });
 
-  it('names a decisive call that was left blank', () => {
+  test('names a decisive call that was left blank', () => {
     expect(compareWithBurgundy({ ...getStyleKey(barolo), tannin: undefined }).calls).toEqual([
       { field: 'tannin', expected: 'high' },
     ]);
   });
 
-  it("leaves out a field that the student's level lacks", () => {
+  test("leaves out a field that the student's level lacks", () => {
     const { calls } = getTellingCalls({}, 'L2', barolo, getStyle('beaujolais')!);
     expect(calls.map(({ field }) => field)).not.toContain('development');
   });
 
-  it("names the true wine's own aromas that the student missed", () => {
+  test("names the true wine's own aromas that the student missed", () => {
     const { missedAromas } = compareWithBurgundy({ aromaNotes: ['rose'] });
     expect(missedAromas).toContain('tar');
     expect(missedAromas).not.toContain('rose');
   });
 
-  it('names the aromas that pointed to the rival', () => {
+  test('names the aromas that pointed to the rival', () => {
     expect(
       compareWithBurgundy({ aromaNotes: ['strawberries', 'red plum'] }).misleadingAromas,
     ).toEqual(['strawberry']);
   });
 
-  it('has nothing to say about a typical note of the true wine', () => {
+  test('has nothing to say about a typical note of the true wine', () => {
     expect(compareWithBurgundy(getStyleKey(barolo))).toEqual({
       calls: [],
       missedAromas: [],

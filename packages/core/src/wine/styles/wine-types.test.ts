@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { WineType } from '../reveal';
 import { getPossibleWineTypes, isFortifiedWine, referenceKey, type WineDetails } from '.';
 
 describe('getPossibleWineTypes', () => {
-  it.each<[string[], WineDetails]>([
+  test.each<[string[], WineDetails]>([
     [['white white'], { region: 'Chablis' }],
     [['red red', 'rosé rosé', 'white white'], { region: 'Rioja' }],
     [['red red'], { region: 'Rioja', grapes: ['Tempranillo'] }],
@@ -52,16 +52,16 @@ describe('a wine with no stated type', () => {
     ['sweet', { region: 'Ramandolo' }],
   ];
 
-  it.each(unclearWines)('may be %s for %j', (expectedType, wine) => {
+  test.each(unclearWines)('may be %s for %j', (expectedType, wine) => {
     expect(getPossibleWineTypes(wine).map(({ type }) => type)).toContain(expectedType);
   });
 
-  it.each(unclearWines)('has no key while it may be %s: %j', (_, wine) => {
+  test.each(unclearWines)('has no key while it may be %s: %j', (_, wine) => {
     expect(referenceKey(wine, 2026)).toBeUndefined();
   });
 
   // prettier-ignore
-  it.each<[WineType, WineDetails]>([
+  test.each<[WineType, WineDetails]>([
     ['red', { region: 'Napa Valley', grapes: ['Cabernet Sauvignon'] }],
     ['red', { region: 'Napa Valley', name: 'White Oak Cabernet Sauvignon', abv: 15.5 }],
     ['red', { region: 'Lodi', grapes: ['Zinfandel'], abv: 16.5 }],
@@ -84,7 +84,7 @@ describe('a wine with no stated type', () => {
 });
 
 describe('isFortifiedWine', () => {
-  it.each<WineDetails>([
+  test.each<WineDetails>([
     { type: 'fortified' },
     { region: 'Jerez' },
     { region: 'Porto', type: 'sweet' },
@@ -97,7 +97,7 @@ describe('isFortifiedWine', () => {
     expect(isFortifiedWine(wine)).toBe(true);
   });
 
-  it.each<WineDetails>([
+  test.each<WineDetails>([
     {},
     { region: 'Amarone della Valpolicella', abv: 16.5 },
     { region: 'Tuscany', name: 'Vin Santo', type: 'sweet', abv: 16 },
