@@ -18,10 +18,14 @@ function getFieldExpression(path: string): string {
   return `json_extract(document, '$.${path.replaceAll("'", "''")}')`;
 }
 
+function getIndexName(tableName: string, paths: readonly string[]): string {
+  return quoteIdentifier([tableName, ...paths].join('-'));
+}
+
 export function buildCreateTableSql(tableName: string, indexes: string[][]): string {
   const table = quoteIdentifier(tableName);
   const indexStatements = indexes.map((paths) => {
-    const indexName = quoteIdentifier([tableName, ...paths].join('-'));
+    const indexName = getIndexName(tableName, paths);
     const expressions = paths.map(getFieldExpression).join(', ');
     return `CREATE INDEX IF NOT EXISTS ${indexName} ON ${table} (${expressions});`;
   });
@@ -29,6 +33,11 @@ export function buildCreateTableSql(tableName: string, indexes: string[][]): str
     `CREATE TABLE IF NOT EXISTS ${table} (id TEXT PRIMARY KEY, document TEXT NOT NULL) STRICT;`,
     ...indexStatements,
   ].join('\n');
+}
+
+/** Left to itself, SQLite can prefer the index of the sort and filter every row of the table. */
+export function buildIndexClause(tableName: string, paths?: readonly string[]): string {
+  return paths ? `INDEXED BY ${getIndexName(tableName, paths)}` : '';
 }
 
 function toSqlValue(operand: unknown): SqlValue | undefined {

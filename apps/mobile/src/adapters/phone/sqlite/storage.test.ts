@@ -180,7 +180,13 @@ test('a bulk write that fails part-way stores nothing', async () => {
   expect(await instance.findDocumentsById(['0'], true)).toEqual([]);
 });
 
-test('a filtered, sorted and limited query is answered from one index', async () => {
+test.each([
+  { selector: { group: 'draft' } },
+  {
+    selector: { group: 'draft', rank: { $gte: 0, $lte: 9 } },
+    index: ['_deleted', 'group', 'rank'],
+  },
+])('the sorted and limited query %j is answered from one index', async (query) => {
   const connection = openNodeConnection();
   const planSteps = [];
   function getAllSync(source, parameters) {
@@ -189,9 +195,7 @@ test('a filtered, sorted and limited query is answered from one index', async ()
   }
   const instance = await createInstance(createSqliteStorage(() => ({ ...connection, getAllSync })));
 
-  await instance.query(
-    createPreparedQuery({ selector: { group: 'draft' }, sort: [{ rank: 'asc' }], limit: 3 }),
-  );
+  await instance.query(createPreparedQuery({ ...query, sort: [{ rank: 'asc' }], limit: 3 }));
 
   expect(planSteps.map((step) => step.detail)).toEqual([
     expect.stringContaining('USING INDEX items-0-_deleted-group-rank-id'),

@@ -22,7 +22,13 @@ import {
   type SqliteConnection,
   type SqlValue,
 } from './connection';
-import { buildCreateTableSql, buildOrderByClause, buildWhereClause, quoteIdentifier } from './sql';
+import {
+  buildCreateTableSql,
+  buildIndexClause,
+  buildOrderByClause,
+  buildWhereClause,
+  quoteIdentifier,
+} from './sql';
 
 const NO_LIMIT = -1;
 
@@ -56,7 +62,8 @@ function createStorageInstance<Fields>(
 
   function runQuery({ query }: PreparedQuery<Fields>): Document[] {
     const where = buildWhereClause(query.selector, indexes.flat());
-    const clauses = `${where.sql} ${buildOrderByClause(query.sort)}`;
+    const indexClause = buildIndexClause(tableName, query.index);
+    const clauses = `${indexClause} ${where.sql} ${buildOrderByClause(query.sort)}`;
     if (where.isExact) {
       const parameters = [...where.parameters, query.limit ?? NO_LIMIT, query.skip];
       return selectDocuments(`${clauses} LIMIT ? OFFSET ?`, parameters);
