@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { usePalette, type ColourRole } from './theme';
 
@@ -12,11 +13,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ glyph: Glyph, colour = 'text', size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ glyph: Glyph, colour = 'text', size = 22 }: IconProps) {
   const palette = usePalette();
   return (
     <View aria-hidden>
       <Glyph color={palette[colour]} size={size} strokeWidth={1.75} />
     </View>
   );
-}
+});

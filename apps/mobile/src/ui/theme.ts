@@ -1,4 +1,5 @@
-import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 const LIGHT_PALETTE = {
   background: '#FFFFFF',
@@ -57,7 +58,7 @@ function createTypeSize(fontSize: number, lineHeight: number, maxScale = Infinit
 /** Large type grows less than body text, so that a long word still fits on a line. */
 export const MAX_DISPLAY_FONT_SCALE = 1.4;
 
-export const TYPOGRAPHY = {
+export const TYPOGRAPHY = StyleSheet.create({
   figure: { ...createTypeSize(60, 68, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
   display: { ...createTypeSize(34, 40, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
   title: { ...createTypeSize(25, 32, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
@@ -68,10 +69,17 @@ export const TYPOGRAPHY = {
   detail: createTypeSize(15, 21),
   label: { ...createTypeSize(15, 21), fontWeight: '600' },
   caption: createTypeSize(13, 17),
-} as const;
+});
+
+/** Provided once, so that each text and icon does not subscribe to the system's appearance. */
+export const PaletteContext = createContext(LIGHT_PALETTE);
+
+export function useSystemPalette(): Palette {
+  return useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+}
 
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  return use(PaletteContext);
 }
 
 /** The width between the gutters, and the student's text size as a multiplier. */

@@ -1,8 +1,11 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { MIN_TARGET_SIZE } from './theme';
-
-const PRESSED_OPACITY = 0.6;
-const DISABLED_OPACITY = 0.4;
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -15,12 +18,18 @@ export function Touchable({ role = 'button', disabled, style, ...props }: Toucha
       role={role}
       disabled={disabled}
       style={({ pressed }) => [
-        { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+        styles.target,
         style,
-        pressed && { opacity: PRESSED_OPACITY },
-        disabled && { opacity: DISABLED_OPACITY },
+        pressed && styles.pressed,
+        disabled && styles.disabled,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { MAX_COLUMN_WIDTH, usePalette } from '../../ui/theme';
+import { MAX_COLUMN_WIDTH, PaletteContext, useSystemPalette } from '../../ui/theme';
 
-/** The gesture and keyboard roots, around a column that is centred on a wide screen. */
+/** The gesture, keyboard and palette roots, around a column that is centred on a wide screen. */
 export function AppFrame({ children }: { children: ReactNode }) {
-  const palette = usePalette();
+  const palette = useSystemPalette();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
       <KeyboardProvider>
         <View role="main" style={styles.column}>
-          {children}
+          <PaletteContext value={palette}>{children}</PaletteContext>
         </View>
       </KeyboardProvider>
     </GestureHandlerRootView>
