@@ -5,9 +5,13 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Grape from 'lucide-react-native/icons/grape';
 import House from 'lucide-react-native/icons/house';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Icon } from '../../ui/icon';
 import { usePalette } from '../../ui/theme';
 import { ErrorScreen } from './error-screen';
+
+// On by default only on phones. Without it, a browser lays out and paints the hidden tabs too.
+enableScreens();
 
 const TAB_BAR_HEIGHT = 60;
 
