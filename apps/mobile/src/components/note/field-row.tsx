@@ -29,6 +29,7 @@ interface FieldRowProps {
   value: GridValues[FieldKey];
   source?: FieldSource;
   onEdit: (edit: NoteEdit) => void;
+  registerField: (field: FieldKey, view: View | null) => void;
 }
 
 function FieldInput({ field, level, value, onEdit }: FieldRowProps) {
@@ -58,12 +59,21 @@ function FieldInput({ field, level, value, onEdit }: FieldRowProps) {
   );
 }
 
+/** Compares `value` by content, because each reading and each write makes new aroma lists. */
+function arePropsEqual(previous: FieldRowProps, next: FieldRowProps): boolean {
+  return (Object.keys(next) as (keyof FieldRowProps)[]).every((name) =>
+    name === 'value'
+      ? JSON.stringify(previous.value) === JSON.stringify(next.value)
+      : previous[name] === next[name],
+  );
+}
+
 /** Memoised, so that a recognised phrase renders only the rows that it changes. */
 export const FieldRow = memo(function FieldRow(props: FieldRowProps) {
-  const { field, source, onEdit } = props;
+  const { field, source, onEdit, registerField } = props;
   const label = FIELD_LABELS[field];
   return (
-    <>
+    <View ref={(view) => registerField(field, view)} collapsable={false}>
       <Row style={styles.header}>
         <Text variant="label" style={styles.label}>
           {label}
@@ -84,9 +94,9 @@ export const FieldRow = memo(function FieldRow(props: FieldRowProps) {
         )}
       </Row>
       <FieldInput {...props} />
-    </>
+    </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TARGET_SIZE, marginRight: -SPACE.md, marginBottom: -SPACE.xs },

@@ -25,15 +25,15 @@ export function NoteGrid({ note, fields, onEdit }: NoteGridProps) {
         {sections.map(({ section, sectionFields }) => (
           <Section key={section} title={SECTION_LABELS[section]} gap="xs">
             {sectionFields.map((field) => (
-              <View key={field} ref={(view) => registerField(field, view)} collapsable={false}>
-                <FieldRow
-                  field={field}
-                  level={note.level}
-                  value={note.grid[field]}
-                  source={getFieldSource(note, field)}
-                  onEdit={onEdit}
-                />
-              </View>
+              <FieldRow
+                key={field}
+                field={field}
+                level={note.level}
+                value={note.grid[field]}
+                source={getFieldSource(note, field)}
+                onEdit={onEdit}
+                registerField={registerField}
+              />
             ))}
           </Section>
         ))}

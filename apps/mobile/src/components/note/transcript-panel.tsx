@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, type NoteSpan } from '@coach/core/notes';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, Text as InlineText } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -26,20 +26,26 @@ interface TranscriptPanelProps {
   onChange: (transcript: string) => void;
 }
 
-function UnderlinedTranscript({ transcript, spans }: TranscriptPanelProps) {
-  const underlineStyle = [styles.underline, { color: usePalette().accent }];
+/** Memoised, because a long note has about sixty and a new word changes at most one. */
+const Underline = memo(function Underline({ text }: { text: string }) {
+  const palette = usePalette();
+  return <InlineText style={[styles.underline, { color: palette.accent }]}>{text}</InlineText>;
+});
+
+const UnderlinedTranscript = memo(function UnderlinedTranscript({
+  transcript,
+  spans,
+}: Pick<TranscriptPanelProps, 'transcript' | 'spans'>) {
   return (
     <Text>
       {spans.flatMap(({ start, end }, index) => [
         transcript.slice(spans[index - 1]?.end ?? 0, start),
-        <InlineText key={start} style={underlineStyle}>
-          {transcript.slice(start, end)}
-        </InlineText>,
+        <Underline key={start} text={transcript.slice(start, end)} />,
       ])}
       {transcript.slice(spans.at(-1)?.end ?? 0)}
     </Text>
   );
-}
+});
 
 function getPrompt({ isListening, isBlankPage }: TranscriptPanelProps): string {
   if (!isListening) return 'Speak your note, or tap here to type or paste it.';
@@ -89,7 +95,7 @@ function TranscriptEditor(props: TranscriptPanelProps) {
 }
 
 export function TranscriptPanel(props: TranscriptPanelProps) {
-  const { transcript, isBlankPage, isEditing, onEditingChange } = props;
+  const { transcript, spans, isBlankPage, isEditing, onEditingChange } = props;
   const palette = usePalette();
   const panelLineCount = Math.max(1, Math.floor(PANEL_LINE_COUNT / useLayoutMetrics().fontScale));
   const scrollRef = useRef<ScrollView>(null);
@@ -129,7 +135,7 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
         tabIndex={0}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       >
-        <UnderlinedTranscript {...props} />
+        <UnderlinedTranscript transcript={transcript} spans={spans} />
       </ScrollView>
       <Column justify={justify}>
         <IconButton

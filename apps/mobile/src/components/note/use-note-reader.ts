@@ -11,10 +11,11 @@ const WARM_UP_DELAY_MS = 400;
 
 /** Caches the last reading, which both the edit and the render that follows it need. */
 function createNoteReader(level: Level, fields: readonly FieldKey[]) {
+  const currentYear = getCurrentYear();
   let last: NoteReading & { transcript: string } = { transcript: '', grid: {}, spans: [] };
   return function readTranscript(transcript: string): NoteReading {
     if (transcript !== last.transcript) {
-      const { grid, spans } = readNote(transcript, level, { currentYear: getCurrentYear() });
+      const { grid, spans } = readNote(transcript, level, { currentYear });
       last = {
         transcript,
         grid: pickFields(grid, fields),

@@ -1,6 +1,6 @@
 import { FIELD_LABELS, formatValue, getFields, type FieldKey } from '@coach/core/grid';
 import { getFieldSource, type Note } from '@coach/core/tasting';
-import { useEffect, useRef, type ComponentRef } from 'react';
+import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 import { announceMessage } from '../../ui/announcer';
 import type { ScreenScrollView } from '../../ui/screen';
@@ -41,9 +41,9 @@ export function useSpokenFieldFocus(note: Note) {
     viewportHeight.current = event.nativeEvent.layout.height;
   }
 
-  function registerField(field: FieldKey, view: View | null) {
+  const registerField = useCallback((field: FieldKey, view: View | null) => {
     fieldViews.current.set(field, view);
-  }
+  }, []);
 
   return { scrollRef, contentRef, measureViewport, registerField };
 }
