@@ -87,11 +87,15 @@ export function ScreenScrollView(props: React.ComponentProps<typeof KeyboardAwar
   );
 }
 
-export function LoadingScreen({ title, kind }: Pick<ScreenProps, 'title' | 'kind'>) {
+export function LoadingIndicator() {
   const palette = usePalette();
+  return <ActivityIndicator aria-label="Loading" color={palette.muted} style={styles.spinner} />;
+}
+
+export function LoadingScreen({ title, kind }: Pick<ScreenProps, 'title' | 'kind'>) {
   return (
     <Screen title={title} kind={kind} isScrollable={false}>
-      <ActivityIndicator aria-label="Loading" color={palette.muted} style={styles.spinner} />
+      <LoadingIndicator />
     </Screen>
   );
 }

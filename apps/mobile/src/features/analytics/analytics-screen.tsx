@@ -2,12 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState } from 'react';
+import { NEVER } from 'rxjs';
 import { attemptSummaries } from '../../store/attempts';
 import { useLiveQuery } from '../../store/context';
+import type { Database } from '../../store/database';
 import { tastingSummaries } from '../../store/tastings';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { LoadingScreen, Screen, ScreenScrollView } from '../../ui/screen';
+import { LoadingIndicator, LoadingScreen, Screen, ScreenScrollView } from '../../ui/screen';
 import { ViewSwitcher } from '../../ui/view-switcher';
 import { PalateView } from './palate-view';
 import { TastingView } from './tasting-view';
@@ -21,14 +23,22 @@ function NewTastingButton() {
   );
 }
 
+/** The attempts are the larger history, and the first view does not show them. */
+function observeAttempts(database: Database, isNeeded: boolean) {
+  return isNeeded ? attemptSummaries.observeAll(database) : NEVER;
+}
+
 export function AnalyticsScreen() {
   const tastings = useLiveQuery(tastingSummaries.observeAll);
-  const attempts = useLiveQuery(attemptSummaries.observeAll);
-  const topics = useTopicScores(attempts);
   const [selectedViewName, setSelectedViewName] = useState<(typeof VIEW_NAMES)[number]>();
+  const hasNoTastings = tastings?.length === 0;
+  const attempts = useLiveQuery(observeAttempts, hasNoTastings || selectedViewName === 'Theory');
+  const topics = useTopicScores(attempts);
 
-  if (!tastings || !attempts) return <LoadingScreen kind="tab" title="Analytics" />;
-  if (tastings.length === 0 && attempts.length === 0) {
+  if (!tastings || (hasNoTastings && !attempts)) {
+    return <LoadingScreen kind="tab" title="Analytics" />;
+  }
+  if (hasNoTastings && attempts?.length === 0) {
     return (
       <Screen kind="tab" title="Analytics" footer={<NewTastingButton />}>
         <EmptyState
@@ -40,12 +50,12 @@ export function AnalyticsScreen() {
     );
   }
 
-  const viewName = selectedViewName ?? (tastings.length > 0 ? 'Tastings' : 'Theory');
+  const viewName = selectedViewName ?? (hasNoTastings ? 'Theory' : 'Tastings');
   const [weakestTopic] = topics;
   const quizButton = weakestTopic && (
     <Button label="Quiz my weakest topic" onPress={() => openTopicQuiz(weakestTopic)} />
   );
-  const tastingButton = tastings.length === 0 && <NewTastingButton />;
+  const tastingButton = hasNoTastings && <NewTastingButton />;
   return (
     <Screen
       kind="tab"
@@ -62,7 +72,8 @@ export function AnalyticsScreen() {
       <ScreenScrollView key={viewName} tabIndex={0}>
         {viewName === 'Tastings' && <TastingView tastings={tastings} />}
         {viewName === 'Palate' && <PalateView tastings={tastings} />}
-        {viewName === 'Theory' && <TheoryView attempts={attempts} topics={topics} />}
+        {viewName === 'Theory' &&
+          (attempts ? <TheoryView attempts={attempts} topics={topics} /> : <LoadingIndicator />)}
       </ScreenScrollView>
     </Screen>
   );

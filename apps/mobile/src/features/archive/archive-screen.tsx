@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useRetainedLiveQuery } from '../../store/context';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
+import { LoadingIndicator, Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { GUTTER, SPACE, usePalette } from '../../ui/theme';
 import { ViewSwitcher } from '../../ui/view-switcher';
@@ -80,7 +80,7 @@ export function ArchiveScreen() {
       {listing ? (
         <ArchiveList listing={listing} isEditing={isEditing} onEndReached={loadNextPage} />
       ) : (
-        <ActivityIndicator aria-label="Loading" color={palette.muted} style={styles.spinner} />
+        <LoadingIndicator />
       )}
     </Screen>
   );
@@ -91,5 +91,4 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
   // Clear of the button that iOS draws at the end of the field.
   searchSpinner: { position: 'absolute', top: 0, bottom: 0, right: GUTTER + SPACE.xxl },
-  spinner: { flex: 1 },
 });
