@@ -12,6 +12,9 @@ import { DeletableRow } from './deletable-row';
 
 /** In screen heights, including the visible one. */
 const RENDER_WINDOW_SIZE = 5;
+/** A swipeable row is slow to mount, and a tap waits for the batch that is rendering. */
+const RENDER_BATCH_SIZE = 4;
+const FIRST_RENDER_ROW_COUNT = 8;
 
 function getMonthKey(item?: ArchiveItem): string | undefined {
   return item?.day.slice(0, 'YYYY-MM'.length);
@@ -78,6 +81,8 @@ export function ArchiveList({
       ListEmptyComponent={<EmptyArchive {...query} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
+      initialNumToRender={FIRST_RENDER_ROW_COUNT}
+      maxToRenderPerBatch={RENDER_BATCH_SIZE}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

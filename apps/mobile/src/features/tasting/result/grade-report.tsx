@@ -6,6 +6,7 @@ import { FlagButton } from '../../../components/flag-button';
 import { CallAndKey, GradeLineRow } from '../../../components/grade-line-row';
 import { AI_DISCLAIMER } from '../../../components/grading-messages';
 import { ScoreSummary } from '../../../components/score-summary';
+import { Deferred } from '../../../ui/deferred';
 import { Column, Row } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
 import { StepTrackLegend } from '../../../ui/step-track';
@@ -76,17 +77,19 @@ export function GradeReport({ tasting, wine, grade }: GradeReportProps) {
       </Column>
       <EditedNotice tasting={tasting} />
       <FocusPoints grade={grade} />
-      <NoteDiagnosis tasting={tasting} />
-      <Section
-        title="Your calls"
-        gap="xl"
-        accessory={<StepTrackLegend ringLabel="You" dotLabel="Key" />}
-      >
-        {grade.lines.map((line) => (
-          <GradeLineRow key={line.fieldKey} line={line} level={tasting.level} />
-        ))}
-      </Section>
-      <UnscoredCalls tasting={tasting} wine={wine} grade={grade} />
+      <Deferred>
+        <NoteDiagnosis tasting={tasting} />
+        <Section
+          title="Your calls"
+          gap="xl"
+          accessory={<StepTrackLegend ringLabel="You" dotLabel="Key" />}
+        >
+          {grade.lines.map((line) => (
+            <GradeLineRow key={line.fieldKey} line={line} level={tasting.level} />
+          ))}
+        </Section>
+        <UnscoredCalls tasting={tasting} wine={wine} grade={grade} />
+      </Deferred>
       <Text variant="caption" colour="muted">
         {AI_DISCLAIMER}
       </Text>
