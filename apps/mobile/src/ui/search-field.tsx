@@ -10,6 +10,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (value: string) => void;
+  onFocus?: () => void;
 }
 
 export function SearchField(props: SearchFieldProps) {

@@ -34,6 +34,11 @@ function getEntries(chapter: Chapter): SearchEntry[] {
   return entries;
 }
 
+/** Splits and folds the chapters ahead of the first query. */
+export function prepareCourseSearch(chapters: Chapter[]): void {
+  chapters.forEach(getEntries);
+}
+
 /** A whole word or its plural outweighs the start of a longer word: "Port" outranks "Portugal". */
 function scoreTerm(foldedText: string, term: string): number {
   let score = 0;

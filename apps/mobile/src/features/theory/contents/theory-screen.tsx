@@ -1,4 +1,4 @@
-import { parseSearchTerms } from '@coach/core/study';
+import { parseSearchTerms, prepareCourseSearch } from '@coach/core/study';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCourse } from '../../../components/course';
@@ -21,7 +21,12 @@ export function TheoryScreen() {
   return (
     <Screen kind="tab" title="Theory" isScrollable={false}>
       <Column style={styles.search}>
-        <SearchField label="Search the course" value={query} onChangeText={setQuery} />
+        <SearchField
+          label="Search the course"
+          value={query}
+          onChangeText={setQuery}
+          onFocus={() => setTimeout(() => prepareCourseSearch(course.chapters))}
+        />
       </Column>
       {isSearching && <SearchResults chapters={course.chapters} query={deferredQuery} />}
       {/* Hidden instead of unmounted, so that starting or clearing a search renders no chapter row. */}
