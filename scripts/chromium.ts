@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { TEST_API_URL } from './expo';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -15,4 +16,9 @@ function findChromium(): string {
 
 export function getChromiumLaunchOptions() {
   return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+}
+
+/** A checked build has a fixed server address, and the server takes any free port. */
+export function getApiMappingArgument(serverUrl: string): string {
+  return `--host-resolver-rules=MAP ${new URL(TEST_API_URL).host} ${new URL(serverUrl).host}`;
 }

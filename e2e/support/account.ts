@@ -12,13 +12,15 @@ export function buildStudent(activationCode = 'DEVLEVEL3') {
   };
 }
 
+type Student = ReturnType<typeof buildStudent>;
+
 export async function passAgeGate(page: Page) {
   await getButton(page, /Year of birth/).click();
   await page.getByRole('radio', { name: '1990' }).click();
   await getButton(page, 'Continue').click();
 }
 
-export async function submitSignUp(page: Page, student) {
+export async function submitSignUp(page: Page, student: Student) {
   await page.goto('/');
   await passAgeGate(page);
   await getTextbox(page, 'Activation code').fill(student.activationCode);
@@ -46,7 +48,7 @@ export async function signUpStudent(page: Page, { aiConsent = false } = {}) {
   return student;
 }
 
-export async function signIn(page: Page, { email, password }) {
+export async function signIn(page: Page, { email, password }: Pick<Student, 'email' | 'password'>) {
   await getTextbox(page, 'E-mail').fill(email);
   await getTextbox(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { createTemporaryDatabase, dropDatabase, startDevServer } from '../../dev/server/index';
-import { PRODUCTION_APP_DIRECTORY, TEST_API_URL } from '../../scripts/expo';
+import { getApiMappingArgument } from '../../scripts/chromium';
+import { PRODUCTION_APP_DIRECTORY } from '../../scripts/expo';
 import { serveDirectory } from '../../scripts/serve-directory';
 import { test as offlineTest } from './fixtures';
 
@@ -25,9 +26,7 @@ export const test = offlineTest.extend({
   ],
   launchOptions: [
     ({ launchOptions, server }, runWorker) => {
-      // The build has a fixed address, and the server takes any free port.
-      const rule = `MAP ${new URL(TEST_API_URL).host} ${new URL(server.url).host}`;
-      const args = [...launchOptions.args, `--host-resolver-rules=${rule}`];
+      const args = [...launchOptions.args, getApiMappingArgument(server.url)];
       return runWorker({ ...launchOptions, args });
     },
     { scope: 'worker' },

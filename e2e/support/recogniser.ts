@@ -1,5 +1,15 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
+declare global {
+  interface Window {
+    /** Undefined unless the app is listening. */
+    activeRecogniser?: {
+      emitResult: (transcript: string, isFinal: boolean) => void;
+      endRun: (errorCode?: string) => void;
+    };
+  }
+}
+
 /** Replaces the browser's recogniser, so that the app's real speech adapter runs. */
 export function installRecogniser(context: BrowserContext) {
   return context.addInitScript(`
@@ -41,14 +51,14 @@ export async function speakPhrase(page: Page, phrase: string) {
   await page.waitForFunction('window.activeRecogniser');
   await page.evaluate(async (words) => {
     for (let wordCount = 1; wordCount <= words.length; wordCount += 1) {
-      window.activeRecogniser.emitResult(words.slice(0, wordCount).join(' '), false);
+      window.activeRecogniser!.emitResult(words.slice(0, wordCount).join(' '), false);
       await new Promise((resolve) => setTimeout(resolve));
     }
-    window.activeRecogniser.emitResult(words.join(' '), true);
+    window.activeRecogniser!.emitResult(words.join(' '), true);
   }, phrase.split(' '));
 }
 
 export async function endRecognitionRun(page: Page, errorCode?: string) {
   await page.waitForFunction('window.activeRecogniser');
-  await page.evaluate((error) => window.activeRecogniser.endRun(error), errorCode);
+  await page.evaluate((error) => window.activeRecogniser!.endRun(error), errorCode);
 }

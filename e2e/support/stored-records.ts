@@ -1,10 +1,16 @@
 import type { Page } from '@playwright/test';
+import type { Repository } from '../../apps/mobile/src/store/repository';
 
 /**
  * Writes records straight into the IndexedDB store of RxDB's Dexie storage. The app must have
  * opened the account's database once, and sees the records after its next load.
  */
-export async function storeRecords(page: Page, userId: string, repository, records) {
+export async function storeRecords<Record extends { id: string }>(
+  page: Page,
+  userId: string,
+  repository: Repository<Record>,
+  records: Record[],
+) {
   const databaseName = `rxdb-dexie-coach-${userId}--0--${repository.name}`;
   const envelopesJson = JSON.stringify(records.map(repository.wrapRecord));
   await page.evaluate(
@@ -19,6 +25,6 @@ export async function storeRecords(page: Page, userId: string, repository, recor
       await new Promise((resolve) => transaction.addEventListener('complete', resolve));
       request.result.close();
     },
-    [databaseName, envelopesJson],
+    [databaseName, envelopesJson] as const,
   );
 }

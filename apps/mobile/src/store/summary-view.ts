@@ -7,7 +7,7 @@ import { createRepository, type Repository } from './repository';
 const MAX_UNCACHED_COUNT = 25;
 
 /** Covers a write that was stamped before a read began and committed after it. */
-const WRITE_OVERLAP_MS = 5000;
+export const WRITE_OVERLAP_MS = 5000;
 
 interface SummaryCache {
   id: string;
