@@ -7,8 +7,6 @@ import { recordSignIn } from '@coach/mobile/src/store/age-gate';
 import { createLocalAccounts } from './local-accounts';
 import { SAMPLE_PASSWORD, SAMPLE_USER } from './sample-accounts';
 
-export { SAMPLE_USER };
-
 /** The app's own session logic over local accounts. The first launch signs in as `initialUser`. */
 export function createLocalAuthService(
   preferences: KeyValueStore,

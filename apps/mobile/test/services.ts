@@ -1,6 +1,7 @@
 import { BehaviorSubject, of, Subject } from 'rxjs';
-import { createLocalAuthService, SAMPLE_USER } from '../../../dev/app/local-auth';
+import { createLocalAuthService } from '../../../dev/app/local-auth';
 import { localGradingService } from '../../../dev/app/local-grading';
+import { SAMPLE_USER } from '../../../dev/app/sample-accounts';
 import { createSqliteStorage } from '../src/adapters/phone/sqlite/storage';
 import { createSingleTabService } from '../src/adapters/single-tab';
 import { openNodeConnection } from './node-sqlite';

@@ -14,7 +14,7 @@ const DOWNLOAD_TIMEOUT_MS = 120_000;
 const NO_CONTENT_STATUS = 204;
 const AI_PATH_PREFIX = '/v1/ai/';
 
-export interface CallOptions {
+interface CallOptions {
   accessToken?: string;
   query?: Record<string, string>;
   /** Replaces the client's own timeout. */

@@ -1,7 +1,6 @@
 import { createCardItem, createOwnCard } from '@coach/core/study';
 import { buildGoal } from '@coach/core/study/daily/test';
 import { buildQuizAttempt, VOUVRAY_QUESTION } from '@coach/core/study/test';
-import { buildGradedTasting } from '@coach/core/tasting/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { packCache } from '../../../test/pack-cache';
@@ -16,7 +15,6 @@ import { getNow } from '../../services/clock';
 import { attempts } from '../../store/attempts';
 import { dailyGoals } from '../../store/daily-goals';
 import { ownCards } from '../../store/own-cards';
-import { tastings } from '../../store/tastings';
 import { SAVE_ERROR_MESSAGE } from '../../ui/toast';
 
 const CARD = createOwnCard(
@@ -140,20 +138,4 @@ describe('the daily goal', () => {
     ).toBeOnTheScreen();
     expect(screen.queryByText('Côte-Rôtie')).toBeNull();
   });
-});
-
-test('Result shares its tasting as text', async () => {
-  const { files } = await renderApp('/tasting/tasting-1/result', {
-    records: [[tastings, [buildGradedTasting()]]],
-  });
-  await pressButton('Share result');
-  expect(files.sharedTexts).toEqual([expect.stringContaining('Pauillac 2018')]);
-});
-
-test('Settings saves the tastings as CSV', async () => {
-  const { files } = await renderApp('/settings', { records: [[tastings, [buildGradedTasting()]]] });
-  await pressButton(/Tastings as CSV/);
-  expect(files.savedFiles).toMatchObject([
-    { mimeType: 'text/csv', text: expect.stringContaining('Pauillac,France,2018') },
-  ]);
 });

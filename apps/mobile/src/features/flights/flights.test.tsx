@@ -14,6 +14,7 @@ import {
   pressButton,
   pressElement,
   renderApp,
+  speakPhrase,
   typeText,
 } from '../../../test/render-app';
 import { getNow } from '../../services/clock';
@@ -36,11 +37,6 @@ function buildRunningFlight(options) {
 function buildEndedFlight() {
   const { flight, glasses } = buildFlight();
   return { flight: endFlight(flight, LATER), glasses };
-}
-
-async function speakPhrase(phrase) {
-  act(() => void fakeRecogniser.emitFinal(phrase));
-  await advanceTime();
 }
 
 test('a double tap on Start makes one flight', async () => {

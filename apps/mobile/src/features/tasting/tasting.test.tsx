@@ -8,7 +8,9 @@ import {
   NOW,
   PERFECT_GRID,
 } from '@coach/core/tasting/test';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { fakeRecogniser } from '../../../test/fake-recogniser';
 import {
@@ -16,17 +18,13 @@ import {
   pressButton,
   pressElement,
   renderApp,
+  speakPhrase,
   typeText,
 } from '../../../test/render-app';
 import { tastings } from '../../store/tastings';
 
 function getStep(field, name) {
   return within(screen.getByLabelText(field)).getByRole('radio', { name });
-}
-
-async function speakPhrase(phrase) {
-  act(() => void fakeRecogniser.emitFinal(phrase));
-  await advanceTime();
 }
 
 function renderTasting(route, tasting, options) {
@@ -168,17 +166,42 @@ describe('reveal', () => {
     expect(screen.getByRole('alert', { name: /^Enter a year from 1900/ })).toBeOnTheScreen();
   });
 
-  test('declining consent saves the tasting ungraded, and it can be graded later', async () => {
+  async function typeWine(options) {
     const grading = { gradeTasting: jest.fn(async () => GRADING_REPLY) };
-    await renderTasting('/reveal', buildDraftTasting(), { grading });
+    await renderTasting('/reveal', buildDraftTasting(), { grading, ...options });
     await typeText('Grapes', 'Cabernet Sauvignon');
     await typeText('Region', 'Pauillac');
+    return grading;
+  }
+
+  test('a double tap on Grade opens the result once', async () => {
+    await typeWine({ user: { aiConsent: true } });
+    const replaceRoute = jest.spyOn(router, 'replace');
+    const gradeButton = screen.getByRole('button', { name: 'Grade' });
+
+    fireEvent.press(gradeButton);
+    await pressElement(gradeButton);
+
+    expect(replaceRoute).toHaveBeenCalledTimes(1);
+  });
+
+  test('declining consent sends nothing', async () => {
+    const grading = await typeWine();
+
     await pressButton('Grade');
     await pressButton('Save ungraded');
+
     expect(grading.gradeTasting).not.toHaveBeenCalled();
+  });
+
+  test('a tasting saved without consent can be graded later', async () => {
+    await typeWine();
+    await pressButton('Grade');
+    await pressButton('Save ungraded');
 
     await pressButton('Grade now');
     await pressButton('Allow AI marking');
+
     expect(await screen.findByText('29 of 29 points')).toBeOnTheScreen();
   });
 });
@@ -200,13 +223,18 @@ describe('result', () => {
 });
 
 describe('marking without AI', () => {
-  test("a style-guide mark names its style, and later gives way to the AI's", async () => {
-    const grading = { gradeTasting: jest.fn(async () => GRADING_REPLY) };
-    await renderTasting('/result', buildWaitingTasting(), { grading });
+  test('a style-guide mark names its style', async () => {
+    await renderTasting('/result', buildWaitingTasting());
     await pressButton(/^Mark against the style guide/);
     expect(
       screen.getByText(/from the style guide\. The style is .+, matched by appellation/),
     ).toBeOnTheScreen();
+  });
+
+  test("the AI's mark replaces a style-guide mark only after consent", async () => {
+    const grading = { gradeTasting: jest.fn(async () => GRADING_REPLY) };
+    await renderTasting('/result', buildWaitingTasting(), { grading });
+    await pressButton(/^Mark against the style guide/);
 
     await pressButton('Mark with AI instead');
     expect(grading.gradeTasting).not.toHaveBeenCalled();
@@ -257,4 +285,62 @@ test("a flag on the answer key carries the key's id", async () => {
   expect(flags.sendFlag).toHaveBeenCalledWith(
     expect.objectContaining({ kind: 'answer-key', itemId: 'key-1' }),
   );
+});
+
+describe('label scan', () => {
+  const PHOTO = { status: 'captured', jpegBase64: 'AAAA' };
+
+  async function scanLabel(result, options = {}) {
+    function PhotoCapture({ onResult }) {
+      useEffect(() => onResult(result));
+      return null;
+    }
+    const camera = { PhotoCapture };
+    await renderTasting('/reveal', buildDraftTasting(), {
+      camera,
+      user: { aiConsent: true },
+      ...options,
+    });
+    await pressButton('Scan the label');
+  }
+
+  test('declining consent sends no photo', async () => {
+    const grading = { readLabel: jest.fn() };
+    await scanLabel(PHOTO, { grading, user: { aiConsent: false } });
+    await pressButton('Type the details');
+    expect(grading.readLabel).not.toHaveBeenCalled();
+  });
+
+  test('a refused camera leads to typing', async () => {
+    await scanLabel({ status: 'failed', failure: 'denied' });
+    expect(screen.getByText('Camera access is off. Type the details instead.')).toBeOnTheScreen();
+  });
+
+  test('an unreadable photo leads to typing', async () => {
+    await scanLabel(PHOTO, {
+      grading: { readLabel: () => Promise.reject(new ApiError('label_unreadable')) },
+    });
+    expect(screen.getByText(/couldn't read that label. Type the details/)).toBeOnTheScreen();
+  });
+
+  test('a reading that was cancelled does not overwrite what the student typed', async () => {
+    let resolveReading;
+    const readLabel = () => new Promise((resolve) => (resolveReading = resolve));
+    await scanLabel(PHOTO, { grading: { readLabel } });
+    await pressButton('Type it instead');
+    await typeText('Region', 'Mosel');
+
+    resolveReading({ region: 'Chablis', country: 'France', grapes: [], suggestedGrapes: [] });
+    await advanceTime();
+
+    expect(screen.getByLabelText('Region')).toHaveDisplayValue('Mosel');
+  });
+});
+
+test('Result shares its tasting as text', async () => {
+  const { files } = await renderApp('/tasting/tasting-1/result', {
+    records: [[tastings, [buildGradedTasting()]]],
+  });
+  await pressButton('Share result');
+  expect(files.sharedTexts).toEqual([expect.stringContaining('Pauillac 2018')]);
 });

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { showSaveError } from '../../../ui/toast';
+import { useExclusiveTask } from '../../../ui/use-exclusive-task';
 import { DetailFields } from './detail-fields';
 import { IdentityFields } from './identity-fields';
 import { LabelScan } from './label-scan/label-scan';
@@ -16,6 +18,7 @@ interface RevealFormProps extends RevealFormOptions {
 
 export function RevealForm({ title, children, ...options }: RevealFormProps) {
   const form = useRevealForm(options);
+  const { startTask: submitForm } = useExclusiveTask(() => form.handleSubmit(), showSaveError);
   const footer = (
     <>
       {/* The invalid field may be scrolled out of view, so its message is repeated here. */}
@@ -28,7 +31,7 @@ export function RevealForm({ title, children, ...options }: RevealFormProps) {
           )
         }
       </form.Subscribe>
-      <Button label="Grade" onPress={() => void form.handleSubmit()} />
+      <Button label="Grade" onPress={submitForm} />
     </>
   );
   return (
