@@ -9,10 +9,10 @@ import { createSummaryView } from './summary-view';
 const HOUR_MS = 3_600_000;
 
 let database;
-let summarise;
+let summariseRecord;
 
 function createView(version = 1) {
-  return createSummaryView(attempts, version, summarise);
+  return createSummaryView(attempts, version, summariseRecord);
 }
 
 async function listTitles(view) {
@@ -29,7 +29,7 @@ function advanceClock() {
 }
 
 beforeEach(async () => {
-  summarise = vi.fn(({ createdAt, title }) => ({ createdAt, title }));
+  summariseRecord = vi.fn(({ createdAt, title }) => ({ createdAt, title }));
   database = await openDatabase(createTestDatabaseService(), 'sample');
   await insertAttempt('second', '2027-01-02');
   await insertAttempt('first', '2027-01-01');
@@ -59,14 +59,14 @@ test('the list keeps its identity while no summary changes', async () => {
 test('a later launch reads only the records written since the cache', async () => {
   await createView().flushCache(database);
   await insertAttempt('third', '2027-01-03');
-  summarise.mockClear();
+  summariseRecord.mockClear();
   expect(await listTitles(createView())).toEqual(['first', 'second', 'third']);
-  expect(summarise).toHaveBeenCalledOnce();
+  expect(summariseRecord).toHaveBeenCalledOnce();
 });
 
 test('a cache of another version is rebuilt', async () => {
   await createView(1).flushCache(database);
-  summarise.mockImplementation(({ createdAt }) => ({ createdAt, title: 'new format' }));
+  summariseRecord.mockImplementation(({ createdAt }) => ({ createdAt, title: 'new format' }));
   expect(await listTitles(createView(2))).toEqual(['new format', 'new format']);
 });
 
@@ -94,7 +94,17 @@ test('a bulk insert just before the cache was stored is reread by one launch onl
   advanceClock();
   await createView().findAll(database);
   await firstValueFrom(database.summaryCaches.eventBulks$);
-  summarise.mockClear();
+  summariseRecord.mockClear();
   await createView().findAll(database);
-  expect(summarise).not.toHaveBeenCalled();
+  expect(summariseRecord).not.toHaveBeenCalled();
+});
+
+test('a view loads after a failed count', async () => {
+  const view = createView();
+  vi.spyOn(database.attempts.storageInstance, 'count').mockRejectedValueOnce(
+    new Error('SQLITE_IOERR'),
+  );
+  await expect(view.findAll(database)).rejects.toThrow('SQLITE_IOERR');
+
+  expect(await listTitles(view)).toEqual(['first', 'second']);
 });

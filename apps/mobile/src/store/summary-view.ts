@@ -1,6 +1,7 @@
 import { concatMap, distinctUntilChanged, startWith, type Observable } from 'rxjs';
 import { scanWritesSince } from './batches';
 import type { CollectionName, Database } from './database';
+import { executeQuery } from './queries';
 import { createRepository, type Repository } from './repository';
 
 /** The cache is rewritten once this many records have changed since it was stored. */
@@ -53,16 +54,16 @@ export function listCacheFlushers() {
 /**
  * A small summary of every record in a collection, oldest first, for features that need a whole
  * history. It loads from a cache and reads only the records written since, and rebuilds itself
- * when the cache cannot be trusted. Raise `version` whenever `summarise` changes. A second view
+ * when the cache cannot be trusted. Raise `version` whenever `summariseRecord` changes. A second view
  * of one collection needs its own `viewName`.
  */
 export function createSummaryView<
-  Record extends { id: string },
+  Entity extends { id: string },
   Summary extends { createdAt: string },
 >(
-  { name }: Repository<Record>,
+  { name }: Repository<Entity>,
   version: number,
-  summarise: (record: Record) => Summary | null,
+  summariseRecord: (record: Entity) => Summary | null,
   viewName = 'summaries',
 ) {
   interface ViewState {
@@ -81,7 +82,7 @@ export function createSummaryView<
     const sinceMs = state.syncedAtMs - WRITE_OVERLAP_MS;
     await scanWritesSince(database[name].storageInstance, sinceMs, (documents) => {
       for (const { id, record, _deleted, _meta } of documents) {
-        const summary = _deleted ? null : summarise(record as Record);
+        const summary = _deleted ? null : summariseRecord(record as Entity);
         const hasChanged =
           JSON.stringify(summary) !== JSON.stringify(state.entries.get(id) ?? null);
         if (hasChanged) state.summaries = undefined;
@@ -124,7 +125,7 @@ export function createSummaryView<
     // Writes are found by their time, so a clock that was set back can hide some.
     const hasClockGoneBack = state.syncedAtMs < baseState.syncedAtMs - WRITE_OVERLAP_MS;
     const isCacheIncomplete =
-      !previous && state.entries.size !== (await database[name].count().exec());
+      !previous && state.entries.size !== (await executeQuery(database[name].count()));
     return hasClockGoneBack || isCacheIncomplete
       ? applyWrites(database, createEmptyState())
       : state;
