@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { RepeatTapBlocker } from './repeat-tap-blocker';
 import { ToastHost } from './toast';
 
 // iOS can drop a modal's presentation or dismissal while another is animating, as when one sheet
@@ -37,6 +38,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
           {children}
         </Animated.View>
         {Platform.OS === 'android' && <ToastHost />}
+        <RepeatTapBlocker />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { blockRepeatTap } from './repeat-tap-blocker';
 import { MIN_TARGET_SIZE } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -12,11 +13,15 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ role = 'button', disabled, style, ...props }: TouchableProps) {
+export function Touchable({ role = 'button', disabled, style, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={(event) => {
+        if (role === 'button') blockRepeatTap(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { RepeatTapBlocker } from '../../ui/repeat-tap-blocker';
 import { MAX_COLUMN_WIDTH, PaletteContext, useSystemPalette } from '../../ui/theme';
 
 /** The gesture, keyboard and palette roots, around a column that is centred on a wide screen. */
@@ -14,6 +15,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
           <PaletteContext value={palette}>{children}</PaletteContext>
         </View>
       </KeyboardProvider>
+      <RepeatTapBlocker />
     </GestureHandlerRootView>
   );
 }
