@@ -1,19 +1,17 @@
-import { formatDay } from '@coach/core/calendar';
 import { WRITTEN_MAX_SCORE } from '@coach/core/content';
 import { isAnswerCorrect, type Attempt } from '@coach/core/study';
 import { PASS_PERCENT } from '@coach/core/tasting';
-import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
-import { getWaitingTitle } from './grading-messages';
+import { getWaitingStatus, MARKING_HINT, type WorkStatus } from './grading-messages';
+import { WorkRow } from './work-row';
 
-function describeAttempt(attempt: Attempt): string {
-  if (attempt.kind !== 'written') return 'Quiz';
-  if (attempt.status === 'waiting') return getWaitingTitle(attempt.waitingReason);
-  if (!attempt.mark) return 'Written, not marked';
-  return attempt.mark.source ? 'Written' : 'Written, self-marked';
+function describeStatus(attempt: Attempt): WorkStatus {
+  if (attempt.kind !== 'written') return { label: 'Quiz' };
+  if (attempt.status === 'waiting') return getWaitingStatus(attempt.waitingReason);
+  if (!attempt.mark) return { label: 'Written, not marked', hint: MARKING_HINT };
+  return { label: attempt.mark.source ? 'Written' : 'Written, self-marked' };
 }
 
 function formatScore(attempt: Attempt): string | undefined {
@@ -24,17 +22,21 @@ function formatScore(attempt: Attempt): string | undefined {
 
 export function AttemptRow({ attempt }: { attempt: Attempt }) {
   const { id, kind, title, day, scorePercent = 0 } = attempt;
+  const score = formatScore(attempt);
   return (
-    <ListRow
+    <WorkRow
       icon={kind === 'written' ? PenLine : ListChecks}
       title={title}
-      detail={`${formatDay(day)} · ${describeAttempt(attempt)}`}
-      trailing={
-        <Text variant="strong" colour={scorePercent >= PASS_PERCENT ? 'exact' : 'near'}>
-          {formatScore(attempt)}
-        </Text>
+      day={day}
+      status={describeStatus(attempt)}
+      score={
+        score !== undefined && (
+          <Text variant="strong" colour={scorePercent >= PASS_PERCENT ? 'exact' : 'near'}>
+            {score}
+          </Text>
+        )
       }
-      onPress={() => router.navigate(`/attempt/${id}`)}
+      path={`/attempt/${id}`}
     />
   );
 }

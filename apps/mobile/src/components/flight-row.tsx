@@ -1,23 +1,23 @@
-import { formatDay } from '@coach/core/calendar';
 import { getFlightMark, isFlightRunning, type Flight } from '@coach/core/flights';
 import type { MarkTotal, Tasting } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
-import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import { getNow } from '../services/clock';
 import { useLiveQuery } from '../store/context';
 import { observeFlightWithGlasses } from '../store/flights';
-import { ListRow } from '../ui/list-row';
-import { getWaitingTitle } from './grading-messages';
+import { getWaitingStatus, MARKING_HINT, RESUME_HINT, type WorkStatus } from './grading-messages';
 import { MarkText } from './mark-text';
+import { WorkRow } from './work-row';
 
-function describeStatus(flight: Flight, glasses: Tasting[], mark?: MarkTotal): string {
-  if (mark) return mark.passed ? 'Pass' : 'Not yet';
-  if (glasses.length === 0) return 'Wines deleted';
-  if (isFlightRunning(flight, getNow())) return 'In progress';
-  if (glasses.some(({ wine }) => !wine)) return 'Ready to reveal';
+function describeStatus(flight: Flight, glasses: Tasting[], mark?: MarkTotal): WorkStatus {
+  if (mark) return { label: mark.passed ? 'Pass' : 'Not yet' };
+  if (glasses.length === 0) return { label: 'Wines deleted' };
+  if (isFlightRunning(flight, getNow())) return { label: 'In progress', hint: RESUME_HINT };
+  if (glasses.some(({ wine }) => !wine)) return { label: 'Ready to reveal', hint: RESUME_HINT };
   const waitingGlass = glasses.find(({ status }) => status === 'waiting');
-  return waitingGlass ? getWaitingTitle(waitingGlass.waitingReason) : 'Ungraded';
+  return waitingGlass
+    ? getWaitingStatus(waitingGlass.waitingReason)
+    : { label: 'Ungraded', hint: MARKING_HINT };
 }
 
 /** Opens the flight at the stage that it has reached. */
@@ -26,12 +26,13 @@ export function FlightRow({ flight }: { flight: Flight }) {
   const mark = glasses && getFlightMark(glasses);
   const status = glasses && describeStatus(flight, glasses, mark);
   return (
-    <ListRow
+    <WorkRow
       icon={Timer}
       title={`Flight of ${formatCount(flight.tastingIds.length, 'wine')}`}
-      detail={[formatDay(flight.day), status].filter(Boolean).join(' · ')}
-      trailing={mark && <MarkText mark={mark} />}
-      onPress={() => router.navigate(`/flight/${flight.id}`)}
+      day={flight.day}
+      status={status}
+      score={mark && <MarkText mark={mark} />}
+      path={`/flight/${flight.id}`}
     />
   );
 }

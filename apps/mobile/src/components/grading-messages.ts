@@ -12,6 +12,24 @@ export function getWaitingTitle(reason: WaitingReason | undefined): string {
   return reason ? WAITING_TITLES[reason] : 'Marking…';
 }
 
+export interface WorkStatus {
+  label: string;
+  /** What the student can do about work that has no mark yet. */
+  hint?: string;
+}
+
+const WAITING_HINTS: Record<WaitingReason, string> = {
+  connection: 'Open to retry, or save it ungraded',
+  signIn: 'Open to sign in, or save it ungraded',
+};
+
+export function getWaitingStatus(reason: WaitingReason | undefined): WorkStatus {
+  return { label: getWaitingTitle(reason), hint: reason && WAITING_HINTS[reason] };
+}
+
+export const MARKING_HINT = 'Open to have it marked';
+export const RESUME_HINT = 'Open to carry on';
+
 export const WAITING_MESSAGES: Record<WaitingReason, string> = {
   connection: "It's saved, and will be marked as soon as we can be reached.",
   signIn: "It's saved, and will be marked once you sign in again.",

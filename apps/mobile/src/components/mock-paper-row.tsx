@@ -1,35 +1,36 @@
-import { formatDay } from '@coach/core/calendar';
 import { BAND_LABELS, getPaperResult, getPaperTitle, type MockPaper } from '@coach/core/exams';
-import { router } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
-import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
-import { getWaitingTitle } from './grading-messages';
+import { getWaitingStatus, MARKING_HINT, RESUME_HINT, type WorkStatus } from './grading-messages';
 import { formatPercent } from './score-summary';
+import { WorkRow } from './work-row';
 
-function describeUnmarkedPaper({ endedAt, writtenAnswers }: MockPaper): string {
-  if (endedAt === undefined) return 'In progress';
+function describeUnmarkedPaper({ endedAt, writtenAnswers }: MockPaper): WorkStatus {
+  if (endedAt === undefined) return { label: 'In progress', hint: RESUME_HINT };
   const waitingAnswer = writtenAnswers.find(({ status }) => status === 'waiting');
-  return waitingAnswer ? getWaitingTitle(waitingAnswer.waitingReason) : 'Answers to mark';
+  return waitingAnswer
+    ? getWaitingStatus(waitingAnswer.waitingReason)
+    : { label: 'Answers to mark', hint: MARKING_HINT };
 }
 
 /** Opens the paper while it runs, and its result afterwards. */
 export function MockPaperRow({ paper }: { paper: MockPaper }) {
   const result = getPaperResult(paper);
-  const status = result ? BAND_LABELS[result.band] : describeUnmarkedPaper(paper);
+  const status = result ? { label: BAND_LABELS[result.band] } : describeUnmarkedPaper(paper);
   return (
-    <ListRow
+    <WorkRow
       icon={FileClock}
       title={getPaperTitle(paper)}
-      detail={`${formatDay(paper.day)} · ${status}`}
-      trailing={
+      day={paper.day}
+      status={status}
+      score={
         result && (
           <Text variant="strong" colour={result.band === 'fail' ? 'near' : 'exact'}>
             {formatPercent(result.percent)}
           </Text>
         )
       }
-      onPress={() => router.navigate(`/exams/${paper.id}`)}
+      path={`/exams/${paper.id}`}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { formatDay } from '@coach/core/calendar';
 import {
   DRILL_TITLES,
   getRoundScore,
@@ -7,12 +6,12 @@ import {
   type PracticeRound,
 } from '@coach/core/practice';
 import { formatCount } from '@coach/core/text';
-import { router } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { IconGlyph } from '../ui/icon';
-import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
+import { RESUME_HINT } from './grading-messages';
+import { WorkRow } from './work-row';
 
 export const DRILL_ICONS: Record<DrillKind, IconGlyph> = {
   naming: ScrollText,
@@ -25,18 +24,23 @@ export function PracticeRoundRow({ round }: { round: PracticeRound }) {
   const isFinished = isRoundFinished(round);
   const { earned, possible } = getRoundScore(round);
   return (
-    <ListRow
+    <WorkRow
       icon={DRILL_ICONS[kind]}
       title={DRILL_TITLES[kind]}
-      detail={`${formatDay(day)} · ${isFinished ? formatCount(items.length, 'wine') : 'Unfinished'}`}
-      trailing={
+      day={day}
+      status={
+        isFinished
+          ? { label: formatCount(items.length, 'wine') }
+          : { label: 'Unfinished', hint: RESUME_HINT }
+      }
+      score={
         isFinished && (
           <Text variant="strong">
             {earned} / {possible}
           </Text>
         )
       }
-      onPress={() => router.navigate(`/drill/${id}`)}
+      path={`/drill/${id}`}
     />
   );
 }
