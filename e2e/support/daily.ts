@@ -16,7 +16,7 @@ function clickControl(control: Locator) {
 export async function answerQuestions(page: Page, count: number, activateControl = clickControl) {
   for (let index = 0; index < count; index += 1) {
     await activateControl(page.getByRole('radio').first());
-    await activateControl(getButton(page, /Next question|See score/));
+    await activateControl(getButton(page, /Next question|See my score/));
   }
 }
 

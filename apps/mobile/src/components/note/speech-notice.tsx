@@ -17,7 +17,7 @@ const FAILURE_MESSAGES: Record<Exclude<SpeechFailure, 'remoteNotAllowed'>, strin
 
 const REMOTE_EXPLANATION = IS_BROWSER
   ? "Your browser may send what you say to the browser's maker, to turn it into text."
-  : 'This phone has no offline English speech model that we can rely on, so it may send what you say to its speech provider, to turn it into text. Adding English for offline dictation in the phone’s settings keeps it on the phone.';
+  : "This phone has no offline English speech model that we can rely on, so it may send what you say to its speech provider, to turn it into text. Adding English for offline dictation in the phone's settings keeps it on the phone.";
 
 interface SpeechNoticeProps {
   failure: SpeechFailure;

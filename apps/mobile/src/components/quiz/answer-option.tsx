@@ -34,7 +34,8 @@ function getAppearance({ isSelected, isCorrect }: AnswerOptionProps) {
 export function AnswerOption(props: AnswerOptionProps) {
   const { label, isSelected, isCorrect, onPress } = props;
   const { glyph, colour } = getAppearance(props);
-  const style = [styles.option, { borderColor: usePalette()[colour] }];
+  const palette = usePalette();
+  const style = [styles.option, { borderColor: palette[colour] }];
   const content = (
     <>
       <Icon glyph={glyph} colour={colour} />
@@ -44,7 +45,12 @@ export function AnswerOption(props: AnswerOptionProps) {
 
   if (isCorrect === undefined) {
     return (
-      <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={style}>
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={onPress}
+        style={[style, isSelected && { backgroundColor: palette.accentTint }]}
+      >
         {content}
       </Touchable>
     );

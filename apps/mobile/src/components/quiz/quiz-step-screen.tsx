@@ -4,6 +4,7 @@ import { announceMessage } from '../../ui/announcer';
 import { Button } from '../../ui/button';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { StepProgress } from '../../ui/step-progress';
+import { SPACE } from '../../ui/theme';
 import { QuizQuestion } from './quiz-question';
 
 interface QuizStepScreenProps {
@@ -30,6 +31,7 @@ export function QuizStepScreen({
   onNext,
 }: QuizStepScreenProps) {
   const scrollRef = useRef<ComponentRef<typeof ScreenScrollView>>(null);
+  const questionHeight = useRef(0);
   const isAnswered = item.answer !== null;
   const nextLabel = index === itemCount - 1 ? finishLabel : 'Next question';
 
@@ -38,8 +40,10 @@ export function QuizStepScreen({
     onAnswer(answer);
   }
 
-  function scrollToExplanation() {
-    if (isAnswered) scrollRef.current?.scrollToEnd();
+  /** Stops at the explanation's first line, if the whole of it does not fit. */
+  function scrollToExplanation(_width: number, contentHeight: number) {
+    if (isAnswered) scrollRef.current?.scrollTo({ y: questionHeight.current });
+    else questionHeight.current = contentHeight - SPACE.xxl;
   }
 
   return (

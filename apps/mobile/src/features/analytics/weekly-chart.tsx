@@ -9,7 +9,10 @@ import { SPACE, useLayoutMetrics, usePalette } from '../../ui/theme';
 import { formatWholePercent } from './percent-bar';
 
 const PLOT_HEIGHT = 170;
-const AXIS_WIDTH = 30;
+const POINT_RADIUS = 4;
+const AXIS_WIDTH = 32;
+/** Left to itself, the library adds decimals when every score is 0. */
+const AXIS_LABELS = ['0', '20', '40', '60', '80', '100'];
 const AXIS_FONT_SIZE = 13;
 /** The width that a month such as "Nov" needs at the default text size. */
 const MIN_COLUMN_WIDTH = 30;
@@ -61,7 +64,9 @@ export function WeeklyChart({ title, weeks }: { title: string; weeks: WeeklyAver
           endSpacing={0}
           disableScroll
           maxValue={100}
-          noOfSections={5}
+          noOfSections={AXIS_LABELS.length - 1}
+          yAxisLabelTexts={AXIS_LABELS}
+          showFractionalValues={false}
           rulesType="solid"
           rulesColor={palette.surface}
           yAxisLabelWidth={AXIS_WIDTH}
@@ -69,11 +74,13 @@ export function WeeklyChart({ title, weeks }: { title: string; weeks: WeeklyAver
           yAxisThickness={0}
           allowFontScaling={false}
           xAxisColor={palette.divider}
-          xAxisLabelsHeight={0}
+          // Room for the lower half of a point at 0.
+          xAxisLabelsHeight={POINT_RADIUS}
+          overflowBottom={POINT_RADIUS}
           color={lineColour}
           thickness={2}
           dataPointsColor={palette.accent}
-          dataPointsRadius={4}
+          dataPointsRadius={POINT_RADIUS}
           showReferenceLine1
           referenceLinesOverChartContent={false}
           referenceLine1Position={PASS_PERCENT}
@@ -99,5 +106,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
     textAlign: 'right',
   },
-  labels: { paddingTop: SPACE.sm, paddingLeft: AXIS_WIDTH },
+  labels: { paddingTop: SPACE.xs, paddingLeft: AXIS_WIDTH },
 });

@@ -195,13 +195,13 @@ describe('evening quiz', () => {
     expect(await readRecords(services, attempts)).toMatchObject([{ kind: 'daily', day: NOW.day }]);
   });
 
-  test('an attempt that could not be saved is stored by See score', async () => {
+  test('an attempt that could not be saved is stored by See my score', async () => {
     const services = await renderGoal('/daily?step=quiz');
     await advanceToLastQuestion();
     services.databases.disk.isFull = true;
     await answerQuestion();
     services.databases.disk.isFull = false;
-    await pressButton('See score');
+    await pressButton('See my score');
     expect(await readRecords(services, attempts)).toMatchObject([{ scorePercent: 100 }]);
   });
 

@@ -52,7 +52,7 @@ export function QuizScreen({ goal, quiz, onChange, ...frame }: QuizScreenProps) 
       item={item}
       index={index}
       itemCount={items.length}
-      finishLabel="See score"
+      finishLabel="See my score"
       onAnswer={answerQuestion}
       onNext={() => void advanceQuiz().catch(showSaveError)}
     />

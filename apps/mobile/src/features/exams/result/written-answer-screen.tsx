@@ -32,6 +32,8 @@ export function WrittenAnswerScreen() {
   if (!paper || !answer) return <MissingPaperScreen />;
   return (
     <Screen
+      // A mark that arrives is read from the top.
+      key={answer.mark?.score}
       title="Written answer"
       headerAction={<FlagButton isIconOnly kind="question" itemId={questionId} />}
     >

@@ -6,7 +6,7 @@ import { useLiveQuery } from '../../../store/context';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { EmptyState } from '../../../ui/empty-state';
-import { LoadingScreen, navigateBack, Screen } from '../../../ui/screen';
+import { LoadingScreen, navigateBack, Screen, ScreenScrollView } from '../../../ui/screen';
 import { QuizResult } from './quiz-result';
 import { WrittenResult } from './written-result';
 
@@ -31,6 +31,7 @@ export function AttemptScreen() {
     <Screen
       key={id}
       title="Result"
+      isScrollable={false}
       headerAction={
         isWritten && <FlagButton isIconOnly kind="question" itemId={attempt.question.id} />
       }
@@ -40,7 +41,10 @@ export function AttemptScreen() {
         </DoubleTapGuard>
       }
     >
-      {isWritten ? <WrittenResult attempt={attempt} /> : <QuizResult attempt={attempt} />}
+      {/* A mark that arrives is read from the top. */}
+      <ScreenScrollView key={attempt.scorePercent}>
+        {isWritten ? <WrittenResult attempt={attempt} /> : <QuizResult attempt={attempt} />}
+      </ScreenScrollView>
     </Screen>
   );
 }

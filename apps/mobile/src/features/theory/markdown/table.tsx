@@ -23,7 +23,7 @@ function GridTable({ token: { header, rows }, widths }: { token: Tokens.Table; w
           {cells.map((cell, columnIndex) => (
             <Text
               key={columnIndex}
-              role={cell.header ? 'columnheader' : 'cell'}
+              role={cell.header && cell.text !== '' ? 'columnheader' : 'cell'}
               variant={cell.header ? 'label' : 'detail'}
               colour={cell.header ? 'accent' : 'text'}
               align={cell.align ?? undefined}
