@@ -37,8 +37,7 @@ export function ExamMarkSheet({ mark, onClose }: { mark: ExamMark; onClose: () =
   );
   return (
     <Sheet title="Exam-style mark" isFullHeight onClose={onClose}>
-      {/* Focusable, so that a keyboard can scroll a sheet that holds no control. */}
-      <Column gap="xl" role="group" aria-label="Marks by section" tabIndex={0}>
+      <Column gap="xl" role="group" aria-label="Marks by section">
         <ScoreSummary percent={mark.percent} detail={`${mark.earned} of ${mark.possible} marks`} />
         {mark.droppedMarks.length > 0 && (
           <Panel gap="xs">

@@ -4,25 +4,30 @@ import { describeLine, getLineOutcome, type GradeLine } from '@coach/core/tastin
 import { Column, Row } from '../ui/layout';
 import { StepTrack } from '../ui/step-track';
 import { Text } from '../ui/text';
+import { useIsLargeText } from '../ui/use-is-large-text';
 
 interface CallAndKeyProps {
   call: string;
   expected: string;
 }
 
+/** Keeps "medium (+)" on one line. */
+function joinModifiers(value: string): string {
+  return value.replaceAll(' (', '\u00a0(');
+}
+
 /** Two formatted values side by side. An empty string is a blank. */
 export function CallAndKey({ call, expected }: CallAndKeyProps) {
+  const isStacked = useIsLargeText();
+  const Layout = isStacked ? Column : Row;
   return (
-    <Row gap="lg" align="flex-start">
-      {[
-        ['You', call],
-        ['Key', expected],
-      ].map(([label, value]) => (
-        <Text key={label} variant="detail" colour="muted" style={{ flex: 1 }}>
-          {label}: <Text variant="detail">{value === '' ? '–' : value}</Text>
+    <Layout gap={isStacked ? 'xs' : 'lg'} align="stretch">
+      {Object.entries({ You: call, Key: expected }).map(([label, value]) => (
+        <Text key={label} variant="detail" colour="muted" style={!isStacked && { flex: 1 }}>
+          {label}: <Text variant="detail">{value === '' ? '–' : joinModifiers(value)}</Text>
         </Text>
       ))}
-    </Row>
+    </Layout>
   );
 }
 

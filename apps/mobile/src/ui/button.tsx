@@ -3,6 +3,7 @@ import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
 import { CONTROL_HEIGHT, RADIUS, SPACE, usePalette, type ColourRole } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface ButtonColours {
   label: ColourRole;
@@ -38,6 +39,8 @@ export function Button({
   fills,
 }: ButtonProps) {
   const palette = usePalette();
+  // Equal halves are too narrow for a long word in large text.
+  const fillStyle = useIsLargeText() ? styles.grow : styles.fill;
   const colours: ButtonColours = VARIANTS[variant];
   return (
     <Touchable
@@ -47,7 +50,7 @@ export function Button({
       aria-busy={isBusy}
       style={[
         styles.button,
-        fills && styles.fill,
+        fills && fillStyle,
         colours.border && [styles.bordered, { borderColor: palette[colours.border] }],
         colours.fill && { backgroundColor: palette[colours.fill] },
       ]}
@@ -78,7 +81,13 @@ export function IconButton({ label, icon, onPress, colour, size }: IconButtonPro
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, borderRadius: RADIUS },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+    borderRadius: RADIUS,
+  },
   bordered: {
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACE.md,
@@ -86,5 +95,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   fill: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
 });

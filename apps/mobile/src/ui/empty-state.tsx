@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   const palette = usePalette();
   return (
     <Column gap="lg" justify="center" style={styles.container}>
-      <Column gap="sm" align="center" aria-live="polite">
+      <Column gap="sm" aria-live="polite">
         <Column style={[styles.medallion, { backgroundColor: palette.accentTint }]}>
           <Icon glyph={icon} colour="accent" size={28} />
         </Column>
@@ -37,5 +37,5 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: SPACE.xl, paddingHorizontal: SPACE.lg },
-  medallion: { padding: SPACE.lg, marginBottom: SPACE.sm, borderRadius: 999 },
+  medallion: { alignSelf: 'center', padding: SPACE.lg, marginBottom: SPACE.sm, borderRadius: 999 },
 });

@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import { Column, Divider } from './layout';
 import { Text } from './text';
-import { CONTROL_HEIGHT, SPACE, useLayoutMetrics, type ColourRole } from './theme';
+import { CONTROL_HEIGHT, SPACE, type ColourRole } from './theme';
 import { Touchable } from './touchable';
-
-/** From this text size on, the trailing content moves under the title. */
-const STACKED_FONT_SCALE = 1.4;
+import { useIsLargeText } from './use-is-large-text';
 
 /** Set by a swipeable parent, because the release of a mouse drag also presses the row. */
 export const IsSwipingContext = createContext<RefObject<boolean>>({ current: false });
@@ -33,7 +31,7 @@ export function ListRow({
   children,
   onPress,
 }: ListRowProps) {
-  const isStacked = useLayoutMetrics().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const isSwiping = use(IsSwipingContext);
 
   function handlePress() {
@@ -43,7 +41,7 @@ export function ListRow({
   return (
     <Column>
       <Touchable onPress={handlePress} style={styles.row}>
-        {icon && <Icon glyph={icon} colour={iconColour} />}
+        {icon && !isStacked && <Icon glyph={icon} colour={iconColour} />}
         <Column fills>
           <Text>{title}</Text>
           {detail ? (

@@ -1,32 +1,41 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
-import { TextField } from './text-field';
-import { MIN_TARGET_SIZE, SPACE } from './theme';
+import { TextField, type TextFieldProps } from './text-field';
+import { MIN_TARGET_SIZE, SPACE, usePalette } from './theme';
+import { useIsLargeText } from './use-is-large-text';
 
-interface SearchFieldProps {
-  label: string;
+interface SearchFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'placeholder' | 'maxLength' | 'onFocus'
+> {
   value: string;
   onChangeText: (value: string) => void;
-  onFocus?: () => void;
+  isBusy?: boolean;
 }
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField({ isBusy, ...props }: SearchFieldProps) {
+  const palette = usePalette();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <TextField
         {...props}
         isLabelHidden
-        placeholder={props.label}
+        placeholder={isLargeText ? 'Search' : (props.placeholder ?? props.label)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={[styles.input, props.value !== '' && { paddingRight: MIN_TARGET_SIZE }]}
       />
       <View style={styles.icon}>
-        <Icon glyph={Search} colour="muted" size={20} />
+        {isBusy ? (
+          <ActivityIndicator aria-label="Searching" color={palette.muted} />
+        ) : (
+          <Icon glyph={Search} colour="muted" size={20} />
+        )}
       </View>
       {props.value !== '' && (
         <View style={styles.clearButton}>

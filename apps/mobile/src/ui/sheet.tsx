@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCROLL_FOCUS_PROPS } from './browser-keyboard';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { ModalLayer } from './modal-layer';
@@ -30,7 +31,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
         keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.scrim,
-          { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.xl },
+          { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.sm },
         ]}
       >
         <Column
@@ -47,10 +48,16 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
             </Text>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            {...SCROLL_FOCUS_PROPS}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
-          {footer && <Column style={styles.footer}>{footer}</Column>}
+          {footer && (
+            <Column style={[styles.footer, { borderColor: palette.divider }]}>{footer}</Column>
+          )}
         </Column>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
@@ -73,5 +80,10 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACE.md, paddingLeft: GUTTER, paddingRight: SPACE.xs },
   title: { flex: 1, paddingTop: SPACE.xs },
   content: { gap: SPACE.lg, padding: GUTTER, paddingTop: SPACE.sm },
-  footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+  },
 });

@@ -1,3 +1,4 @@
+import { FocusFallback } from './focus-fallback';
 import { Column } from './layout';
 import { PercentTrack } from './percent-track';
 import { Text } from './text';
@@ -13,9 +14,11 @@ interface StepProgressProps {
 export function StepProgress({ noun, index, count }: StepProgressProps) {
   return (
     <Column gap="sm">
-      <Text variant="detail" colour="muted">
-        {noun} {index + 1} of {count}
-      </Text>
+      <FocusFallback>
+        <Text variant="detail" colour="muted">
+          {noun} {index + 1} of {count}
+        </Text>
+      </FocusFallback>
       <PercentTrack label="Progress" percent={(100 * (index + 1)) / count} />
     </Column>
   );

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import { announceAlert } from './announcer';
@@ -62,9 +63,12 @@ function NonModalOverlay({ children }: { children: ReactNode }) {
 }
 
 export function ToastHost() {
+  const topInset = use(SafeAreaInsetsContext)?.top ?? 0;
   return (
     <Toaster
       position="top-center"
+      // Below the header, so that Back stays within reach.
+      offset={topInset + CONTROL_HEIGHT + SPACE.md}
       duration={TOAST_DURATION_MS}
       ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
     />

@@ -1,7 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
 import { Divider } from './layout';
+import { Sheet } from './sheet';
 import { Text } from './text';
-import { GUTTER, SPACE, usePalette } from './theme';
+import { GUTTER, SPACE, useLayoutMetrics, usePalette } from './theme';
 import { Touchable } from './touchable';
 
 interface ViewSwitcherProps<Option> {
@@ -11,21 +16,23 @@ interface ViewSwitcherProps<Option> {
   onSelect: (option: Option) => void;
 }
 
-/** Underlined words across the top of a screen that choose what it shows. They scroll if need be. */
-export function ViewSwitcher<Option extends string>({
+function OptionTabs<Option extends string>({
   label,
   options,
   value,
   onSelect,
-}: ViewSwitcherProps<Option>) {
+  onWidthChange,
+}: ViewSwitcherProps<Option> & { onWidthChange: (width: number) => void }) {
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView
         horizontal
+        alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}
+        onContentSizeChange={onWidthChange}
+        contentContainerStyle={styles.tabs}
       >
         {options.map((option) => {
           const isSelected = option === value;
@@ -35,7 +42,7 @@ export function ViewSwitcher<Option extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(option)}
-              style={[styles.option, { borderColor: isSelected ? palette.accent : 'transparent' }]}
+              style={[styles.tab, { borderColor: isSelected ? palette.accent : 'transparent' }]}
             >
               <Text variant="label" colour={isSelected ? 'accent' : 'muted'}>
                 {option}
@@ -44,18 +51,91 @@ export function ViewSwitcher<Option extends string>({
           );
         })}
       </ScrollView>
+    </View>
+  );
+}
+
+function OptionMenu<Option extends string>({
+  label,
+  options,
+  value,
+  onSelect,
+}: ViewSwitcherProps<Option>) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectOption(option: Option) {
+    setIsOpen(false);
+    onSelect(option);
+  }
+
+  return (
+    <>
+      <Touchable onPress={() => setIsOpen(true)} style={[styles.menuRow, styles.menuButton]}>
+        <Text variant="label" colour="accent" style={styles.menuLabel}>
+          <Text variant="label" colour="muted">
+            {label}:
+          </Text>{' '}
+          {value}
+        </Text>
+        <Icon glyph={ChevronDown} colour="accent" size={20} />
+      </Touchable>
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup" aria-label={label}>
+            {options.map((option) => (
+              <Touchable
+                key={option}
+                role="radio"
+                aria-checked={option === value}
+                onPress={() => selectOption(option)}
+                style={styles.menuRow}
+              >
+                <Text colour={option === value ? 'accent' : 'text'} style={styles.menuLabel}>
+                  {option}
+                </Text>
+                {option === value && <Icon glyph={Check} colour="accent" />}
+              </Touchable>
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Underlined words that choose what a screen shows. Where they do not all fit, a menu instead. */
+export function ViewSwitcher<Option extends string>(props: ViewSwitcherProps<Option>) {
+  const { contentWidth, fontScale } = useLayoutMetrics();
+  const layoutKey = [contentWidth, fontScale, ...props.options].join();
+  const [overflowingLayoutKey, setOverflowingLayoutKey] = useState<string>();
+
+  function detectOverflow(tabsWidth: number) {
+    if (Math.floor(tabsWidth) > Math.ceil(contentWidth) + 2 * GUTTER)
+      setOverflowingLayoutKey(layoutKey);
+  }
+
+  return (
+    <View>
+      {overflowingLayoutKey === layoutKey ? (
+        <OptionMenu {...props} />
+      ) : (
+        <OptionTabs key={layoutKey} {...props} onWidthChange={detectOverflow} />
+      )}
       <Divider />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexGrow: 1, paddingHorizontal: GUTTER },
-  option: {
+  tabs: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  tab: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderBottomWidth: 2,
     outlineOffset: -3,
   },
+  menuRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.xs },
+  menuButton: { marginHorizontal: GUTTER },
+  menuLabel: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { isAnswerCorrect, type QuizItem } from '@coach/core/study';
+import { FocusFallback } from '../../ui/focus-fallback';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
@@ -19,9 +20,11 @@ function Explanation({ item }: { item: QuizItem }) {
   return (
     <Panel gap="xs" style={{ paddingTop: SPACE.xs }}>
       <Row justify="space-between" style={{ marginRight: -SPACE.md, marginBottom: -SPACE.sm }}>
-        <Text variant="strong" colour={isCorrect ? 'exact' : 'miss'}>
-          {isCorrect ? 'Right' : missedLabel}
-        </Text>
+        <FocusFallback>
+          <Text variant="strong" colour={isCorrect ? 'exact' : 'miss'}>
+            {isCorrect ? 'Right' : missedLabel}
+          </Text>
+        </FocusFallback>
         <FlagButton isIconOnly kind="question" itemId={item.question.id} />
       </Row>
       <Text>{item.question.explanation}</Text>

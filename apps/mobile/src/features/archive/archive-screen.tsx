@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRetainedLiveQuery } from '../../store/context';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { LoadingIndicator, Screen } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
-import { GUTTER, SPACE, usePalette } from '../../ui/theme';
+import { SearchField } from '../../ui/search-field';
+import { GUTTER, SPACE } from '../../ui/theme';
 import { ViewSwitcher } from '../../ui/view-switcher';
 import { ARCHIVE_SOURCES } from './archive-kinds';
 import { ArchiveList } from './archive-list';
@@ -15,7 +15,6 @@ const ALL_FILTER = 'All';
 const FILTERS = [ALL_FILTER, ...ARCHIVE_SOURCES.map(({ filterLabel }) => filterLabel)];
 
 export function ArchiveScreen() {
-  const palette = usePalette();
   const [filter, setFilter] = useState(ALL_FILTER);
   const [isEditing, setIsEditing] = useState(false);
   const [query, setQuery] = useState<ArchiveQuery>({
@@ -56,25 +55,13 @@ export function ArchiveScreen() {
       }
     >
       <Column style={styles.search}>
-        <TextField
+        <SearchField
           label="Search the archive"
-          isLabelHidden
-          placeholder="Search by grape, region or producer"
-          inputMode="search"
-          enterKeyHint="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
+          placeholder="Grape, region or producer"
+          isBusy={isLoadingIndex}
           value={query.searchText}
           onChangeText={(searchText) => setQuery({ ...query, searchText, cursors: [] })}
         />
-        {isLoadingIndex && (
-          <ActivityIndicator
-            aria-label="Searching"
-            color={palette.muted}
-            style={styles.searchSpinner}
-          />
-        )}
       </Column>
       <ViewSwitcher label="Show" options={FILTERS} value={filter} onSelect={selectFilter} />
       {listing ? (
@@ -87,8 +74,6 @@ export function ArchiveScreen() {
 }
 
 const styles = StyleSheet.create({
-  headerAction: { paddingRight: SPACE.sm },
-  search: { paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
-  // Clear of the button that iOS draws at the end of the field.
-  searchSpinner: { position: 'absolute', top: 0, bottom: 0, right: GUTTER + SPACE.xxl },
+  headerAction: { paddingRight: SPACE.md },
+  search: { paddingHorizontal: GUTTER, paddingTop: SPACE.sm },
 });

@@ -2,6 +2,7 @@ import { formatStyleSummary } from '@coach/core/practice';
 import type { WineStyle } from '@coach/core/wine';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 interface StyleHeadingProps {
   wineStyle: WineStyle;
@@ -10,10 +11,11 @@ interface StyleHeadingProps {
 }
 
 export function StyleHeading({ wineStyle, isCompact }: StyleHeadingProps) {
+  const fullVariant = useIsLargeText() ? 'title' : 'display';
   return (
     <Column>
       <Text
-        variant={isCompact ? 'heading' : 'display'}
+        variant={isCompact ? 'heading' : fullVariant}
         colour={isCompact ? 'accent' : 'text'}
         headingLevel={2}
       >

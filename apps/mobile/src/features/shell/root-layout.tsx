@@ -5,6 +5,7 @@ import { startSessionJobs } from '../../jobs/start-session-jobs';
 import { useServices } from '../../services/context';
 import { useSession } from '../../services/use-session';
 import { AnnouncerHost } from '../../ui/announcer';
+import { useSelectionKeys } from '../../ui/browser-keyboard';
 import { usePalette } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 
@@ -20,6 +21,7 @@ export function RootLayout() {
     [background, divider],
   );
 
+  useSelectionKeys();
   useEffect(() => {
     const jobs = startSessionJobs(services);
     return () => jobs.unsubscribe();

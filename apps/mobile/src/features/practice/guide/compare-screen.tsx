@@ -41,7 +41,7 @@ export function CompareScreen() {
       isScrollable={false}
       onBack={isChangingSecond ? () => setIsChangingSecond(false) : undefined}
     >
-      <Text colour="muted" aria-live="polite" style={styles.prompt}>
+      <Text variant="detail" colour="muted" aria-live="polite" style={styles.prompt}>
         {first ? `Choose a wine to set beside ${first.name}.` : 'Choose the first wine.'}
       </Text>
       <StyleBrowser
@@ -57,5 +57,5 @@ export function CompareScreen() {
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
+  prompt: { paddingHorizontal: GUTTER, paddingBottom: SPACE.xs },
 });

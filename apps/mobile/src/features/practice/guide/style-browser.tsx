@@ -4,17 +4,21 @@ import { capitaliseText, formatCount } from '@coach/core/text';
 import { WINE_TYPES, type WineStyle, type WineType } from '@coach/core/wine';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView, SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import { StyleRow } from '../../../components/style-row';
 import { useUser } from '../../../services/use-session';
 import { Chip } from '../../../ui/chip';
 import { EmptyState } from '../../../ui/empty-state';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
+import { SearchField } from '../../../ui/search-field';
 import { Section } from '../../../ui/section';
-import { TextField } from '../../../ui/text-field';
-import { GUTTER, SPACE } from '../../../ui/theme';
+import { GUTTER, SPACE, useLayoutMetrics } from '../../../ui/theme';
+import { ViewSwitcher } from '../../../ui/view-switcher';
 
 const MAX_QUERY_LENGTH = 80;
+const MIN_SEARCH_WIDTH = 160;
+const ALL_TYPES_LABEL = 'All';
+const TYPE_LABELS = [ALL_TYPES_LABEL, ...WINE_TYPES.map(capitaliseText)];
 /** In screen heights. The default of 21 would mount most of the guide at once. */
 const RENDER_WINDOW_SIZE = 7;
 
@@ -86,65 +90,54 @@ const StyleList = memo(function StyleList({
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.gutters, styles.list]}
+      contentContainerStyle={styles.list}
     />
   );
 });
 
 export function StyleBrowser(props: StyleBrowserProps) {
   const { level } = useUser();
+  const { fontScale } = useLayoutMetrics();
   const [filter, setFilter] = useState<StyleFilter>({ query: '', isLevelOnly: false });
   // A key press or a tap paints first, and the list follows.
   const deferredFilter = useDeferredValue(filter);
 
+  function selectType(label: string) {
+    setFilter({ ...filter, type: WINE_TYPES.find((type) => capitaliseText(type) === label) });
+  }
+
   return (
     <>
-      <Column style={styles.gutters}>
-        <TextField
-          label="Search styles"
-          isLabelHidden
-          placeholder="Wine, grape or aroma"
-          autoCorrect={false}
-          clearButtonMode="always"
-          enterKeyHint="search"
-          maxLength={MAX_QUERY_LENGTH}
-          value={filter.query}
-          onFocus={() => setTimeout(prepareStyleSearch)}
-          onChangeText={(query) => setFilter({ ...filter, query })}
-        />
-      </Column>
-      <Column>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={[styles.gutters, styles.chips]}
-        >
-          <Chip
-            label={LEVEL_LABELS[level]}
-            isSelected={filter.isLevelOnly}
-            onPress={() => setFilter({ ...filter, isLevelOnly: !filter.isLevelOnly })}
+      <Row gap="sm" wraps style={styles.search}>
+        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_SEARCH_WIDTH * fontScale }}>
+          <SearchField
+            label="Search styles"
+            placeholder="Wine, grape, aroma"
+            maxLength={MAX_QUERY_LENGTH}
+            value={filter.query}
+            onFocus={() => setTimeout(prepareStyleSearch)}
+            onChangeText={(query) => setFilter({ ...filter, query })}
           />
-          {WINE_TYPES.map((type) => (
-            <Chip
-              key={type}
-              label={capitaliseText(type)}
-              isSelected={type === filter.type}
-              onPress={() =>
-                setFilter({ ...filter, type: type === filter.type ? undefined : type })
-              }
-            />
-          ))}
-        </ScrollView>
-      </Column>
+        </Column>
+        <Chip
+          label={LEVEL_LABELS[level]}
+          isSelected={filter.isLevelOnly}
+          onPress={() => setFilter({ ...filter, isLevelOnly: !filter.isLevelOnly })}
+        />
+      </Row>
+      <ViewSwitcher
+        label="Show"
+        options={TYPE_LABELS}
+        value={filter.type ? capitaliseText(filter.type) : ALL_TYPES_LABEL}
+        onSelect={selectType}
+      />
       <StyleList filter={deferredFilter} {...props} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  gutters: { paddingHorizontal: GUTTER },
-  chips: { gap: SPACE.sm, paddingVertical: SPACE.sm },
-  list: { paddingBottom: SPACE.xxl },
+  search: { paddingHorizontal: GUTTER, paddingTop: SPACE.sm },
+  list: { paddingHorizontal: GUTTER, paddingBottom: SPACE.xxl },
   sectionHeader: { paddingTop: SPACE.xl },
 });
