@@ -5,7 +5,9 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCROLL_FOCUS_PROPS } from './browser-keyboard';
 import { IconButton } from './button';
+import { FocusFallback } from './focus-fallback';
 import { Column, Divider, Row } from './layout';
 import { SystemBackOverride } from './system-back-override';
 import { Text } from './text';
@@ -56,9 +58,11 @@ export function Screen({
       {onBack && onBack !== navigateBack && <SystemBackOverride onBack={onBack} />}
       <Row style={[styles.header, kind === 'tab' && styles.tabHeader, onBack && styles.backHeader]}>
         {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
-        <Text variant={kind === 'tab' ? 'display' : 'title'} headingLevel={1} style={styles.title}>
-          {title}
-        </Text>
+        <FocusFallback style={styles.title}>
+          <Text variant={kind === 'tab' ? 'display' : 'title'} headingLevel={1}>
+            {title}
+          </Text>
+        </FocusFallback>
         {headerAction}
       </Row>
       {isScrollable ? (
@@ -82,6 +86,7 @@ export function ScreenScrollView(props: React.ComponentProps<typeof KeyboardAwar
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      {...SCROLL_FOCUS_PROPS}
       {...props}
     />
   );

@@ -1,5 +1,11 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { MAX_DISPLAY_FONT_SCALE, TYPOGRAPHY, usePalette, type ColourRole } from './theme';
+import {
+  MAX_DISPLAY_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
+  TYPOGRAPHY,
+  usePalette,
+  type ColourRole,
+} from './theme';
 
 type TextVariant = keyof typeof TYPOGRAPHY;
 
@@ -11,7 +17,12 @@ interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-const DISPLAY_VARIANTS: TextVariant[] = ['figure', 'display', 'title'];
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  figure: MAX_DISPLAY_FONT_SCALE,
+  display: MAX_DISPLAY_FONT_SCALE,
+  title: MAX_DISPLAY_FONT_SCALE,
+  heading: MAX_HEADING_FONT_SCALE,
+};
 
 export function Text({
   variant = 'body',
@@ -25,9 +36,7 @@ export function Text({
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={
-        DISPLAY_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : undefined
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TYPOGRAPHY[variant], { color: palette[colour], textAlign: align }, style]}
       {...props}
     />

@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { GUTTER, SPACE } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { MicrophoneButton } from './microphone-button';
 import { NoteGrid } from './note-grid';
 import { SpeechNotice } from './speech-notice';
@@ -27,6 +29,8 @@ interface NoteScreenProps {
   headerAction?: ReactNode;
   /** Shown above the transcript. */
   banner?: ReactNode;
+  /** How far the note has got, shown above the action. */
+  status?: string;
   /** Docked beside the microphone. */
   action: ReactNode;
 }
@@ -40,6 +44,8 @@ export function NoteScreen(props: NoteScreenProps) {
     [props.fields, level, skipsIdentification],
   );
   const readTranscript = useNoteReader(level, fields);
+  // In large text, pinned banners and status would leave no room for the grid.
+  const isPinned = !useIsLargeText() || isBlankPage;
   const dictation = useDictation();
   const [isEditing, setIsEditing] = useState(false);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -68,8 +74,29 @@ export function NoteScreen(props: NoteScreenProps) {
     setIsEditing(isNowEditing);
   }
 
+  const banners = (
+    <>
+      {banner}
+      {dictation.failure && (
+        <SpeechNotice
+          failure={dictation.failure}
+          hasGrid={!isBlankPage}
+          onDismiss={dictation.dismissFailure}
+          onAllowRemote={() => {
+            dictation.allowRemoteRecognition();
+            startDictation();
+          }}
+        />
+      )}
+    </>
+  );
+  const statusText = props.status !== undefined && (
+    <Text variant="caption" colour="muted" align={isPinned ? 'center' : 'left'}>
+      {props.status}
+    </Text>
+  );
   const footer = (
-    <Row gap="xl">
+    <Row gap={isPinned ? 'xl' : 'lg'}>
       <MicrophoneButton
         isListening={dictation.isListening}
         isBlocked={dictation.failure === 'denied' || dictation.failure === 'unavailable'}
@@ -77,6 +104,7 @@ export function NoteScreen(props: NoteScreenProps) {
         onPress={dictation.isListening ? dictation.stopListening : startDictation}
       />
       <Column fills gap="sm">
+        {isPinned && statusText}
         {action}
       </Column>
     </Row>
@@ -98,18 +126,7 @@ export function NoteScreen(props: NoteScreenProps) {
           isBlankPage && isKeyboardVisible && { marginBottom: keyboardHeight },
         ]}
       >
-        {banner}
-        {dictation.failure && (
-          <SpeechNotice
-            failure={dictation.failure}
-            hasGrid={!isBlankPage}
-            onDismiss={dictation.dismissFailure}
-            onAllowRemote={() => {
-              dictation.allowRemoteRecognition();
-              startDictation();
-            }}
-          />
-        )}
+        {isPinned && banners}
         <TranscriptPanel
           transcript={transcript}
           spans={isBlankPage ? [] : spans}
@@ -120,7 +137,15 @@ export function NoteScreen(props: NoteScreenProps) {
           onChange={setTranscript}
         />
       </Column>
-      {!isBlankPage && <NoteGrid note={note} fields={fields} onEdit={onEdit} />}
+      {!isBlankPage && (
+        <NoteGrid
+          note={note}
+          fields={fields}
+          onEdit={onEdit}
+          header={!isPinned && banners}
+          footer={!isPinned && statusText}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, Text as InlineText } from 'react-native';
 import { IconButton } from '../../ui/button';
+import { FocusFallback } from '../../ui/focus-fallback';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -14,6 +15,8 @@ import { Touchable } from '../../ui/touchable';
 /** The height is fixed, so that the grid never moves under a thumb. */
 const PANEL_HEIGHT = 96;
 const PANEL_LINE_COUNT = 3;
+const PANEL_PADDING = SPACE.md;
+const LINE_HEIGHT = (PANEL_HEIGHT - 2 * PANEL_PADDING) / PANEL_LINE_COUNT;
 
 interface TranscriptPanelProps {
   transcript: string;
@@ -47,9 +50,12 @@ const UnderlinedTranscript = memo(function UnderlinedTranscript({
   );
 });
 
-function getPrompt({ isListening, isBlankPage }: TranscriptPanelProps): string {
-  if (!isListening) return 'Speak your note, or tap here to type or paste it.';
-  return isBlankPage ? 'Listening.' : 'Listening. Try “pale lemon, medium plus acidity”.';
+function getPrompt({ isListening, isBlankPage }: TranscriptPanelProps, isBrief: boolean): string {
+  if (!isListening)
+    return isBrief ? 'Speak or type' : 'Speak your note, or tap here to type or paste it.';
+  return isBrief || isBlankPage
+    ? 'Listening.'
+    : 'Listening. Try “pale lemon, medium plus acidity”.';
 }
 
 function TranscriptEditor(props: TranscriptPanelProps) {
@@ -97,33 +103,29 @@ function TranscriptEditor(props: TranscriptPanelProps) {
 export function TranscriptPanel(props: TranscriptPanelProps) {
   const { transcript, spans, isBlankPage, isEditing, onEditingChange } = props;
   const palette = usePalette();
-  const panelLineCount = Math.max(1, Math.floor(PANEL_LINE_COUNT / useLayoutMetrics().fontScale));
+  const { fontScale } = useLayoutMetrics();
+  const lineCount = Math.max(1, Math.floor(PANEL_LINE_COUNT / fontScale));
   const scrollRef = useRef<ScrollView>(null);
   if (isEditing) return <TranscriptEditor {...props} />;
 
-  const sizeStyle = isBlankPage ? styles.page : styles.panel;
+  const sizeStyle = isBlankPage
+    ? styles.page
+    : { height: lineCount * LINE_HEIGHT * fontScale + 2 * PANEL_PADDING };
   const justify = isBlankPage ? 'flex-start' : 'center';
   const fillStyle = { backgroundColor: palette.surface, borderRadius: RADIUS };
   if (transcript === '') {
     return (
-      <Column justify={justify} style={sizeStyle}>
-        <Touchable
-          aria-label="Type or paste a note"
-          onPress={() => onEditingChange(true)}
-          style={[StyleSheet.absoluteFill, fillStyle]}
-        />
-        <Row gap="md" style={[styles.content, styles.overButton]}>
-          <Text
-            variant="quote"
-            colour="muted"
-            numberOfLines={isBlankPage ? undefined : panelLineCount}
-            style={styles.prompt}
-          >
-            {getPrompt(props)}
+      <Touchable
+        onPress={() => onEditingChange(true)}
+        style={[sizeStyle, fillStyle, { justifyContent: justify }]}
+      >
+        <Row gap="md" style={styles.content}>
+          <Text variant="quote" colour="muted" style={styles.prompt}>
+            {getPrompt(props, !isBlankPage && lineCount < PANEL_LINE_COUNT)}
           </Text>
           <Icon glyph={Pencil} colour="muted" size={18} />
         </Row>
-      </Column>
+      </Touchable>
     );
   }
   return (
@@ -137,7 +139,7 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
       >
         <UnderlinedTranscript transcript={transcript} spans={spans} />
       </ScrollView>
-      <Column justify={justify}>
+      <FocusFallback style={{ justifyContent: justify }}>
         <IconButton
           label="Edit the note"
           icon={Pencil}
@@ -145,16 +147,14 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
           size={18}
           onPress={() => onEditingChange(true)}
         />
-      </Column>
+      </FocusFallback>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { height: PANEL_HEIGHT },
   page: { flex: 1 },
-  overButton: { pointerEvents: 'none' },
-  content: { padding: SPACE.md },
+  content: { padding: PANEL_PADDING },
   besideButton: { paddingRight: 0 },
   prompt: { flex: 1 },
   underline: { textDecorationLine: 'underline' },

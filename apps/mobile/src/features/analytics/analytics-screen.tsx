@@ -69,7 +69,7 @@ export function AnalyticsScreen() {
         value={viewName}
         onSelect={setSelectedViewName}
       />
-      <ScreenScrollView key={viewName} tabIndex={0}>
+      <ScreenScrollView key={viewName}>
         {viewName === 'Tastings' && <TastingView tastings={tastings} />}
         {viewName === 'Palate' && <PalateView tastings={tastings} />}
         {viewName === 'Theory' &&

@@ -36,7 +36,7 @@ export function describeRecords(keys: RecordKey[]): string {
 export function RecordCounts({ keys, emptyText }: { keys: RecordKey[]; emptyText: string }) {
   const kinds = countByKind(keys);
   return (
-    <Column role="group" aria-label="Counts" tabIndex={0}>
+    <Column role="group" aria-label="Counts">
       {kinds.length === 0 && (
         <Text colour="muted" style={{ paddingVertical: SPACE.sm }}>
           {emptyText}

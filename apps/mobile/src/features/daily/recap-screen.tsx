@@ -69,7 +69,7 @@ export function RecapScreen({
     >
       {banner}
       {children}
-      <Column gap="md" role="group" aria-label="Answers" tabIndex={0}>
+      <Column gap="md" role="group" aria-label="Answers">
         {lines.map((line, index) => (
           <RecapRow key={index} {...line} />
         ))}

@@ -14,6 +14,8 @@ import { ErrorScreen } from './error-screen';
 enableScreens();
 
 const TAB_BAR_HEIGHT = 60;
+/** A fifth of the narrowest phone. It lets a label use its tab's padding too. */
+const MIN_LABEL_WIDTH = 64;
 
 const TABS = [
   { name: 'index', title: 'Home', icon: House },
@@ -36,7 +38,12 @@ export function TabsLayout() {
         tabBarLabelPosition: 'below-icon',
         // Five labels fit only at this size; as in the system's tab bars, they do not scale.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 13, lineHeight: 17, marginHorizontal: -5 },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 13,
+          lineHeight: 17,
+          minWidth: MIN_LABEL_WIDTH,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -2,7 +2,7 @@ import { createTasting, editTasting, type NoteEdit } from '@coach/core/tasting';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { FlightGate } from '../../components/flight-gate';
-import { CalledCount } from '../../components/note/called-count';
+import { describeCalledCount } from '../../components/note/called-count';
 import { NoteScreen } from '../../components/note/note-screen';
 import { SaveErrorBanner } from '../../components/save-error-banner';
 import { getNow } from '../../services/clock';
@@ -46,14 +46,9 @@ export function CaptureScreen() {
         note={tasting}
         onEdit={applyEdit}
         banner={editor.hasSaveFailed && <SaveErrorBanner onRetry={editor.saveChanges} />}
+        status={describeCalledCount(tasting)}
         action={
-          <>
-            <CalledCount note={tasting} />
-            <Button
-              label={isRevealed ? 'See result' : 'Reveal'}
-              onPress={() => void finishNote()}
-            />
-          </>
+          <Button label={isRevealed ? 'See result' : 'Reveal'} onPress={() => void finishNote()} />
         }
       />
     </FlightGate>

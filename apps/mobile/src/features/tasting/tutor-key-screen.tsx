@@ -16,7 +16,6 @@ import { tastings } from '../../store/tastings';
 import { useRecordEditor } from '../../store/use-record-editor';
 import { Button } from '../../ui/button';
 import { LoadingScreen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { MissingTastingScreen } from './missing-tasting-screen';
 
 const TITLE = "Tutor's key";
@@ -60,17 +59,13 @@ export function TutorKeyScreen() {
       fields={fields}
       onEdit={applyEdit}
       banner={editor.hasSaveFailed && <SaveErrorBanner onRetry={editor.saveChanges} />}
+      status={describeMissingFields(missingFields)}
       action={
-        <>
-          <Text variant="caption" colour="muted" align="center">
-            {describeMissingFields(missingFields)}
-          </Text>
-          <Button
-            label="Mark with this key"
-            isDisabled={missingFields.length > 0}
-            onPress={() => void applyKey()}
-          />
-        </>
+        <Button
+          label="Mark with this key"
+          isDisabled={missingFields.length > 0}
+          onPress={() => void applyKey()}
+        />
       }
     />
   );

@@ -12,6 +12,7 @@ import { getNow } from '../../../services/clock';
 import { useUser } from '../../../services/use-session';
 import { useDatabase } from '../../../store/context';
 import { ownCards, undoCardImport } from '../../../store/own-cards';
+import { SCROLL_FOCUS_PROPS } from '../../../ui/browser-keyboard';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { Column, Divider } from '../../../ui/layout';
@@ -116,7 +117,7 @@ export function PreviewScreen({ reading, onBack, onImported }: PreviewScreenProp
       />
       <FlatList
         key={tab?.label}
-        tabIndex={0}
+        {...SCROLL_FOCUS_PROPS}
         data={tab?.items}
         renderItem={({ item }) =>
           'line' in item ? <ProblemRow problem={item} /> : <CardTextLines card={item} />

@@ -8,7 +8,7 @@ import { editTasting, type NoteEdit, type Tasting } from '@coach/core/tasting';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useCallback, useState } from 'react';
 import { DeadlineClock } from '../../../components/deadline-clock';
-import { CalledCount } from '../../../components/note/called-count';
+import { describeCalledCount } from '../../../components/note/called-count';
 import { NoteScreen } from '../../../components/note/note-screen';
 import { SaveErrorBanner } from '../../../components/save-error-banner';
 import { useIsTimeUp } from '../../../components/use-deadline';
@@ -101,15 +101,13 @@ export function GlassScreen({ flight, glasses, glass, onSelectGlass }: GlassScre
           )}
         </>
       }
+      status={isBlankPage ? undefined : describeCalledCount(note)}
       action={
-        <>
-          {!isBlankPage && <CalledCount note={note} />}
-          {nextGlass ? (
-            <Button label="Next wine" onPress={() => void selectGlass(nextGlass.id)} />
-          ) : (
-            <Button label="Hand in" onPress={() => setIsHandInOpen(true)} />
-          )}
-        </>
+        nextGlass ? (
+          <Button label="Next wine" onPress={() => void selectGlass(nextGlass.id)} />
+        ) : (
+          <Button label="Hand in" onPress={() => setIsHandInOpen(true)} />
+        )
       }
     />
   );

@@ -10,7 +10,6 @@ import { useCallback, useMemo } from 'react';
 import { NoteScreen } from '../../../components/note/note-screen';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
-import { Text } from '../../../ui/text';
 import { StyleHeading } from '../style-heading';
 import { MarkedStep, type DrillStepProps } from './drill-step';
 import { StructureFeedback } from './structure-feedback';
@@ -45,11 +44,9 @@ function StructureQuestion({
           <StyleHeading isCompact wineStyle={wineStyle} />
         </>
       }
+      status={`Wine ${itemIndex + 1} of ${round.items.length} · ${calledCount} of ${fields.length} called`}
       action={
         <DoubleTapGuard>
-          <Text variant="detail" colour="muted" align="center">
-            Wine {itemIndex + 1} of {round.items.length} · {calledCount} of {fields.length} called
-          </Text>
           <Button
             label="Check"
             onPress={() => onChange((current) => markStructureItem(current, itemIndex))}
