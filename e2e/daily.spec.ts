@@ -1,5 +1,6 @@
 import { answerQuestions, completeDailyGoal, getCardFront, getGoalRing } from './support/daily';
 import { expect, test } from './support/fixtures';
+import { activateByKeyboard } from './support/keyboard';
 import { getButton, getVisibleText } from './support/tasting';
 
 test('acceptance 8: daily goal', async ({ page }) => {
@@ -23,7 +24,7 @@ test('a whole daily goal is done by keyboard with the network off', async ({ pag
   await packLoad;
   await context.setOffline(true);
 
-  await completeDailyGoal(page, (control) => control.press('Enter'));
+  await completeDailyGoal(page, (control) => activateByKeyboard(control, 'Space'));
 
   await expect(getButton(page, 'New tasting')).toBeVisible();
   await expect(getVisibleText(page, '1-day streak')).toBeVisible();

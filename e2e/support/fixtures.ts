@@ -5,7 +5,8 @@ import { installRecogniser } from './recogniser';
 /** Runs against the offline dev entry, and fails on any uncaught exception or console error. */
 export const test = baseTest.extend({
   baseURL: process.env.OFFLINE_APP_URL,
-  context: async ({ context }, runTest) => {
+  hasSampleHistory: [false, { option: true }],
+  context: async ({ context, hasSampleHistory }, runTest) => {
     const errors = [];
     context.on('weberror', (webError) => errors.push(webError.error().message));
     context.on('console', (message) => {
@@ -14,9 +15,11 @@ export const test = baseTest.extend({
       if (message.type() === 'error' && !isNetworkLog) errors.push(message.text());
     });
     await installRecogniser(context);
-    await context.addInitScript((key) => {
-      if (location.protocol === 'http:') localStorage.setItem(key, 'true');
-    }, SAMPLE_PREPARED_KEY);
+    if (!hasSampleHistory) {
+      await context.addInitScript((key) => {
+        if (location.protocol === 'http:') localStorage.setItem(key, 'true');
+      }, SAMPLE_PREPARED_KEY);
+    }
     await runTest(context);
     expect(errors).toEqual([]);
   },

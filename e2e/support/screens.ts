@@ -3,12 +3,12 @@ import { SAMPLE_USER } from '../../dev/app/sample-accounts';
 import { passAgeGate } from './account';
 import { answerQuestions, getCardFront } from './daily';
 import { endRecognitionRun, speakPhrase } from './recogniser';
-import { fillReveal, getButton, getTextbox, getVisibleText } from './tasting';
+import { fillReveal, getButton, getTextbox, getVisibleText, gradeWithConsent } from './tasting';
 
 /** A path to open, the name of a button to press, or any other action. */
 type Step = string | RegExp | ((page: Page) => Promise<unknown>);
 
-export interface ScreenEntry {
+interface ScreenEntry {
   name: string;
   /** As in the file names under src/app, such as `/tasting/[id]`. */
   route: string;
@@ -30,15 +30,66 @@ const selectOption = (name?: string) => (page: Page) =>
 const repeatSteps = (count: number, ...steps: Step[]) =>
   Array.from({ length: count }, () => steps).flat();
 
+const openTab = (name: string) => (page: Page) => page.getByRole('tab', { name }).click();
+
+const setOffline = (isOffline: boolean) => (page: Page) => page.context().setOffline(isOffline);
+
 const flipCard = (page: Page) => getCardFront(page).click();
 
-async function reopenBackup(page: Page) {
+/** Lasts until the page is loaded again. */
+function failWrites(page: Page) {
+  return page.evaluate(`void (IDBObjectStore.prototype.put = () => {
+    throw new DOMException('The disk is full', 'QuotaExceededError');
+  })`);
+}
+
+async function withholdCourse(page: Page) {
+  await page.route('**/pack-*', () => undefined, { times: 1 });
+  await page.goto('/theory', { waitUntil: 'domcontentloaded' });
+}
+
+async function endSession(page: Page) {
+  await page.evaluate(() => localStorage.setItem('localAccounts', '[]'));
+  await page.goto('/');
+}
+
+async function failDatabase(page: Page) {
+  await page.addInitScript(`indexedDB.open = () => {
+    throw new DOMException('The database is corrupt', 'UnknownError');
+  }`);
+  await page.reload();
+}
+
+async function saveBackup(page: Page): Promise<string> {
+  await openPath(page, '/backup');
   const download = page.waitForEvent('download');
   await getButton(page, 'Save a backup').click();
   const filePath = await (await download).path();
+  // The progress screen cannot be left.
+  await getVisibleText(page, /^Last backup/).waitFor();
+  return filePath;
+}
+
+async function openBackup(page: Page, filePath: string) {
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, 'Restore from a file').click();
   await (await chooser).setFiles(filePath);
+}
+
+async function reopenBackup(page: Page) {
+  await openBackup(page, await saveBackup(page));
+}
+
+/** Opens a backup that records the deletion of an item which has since been brought back. */
+async function openConflictingBackup(page: Page) {
+  const earlierPath = await saveBackup(page);
+  await runSteps(page, ['/archive', 'Edit', /^Delete /]);
+  await getVisibleText(page, /^Deleted/).waitFor();
+  const laterPath = await saveBackup(page);
+  await openBackup(page, earlierPath);
+  await page.getByRole('switch', { name: 'Bring back what I deleted' }).check();
+  await runSteps(page, ['Restore', 'Done', '/backup']);
+  await openBackup(page, laterPath);
 }
 
 const NOTE =
@@ -52,7 +103,7 @@ const SIGN_UP_STEPS = [
   fillField('Password', 'correct horse battery'),
 ];
 
-/** Every screen and sheet. Each group starts signed in, on the sample history. */
+/** Every screen and sheet. In this order, from the sample account, they share one page. */
 // prettier-ignore
 export const SCREEN_GROUPS = {
   tabs: [
@@ -65,6 +116,11 @@ export const SCREEN_GROUPS = {
     defineScreen('Analytics, palate', '/analytics', 'Calibration', selectOption('Palate')),
     defineScreen('Analytics, theory', '/analytics', 'Topics', selectOption('Theory')),
     defineScreen('Not found', '/+not-found', 'That link leads nowhere', '/nowhere'),
+  ],
+  // These need a window too narrow for the Archive's filters.
+  narrow: [
+    defineScreen('View menu', '/archive', 'Flights', '/archive', 'Show: All'),
+    defineScreen('Archive, filtered', '/archive', /· Pass$/, selectOption('Tastings')),
   ],
   tasting: [
     defineScreen('Tasting', '/tasting/[id]', 'Appearance', '/', 'New tasting'),
@@ -150,6 +206,7 @@ export const SCREEN_GROUPS = {
     defineScreen('Backup', '/backup', 'Save a backup', '/backup'),
     defineScreen('Restore', '/backup', 'In this backup', reopenBackup),
     defineScreen('Restored', '/backup', 'Backup restored', 'Restore'),
+    defineScreen('Restore deletions sheet', '/backup', 'Delete here too?', 'Done', openConflictingBackup, 'Restore'),
   ],
   account: [
     defineScreen('Sign-out sheet', '/settings', 'Sign out?', '/settings', 'Sign out'),
@@ -162,6 +219,22 @@ export const SCREEN_GROUPS = {
     defineScreen('Under age', '/sign-up', 'I made a mistake', selectOption(), 'Continue'),
     defineScreen('Sign up, with errors', '/sign-up', 'Activation code', 'I made a mistake', passAgeGate, 'Create account'),
     defineScreen('Onboarding', '/onboarding', 'Your exam', ...SIGN_UP_STEPS, 'Create account'),
+    defineScreen('Home, empty', '/', /^No tastings yet/, 'Continue'),
+    defineScreen('Archive, empty', '/archive', 'Nothing here yet', '/archive'),
+    defineScreen('Analytics, empty', '/analytics', 'Start a tasting', '/analytics'),
+    defineScreen('My mistakes, empty', '/mistakes', 'Choose a chapter', '/mistakes'),
+    defineScreen('Plan, no date', '/plan', 'Set exam date', '/plan'),
+    defineScreen('Exam room, empty', '/exams', /^Too early/, '/exams'),
+    defineScreen('Result, waiting', '/tasting/[id]/result', 'Retry', '/', 'New tasting', fillReveal, setOffline(true), gradeWithConsent),
+    defineScreen('Archive, waiting', '/archive', /^Open to retry/, 'Done', openTab('Archive')),
+    defineScreen('Analytics, all zero', '/analytics', 'Accuracy by field', setOffline(false), openTab('Analytics')),
+    ],
+  faults: [
+    defineScreen('Tasting, unsaved', '/tasting/[id]', 'Save again', '/', 'New tasting', failWrites, selectOption('clear')),
+    defineScreen('Theory, loading', '/theory', 'Theory', withholdCourse),
+    defineScreen('Home, session ended', '/', 'Your sign-in has ended', endSession),
+    defineScreen('Erase sheet', '/', 'Erase for good', 'Erase this copy'),
+    defineScreen('Database error', '/', "Your work couldn't be opened", failDatabase),
   ],
 } satisfies Record<string, ScreenEntry[]>;
 
@@ -173,12 +246,16 @@ export async function openPath(page: Page, path: string) {
   }, path);
 }
 
-export async function openScreen(page: Page, { steps, text }: ScreenEntry) {
+async function runSteps(page: Page, steps: Step[]) {
   for (const step of steps) {
     if (typeof step === 'function') await step(page);
     else if (typeof step === 'string' && step.startsWith('/')) await openPath(page, step);
-    else await getButton(page, step).last().click();
+    else await getButton(page, step).first().click();
   }
+}
+
+export async function openScreen(page: Page, { steps, text }: ScreenEntry) {
+  await runSteps(page, steps);
   await getVisibleText(page, text).first().waitFor();
   // A sheet that is still fading in has the wrong colours. Spinners never end.
   await page.waitForFunction(() =>
