@@ -151,6 +151,7 @@ export function createRepository<Entity extends { id: string }>(
 
   return {
     name,
+    wrapRecord,
     findById,
     observeById,
     observeByIds,
