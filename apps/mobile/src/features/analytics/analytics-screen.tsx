@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState } from 'react';
 import { NEVER } from 'rxjs';
+import { useNewRecordId } from '../../components/use-new-record-id';
 import { attemptSummaries } from '../../store/attempts';
 import { useLiveQuery } from '../../store/context';
 import type { Database } from '../../store/database';
@@ -18,8 +18,9 @@ import { openTopicQuiz, TheoryView, useTopicScores } from './theory-view';
 const VIEW_NAMES = ['Tastings', 'Palate', 'Theory'] as const;
 
 function NewTastingButton() {
+  const tastingId = useNewRecordId();
   return (
-    <Button label="Start a tasting" onPress={() => router.navigate(`/tasting/${randomUUID()}`)} />
+    <Button label="Start a tasting" onPress={() => router.navigate(`/tasting/${tastingId}`)} />
   );
 }
 

@@ -106,6 +106,16 @@ describe('analytics', () => {
     expect(navigate).toHaveBeenCalledWith('/chapter/sherry/quiz');
   });
 
+  test('a double tap on Start a tasting opens one tasting', async () => {
+    await renderApp('/analytics');
+    const navigate = jest.spyOn(router, 'navigate').mockImplementation();
+
+    await pressButton('Start a tasting');
+    await pressButton('Start a tasting');
+
+    expect(new Set(navigate.mock.calls.flat()).size).toBe(1);
+  });
+
   test('calibration says how many more tastings it needs', async () => {
     await renderApp('/analytics', { records: RECORDS });
     await selectOption('Palate');
