@@ -9,6 +9,10 @@ import { getWaitingStatus, MARKING_HINT, RESUME_HINT, type WorkStatus } from './
 import { MarkText } from './mark-text';
 import { WorkRow } from './work-row';
 
+export function getFlightTitle({ tastingIds }: Flight): string {
+  return `Flight of ${formatCount(tastingIds.length, 'wine')}`;
+}
+
 function describeStatus(flight: Flight, glasses: Tasting[], mark?: MarkTotal): WorkStatus {
   if (mark) return { label: mark.passed ? 'Pass' : 'Not yet' };
   if (glasses.length === 0) return { label: 'Wines deleted' };
@@ -28,7 +32,7 @@ export function FlightRow({ flight }: { flight: Flight }) {
   return (
     <WorkRow
       icon={Timer}
-      title={`Flight of ${formatCount(flight.tastingIds.length, 'wine')}`}
+      title={getFlightTitle(flight)}
       day={flight.day}
       status={status}
       score={mark && <MarkText mark={mark} />}

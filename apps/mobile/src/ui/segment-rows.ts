@@ -1,3 +1,4 @@
+import { sumBy } from '@coach/core/numbers';
 import { MIN_TARGET_SIZE } from './theme';
 
 /** Per character of a 13 dp label in the system faces, with a margin for wide words. */
@@ -17,7 +18,7 @@ export function splitIntoRows<Option extends { label: string }>(
   fontScale: number,
 ): Option[][] {
   const getRowWidth = (row: Option[]) =>
-    row.reduce((width, option) => width + estimateSegmentWidth(option.label, fontScale), 0);
+    sumBy(row, ({ label }) => estimateSegmentWidth(label, fontScale));
 
   for (let rowCount = 1; ; rowCount += 1) {
     const rowLength = Math.ceil(options.length / rowCount);

@@ -43,8 +43,8 @@ export const MIN_TARGET_SIZE = 48;
 export const CONTROL_HEIGHT = 56;
 export const MAX_COLUMN_WIDTH = 600;
 
-export const SERIF_FONT = 'Newsreader_500Medium';
-export const SERIF_ITALIC_FONT = 'Newsreader_400Regular_Italic';
+const SERIF_FONT = 'Newsreader_500Medium';
+const SERIF_ITALIC_FONT = 'Newsreader_400Regular_Italic';
 
 // A phone scales text by itself. A browser's text size setting reaches only the root font size.
 const BROWSER_FONT_SCALE =

@@ -9,7 +9,7 @@ import { Text } from './text';
 import { CONTROL_HEIGHT, GUTTER, RADIUS, SPACE, usePalette } from './theme';
 import { Touchable } from './touchable';
 
-export const TOAST_DURATION_MS = 6000;
+const TOAST_DURATION_MS = 6000;
 
 export const SAVE_ERROR_MESSAGE = "That couldn't be saved. Free some storage, then try again.";
 

@@ -1,9 +1,9 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { SpeechFailure } from '../../services/speech';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
+import { ConfirmationSheet } from '../../ui/confirmation-sheet';
+import { PHONE_SETTINGS_ACTION } from '../../ui/phone-settings-action';
 import { Text } from '../../ui/text';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -36,19 +36,16 @@ function getAdvice(failure: SpeechFailure, hasGrid: boolean): string {
 export function SpeechNotice({ failure, hasGrid, onAllowRemote, onDismiss }: SpeechNoticeProps) {
   if (failure === 'remoteNotAllowed') {
     return (
-      <Sheet
+      <ConfirmationSheet
         title="Your voice may leave this device"
+        confirmLabel="Allow and listen"
+        declineLabel="Not now"
+        onConfirm={onAllowRemote}
         onClose={onDismiss}
-        footer={
-          <>
-            <Button label="Allow and listen" onPress={onAllowRemote} />
-            <Button label="Not now" variant="secondary" onPress={onDismiss} />
-          </>
-        }
       >
         <Text>{REMOTE_EXPLANATION}</Text>
         <Text colour="muted">We never receive the audio. Typing and tapping work without it.</Text>
-      </Sheet>
+      </ConfirmationSheet>
     );
   }
   const canOpenSettings = failure === 'denied' && !IS_BROWSER;
@@ -57,11 +54,7 @@ export function SpeechNotice({ failure, hasGrid, onAllowRemote, onDismiss }: Spe
       tone="warning"
       icon={MicOff}
       message={`${FAILURE_MESSAGES[failure]} ${getAdvice(failure, hasGrid)}`}
-      action={
-        canOpenSettings
-          ? { label: 'Open phone settings', onPress: () => void Linking.openSettings() }
-          : undefined
-      }
+      action={canOpenSettings ? PHONE_SETTINGS_ACTION : undefined}
     />
   );
 }

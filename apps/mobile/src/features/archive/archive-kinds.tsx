@@ -1,9 +1,8 @@
 import { listWineNames } from '@coach/core/archive';
 import { getPaperTitle } from '@coach/core/exams';
 import { DRILL_TITLES } from '@coach/core/practice';
-import { formatCount } from '@coach/core/text';
 import { AttemptRow } from '../../components/attempt-row';
-import { FlightRow } from '../../components/flight-row';
+import { FlightRow, getFlightTitle } from '../../components/flight-row';
 import { MockPaperRow } from '../../components/mock-paper-row';
 import { PracticeRoundRow } from '../../components/practice-round-row';
 import { getTastingTitle, TastingRow } from '../../components/tasting-row';
@@ -38,7 +37,7 @@ export const ARCHIVE_SOURCES = [
   createArchiveSource({
     filterLabel: 'Flights',
     repository: flights,
-    getTitle: ({ tastingIds }) => `Flight of ${formatCount(tastingIds.length, 'wine')}`,
+    getTitle: getFlightTitle,
     renderRow: (flight) => <FlightRow flight={flight} />,
   }),
   createArchiveSource({

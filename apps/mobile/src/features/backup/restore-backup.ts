@@ -4,6 +4,7 @@ import {
   type Backup,
   type StoredRecord,
 } from '@coach/core/backup';
+import { sumBy } from '@coach/core/numbers';
 import { createYielder, splitIntoBatches } from '../../store/batches';
 import type { Database } from '../../store/database';
 import { deleteRecords } from '../../store/deletions';
@@ -43,7 +44,7 @@ interface Step {
 
 async function runSteps(steps: Step[], onProgress: RestoreOptions['onProgress']) {
   const yieldToUi = createYielder();
-  const totalWeight = steps.reduce((sum, { weight }) => sum + weight, 0);
+  const totalWeight = sumBy(steps, ({ weight }) => weight);
   let doneWeight = 0;
   for (const { weight, runStep } of steps) {
     await runStep();

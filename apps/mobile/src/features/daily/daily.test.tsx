@@ -1,10 +1,16 @@
-import pack from '@coach/content/pack.json';
 import { GOAL_STEPS } from '@coach/core/study';
 import { buildGoal, buildMoment } from '@coach/core/study/daily/test';
 import { buildQuizAttempt } from '@coach/core/study/test';
 import { buildDraftTasting, buildGradedTasting } from '@coach/core/tasting/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, pressElement, renderApp } from '../../../test/render-app';
+import { packCache } from '../../../test/pack-cache';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  pressGuardedButton,
+  renderApp,
+} from '../../../test/render-app';
 import { getNow } from '../../services/clock';
 import { attempts } from '../../store/attempts';
 import { cardReviews } from '../../store/card-reviews';
@@ -12,22 +18,19 @@ import { chapterReads } from '../../store/chapter-reads';
 import { dailyGoals } from '../../store/daily-goals';
 import { openDatabase } from '../../store/database';
 import { tastings } from '../../store/tastings';
-import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 
 jest.mock('../../services/clock', () => ({
   ...jest.requireActual('../../services/clock'),
   getNow: jest.fn(),
 }));
 
-const PACK_JSON = JSON.stringify({ ...pack, version: pack.version + 1 });
 const NOW = buildMoment('2027-01-08', '23:58');
 const AFTER_MIDNIGHT = buildMoment('2027-01-09', '00:03');
 
 beforeEach(() => getNow.mockReturnValue(NOW));
 
-/** Jest cannot run the app's dynamic import of the pack, so it comes from the cache. */
 function renderCourse(url, options) {
-  return renderApp(url, { packCache: { readPack: async () => PACK_JSON }, ...options });
+  return renderApp(url, { packCache, ...options });
 }
 
 function renderGoal(url, doneSteps, options) {
@@ -170,8 +173,7 @@ describe('flash cards', () => {
   test("Keep going follows the goal's five cards with a new round", async () => {
     await renderCourse('/cards');
     for (let index = 0; index < 5; index += 1) await answerCard('Knew');
-    await advanceTime(DOUBLE_TAP_MS);
-    await pressButton('Keep going');
+    await pressGuardedButton('Keep going');
     expect(await screen.findByText('Card 1 of 10')).toBeOnTheScreen();
   });
 

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Linking } from 'react-native';
 import {
   ConsentSection,
   ExamSection,
@@ -14,6 +13,7 @@ import { TastingsExportRow } from '../../components/tastings-export-row';
 import { useUser } from '../../services/use-session';
 import { Banner } from '../../ui/banner';
 import { ListRow } from '../../ui/list-row';
+import { PHONE_SETTINGS_ACTION } from '../../ui/phone-settings-action';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { AccountSection } from './account-section';
@@ -32,7 +32,7 @@ export function SettingsScreen() {
             tone="warning"
             icon={BellOff}
             message="Notifications aren't allowed for this app, so it can't remind you. Allow them in your phone's settings."
-            action={{ label: 'Open phone settings', onPress: () => void Linking.openSettings() }}
+            action={PHONE_SETTINGS_ACTION}
           />
         )}
       </RemindersSection>

@@ -5,7 +5,7 @@ import { attempts } from '../../../store/attempts';
 import { useLiveQuery } from '../../../store/context';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
-import { EmptyState } from '../../../ui/empty-state';
+import { EmptyScreen } from '../../../ui/empty-screen';
 import { LoadingScreen, navigateBack, Screen, ScreenScrollView } from '../../../ui/screen';
 import { QuizResult } from './quiz-result';
 import { WrittenResult } from './written-result';
@@ -16,13 +16,12 @@ export function AttemptScreen() {
   if (attempt === undefined) return <LoadingScreen title="Result" />;
   if (attempt === null) {
     return (
-      <Screen title="Result">
-        <EmptyState
-          icon={FileX}
-          title="This result isn't here"
-          message="It was deleted, or belongs to another phone. Go back to take a new quiz."
-        />
-      </Screen>
+      <EmptyScreen
+        screenTitle="Result"
+        icon={FileX}
+        title="This result isn't here"
+        message="It was deleted, or belongs to another phone. Go back to take a new quiz."
+      />
     );
   }
 

@@ -1,10 +1,8 @@
+import { sumBy } from '@coach/core/numbers';
+
 /** An estimate for the table's 15-point text, on the wide side so that no word is broken. */
 const CHARACTER_WIDTH = 8.4;
 const MAX_LINES_PER_CELL = 3.5;
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 function getMaxLength(texts: string[]): number {
   return Math.max(1, ...texts.map((text) => text.length));
@@ -28,8 +26,8 @@ export function calculateColumnWidths(
       weight: 1 + cellLength - minLength,
     };
   });
-  const spareWidth = availableWidth - sumValues(measurements.map(({ minWidth }) => minWidth));
+  const spareWidth = availableWidth - sumBy(measurements, ({ minWidth }) => minWidth);
   if (spareWidth < 0) return null;
-  const totalWeight = sumValues(measurements.map(({ weight }) => weight));
+  const totalWeight = sumBy(measurements, ({ weight }) => weight);
   return measurements.map(({ minWidth, weight }) => minWidth + (spareWidth * weight) / totalWeight);
 }

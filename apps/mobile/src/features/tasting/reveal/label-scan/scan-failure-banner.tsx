@@ -1,6 +1,6 @@
-import { Linking } from 'react-native';
 import { SessionBanner } from '../../../../components/session-banner';
 import { Banner } from '../../../../ui/banner';
+import { PHONE_SETTINGS_ACTION } from '../../../../ui/phone-settings-action';
 import type { ScanFailure } from './use-label-scan';
 
 const FAILURE_MESSAGES: Partial<Record<ScanFailure, string>> = {
@@ -20,11 +20,7 @@ export function ScanFailureBanner({ failure }: { failure: ScanFailure }) {
     <Banner
       tone="warning"
       message={`${cause} Type the details instead.`}
-      action={
-        failure === 'denied'
-          ? { label: 'Open phone settings', onPress: () => void Linking.openSettings() }
-          : undefined
-      }
+      action={failure === 'denied' ? PHONE_SETTINGS_ACTION : undefined}
     />
   );
 }
