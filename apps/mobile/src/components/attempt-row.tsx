@@ -1,6 +1,6 @@
 import { WRITTEN_MAX_SCORE } from '@coach/core/content';
 import { isAnswerCorrect, type Attempt } from '@coach/core/study';
-import { PASS_PERCENT } from '@coach/core/tasting';
+import { meetsPassMark } from '@coach/core/tasting';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { Text } from '../ui/text';
@@ -31,7 +31,7 @@ export function AttemptRow({ attempt }: { attempt: Attempt }) {
       status={describeStatus(attempt)}
       score={
         score !== undefined && (
-          <Text variant="strong" colour={scorePercent >= PASS_PERCENT ? 'exact' : 'near'}>
+          <Text variant="strong" colour={meetsPassMark(scorePercent) ? 'exact' : 'near'}>
             {score}
           </Text>
         )

@@ -1,4 +1,4 @@
-import { PASS_PERCENT } from '@coach/core/tasting';
+import { meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Badge } from '../ui/badge';
@@ -23,7 +23,7 @@ interface ScoreSummaryProps {
 export function ScoreSummary({
   percent,
   detail,
-  isPass = percent >= PASS_PERCENT,
+  isPass = meetsPassMark(percent),
   verdictLabel,
 }: ScoreSummaryProps) {
   const verdict = isPass

@@ -10,7 +10,10 @@ interface DoubleTapGuardProps {
   children: ReactNode;
 }
 
-/** Ignores touches just after it appears or `contentKey` changes: they were meant for what was there. */
+/**
+ * Ignores touches for DOUBLE_TAP_MS after it mounts or `contentKey` changes. Unlike
+ * RepeatTapBlocker, it covers all of `children`, whichever control took the first tap.
+ */
 export function DoubleTapGuard({ contentKey = '', children }: DoubleTapGuardProps) {
   const [enabledKey, setEnabledKey] = useState<string | number>();
   useEffect(() => {

@@ -1,6 +1,6 @@
 import type { MarkingPoint, WrittenQuestion } from '@coach/core/content';
 import type { WrittenMark } from '@coach/core/study';
-import { calculatePercent, PASS_PERCENT } from '@coach/core/tasting';
+import { calculatePercent, meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -76,7 +76,7 @@ export function MarkReport(props: MarkReportProps) {
           label="Score"
           percent={percent}
           tickPercent={PASS_PERCENT}
-          colour={percent >= PASS_PERCENT ? 'exact' : 'near'}
+          colour={meetsPassMark(percent) ? 'exact' : 'near'}
         />
         <Text variant="detail" colour="muted">
           {mark.source ? `Marked by ${mark.source.sourceLabel}.` : 'Self-marked.'} The pass mark is{' '}

@@ -1,4 +1,4 @@
-import { PASS_PERCENT } from '@coach/core/tasting';
+import { meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
 import { Column, Row } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
 import { Text } from '../../ui/text';
@@ -28,7 +28,7 @@ export function ScoreBar({ label, value, percent }: ScoreBarProps) {
           label={label}
           percent={percent}
           tickPercent={PASS_PERCENT}
-          colour={percent >= PASS_PERCENT ? 'exact' : 'near'}
+          colour={meetsPassMark(percent) ? 'exact' : 'near'}
         />
       )}
     </Column>

@@ -5,7 +5,7 @@ import {
   scoreParts,
   type MockPaper,
 } from '@coach/core/exams';
-import { PASS_PERCENT } from '@coach/core/tasting';
+import { meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
 import { ScoreSummary } from '../../../components/score-summary';
 import { Banner } from '../../../ui/banner';
 import { Column } from '../../../ui/layout';
@@ -35,7 +35,7 @@ export function PaperScore({ paper }: { paper: MockPaper }) {
       ) : (
         <Banner message="You'll see your band once every written answer is marked." />
       )}
-      {result?.band === 'fail' && result.percent >= PASS_PERCENT && (
+      {result?.band === 'fail' && meetsPassMark(result.percent) && (
         <Banner
           tone="warning"
           message={`Each part must reach ${PASS_PERCENT}%, whatever the average.`}

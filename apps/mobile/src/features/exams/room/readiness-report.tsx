@@ -1,6 +1,6 @@
 import { MIN_READINESS_QUESTIONS, type Readiness, type ScoreEstimate } from '@coach/core/exams';
 import type { Level } from '@coach/core/grid';
-import { PASS_PERCENT } from '@coach/core/tasting';
+import { meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
 import { Column, Panel } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
@@ -16,8 +16,8 @@ const SCOPE_NOTES: Record<Level, string> = {
 
 function describeRange({ lowPercent, highPercent }: ScoreEstimate): string {
   const range = `Likely ${lowPercent}–${highPercent}%`;
-  if (lowPercent >= PASS_PERCENT) return `${range}, clear of the ${PASS_PERCENT}% pass mark.`;
-  if (highPercent < PASS_PERCENT) return `${range}, short of the ${PASS_PERCENT}% pass mark.`;
+  if (meetsPassMark(lowPercent)) return `${range}, clear of the ${PASS_PERCENT}% pass mark.`;
+  if (!meetsPassMark(highPercent)) return `${range}, short of the ${PASS_PERCENT}% pass mark.`;
   return `${range}, too close to the ${PASS_PERCENT}% pass mark to call.`;
 }
 
