@@ -5,6 +5,5 @@ export * from './grape-confusions';
 export * from './medium-use';
 export * from './next-pair';
 export * from './tasting-summary';
-export * from './topic-scores';
 export * from './weekly-averages';
 export * from './whole-percent';

@@ -1,7 +1,7 @@
 import type { ContentPack, Mcq, WrittenQuestion } from '../content';
 import type { Level } from '../grid';
 import { shuffleItems, type Random } from '../random';
-import { createQuizItem, type LatestResults } from '../study';
+import { createQuizItem, type LatestResults, sortLeastRecentFirst } from '../study';
 import { countSectionQuestions, isInSection, PAPER_FORMATS } from './formats';
 import type { PaperQuestions } from './paper';
 import type { PaperSummary } from './paper-summary';
@@ -24,9 +24,8 @@ function sortLeastSeenFirst<Question extends { id: string }>(
     pastPapers.flatMap(({ questionIds }, index) => questionIds.map((id) => [id, index] as const)),
   );
   const getPaperIndex = ({ id }: Question) => paperIndexes.get(id) ?? -1;
-  const getAttemptIndex = ({ id }: Question) => results.get(id)?.attemptIndex ?? -1;
-  return shuffleItems(questions, random).sort(
-    (a, b) => getPaperIndex(a) - getPaperIndex(b) || getAttemptIndex(a) - getAttemptIndex(b),
+  return sortLeastRecentFirst(questions, results, random).sort(
+    (a, b) => getPaperIndex(a) - getPaperIndex(b),
   );
 }
 

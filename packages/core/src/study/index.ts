@@ -4,3 +4,4 @@ export * from './daily';
 export * from './own-cards';
 export * from './quiz';
 export * from './theory';
+export * from './topic-scores';

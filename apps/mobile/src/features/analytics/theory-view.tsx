@@ -1,5 +1,4 @@
-import { listTopicScores, type TopicScore } from '@coach/core/analytics';
-import type { AttemptSummary } from '@coach/core/study';
+import { type AttemptSummary, listTopicScores, type TopicScore } from '@coach/core/study';
 import { PASS_PERCENT } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
 import { router } from 'expo-router';

@@ -1,10 +1,10 @@
-import { listTopicScores, type TopicScore } from '../../analytics/topic-scores';
 import type { Chapter, Mcq } from '../../content';
-import { shuffleByWeight, shuffleItems, type Random } from '../../random';
+import { type Random, shuffleByWeight } from '../../random';
 import type { QuizItem } from '../attempt';
 import type { AttemptSummary } from '../attempt-summary';
 import { createQuizItem } from '../quiz';
-import { collectLatestResults } from '../theory/progress';
+import { collectLatestResults, sortLeastRecentFirst } from '../theory/progress';
+import { listTopicScores, type TopicScore } from '../topic-scores';
 import { GOAL_ITEM_COUNTS } from './goal';
 
 // A tested chapter's weight runs from 1 at full marks to 16 at none, and is 4.75 at 50%.
@@ -31,13 +31,12 @@ export function drawEveningQuiz(source: QuizSource, random: Random): QuizItem[] 
     return studiedChapterIds.has(chapterId) ? UNTESTED_STUDIED_WEIGHT : UNTESTED_UNSTUDIED_WEIGHT;
   }
 
-  /** Unseen questions first, then the least recently asked. */
   function rankQuestions({ chapterId }: TopicScore) {
-    const getLastIndex = ({ id }: Mcq) => latestResults.get(id)?.attemptIndex ?? -1;
     const questions = mcqs.filter((question) => question.chapterId === chapterId);
-    return shuffleItems(questions, random)
-      .sort((a, b) => getLastIndex(a) - getLastIndex(b))
-      .map((question, rank) => ({ question, rank }));
+    return sortLeastRecentFirst(questions, latestResults, random).map((question, rank) => ({
+      question,
+      rank,
+    }));
   }
 
   const chaptersWithQuestions = chapters.filter(({ id }) =>

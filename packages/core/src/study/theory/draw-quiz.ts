@@ -2,16 +2,11 @@ import type { Mcq } from '../../content';
 import { shuffleItems, type Random } from '../../random';
 import type { QuizItem } from '../attempt';
 import { createQuizItem } from '../quiz';
-import { selectMistakes, type LatestResults } from './progress';
+import { type LatestResults, selectMistakes, sortLeastRecentFirst } from './progress';
 
 const QUIZ_LENGTH = 10;
 /** Leaves room for unseen questions, however many mistakes a chapter has. */
 const MAX_PRIORITY_MISTAKES = QUIZ_LENGTH / 2;
-
-function sortLeastRecentFirst(questions: Mcq[], results: LatestResults, random: Random): Mcq[] {
-  const getAttemptIndex = ({ id }: Mcq) => results.get(id)?.attemptIndex ?? -1;
-  return shuffleItems(questions, random).sort((a, b) => getAttemptIndex(a) - getAttemptIndex(b));
-}
 
 function createItems(questionsByPriority: Mcq[], random: Random): QuizItem[] {
   const questions = shuffleItems(questionsByPriority.slice(0, QUIZ_LENGTH), random);

@@ -1,4 +1,5 @@
 import type { Mcq } from '../../content';
+import { type Random, shuffleItems } from '../../random';
 import type { AttemptSummary } from '../attempt-summary';
 
 interface LatestResult {
@@ -20,6 +21,16 @@ export function collectLatestResults(summaries: AttemptSummary[]): LatestResults
     }
   });
   return latestResults;
+}
+
+/** Unseen questions first, then those answered the longest ago. Ties are in random order. */
+export function sortLeastRecentFirst<Question extends { id: string }>(
+  questions: Question[],
+  results: LatestResults,
+  random: Random,
+): Question[] {
+  const getAttemptIndex = ({ id }: Question) => results.get(id)?.attemptIndex ?? -1;
+  return shuffleItems(questions, random).sort((a, b) => getAttemptIndex(a) - getAttemptIndex(b));
 }
 
 /** The questions whose latest answer was wrong. */

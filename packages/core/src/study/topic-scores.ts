@@ -1,6 +1,6 @@
 import type { Chapter } from '../content';
 import { calculatePercent } from '../marks';
-import type { AttemptSummary } from '../study';
+import type { AttemptSummary } from './attempt-summary';
 
 export interface TopicScore {
   chapterId: string;
