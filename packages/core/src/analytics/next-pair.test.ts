@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { getLevelStyles } from '../practice/level-styles';
-import { STYLES } from '../wine';
+import { getLevelStyles, STYLES } from '../wine';
 import { suggestNextPair } from './next-pair';
 import { buildTastingSummary } from './test';
 

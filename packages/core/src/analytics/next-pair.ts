@@ -1,7 +1,6 @@
 import type { Level } from '../grid';
 import { groupBy, selectBest } from '../lists';
-import { isStyleAtLevel } from '../practice/level-styles';
-import { getStyle, getStyleRanges, STYLES, type WineStyle } from '../wine';
+import { getStyle, getStyleRanges, isStyleAtLevel, STYLES, type WineStyle } from '../wine';
 import { listGrapeConfusions, type GrapeConfusion } from './grape-confusions';
 import type { TastingSummary } from './tasting-summary';
 

@@ -8,7 +8,6 @@ export * from './guide/compare';
 export * from './guide/describe-style';
 export * from './guide/search';
 export * from './level-ranges';
-export * from './level-styles';
 export * from './marking/diagnose-note';
 export * from './marking/explain-diagnosis';
 export * from './marking/style-guide-key';

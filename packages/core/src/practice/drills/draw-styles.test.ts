@@ -3,14 +3,13 @@ import {
   answerNamingItem,
   createRound,
   getErrorRates,
-  getLevelStyles,
   markStructureItem,
   summariseRound,
 } from '..';
 import { summariseTasting } from '../../analytics';
 import { createSeededRandom } from '../../random';
 import { buildGradedTasting, NOW, PAUILLAC, RED_STRUCTURE } from '../../tasting/test';
-import { drawStyleNote, getStyle } from '../../wine';
+import { drawStyleNote, getLevelStyles, getStyle } from '../../wine';
 import { drawStyles } from './draw-styles';
 
 const WEAK_STYLE_IDS = ['barolo', 'soave', 'fino', 'pinotage'];

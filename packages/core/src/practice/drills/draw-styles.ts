@@ -1,7 +1,6 @@
 import type { Level } from '../../grid';
 import { shuffleByWeight, type Random } from '../../random';
-import { getStyle, type WineStyle } from '../../wine';
-import { getLevelStyles } from '../level-styles';
+import { getLevelStyles, getStyle, type WineStyle } from '../../wine';
 import type { ErrorRates } from './history';
 
 /** A style that was missed once falls to this rate after two right answers. */

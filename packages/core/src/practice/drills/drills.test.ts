@@ -7,7 +7,6 @@ import {
   explainWrongAnswer,
   finishItem,
   getItemPoints,
-  getLevelStyles,
   markStructureItem,
   practiceRoundSchema,
   scoreStructure,
@@ -17,7 +16,7 @@ import {
 import { GRID_SECTIONS, LEVELS } from '../../grid';
 import { createSeededRandom } from '../../random';
 import { NOW, RED_STRUCTURE } from '../../tasting/test';
-import { drawStyleNote, getStyle, rankStyles, STYLES } from '../../wine';
+import { drawStyleNote, getLevelStyles, getStyle, rankStyles, STYLES } from '../../wine';
 
 function buildRound(kind) {
   const request = { id: 'round-1', userId: 'sample', level: 'L3', kind };

@@ -1,8 +1,7 @@
 import { GRID_SECTIONS, type GridValues, type Level } from '../../grid';
 import { shuffleItems, type Random } from '../../random';
-import { drawStyleNote, getStyle, rankStyles, type WineStyle } from '../../wine';
+import { drawStyleNote, getStyle, isStyleAtLevel, rankStyles, type WineStyle } from '../../wine';
 import { findClues, formatClues, getLookAlikeTips } from '../clues';
-import { isStyleAtLevel } from '../level-styles';
 import type { NamingItem, PracticeRound } from './round';
 
 const RIVAL_COUNT = 3;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { diagnoseNote, explainDiagnosis, isStyleAtLevel } from '..';
+import { diagnoseNote, explainDiagnosis } from '..';
 import { createSeededRandom } from '../../random';
 import {
   buildDraftTasting,
@@ -7,7 +7,7 @@ import {
   buildWaitingTasting,
   GRADING_REPLY,
 } from '../../tasting/test';
-import { drawStyleNote, getStyle, getStyleKey } from '../../wine';
+import { drawStyleNote, getStyle, getStyleKey, isStyleAtLevel } from '../../wine';
 
 const CHABLIS = {
   grapes: ['Chardonnay'],

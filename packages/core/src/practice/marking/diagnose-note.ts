@@ -6,6 +6,7 @@ import {
   findGuessedGrape,
   getTellingCalls,
   isGrapeGuessCorrect,
+  isStyleAtLevel,
   matchRegionGuess,
   rankStyles,
   referenceKey,
@@ -16,7 +17,6 @@ import {
   type WineStyle,
 } from '../../wine';
 import { findClues, type Clues } from '../clues';
-import { isStyleAtLevel } from '../level-styles';
 import { getTastingReference } from './style-guide-key';
 
 const BEST_FIT_COUNT = 3;

@@ -4,6 +4,7 @@ export { EVIDENCE_FIELDS } from './call-evidence';
 export { drawStyleNote } from './draw-note';
 export { getImpliedGrapes } from './implied-grapes';
 export { isSweetStep } from './key-wine-type';
+export { getLevelStyles, isStyleAtLevel } from './level-styles';
 export { getStyle, getStylePlaces } from './lookup';
 export { getStyleRanges } from './ranges';
 export { rankStyles } from './rank-styles';

@@ -1,7 +1,7 @@
 import { LEVEL_LABELS } from '@coach/core/grid';
-import { isStyleAtLevel, prepareStyleSearch, searchStyles } from '@coach/core/practice';
+import { prepareStyleSearch, searchStyles } from '@coach/core/practice';
 import { capitaliseText, formatCount } from '@coach/core/text';
-import { WINE_TYPES, type WineStyle, type WineType } from '@coach/core/wine';
+import { isStyleAtLevel, WINE_TYPES, type WineStyle, type WineType } from '@coach/core/wine';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';

@@ -1,6 +1,3 @@
-import type { Level } from '../grid';
-import { STYLES, type WineStyle } from '../wine';
-
 /** The classics: the principal grapes in their best-known homes, and the famous regional wines. */
 // prettier-ignore
 export const LEVEL_2_STYLE_IDS = [
@@ -52,14 +49,3 @@ export const LEVEL_3_STYLE_IDS = [
   'manzanilla', 'tawny-port', 'lbv-port',
   'muscat-de-beaumes-de-venise', 'rutherglen-muscat',
 ];
-
-/** Diploma adds every style with an origin. The rest are catch-alls for marking unusual bottles. */
-export function isStyleAtLevel({ id, country }: WineStyle, level: Level): boolean {
-  if (level === 'DIP' && country !== undefined) return true;
-  return LEVEL_2_STYLE_IDS.includes(id) || (level !== 'L2' && LEVEL_3_STYLE_IDS.includes(id));
-}
-
-/** The styles that a student of `level` is expected to know. */
-export function getLevelStyles(level: Level): WineStyle[] {
-  return STYLES.filter((style) => isStyleAtLevel(style, level));
-}

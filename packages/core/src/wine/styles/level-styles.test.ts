@@ -1,11 +1,7 @@
 import { expect, test } from 'vitest';
-import { getStyle } from '../wine';
-import {
-  getLevelStyles,
-  isStyleAtLevel,
-  LEVEL_2_STYLE_IDS,
-  LEVEL_3_STYLE_IDS,
-} from './level-styles';
+import { LEVEL_2_STYLE_IDS, LEVEL_3_STYLE_IDS } from '../data/styles/levels';
+import { getLevelStyles, isStyleAtLevel } from './level-styles';
+import { getStyle } from './lookup';
 
 test.each([
   ['chianti', 'L2'],
