@@ -7,18 +7,22 @@ import { NoteScreen } from '../../components/note/note-screen';
 import { SaveErrorBanner } from '../../components/save-error-banner';
 import { getNow } from '../../services/clock';
 import { useUser } from '../../services/use-session';
+import { useLiveQuery } from '../../store/context';
+import { deletions } from '../../store/deletions';
 import { tastings } from '../../store/tastings';
 import { useRecordEditor } from '../../store/use-record-editor';
 import { Button } from '../../ui/button';
 import { LoadingScreen } from '../../ui/screen';
+import { MissingTastingScreen } from './missing-tasting-screen';
 
-/** An id that is not stored yet is a new tasting, which is stored on its first change. */
+/** An id that was never stored is a new tasting, which is stored on its first change. */
 export function CaptureScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
   const [blankTasting] = useState(() => createTasting(id, user, getNow()));
   const editor = useRecordEditor(tastings, id, blankTasting);
   const { record: tasting, applyChange } = editor;
+  const deletion = useLiveQuery(deletions.observeById, id);
 
   const applyEdit = useCallback(
     (edit: NoteEdit) => {
@@ -29,6 +33,7 @@ export function CaptureScreen() {
   );
 
   if (!tasting) return <LoadingScreen title="Tasting" />;
+  if (deletion && tasting === blankTasting) return <MissingTastingScreen />;
   const isRevealed = tasting.wine !== undefined;
 
   async function finishNote() {

@@ -21,6 +21,7 @@ import {
   speakPhrase,
   typeText,
 } from '../../../test/render-app';
+import { deletions } from '../../store/deletions';
 import { tastings } from '../../store/tastings';
 
 function getStep(field, name) {
@@ -39,6 +40,12 @@ function emitAppState(state) {
 }
 
 describe('capture', () => {
+  test('a deleted tasting does not turn into a blank one', async () => {
+    const records = [[deletions, [{ id: 'deleted-id', createdAt: NOW.instant }]]];
+    await renderApp('/tasting/deleted-id', { records });
+    expect(await screen.findByText("This tasting isn't here")).toBeOnTheScreen();
+  });
+
   test('a spoken call selects its step and is marked as spoken', async () => {
     await renderApp('/tasting/new-id');
     await pressButton('Start listening');
