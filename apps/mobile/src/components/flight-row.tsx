@@ -1,22 +1,22 @@
-import { getFlightMark, isFlightRunning, type Flight } from '@coach/core/flights';
+import { getFlightMark, type Flight } from '@coach/core/flights';
 import type { MarkTotal, Tasting } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
 import Timer from 'lucide-react-native/icons/timer';
-import { getNow } from '../services/clock';
 import { useLiveQuery } from '../store/context';
 import { observeFlightWithGlasses } from '../store/flights';
 import { getWaitingStatus, MARKING_HINT, RESUME_HINT, type WorkStatus } from './grading-messages';
 import { MarkText } from './mark-text';
+import { useIsTimeUp } from './use-deadline';
 import { WorkRow } from './work-row';
 
 export function getFlightTitle({ tastingIds }: Flight): string {
   return `Flight of ${formatCount(tastingIds.length, 'wine')}`;
 }
 
-function describeStatus(flight: Flight, glasses: Tasting[], mark?: MarkTotal): WorkStatus {
+function describeStatus(isRunning: boolean, glasses: Tasting[], mark?: MarkTotal): WorkStatus {
   if (mark) return { label: mark.passed ? 'Pass' : 'Not yet' };
   if (glasses.length === 0) return { label: 'Wines deleted' };
-  if (isFlightRunning(flight, getNow())) return { label: 'In progress', hint: RESUME_HINT };
+  if (isRunning) return { label: 'In progress', hint: RESUME_HINT };
   if (glasses.some(({ wine }) => !wine)) return { label: 'Ready to reveal', hint: RESUME_HINT };
   const waitingGlass = glasses.find(({ status }) => status === 'waiting');
   return waitingGlass
@@ -27,8 +27,9 @@ function describeStatus(flight: Flight, glasses: Tasting[], mark?: MarkTotal): W
 /** Opens the flight at the stage that it has reached. */
 export function FlightRow({ flight }: { flight: Flight }) {
   const glasses = useLiveQuery(observeFlightWithGlasses, flight.id)?.glasses;
+  const isTimeUp = useIsTimeUp(flight.endedAt ? undefined : flight.deadline);
   const mark = glasses && getFlightMark(glasses);
-  const status = glasses && describeStatus(flight, glasses, mark);
+  const status = glasses && describeStatus(!flight.endedAt && !isTimeUp, glasses, mark);
   return (
     <WorkRow
       icon={Timer}

@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { interval, merge } from 'rxjs';
+import { EMPTY, interval, merge } from 'rxjs';
 import { useServices } from '../services/context';
 
 /** Shorter than a second, so that timer drift never makes the clock skip a figure. */
@@ -10,14 +10,18 @@ function getSecondsLeft(deadline: string): number {
 }
 
 /** Renders again only when the result of `getValue` changes. */
-function useClockValue<Value extends number | boolean>(getValue: () => Value): Value {
+function useClockValue<Value extends number | boolean>(
+  getValue: () => Value,
+  isTicking = true,
+): Value {
   const { foreground$ } = useServices().connectivity;
   const subscribe = useCallback(
     (onTick: () => void) => {
-      const subscription = merge(interval(TICK_MS), foreground$).subscribe(onTick);
+      const tick$ = isTicking ? interval(TICK_MS) : EMPTY;
+      const subscription = merge(tick$, foreground$).subscribe(onTick);
       return () => subscription.unsubscribe();
     },
-    [foreground$],
+    [foreground$, isTicking],
   );
   return useSyncExternalStore(subscribe, getValue);
 }
@@ -27,5 +31,6 @@ export function useSecondsLeft(deadline: string): number {
 }
 
 export function useIsTimeUp(deadline: string | undefined): boolean {
-  return useClockValue(() => deadline !== undefined && getSecondsLeft(deadline) === 0);
+  const hasDeadline = deadline !== undefined;
+  return useClockValue(() => hasDeadline && getSecondsLeft(deadline) === 0, hasDeadline);
 }
