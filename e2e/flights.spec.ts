@@ -45,7 +45,7 @@ test('a two-wine blank-page flight is spoken, survives a reload, and gets an exa
 
   await getButton(page, 'Next wine').click();
   await expect(getButton(page, 'Hand in')).toBeVisible();
-  await getButton(page, 'Start listening').click();
+  await expect(getButton(page, 'Stop listening')).toBeVisible();
   await speakPhrase(page, PAUILLAC_NOTE);
   await page.getByRole('radio', { name: 'Wine 1' }).click();
   await expect(transcript).toHaveText(CHABLIS_NOTE);

@@ -1,7 +1,7 @@
 import type { FieldKey } from '@coach/core/grid';
 import { MAX_NOTE_LENGTH } from '@coach/core/notes';
 import { getNoteFields, type Note, type NoteEdit } from '@coach/core/tasting';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Column, Row } from '../../ui/layout';
@@ -26,6 +26,10 @@ interface NoteScreenProps {
   fields?: readonly FieldKey[];
   /** Hides the grid and every sign of what was understood. The calls are still taken. */
   isBlankPage?: boolean;
+  /** Read once, when the screen opens. */
+  startsListening?: boolean;
+  /** Must keep its identity. */
+  onListeningChange?: (isListening: boolean) => void;
   headerAction?: ReactNode;
   /** Shown above the transcript. */
   banner?: ReactNode;
@@ -56,8 +60,7 @@ export function NoteScreen(props: NoteScreenProps) {
     onEdit({ type: 'setTranscript', transcript: text, spokenGrid: readTranscript(text).grid });
   }
 
-  function startDictation() {
-    setIsEditing(false);
+  function appendSpeech() {
     dictation.startListening((heardText) => {
       const text = `${transcript} ${heardText}`.trimStart();
       if (text.length <= MAX_NOTE_LENGTH) {
@@ -68,6 +71,21 @@ export function NoteScreen(props: NoteScreenProps) {
       }
     });
   }
+
+  function startDictation() {
+    setIsEditing(false);
+    appendSpeech();
+  }
+
+  const applyInitialListening = useEffectEvent(() => {
+    if (props.startsListening) appendSpeech();
+  });
+  useEffect(() => applyInitialListening(), []);
+
+  const { onListeningChange } = props;
+  useEffect(() => {
+    onListeningChange?.(dictation.isListening);
+  }, [onListeningChange, dictation.isListening]);
 
   function handleEditingChange(isNowEditing: boolean) {
     dictation.cancelListening();

@@ -59,7 +59,6 @@ test('words that arrive after a change of glass go to the wine that they describ
   await pressButton('Start listening');
   fakeRecogniser.stop.mockImplementationOnce(() => undefined);
   await pressButton('Next wine');
-  await pressButton('Start listening');
 
   await speakPhrase('pale lemon');
   act(() => void fakeRecogniser.emitEvent('end'));
@@ -69,6 +68,14 @@ test('words that arrive after a change of glass go to the wine that they describ
   expect(screen.getByLabelText('Transcript')).toHaveTextContent('deep ruby');
   await pressElement(screen.getByRole('radio', { name: 'Wine 1' }));
   expect(screen.getByLabelText('Transcript')).toHaveTextContent('pale lemon');
+});
+
+test('a microphone that was turned off stays off at the next glass', async () => {
+  await renderFlight(buildRunningFlight());
+  await pressButton('Start listening');
+  await pressButton('Stop listening');
+  await pressButton('Next wine');
+  expect(screen.getByRole('button', { name: 'Start listening' })).toBeOnTheScreen();
 });
 
 test('a note that cannot be saved keeps its glass on screen', async () => {
@@ -117,9 +124,9 @@ test('a flight is marked on the glasses that remain after a deletion', async () 
 });
 
 test('Home shows a flight whose time ran out in place of its glasses', async () => {
-  await renderFlight(buildRunningFlight(), '/archive');
+  await renderFlight(buildRunningFlight(), '/');
+  await screen.findByRole('button', { name: /In progress/ });
   jest.setSystemTime(Date.now() + 30 * 60_000);
-  await pressElement(screen.getByText('Home'));
   expect(await screen.findByRole('button', { name: /Ready to reveal/ })).toBeOnTheScreen();
   expect(screen.queryByText(/of a flight/)).toBeNull();
 });

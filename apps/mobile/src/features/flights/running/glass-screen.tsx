@@ -26,10 +26,19 @@ import { HandInSheet } from './hand-in-sheet';
 
 interface GlassScreenProps extends FlightWithGlasses {
   glass: Tasting;
+  /** Whether the microphone was on at the previous glass. */
+  startsListening: boolean;
+  onListeningChange: (isListening: boolean) => void;
   onSelectGlass: (id: string) => void;
 }
 
-export function GlassScreen({ flight, glasses, glass, onSelectGlass }: GlassScreenProps) {
+export function GlassScreen({
+  flight,
+  glasses,
+  glass,
+  onSelectGlass,
+  ...listeningProps
+}: GlassScreenProps) {
   const { deadline, isBlankPage } = flight;
   const database = useDatabase();
   const { record, applyChange, saveChanges, hasSaveFailed } = useRecordEditor(tastings, glass.id);
@@ -79,6 +88,7 @@ export function GlassScreen({ flight, glasses, glass, onSelectGlass }: GlassScre
   const nextGlass = glasses[glasses.indexOf(glass) + 1];
   return (
     <NoteScreen
+      {...listeningProps}
       title={formatGlassName(glass)}
       note={note}
       onEdit={applyEdit}

@@ -4,6 +4,7 @@ import { GlassScreen } from './glass-screen';
 
 export function RunningFlight({ flight, glasses }: FlightWithGlasses) {
   const [selectedId, setSelectedId] = useState(() => getLastEditedGlass(glasses)?.id);
+  const [isListening, setIsListening] = useState(false);
   const glass = glasses.find(({ id }) => id === selectedId) ?? glasses[0];
   if (!glass) return null;
   // The key gives each glass its own editor and dictation, so late words stay with their wine.
@@ -13,6 +14,8 @@ export function RunningFlight({ flight, glasses }: FlightWithGlasses) {
       flight={flight}
       glasses={glasses}
       glass={glass}
+      startsListening={isListening}
+      onListeningChange={setIsListening}
       onSelectGlass={setSelectedId}
     />
   );
