@@ -1,4 +1,4 @@
-import { sumLines } from '@coach/core/tasting';
+import { sumMarks } from '@coach/core/marks';
 import { buildGradedTasting } from '@coach/core/tasting/test';
 import { tastings } from '../apps/mobile/src/store/tastings';
 import { expect, test } from './support/fixtures';
@@ -78,9 +78,10 @@ for (const { earned, percent, badge } of [
     const lines = tasting.grade.lines
       .slice(0, 10)
       .map((line, index) => ({ ...line, earned: index < earned - 10 ? 2 : 1 }));
+    const { earned: totalEarned, possible: totalPossible, ...result } = sumMarks(lines);
     await openNewTasting(page);
     await storeRecords(page, 'sample', tastings, [
-      { ...tasting, grade: { ...tasting.grade, ...sumLines(lines) } },
+      { ...tasting, grade: { ...tasting.grade, ...result, lines, totalEarned, totalPossible } },
     ]);
 
     await page.goto(`/tasting/${tasting.id}/result`);
