@@ -1,4 +1,4 @@
-import { sumMarks } from '@coach/core/marks';
+import { sumMarks } from '@coach/core/tasting';
 import { buildGradedTasting } from '@coach/core/tasting/test';
 import { tastings } from '../apps/mobile/src/store/tastings';
 import { expect, test } from './support/fixtures';
