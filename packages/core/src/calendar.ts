@@ -10,6 +10,7 @@ export interface Moment {
 }
 
 const DAY_FORMAT = 'yyyy-MM-dd';
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 // Day arithmetic runs in UTC, where no day has 23 or 25 hours. The fixed locale keeps the digits
@@ -60,4 +61,17 @@ export function getYear(day: Day): number {
 /** `format` takes Luxon's tokens; the default gives "8 Jan 2027". */
 export function formatDay(day: Day, format = 'd LLL yyyy'): string {
   return parseDay(day).toFormat(format);
+}
+
+/** Both `instant` and the result are UTC ISO strings. */
+export function addMinutes(instant: string, minuteCount: number): string {
+  return new Date(Date.parse(instant) + minuteCount * MINUTE_MS).toISOString();
+}
+
+export function countMinutesBetween(startInstant: string, endInstant: string): number {
+  return (Date.parse(endInstant) - Date.parse(startInstant)) / MINUTE_MS;
+}
+
+export function isPastDeadline({ deadline }: { deadline?: string }, now: Moment): boolean {
+  return deadline !== undefined && Date.parse(now.instant) >= Date.parse(deadline);
 }

@@ -1,5 +1,5 @@
+import { isPastDeadline } from '@coach/core/calendar';
 import { submitPaper, type MockPaper } from '@coach/core/exams';
-import { isPastDeadline } from '@coach/core/flights';
 import { EMPTY, exhaustMap, map, switchMap, timer, type Subscription } from 'rxjs';
 import { getNow } from '../services/clock';
 import type { Services } from '../services/context';

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import type { Moment } from '../calendar';
+import { addMinutes, isPastDeadline, type Moment } from '../calendar';
 import { MIN_ANSWER_LENGTH, type WrittenQuestion } from '../content';
-import { isPastDeadline } from '../flights';
 import { LEVEL_LABELS, levelSchema, type Level } from '../grid';
 import { createRecordDates, datedRecordSchema } from '../record';
 import {
@@ -14,8 +13,6 @@ import {
   type QuizItem,
 } from '../study';
 import { PAPER_FORMATS } from './formats';
-
-const MINUTE_MS = 60_000;
 
 /**
  * A paper holds its answers and their marks, so that handing it in or deleting it is one write.
@@ -46,13 +43,12 @@ export function createPaper(
   { quizItems, writtenQuestions }: PaperQuestions,
   now: Moment,
 ): MockPaper {
-  const deadlineMs = Date.parse(now.instant) + PAPER_FORMATS[level].durationMinutes * MINUTE_MS;
   return {
     id,
     userId,
     ...createRecordDates(now),
     level,
-    deadline: new Date(deadlineMs).toISOString(),
+    deadline: addMinutes(now.instant, PAPER_FORMATS[level].durationMinutes),
     quizItems,
     writtenAnswers: writtenQuestions.map((question) => ({
       question,

@@ -1,12 +1,10 @@
 import { z } from 'zod';
-import type { Moment } from '../calendar';
+import { addMinutes, countMinutesBetween, isPastDeadline, type Moment } from '../calendar';
 import { levelSchema, type Level } from '../grid';
 import { createRecordDates, datedRecordSchema } from '../record';
 import { createTasting, type Tasting } from '../tasting';
 
 export const MAX_GLASS_COUNT = 6;
-
-const MS_PER_MINUTE = 60_000;
 
 export const flightSchema = datedRecordSchema.extend({
   level: levelSchema,
@@ -63,15 +61,8 @@ export function createFlight(
     tastingIds: glasses.map((glass) => glass.id),
     isBlankPage,
   };
-  if (durationMinutes !== undefined) {
-    const deadlineMs = Date.parse(now.instant) + durationMinutes * MS_PER_MINUTE;
-    flight.deadline = new Date(deadlineMs).toISOString();
-  }
+  if (durationMinutes !== undefined) flight.deadline = addMinutes(now.instant, durationMinutes);
   return { flight, glasses };
-}
-
-export function isPastDeadline({ deadline }: Pick<Flight, 'deadline'>, now: Moment): boolean {
-  return deadline !== undefined && Date.parse(now.instant) >= Date.parse(deadline);
 }
 
 /** Calls can be made only while the flight runs, and wines revealed only afterwards. */
@@ -107,7 +98,7 @@ export function getMinutesTaken({
   endedAt,
 }: Pick<Flight, 'createdAt' | 'endedAt'>): number | undefined {
   if (endedAt === undefined) return undefined;
-  return Math.max(1, Math.ceil((Date.parse(endedAt) - Date.parse(createdAt)) / MS_PER_MINUTE));
+  return Math.max(1, Math.ceil(countMinutesBetween(createdAt, endedAt)));
 }
 
 /** The glass at which a flight resumes: the first one, until another is edited. */

@@ -1,9 +1,5 @@
-import {
-  endFlight,
-  formatGlassName,
-  isPastDeadline,
-  type FlightWithGlasses,
-} from '@coach/core/flights';
+import { isPastDeadline } from '@coach/core/calendar';
+import { endFlight, type FlightWithGlasses, formatGlassName } from '@coach/core/flights';
 import { editTasting, type NoteEdit, type Tasting } from '@coach/core/tasting';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useCallback, useState } from 'react';
