@@ -8,6 +8,7 @@ import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const APP_SOURCE = 'apps/mobile/src';
+const CORE_SOURCE = 'packages/core/src';
 
 /** What each layer of the app may import, besides itself and core. */
 const ALLOWED_IMPORTS_BY_LAYER = {
@@ -36,6 +37,33 @@ const featureZones = readdirSync(`${import.meta.dirname}/${APP_SOURCE}/features`
     message: 'A feature never imports another. Move the shared part to components/.',
   }),
 );
+
+/** A subject of core may import only those before it, so that there is no cycle. */
+// prettier-ignore
+const CORE_SUBJECTS = [
+  'grid', 'content', 'wine', 'api', 'flags', 'notes', 'tasting', 'study', 'exams', 'flights',
+  'analytics', 'practice', 'archive', 'export', 'backup',
+];
+
+/** The parts of the wine reference that load without its styles. */
+const LIGHT_WINE_ENTRIES = ['aromas/index.ts', 'names/index.ts', 'reveal.ts'];
+
+const coreZones = CORE_SUBJECTS.flatMap((subject, index) => {
+  const toPath = (name) => `${CORE_SOURCE}/${name}`;
+  return [
+    {
+      target: ['*.ts', ...CORE_SUBJECTS.slice(0, index)].map(toPath),
+      from: toPath(subject),
+      message: `Only the subjects after ${subject} in CORE_SUBJECTS may import it.`,
+    },
+    {
+      target: CORE_SUBJECTS.filter((other) => other !== subject).map(toPath),
+      from: toPath(subject),
+      except: ['index.ts', ...(subject === 'wine' ? LIGHT_WINE_ENTRIES : [])],
+      message: `Import ${subject} through its index.`,
+    },
+  ];
+});
 
 const workspaceZones = [
   { target: ['apps', 'packages', 'content'], from: ['dev', 'e2e', 'bench'] },
@@ -66,7 +94,7 @@ export default defineConfig(
         'error',
         {
           basePath: import.meta.dirname,
-          zones: [...workspaceZones, ...layerZones, ...featureZones],
+          zones: [...workspaceZones, ...coreZones, ...layerZones, ...featureZones],
         },
       ],
     },
