@@ -9,7 +9,6 @@ import { SPACE, useLayoutMetrics, usePalette } from '../../ui/theme';
 import { formatWholePercent } from './percent-bar';
 
 const PLOT_HEIGHT = 170;
-const POINT_RADIUS = 4;
 const AXIS_WIDTH = 32;
 /** Left to itself, the library adds decimals when every score is 0. */
 const AXIS_LABELS = ['0', '20', '40', '60', '80', '100'];
@@ -74,13 +73,11 @@ export function WeeklyChart({ title, weeks }: { title: string; weeks: WeeklyAver
           yAxisThickness={0}
           allowFontScaling={false}
           xAxisColor={palette.divider}
-          // Room for the lower half of a point at 0.
-          xAxisLabelsHeight={POINT_RADIUS}
-          overflowBottom={POINT_RADIUS}
+          xAxisLabelsHeight={0}
           color={lineColour}
           thickness={2}
           dataPointsColor={palette.accent}
-          dataPointsRadius={POINT_RADIUS}
+          dataPointsRadius={4}
           showReferenceLine1
           referenceLinesOverChartContent={false}
           referenceLine1Position={PASS_PERCENT}
@@ -106,5 +103,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
     textAlign: 'right',
   },
-  labels: { paddingTop: SPACE.xs, paddingLeft: AXIS_WIDTH },
+  labels: { paddingTop: SPACE.sm, paddingLeft: AXIS_WIDTH },
 });
