@@ -24,6 +24,7 @@ test('no screen has an axe violation or clipped text, in dark or light', async (
   await page.goto('/');
   await getButton(page, 'New tasting').waitFor();
 
+  const colorSchemes = ['dark', 'light'];
   for (const screen of SCREENS) {
     await test.step(screen.name, async () => {
       await openScreen(page, screen);
@@ -32,9 +33,11 @@ test('no screen has an axe violation or clipped text, in dark or light', async (
         await expect(page).toHaveURL(({ pathname }) => pathPattern.test(pathname));
       }
       expect.soft(await findClippedTexts(page), screen.name).toEqual([]);
-      for (const [colorScheme, textColour] of Object.entries(TEXT_COLOURS)) {
+      // Starting with the scheme that is already on saves a repaint.
+      colorSchemes.reverse();
+      for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
-        await expect(page.locator('h1').last()).toHaveCSS('color', textColour);
+        await expect(page.locator('h1').last()).toHaveCSS('color', TEXT_COLOURS[colorScheme]);
         expect.soft(await findAxeViolations(page), `${screen.name}, ${colorScheme}`).toEqual([]);
       }
     });

@@ -93,7 +93,7 @@ async function openConflictingBackup(page: Page) {
 }
 
 const NOTE =
-  'clear pale lemon on the nose medium intensity green apple lemon and wet stones youthful I think a Chardonnay from Chablis good quality on the palate medium finish light body medium alcohol dry with medium plus acidity';
+  'I think a Chardonnay from Chablis, good quality, can age. Clear, pale lemon. On the nose medium intensity, youthful, green apple, lemon and wet stones. On the palate medium intensity and a medium finish. It is dry, with a light body, medium alcohol and medium plus acidity';
 const ANSWER = 'A cool climate slows ripening, which keeps the acidity high and the fruit green.';
 const DECK = 'Chablis;Chardonnay\nSancerre;Sauvignon Blanc\nBarolo';
 const SIGN_UP_STEPS = [
