@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
-import { useDatabase, useLiveQuery } from './context';
+import { useDatabase } from './context';
 import type { Repository } from './repository';
+import { useLiveQuery } from './use-live-query';
 import { useWriteQueue } from './use-write-queue';
 
 /** Must be idempotent: it is replayed over the stored record until its write is acknowledged. */

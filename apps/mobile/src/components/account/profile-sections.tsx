@@ -14,8 +14,8 @@ import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { useLayoutMetrics } from '../../ui/theme';
 import { showSaveError } from '../../ui/toast';
-import { CONSENT_EXPLANATION } from '../consent-sheet';
-import { useToday } from '../use-today';
+import { CONSENT_EXPLANATION } from '../grading/consent-sheet';
+import { useToday } from '../time/use-today';
 
 const MIN_TIME_FIELD_WIDTH = 130;
 

@@ -3,9 +3,9 @@ import { FocusFallback } from '../../ui/focus-fallback';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
-import { FlagButton } from '../flag-button';
-import { MakeCardButton } from '../make-card-button';
+import { FlagButton } from '../content/flag-button';
 import { AnswerOption } from './answer-option';
+import { MakeCardButton } from './make-card-button';
 
 interface QuizQuestionProps {
   item: QuizItem;

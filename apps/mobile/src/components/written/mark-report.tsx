@@ -9,8 +9,8 @@ import { Column, Row } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { FlagButton } from '../flag-button';
-import { AI_DISCLAIMER } from '../grading-messages';
+import { FlagButton } from '../content/flag-button';
+import { AI_DISCLAIMER } from '../grading/grading-messages';
 import { AnswerSection } from './answer-section';
 
 const OUTCOMES = {

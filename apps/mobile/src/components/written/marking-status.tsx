@@ -16,8 +16,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { usePalette } from '../../ui/theme';
 import { showSaveError } from '../../ui/toast';
-import { AiGradingButton } from '../ai-grading-button';
-import { getWaitingTitle, UNGRADED_MESSAGES, WAITING_MESSAGES } from '../grading-messages';
+import { AiGradingButton } from '../grading/ai-grading-button';
+import { getWaitingTitle, UNGRADED_MESSAGES, WAITING_MESSAGES } from '../grading/grading-messages';
 import { SelfMarkSheet } from './self-mark-sheet';
 
 function describeStatus({ status, waitingReason, ungradedReason }: MarkableAnswer) {

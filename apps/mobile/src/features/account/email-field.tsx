@@ -1,5 +1,5 @@
-import { RequestField } from '../../components/account/request-form-parts';
-import type { RequestForm } from '../../components/account/use-request-form';
+import { RequestField } from '../../components/form/request-form-parts';
+import type { RequestForm } from '../../components/form/use-request-form';
 
 export function EmailField(props: { form: RequestForm; isLast?: boolean }) {
   return (

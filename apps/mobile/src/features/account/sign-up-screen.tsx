@@ -1,7 +1,7 @@
 import { MIN_PASSWORD_LENGTH, signUpFormSchema, type AgeDeclaration } from '@coach/core/api';
 import { router } from 'expo-router';
-import { RequestField, SubmitButton } from '../../components/account/request-form-parts';
-import { useRequestForm } from '../../components/account/use-request-form';
+import { RequestField, SubmitButton } from '../../components/form/request-form-parts';
+import { useRequestForm } from '../../components/form/use-request-form';
 import { useServices } from '../../services/context';
 import { recordSignIn } from '../../store/age-gate';
 import { Button } from '../../ui/button';

@@ -1,5 +1,5 @@
 import { suggestNextPair, type PairSuggestion, type TastingSummary } from '@coach/core/analytics';
-import { openComparison } from '../../components/compare-styles-row';
+import { openComparison } from '../../components/wine-styles/compare-styles-row';
 import { useUser } from '../../services/use-session';
 import { Button } from '../../ui/button';
 import { Column, Panel } from '../../ui/layout';

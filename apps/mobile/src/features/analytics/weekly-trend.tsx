@@ -11,7 +11,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useToday } from '../../components/use-today';
+import { useToday } from '../../components/time/use-today';
 import { Icon, type IconGlyph } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';

@@ -15,7 +15,7 @@ import { pressButton, renderApp, selectOption, typeText } from '../../../test/re
 import { attempts } from '../../store/attempts';
 import { tastings } from '../../store/tastings';
 
-jest.mock('../../components/use-today', () => ({ useToday: () => '2027-01-08' }));
+jest.mock('../../components/time/use-today', () => ({ useToday: () => '2027-01-08' }));
 
 const RECORDS = [
   [tastings, [buildGradedTasting()]],

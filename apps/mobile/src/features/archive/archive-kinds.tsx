@@ -1,11 +1,11 @@
 import { listWineNames } from '@coach/core/archive';
 import { getPaperTitle } from '@coach/core/exams';
 import { DRILL_TITLES } from '@coach/core/practice';
-import { AttemptRow } from '../../components/attempt-row';
-import { FlightRow, getFlightTitle } from '../../components/flight-row';
-import { MockPaperRow } from '../../components/mock-paper-row';
-import { PracticeRoundRow } from '../../components/practice-round-row';
-import { getTastingTitle, TastingRow } from '../../components/tasting-row';
+import { AttemptRow } from '../../components/records/attempt-row';
+import { FlightRow, getFlightTitle } from '../../components/records/flight-row';
+import { MockPaperRow } from '../../components/records/mock-paper-row';
+import { PracticeRoundRow } from '../../components/records/practice-round-row';
+import { getTastingTitle, TastingRow } from '../../components/records/tasting-row';
 import { attempts } from '../../store/attempts';
 import { flights } from '../../store/flights';
 import { mockPapers } from '../../store/mock-papers';

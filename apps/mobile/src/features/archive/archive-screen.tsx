@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRetainedLiveQuery } from '../../store/context';
+import { useRetainedLiveQuery } from '../../store/use-live-query';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { LoadingIndicator, Screen } from '../../ui/screen';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useUndoableDeletion } from '../../components/use-undoable-deletion';
+import { useUndoableDeletion } from '../../components/records/use-undoable-deletion';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';

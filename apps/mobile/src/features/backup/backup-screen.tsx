@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { describeLastBackup } from '../../components/backup-row';
+import { describeLastBackup } from '../../components/backup/backup-row';
 import { useServices } from '../../services/context';
 import { useUser } from '../../services/use-session';
 import { readBackupStatus } from '../../store/backup-status';

@@ -1,7 +1,7 @@
 import { useSelector } from '@tanstack/react-form';
 import { StyleSheet } from 'react-native';
-import { RequestField } from '../../components/account/request-form-parts';
-import type { RequestForm } from '../../components/account/use-request-form';
+import { RequestField } from '../../components/form/request-form-parts';
+import type { RequestForm } from '../../components/form/use-request-form';
 import { DiscardGuard } from './discard-guard';
 
 interface CardFieldsProps {

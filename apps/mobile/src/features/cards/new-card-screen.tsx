@@ -1,8 +1,8 @@
 import { cardTextSchema, createOwnCard } from '@coach/core/study';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { SubmitButton } from '../../components/account/request-form-parts';
-import { useRequestForm } from '../../components/account/use-request-form';
+import { SubmitButton } from '../../components/form/request-form-parts';
+import { useRequestForm } from '../../components/form/use-request-form';
 import { getNow } from '../../services/clock';
 import { useUser } from '../../services/use-session';
 import { useDatabase } from '../../store/context';

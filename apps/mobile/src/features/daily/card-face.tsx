@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useChapter } from '../../components/course';
+import { useChapter } from '../../components/content/course';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACE, usePalette, type ColourRole } from '../../ui/theme';

@@ -1,7 +1,7 @@
 import { getStepProgress } from '@coach/core/study';
 import { useEffect, useState } from 'react';
-import { useCourse } from '../../components/course';
-import { GOAL_STEP_LABELS } from '../../components/goal-steps';
+import { useCourse } from '../../components/content/course';
+import { GOAL_STEP_LABELS } from '../../components/study/goal-steps';
 import { getNow } from '../../services/clock';
 import { useDatabase } from '../../store/context';
 import { dailyGoals } from '../../store/daily-goals';

@@ -1,7 +1,7 @@
 import { formatDay, type Day } from '@coach/core/calendar';
 import { GOAL_STEPS } from '@coach/core/study';
 import { router } from 'expo-router';
-import { GoalStreak } from '../../components/goal-streak';
+import { GoalStreak } from '../../components/study/goal-streak';
 import { Button } from '../../ui/button';
 import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { Column } from '../../ui/layout';

@@ -1,8 +1,8 @@
 import { formatDay, type Day } from '@coach/core/calendar';
 import { getNextGoalStep, type GoalStep } from '@coach/core/study';
-import { GOAL_STEP_LABELS } from '../../components/goal-steps';
-import { SaveErrorBanner } from '../../components/save-error-banner';
-import { useToday } from '../../components/use-today';
+import { SaveErrorBanner } from '../../components/records/save-error-banner';
+import { GOAL_STEP_LABELS } from '../../components/study/goal-steps';
+import { useToday } from '../../components/time/use-today';
 import { Banner } from '../../ui/banner';
 import { LoadingScreen } from '../../ui/screen';
 import { CardRoundScreen } from './cards/card-round-screen';

@@ -1,7 +1,7 @@
 import { getStepProgress, GOAL_STEPS, type DailyGoal, type GoalStep } from '@coach/core/study';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
-import { GOAL_STEP_LABELS } from '../../components/goal-steps';
+import { GOAL_STEP_LABELS } from '../../components/study/goal-steps';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';

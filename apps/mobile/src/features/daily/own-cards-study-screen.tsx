@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useCourse } from '../../components/course';
+import { useCourse } from '../../components/content/course';
 import { LoadingScreen } from '../../ui/screen';
 import { ExtraRoundScreen } from './cards/extra-round-screen';
 

@@ -9,7 +9,7 @@ import {
 } from '@coach/core/study';
 import { useEffect, useState } from 'react';
 import { from } from 'rxjs';
-import { useCourse } from '../../components/course';
+import { useCourse } from '../../components/content/course';
 import { getNow } from '../../services/clock';
 import { useUser } from '../../services/use-session';
 import { useDatabase } from '../../store/context';

@@ -2,7 +2,7 @@ import { addDays } from '@coach/core/calendar';
 import { GOAL_STEPS, selectGoalPosition, type GoalPosition } from '@coach/core/study';
 import { useEffect, useState } from 'react';
 import { startWith, switchMap } from 'rxjs';
-import { useToday } from '../../components/use-today';
+import { useToday } from '../../components/time/use-today';
 import { getNow } from '../../services/clock';
 import { useServices } from '../../services/context';
 import { useDatabase } from '../../store/context';

@@ -1,8 +1,8 @@
 import { editPaper, submitPaper, type PaperEdit } from '@coach/core/exams';
 import { useLocalSearchParams } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import { SaveErrorBanner } from '../../components/save-error-banner';
-import { useIsTimeUp } from '../../components/use-deadline';
+import { SaveErrorBanner } from '../../components/records/save-error-banner';
+import { useIsTimeUp } from '../../components/time/use-deadline';
 import { getNow } from '../../services/clock';
 import { useUser } from '../../services/use-session';
 import { useDatabase } from '../../store/context';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import WineOff from 'lucide-react-native/icons/wine-off';
-import { useLiveQuery } from '../../store/context';
 import { observeFlightWithGlasses } from '../../store/flights';
+import { useLiveQuery } from '../../store/use-live-query';
 import { Button } from '../../ui/button';
 import { EmptyScreen } from '../../ui/empty-screen';
 import { LoadingScreen } from '../../ui/screen';

@@ -1,9 +1,9 @@
 import Wine from 'lucide-react-native/icons/wine';
 import type { ObservedValueOf } from 'rxjs';
-import { AttemptRow } from '../../components/attempt-row';
-import { FlightRow } from '../../components/flight-row';
-import { MockPaperRow } from '../../components/mock-paper-row';
-import { TastingRow } from '../../components/tasting-row';
+import { AttemptRow } from '../../components/records/attempt-row';
+import { FlightRow } from '../../components/records/flight-row';
+import { MockPaperRow } from '../../components/records/mock-paper-row';
+import { TastingRow } from '../../components/records/tasting-row';
 import { EmptyState } from '../../ui/empty-state';
 import { Section } from '../../ui/section';
 import type { observeRecentWork } from './observe-recent-work';

@@ -1,8 +1,8 @@
 import { deleteAccountRequestSchema } from '@coach/core/api';
-import { RequestField, SubmitButton } from '../../components/account/request-form-parts';
+import { SessionBanner } from '../../components/account/session-banner';
 import { useAccountErasure } from '../../components/account/use-account-erasure';
-import { useRequestForm } from '../../components/account/use-request-form';
-import { SessionBanner } from '../../components/session-banner';
+import { RequestField, SubmitButton } from '../../components/form/request-form-parts';
+import { useRequestForm } from '../../components/form/use-request-form';
 import { useServices } from '../../services/context';
 import { useUser } from '../../services/use-session';
 import { Column } from '../../ui/layout';

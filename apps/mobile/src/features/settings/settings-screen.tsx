@@ -7,9 +7,8 @@ import {
   ExamSection,
   RemindersSection,
 } from '../../components/account/profile-sections';
-import { BackupRow } from '../../components/backup-row';
-import { SessionBanner } from '../../components/session-banner';
-import { TastingsExportRow } from '../../components/tastings-export-row';
+import { SessionBanner } from '../../components/account/session-banner';
+import { BackupRow } from '../../components/backup/backup-row';
 import { useUser } from '../../services/use-session';
 import { Banner } from '../../ui/banner';
 import { ListRow } from '../../ui/list-row';
@@ -17,6 +16,7 @@ import { PHONE_SETTINGS_ACTION } from '../../ui/phone-settings-action';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { AccountSection } from './account-section';
+import { TastingsExportRow } from './tastings-export-row';
 import { useReminderStatus } from './use-reminder-status';
 
 export function SettingsScreen() {

@@ -1,6 +1,6 @@
 import type { User } from '@coach/core/api';
 import { Redirect, Stack } from 'expo-router';
-import { CourseProvider } from '../../components/course';
+import { CourseProvider } from '../../components/content/course';
 import { useServices } from '../../services/context';
 import { UserContext, useSession } from '../../services/use-session';
 import { hasSignedInBefore } from '../../store/age-gate';

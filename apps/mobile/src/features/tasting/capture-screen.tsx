@@ -1,18 +1,18 @@
 import { createTasting, editTasting, type NoteEdit } from '@coach/core/tasting';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { FlightGate } from '../../components/flight-gate';
 import { describeCalledCount } from '../../components/note/called-count';
 import { NoteScreen } from '../../components/note/note-screen';
-import { SaveErrorBanner } from '../../components/save-error-banner';
+import { SaveErrorBanner } from '../../components/records/save-error-banner';
 import { getNow } from '../../services/clock';
 import { useUser } from '../../services/use-session';
-import { useLiveQuery } from '../../store/context';
 import { deletions } from '../../store/deletions';
 import { tastings } from '../../store/tastings';
+import { useLiveQuery } from '../../store/use-live-query';
 import { useRecordEditor } from '../../store/use-record-editor';
 import { Button } from '../../ui/button';
 import { LoadingScreen } from '../../ui/screen';
+import { FlightGate } from './flight-gate';
 import { MissingTastingScreen } from './missing-tasting-screen';
 
 /** An id that was never stored is a new tasting, which is stored on its first change. */

@@ -10,7 +10,7 @@ import type { NoteEdit } from '@coach/core/tasting';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { NoteScreen } from '../../components/note/note-screen';
-import { SaveErrorBanner } from '../../components/save-error-banner';
+import { SaveErrorBanner } from '../../components/records/save-error-banner';
 import { getNow } from '../../services/clock';
 import { tastings } from '../../store/tastings';
 import { useRecordEditor } from '../../store/use-record-editor';

@@ -1,7 +1,7 @@
 import type { Chapter, ContentPack } from '@coach/core/content';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
-import { useCourse } from '../../components/course';
+import { useCourse } from '../../components/content/course';
 import { LoadingScreen } from '../../ui/screen';
 import { MissingContentScreen } from './missing-content-screen';
 

@@ -1,6 +1,6 @@
 import { checkAge, MIN_AGE, type AgeDeclaration } from '@coach/core/api';
 import { useState } from 'react';
-import { AI_DISCLAIMER } from '../../../components/grading-messages';
+import { AI_DISCLAIMER } from '../../../components/grading/grading-messages';
 import { getCurrentYear } from '../../../services/clock';
 import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';

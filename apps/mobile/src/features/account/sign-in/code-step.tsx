@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE_LENGTH, signInWithCodeRequestSchema } from '@coach/core/api';
-import { RequestField, SubmitButton } from '../../../components/account/request-form-parts';
-import { useRequestForm } from '../../../components/account/use-request-form';
+import { RequestField, SubmitButton } from '../../../components/form/request-form-parts';
+import { useRequestForm } from '../../../components/form/use-request-form';
 import { useServices } from '../../../services/context';
 import { recordSignIn } from '../../../store/age-gate';
 import { Button } from '../../../ui/button';

@@ -1,6 +1,6 @@
 import { emailRequestSchema } from '@coach/core/api';
-import { SubmitButton } from '../../../components/account/request-form-parts';
-import { useRequestForm } from '../../../components/account/use-request-form';
+import { SubmitButton } from '../../../components/form/request-form-parts';
+import { useRequestForm } from '../../../components/form/use-request-form';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { EmailField } from '../email-field';

@@ -1,7 +1,7 @@
 import { signInRequestSchema } from '@coach/core/api';
 import Mail from 'lucide-react-native/icons/mail';
-import { RequestField, SubmitButton } from '../../../components/account/request-form-parts';
-import { useRequestForm } from '../../../components/account/use-request-form';
+import { RequestField, SubmitButton } from '../../../components/form/request-form-parts';
+import { useRequestForm } from '../../../components/form/use-request-form';
 import { useServices } from '../../../services/context';
 import { useSession } from '../../../services/use-session';
 import { recordSignIn } from '../../../store/age-gate';

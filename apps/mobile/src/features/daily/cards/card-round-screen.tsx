@@ -7,7 +7,7 @@ import {
 } from '@coach/core/study';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { FlagButton } from '../../../components/flag-button';
+import { FlagButton } from '../../../components/content/flag-button';
 import { announceMessage } from '../../../ui/announcer';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';

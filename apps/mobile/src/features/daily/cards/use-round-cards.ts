@@ -7,11 +7,12 @@ import {
 } from '@coach/core/study';
 import { useEffect, useEffectEvent } from 'react';
 import { from } from 'rxjs';
-import { useCourse } from '../../../components/course';
+import { useCourse } from '../../../components/content/course';
 import { useUser } from '../../../services/use-session';
-import { useDatabase, useLiveQuery } from '../../../store/context';
+import { useDatabase } from '../../../store/context';
 import type { Database } from '../../../store/database';
 import { ownCards } from '../../../store/own-cards';
+import { useLiveQuery } from '../../../store/use-live-query';
 import { drawReplacementCard } from '../draw-step';
 import { useErrorBoundary } from '../use-error-boundary';
 

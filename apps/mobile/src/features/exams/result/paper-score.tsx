@@ -6,7 +6,7 @@ import {
   type MockPaper,
 } from '@coach/core/exams';
 import { meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
-import { ScoreSummary } from '../../../components/score-summary';
+import { ScoreSummary } from '../../../components/marks/score-summary';
 import { Banner } from '../../../ui/banner';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';

@@ -1,7 +1,7 @@
 import type { MockPaper } from '@coach/core/exams';
 import { useLocalSearchParams } from 'expo-router';
-import { useLiveQuery } from '../../../store/context';
 import { mockPapers } from '../../../store/mock-papers';
+import { useLiveQuery } from '../../../store/use-live-query';
 
 /** The route's paper. Null for one that still runs too, so that no link can show its answers. */
 export function useSubmittedPaper(): MockPaper | null | undefined {

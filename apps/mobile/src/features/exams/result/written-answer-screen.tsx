@@ -2,7 +2,7 @@ import { MIN_ANSWER_LENGTH } from '@coach/core/content';
 import { getPaperTitle, isLongEnoughToMark } from '@coach/core/exams';
 import type { MarkableAnswer } from '@coach/core/study';
 import { useLocalSearchParams } from 'expo-router';
-import { FlagButton } from '../../../components/flag-button';
+import { FlagButton } from '../../../components/content/flag-button';
 import { AnswerOutcome } from '../../../components/written/answer-outcome';
 import { AnswerSection } from '../../../components/written/answer-section';
 import { WrittenPrompt } from '../../../components/written/written-prompt';

@@ -6,13 +6,13 @@ import {
 } from '@coach/core/exams';
 import type { MarkableAnswer } from '@coach/core/study';
 import { router } from 'expo-router';
-import { AiGradingButton } from '../../../components/ai-grading-button';
-import { useChapter } from '../../../components/course';
+import { useChapter } from '../../../components/content/course';
+import { AiGradingButton } from '../../../components/grading/ai-grading-button';
 import {
   AI_DISCLAIMER,
   getWaitingTitle,
   UNGRADED_MESSAGES,
-} from '../../../components/grading-messages';
+} from '../../../components/grading/grading-messages';
 import { getNow } from '../../../services/clock';
 import { useDatabase } from '../../../store/context';
 import { mockPapers } from '../../../store/mock-papers';

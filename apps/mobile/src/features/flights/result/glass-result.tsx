@@ -3,10 +3,10 @@ import { formatWineTitle, getBlindScore, isEmptyNote, type Tasting } from '@coac
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Wine from 'lucide-react-native/icons/wine';
-import { ExamMarkRow } from '../../../components/exam-mark-report';
-import { getWaitingTitle } from '../../../components/grading-messages';
-import { formatPercent } from '../../../components/score-summary';
-import { useUndoableDeletion } from '../../../components/use-undoable-deletion';
+import { getWaitingTitle } from '../../../components/grading/grading-messages';
+import { ExamMarkRow } from '../../../components/marks/exam-mark-report';
+import { formatPercent } from '../../../components/marks/score-summary';
+import { useUndoableDeletion } from '../../../components/records/use-undoable-deletion';
 import { tastings } from '../../../store/tastings';
 import { Button } from '../../../ui/button';
 import { ListRow } from '../../../ui/list-row';

@@ -3,11 +3,11 @@ import { endFlight, type FlightWithGlasses, formatGlassName } from '@coach/core/
 import { editTasting, type NoteEdit, type Tasting } from '@coach/core/tasting';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useCallback, useState } from 'react';
-import { DeadlineClock } from '../../../components/deadline-clock';
 import { describeCalledCount } from '../../../components/note/called-count';
 import { NoteScreen } from '../../../components/note/note-screen';
-import { SaveErrorBanner } from '../../../components/save-error-banner';
-import { useIsTimeUp } from '../../../components/use-deadline';
+import { SaveErrorBanner } from '../../../components/records/save-error-banner';
+import { DeadlineClock } from '../../../components/time/deadline-clock';
+import { useIsTimeUp } from '../../../components/time/use-deadline';
 import { getNow } from '../../../services/clock';
 import { useDatabase } from '../../../store/context';
 import { flights } from '../../../store/flights';

@@ -2,7 +2,7 @@ import { DRILL_TITLES } from '@coach/core/practice';
 import { getStyle } from '@coach/core/wine';
 import { useLocalSearchParams } from 'expo-router';
 import WineOff from 'lucide-react-native/icons/wine-off';
-import { SaveErrorBanner } from '../../../components/save-error-banner';
+import { SaveErrorBanner } from '../../../components/records/save-error-banner';
 import { EmptyScreen } from '../../../ui/empty-screen';
 import { LoadingScreen } from '../../../ui/screen';
 import { NamingStep } from './naming-step';

@@ -1,7 +1,7 @@
 import { DRILL_TITLES, finishItem, type PracticeRound } from '@coach/core/practice';
 import type { WineStyle } from '@coach/core/wine';
 import type { ReactNode } from 'react';
-import { FlagButton } from '../../../components/flag-button';
+import { FlagButton } from '../../../components/content/flag-button';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { Screen } from '../../../ui/screen';

@@ -1,8 +1,8 @@
 import type { Level } from '@coach/core/grid';
 import { explainWrongAnswer, getItemPoints, type NamingItem } from '@coach/core/practice';
 import { getStyle, type WineStyle } from '@coach/core/wine';
-import { CompareStylesRow } from '../../../components/compare-styles-row';
-import { StyleGuideRow } from '../../../components/style-row';
+import { CompareStylesRow } from '../../../components/wine-styles/compare-styles-row';
+import { StyleGuideRow } from '../../../components/wine-styles/style-row';
 import { Column, Divider } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { WrittenNote } from './written-note';

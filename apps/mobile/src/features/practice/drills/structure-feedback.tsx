@@ -1,7 +1,7 @@
 import { getDrillRanges, getItemPoints, type StructureItem } from '@coach/core/practice';
 import type { WineStyle } from '@coach/core/wine';
-import { GradeLineRow } from '../../../components/grade-line-row';
-import { StyleGuideRow } from '../../../components/style-row';
+import { GradeLineRow } from '../../../components/marks/grade-line-row';
+import { StyleGuideRow } from '../../../components/wine-styles/style-row';
 import { Column, Divider, Row } from '../../../ui/layout';
 import { StepTrackLegend } from '../../../ui/step-track';
 import { Text } from '../../../ui/text';

@@ -9,10 +9,10 @@ import { useCallback, useMemo } from 'react';
 import { from, of, type Observable } from 'rxjs';
 import { getNow } from '../../../services/clock';
 import { useUser } from '../../../services/use-session';
-import { useLiveQuery } from '../../../store/context';
 import type { Database } from '../../../store/database';
 import { practiceRounds, practiceRoundSummaries } from '../../../store/practice-rounds';
 import { tastingSummaries } from '../../../store/tastings';
+import { useLiveQuery } from '../../../store/use-live-query';
 import { useRecordEditor, type RecordChange } from '../../../store/use-record-editor';
 
 export type RoundChange = RecordChange<PracticeRound>;

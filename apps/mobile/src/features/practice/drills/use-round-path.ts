@@ -1,5 +1,5 @@
 import type { DrillKind } from '@coach/core/practice';
-import { useNewRecordId } from '../../../components/use-new-record-id';
+import { useNewRecordId } from '../../../components/records/use-new-record-id';
 
 /** The path of a new round. */
 export function useRoundPath(kind: DrillKind): string {

@@ -5,7 +5,7 @@ import { isStyleAtLevel, WINE_TYPES, type WineStyle, type WineType } from '@coac
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import { StyleRow } from '../../../components/style-row';
+import { StyleRow } from '../../../components/wine-styles/style-row';
 import { useUser } from '../../../services/use-session';
 import { Chip } from '../../../ui/chip';
 import { EmptyState } from '../../../ui/empty-state';

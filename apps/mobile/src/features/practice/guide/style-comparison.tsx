@@ -7,7 +7,7 @@ import {
 } from '@coach/core/practice';
 import type { WineStyle } from '@coach/core/wine';
 import { StyleSheet } from 'react-native';
-import { StyleRow } from '../../../components/style-row';
+import { StyleRow } from '../../../components/wine-styles/style-row';
 import { useUser } from '../../../services/use-session';
 import { Column, Divider, Row } from '../../../ui/layout';
 import { ScreenScrollView } from '../../../ui/screen';

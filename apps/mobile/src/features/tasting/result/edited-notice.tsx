@@ -1,5 +1,5 @@
 import { getBlindScore, setMisheard, type Tasting } from '@coach/core/tasting';
-import { formatPercent } from '../../../components/score-summary';
+import { formatPercent } from '../../../components/marks/score-summary';
 import { Panel } from '../../../ui/layout';
 import { SwitchRow } from '../../../ui/switch-row';
 import { Text } from '../../../ui/text';

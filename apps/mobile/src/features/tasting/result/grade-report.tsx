@@ -1,11 +1,11 @@
 import { FIELD_LABELS, formatValue, getFields } from '@coach/core/grid';
 import { getExpectedValues, isScoredField, type Grade, type Tasting } from '@coach/core/tasting';
 import type { WineReveal } from '@coach/core/wine';
-import { ExamMarkReport } from '../../../components/exam-mark-report';
-import { FlagButton } from '../../../components/flag-button';
-import { CallAndKey, GradeLineRow } from '../../../components/grade-line-row';
-import { AI_DISCLAIMER } from '../../../components/grading-messages';
-import { ScoreSummary } from '../../../components/score-summary';
+import { FlagButton } from '../../../components/content/flag-button';
+import { AI_DISCLAIMER } from '../../../components/grading/grading-messages';
+import { ExamMarkReport } from '../../../components/marks/exam-mark-report';
+import { CallAndKey, GradeLineRow } from '../../../components/marks/grade-line-row';
+import { ScoreSummary } from '../../../components/marks/score-summary';
 import { Deferred } from '../../../ui/deferred';
 import { Column, Row } from '../../../ui/layout';
 import { Section } from '../../../ui/section';

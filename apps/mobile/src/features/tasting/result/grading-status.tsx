@@ -4,12 +4,12 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { ActivityIndicator } from 'react-native';
-import { AiGradingButton } from '../../../components/ai-grading-button';
+import { AiGradingButton } from '../../../components/grading/ai-grading-button';
 import {
   getWaitingTitle,
   UNGRADED_MESSAGES,
   WAITING_MESSAGES,
-} from '../../../components/grading-messages';
+} from '../../../components/grading/grading-messages';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Column } from '../../../ui/layout';

@@ -9,9 +9,9 @@ import {
   type Tasting,
 } from '@coach/core/tasting';
 import type { WineReveal } from '@coach/core/wine';
-import { AiGradingButton } from '../../../components/ai-grading-button';
-import { FlagButton } from '../../../components/flag-button';
-import { getWaitingTitle, UNGRADED_MESSAGES } from '../../../components/grading-messages';
+import { FlagButton } from '../../../components/content/flag-button';
+import { AiGradingButton } from '../../../components/grading/ai-grading-button';
+import { getWaitingTitle, UNGRADED_MESSAGES } from '../../../components/grading/grading-messages';
 import { Banner } from '../../../ui/banner';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';

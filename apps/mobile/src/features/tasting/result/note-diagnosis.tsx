@@ -1,8 +1,8 @@
 import { diagnoseNote, explainDiagnosis, type Assessment } from '@coach/core/practice';
 import type { Tasting } from '@coach/core/tasting';
 import { useDeferredValue, useMemo } from 'react';
-import { CompareStylesRow } from '../../../components/compare-styles-row';
-import { StyleRow } from '../../../components/style-row';
+import { CompareStylesRow } from '../../../components/wine-styles/compare-styles-row';
+import { StyleRow } from '../../../components/wine-styles/style-row';
 import { Badge } from '../../../ui/badge';
 import { Column, Panel } from '../../../ui/layout';
 import { Section } from '../../../ui/section';

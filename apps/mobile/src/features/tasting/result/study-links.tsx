@@ -1,6 +1,6 @@
 import { getTastingReference } from '@coach/core/practice';
 import type { Tasting } from '@coach/core/tasting';
-import { StyleChapterRow, StyleGuideRow } from '../../../components/style-row';
+import { StyleChapterRow, StyleGuideRow } from '../../../components/wine-styles/style-row';
 import { Section } from '../../../ui/section';
 
 export function StudyLinks({ tasting }: { tasting: Tasting }) {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
-import { FlagButton } from '../../../components/flag-button';
+import { FlagButton } from '../../../components/content/flag-button';
 import { attempts } from '../../../store/attempts';
-import { useLiveQuery } from '../../../store/context';
+import { useLiveQuery } from '../../../store/use-live-query';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { EmptyScreen } from '../../../ui/empty-screen';

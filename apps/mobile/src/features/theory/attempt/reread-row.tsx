@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useChapter } from '../../../components/course';
+import { useChapter } from '../../../components/content/course';
 import { ListRow } from '../../../ui/list-row';
 
 /** Renders nothing for a chapter that is no longer in the student's course. */

@@ -9,7 +9,7 @@ import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { observeLatestResults } from '../../../store/attempts';
 import { chapterReads } from '../../../store/chapter-reads';
-import { useLiveQuery } from '../../../store/context';
+import { useLiveQuery } from '../../../store/use-live-query';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';

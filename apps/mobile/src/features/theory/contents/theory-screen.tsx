@@ -1,7 +1,7 @@
 import { parseSearchTerms, prepareCourseSearch } from '@coach/core/study';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCourse } from '../../../components/course';
+import { useCourse } from '../../../components/content/course';
 import { Column } from '../../../ui/layout';
 import { LoadingScreen, Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';

@@ -1,7 +1,7 @@
 import { drawMistakesQuiz } from '@coach/core/study';
 import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useCourse } from '../../../components/course';
+import { useCourse } from '../../../components/content/course';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { LoadingScreen, Screen } from '../../../ui/screen';

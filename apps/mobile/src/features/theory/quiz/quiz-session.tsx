@@ -8,12 +8,12 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { QuizStepScreen } from '../../../components/quiz/quiz-step-screen';
-import { SaveErrorBanner } from '../../../components/save-error-banner';
+import { SaveErrorBanner } from '../../../components/records/save-error-banner';
 import { getNow } from '../../../services/clock';
 import { useUser } from '../../../services/use-session';
 import { quizDrafts } from '../../../store/answer-drafts';
 import { observeLatestResults } from '../../../store/attempts';
-import { useLiveQuery } from '../../../store/context';
+import { useLiveQuery } from '../../../store/use-live-query';
 import { Banner } from '../../../ui/banner';
 import { LoadingScreen } from '../../../ui/screen';
 import { useAttemptDraft } from '../use-attempt-draft';

@@ -9,9 +9,9 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { ConsentSheet } from '../../../components/consent-sheet';
-import { FlagButton } from '../../../components/flag-button';
-import { SaveErrorBanner } from '../../../components/save-error-banner';
+import { FlagButton } from '../../../components/content/flag-button';
+import { ConsentSheet } from '../../../components/grading/consent-sheet';
+import { SaveErrorBanner } from '../../../components/records/save-error-banner';
 import { AnswerCount, AnswerField } from '../../../components/written/answer-field';
 import { WrittenPrompt } from '../../../components/written/written-prompt';
 import { getNow } from '../../../services/clock';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCourse } from '../../../components/course';
+import { useCourse } from '../../../components/content/course';
 import { writtenDrafts } from '../../../store/answer-drafts';
-import { useLiveQuery } from '../../../store/context';
+import { useLiveQuery } from '../../../store/use-live-query';
 import { LoadingScreen } from '../../../ui/screen';
 import { MissingContentScreen } from '../missing-content-screen';
 import { AnswerForm } from './answer-form';

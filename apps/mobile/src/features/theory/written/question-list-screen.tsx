@@ -3,7 +3,7 @@ import { LEVEL_LABELS } from '@coach/core/grid';
 import { router } from 'expo-router';
 import { writtenDrafts } from '../../../store/answer-drafts';
 import { observeLatestResults } from '../../../store/attempts';
-import { useLiveQuery } from '../../../store/context';
+import { useLiveQuery } from '../../../store/use-live-query';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';

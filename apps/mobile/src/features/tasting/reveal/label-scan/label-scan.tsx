@@ -2,7 +2,7 @@ import type { ReadLabelResponse } from '@coach/core/api';
 import { createRevealDraft, revealDraftSchema } from '@coach/core/tasting';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { ConsentSheet } from '../../../../components/consent-sheet';
+import { ConsentSheet } from '../../../../components/grading/consent-sheet';
 import { useServices } from '../../../../services/context';
 import { announceMessage } from '../../../../ui/announcer';
 import { Banner } from '../../../../ui/banner';

@@ -1,4 +1,4 @@
-import { SessionBanner } from '../../../../components/session-banner';
+import { SessionBanner } from '../../../../components/account/session-banner';
 import { Banner } from '../../../../ui/banner';
 import { PHONE_SETTINGS_ACTION } from '../../../../ui/phone-settings-action';
 import type { ScanFailure } from './use-label-scan';

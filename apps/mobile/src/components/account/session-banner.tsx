@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useSession } from '../../services/use-session';
+import { Button } from '../../ui/button';
+import { Panel, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
+import { EraseSheet } from './erase-sheet';
+
+/** Shows only when the server has ended the session. */
+export function SessionBanner() {
+  const session = useSession();
+  const [isEraseOpen, setIsEraseOpen] = useState(false);
+  if (!session?.isExpired) return null;
+  return (
+    <Panel gap="xs" style={{ paddingBottom: SPACE.xs }}>
+      <Text variant="heading" role="alert">
+        Your sign-in has ended
+      </Text>
+      <Text variant="detail" colour="muted">
+        You can keep studying, but marking waits until you sign in. If you deleted your account, you
+        can erase what this phone still holds.
+      </Text>
+      <Row wraps style={{ columnGap: SPACE.xl }}>
+        <Button label="Sign in" variant="text" onPress={() => router.navigate('/sign-in')} />
+        <Button label="Erase this copy" variant="text" onPress={() => setIsEraseOpen(true)} />
+      </Row>
+      {isEraseOpen && <EraseSheet onClose={() => setIsEraseOpen(false)} />}
+    </Panel>
+  );
+}

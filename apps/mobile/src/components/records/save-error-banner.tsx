@@ -1,0 +1,11 @@
+import { Banner } from '../../ui/banner';
+
+export function SaveErrorBanner({ onRetry }: { onRetry: () => unknown }) {
+  return (
+    <Banner
+      tone="error"
+      message="Your latest changes aren't saved yet. They're still on this screen: free some storage, then try again."
+      action={{ label: 'Save again', onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { WineStyle } from '@coach/core/wine';
+import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { ListRow } from '../../ui/list-row';
+
+export function openComparison(first: WineStyle, second: WineStyle) {
+  router.navigate(`/styles/compare?first=${first.id}&second=${second.id}`);
+}
+
+export function CompareStylesRow({ first, second }: { first: WineStyle; second: WineStyle }) {
+  return (
+    <ListRow
+      icon={ArrowLeftRight}
+      title="Tell them apart"
+      detail={`${first.name} or ${second.name}?`}
+      onPress={() => openComparison(first, second)}
+    />
+  );
+}
