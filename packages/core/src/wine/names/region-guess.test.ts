@@ -97,9 +97,9 @@ describe('matchRegionGuess', () => {
   );
 
   test.each(['France', 'Languedoc'])(
-    'matches only the country for "%s" when the region is blank',
+    'matches "%s" in full when only the country is revealed',
     (guess) => {
-      expect(matchRegionGuess(guess, { region: '', country: 'France' })).toBe('country');
+      expect(matchRegionGuess(guess, { region: '', country: 'France' })).toBe('region');
     },
   );
 

@@ -25,6 +25,8 @@ export function matchRegionGuess(
   const guessed = findMisspeltRegion(guess) ?? findPlace(guess, countryName) ?? findPlace(guess);
   if (!guessed) return hasSegment(guess, countryName) ? 'country' : 'none';
   if (guessed.country !== countryName) return 'none';
+  // Without a region, the revealed place is the country itself.
+  if (wine.region.trim() === '') return 'region';
   return revealed && isRegionMatch(guessed, revealed) ? 'region' : 'country';
 }
 
