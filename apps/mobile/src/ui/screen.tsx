@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCROLL_FOCUS_PROPS } from './browser-keyboard';
@@ -82,14 +82,13 @@ export function Screen({
 
 export function ScreenScrollView(props: React.ComponentProps<typeof KeyboardAwareScrollView>) {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...SCROLL_FOCUS_PROPS}
-      {...props}
-    />
+    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...SCROLL_VIEW_PROPS} {...props} />
   );
+}
+
+/** For content without a text input. It mounts faster, because it does not track the keyboard. */
+export function PlainScrollView(props: React.ComponentPropsWithRef<typeof ScrollView>) {
+  return <ScrollView {...SCROLL_VIEW_PROPS} {...props} />;
 }
 
 export function LoadingIndicator() {
@@ -115,3 +114,9 @@ const styles = StyleSheet.create({
   footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
   spinner: { flex: 1 },
 });
+
+const SCROLL_VIEW_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: styles.content,
+  ...SCROLL_FOCUS_PROPS,
+} as const;

@@ -1,8 +1,9 @@
 import { isAnswerCorrect, type QuizItem } from '@coach/core/study';
-import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { announceMessage } from '../../ui/announcer';
 import { Button } from '../../ui/button';
-import { Screen, ScreenScrollView } from '../../ui/screen';
+import { PlainScrollView, Screen } from '../../ui/screen';
 import { StepProgress } from '../../ui/step-progress';
 import { SPACE } from '../../ui/theme';
 import { QuizQuestion } from './quiz-question';
@@ -30,7 +31,7 @@ export function QuizStepScreen({
   onAnswer,
   onNext,
 }: QuizStepScreenProps) {
-  const scrollRef = useRef<ComponentRef<typeof ScreenScrollView>>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const questionHeight = useRef(0);
   const isAnswered = item.answer !== null;
   const nextLabel = index === itemCount - 1 ? finishLabel : 'Next question';
@@ -52,11 +53,11 @@ export function QuizStepScreen({
       isScrollable={false}
       footer={<Button label={nextLabel} isDisabled={!isAnswered} onPress={onNext} />}
     >
-      <ScreenScrollView key={index} ref={scrollRef} onContentSizeChange={scrollToExplanation}>
+      <PlainScrollView key={index} ref={scrollRef} onContentSizeChange={scrollToExplanation}>
         {banner}
         <StepProgress noun="Question" index={index} count={itemCount} />
         <QuizQuestion item={item} isRevealed={isAnswered} onAnswer={submitAnswer} />
-      </ScreenScrollView>
+      </PlainScrollView>
     </Screen>
   );
 }

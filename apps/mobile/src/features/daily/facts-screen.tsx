@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { announceMessage } from '../../ui/announcer';
 import { Button } from '../../ui/button';
 import { DoubleTapGuard } from '../../ui/double-tap-guard';
-import { Screen, ScreenScrollView } from '../../ui/screen';
+import { PlainScrollView, Screen } from '../../ui/screen';
 import { StepProgress } from '../../ui/step-progress';
 import { Text } from '../../ui/text';
 import { CardFace } from './card-face';
@@ -50,7 +50,7 @@ export function FactsScreen({
         </DoubleTapGuard>
       }
     >
-      <ScreenScrollView key={index}>
+      <PlainScrollView key={index}>
         {banner}
         {fact && (
           <>
@@ -62,7 +62,7 @@ export function FactsScreen({
             </CardFace>
           </>
         )}
-      </ScreenScrollView>
+      </PlainScrollView>
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { announceMessage } from '../../../ui/announcer';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
-import { LoadingScreen, Screen, ScreenScrollView } from '../../../ui/screen';
+import { LoadingScreen, PlainScrollView, Screen } from '../../../ui/screen';
 import { StepProgress } from '../../../ui/step-progress';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
@@ -114,11 +114,11 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
         </Row>
       }
     >
-      <ScreenScrollView key={item.reviewId}>
+      <PlainScrollView key={item.reviewId}>
         {frame.banner}
         <StepProgress noun="Card" index={index} count={items.length} />
         <FlashCard card={card} isRevealed={isRevealed} onReveal={() => setRevealedIndex(index)} />
-      </ScreenScrollView>
+      </PlainScrollView>
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { announceMessage } from '../../../ui/announcer';
 import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/layout';
-import { Screen, ScreenScrollView } from '../../../ui/screen';
+import { PlainScrollView, Screen, ScreenScrollView } from '../../../ui/screen';
 import { StepProgress } from '../../../ui/step-progress';
 import { SPACE } from '../../../ui/theme';
 import { OverviewSheet } from './overview-sheet';
@@ -31,6 +31,7 @@ export function QuestionScreen({ paper, banner, onEdit, onSubmit }: QuestionScre
   const writtenAnswer = writtenAnswers[questionIndex - quizItems.length];
   const isFlagged = paper.flaggedIndexes.includes(questionIndex);
   const isLastQuestion = questionIndex === questionCount - 1;
+  const QuestionScrollView = writtenAnswer ? ScreenScrollView : PlainScrollView;
 
   function openQuestion(index: number) {
     setIsOverviewOpen(false);
@@ -68,7 +69,7 @@ export function QuestionScreen({ paper, banner, onEdit, onSubmit }: QuestionScre
         </>
       }
     >
-      <ScreenScrollView key={questionIndex}>
+      <QuestionScrollView key={questionIndex}>
         {banner}
         <StepProgress noun="Question" index={questionIndex} count={questionCount} />
         {quizItem && (
@@ -101,7 +102,7 @@ export function QuestionScreen({ paper, banner, onEdit, onSubmit }: QuestionScre
           />
           <Chip label="All questions" icon={LayoutGrid} onPress={openOverview} />
         </Row>
-      </ScreenScrollView>
+      </QuestionScrollView>
       {isOverviewOpen && (
         <OverviewSheet
           paper={paper}
