@@ -188,12 +188,14 @@ describe('settings', () => {
     const hasPermission = jest.spyOn(reminders, 'hasPermission');
     hasPermission.mockResolvedValueOnce(true).mockRejectedValueOnce(new Error('no activity'));
     const { connectivity } = await renderApp('/settings', { reminders });
-    expect(screen.getByLabelText('Daily reminders')).not.toBeChecked();
+    // toBeChecked does not recognise Android's native switch.
+    const isSwitchOn = () => screen.UNSAFE_getByProps({ label: 'Daily reminders' }).props.value;
+    expect(isSwitchOn()).toBe(false);
 
     connectivity.foreground$.next();
     await advanceTime();
 
-    expect(screen.getByLabelText('Daily reminders')).toBeChecked();
+    expect(isSwitchOn()).toBe(true);
   });
 
   test('a deletion that cannot reach the server erases nothing', async () => {
