@@ -5,6 +5,7 @@ import {
   createDailyGoal,
   createGoalQuizAttempt,
   GOAL_ITEM_COUNTS,
+  isCourseCard,
   type DailyGoal,
 } from '@coach/core/study';
 import {
@@ -33,10 +34,10 @@ function generateGoal(simulation: Simulation, moment: StudyMoment) {
     facts.slice(GOAL_ITEM_COUNTS.morning),
   ].map((items) => ({ startedAt, items, readCount: items.length }));
   const cards = createCardItems(drawItems(course.cards, GOAL_ITEM_COUNTS.cards), createId).map(
-    (item) => ({
-      ...item,
-      result: drawCardResult(simulation, item.card.chapterId, progress),
-    }),
+    (item) => {
+      const chapterId = isCourseCard(item.card) ? item.card.chapterId : undefined;
+      return { ...item, result: drawCardResult(simulation, chapterId, progress) };
+    },
   );
   const questions = drawItems(course.mcqs, GOAL_ITEM_COUNTS.quiz).map((question) =>
     answerQuestion(simulation, question, progress),
