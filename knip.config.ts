@@ -16,6 +16,10 @@ export default {
       // The jest-expo preset names these; the project's own configuration does not.
       ignoreDependencies: ['babel-jest', '@expo/vector-icons'],
     },
+    'dev/app': {
+      // Expo resolves these for the dev entry. Only apps/mobile imports or configures them.
+      ignoreDependencies: ['expo-router', 'expo-system-ui'],
+    },
     // Only other workspaces import these two, so an entry's export that none of them uses is dead.
     'apps/server': { includeEntryExports: true },
     'packages/core': { includeEntryExports: true },
