@@ -141,7 +141,7 @@ describe('null values', () => {
   });
 
   test('a wine with a null region is marked on its country', () => {
-    expect(getLine('regionGuess', { grid: PERFECT_GRID, wine: { region: null } }).earned).toBe(2);
+    expect(getLine('regionGuess', { grid: PERFECT_GRID, wine: { region: null } }).earned).toBe(3);
   });
 
   test('a wine with null grapes has no grape line', () => {
