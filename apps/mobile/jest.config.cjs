@@ -10,6 +10,9 @@ const ESM_PACKAGES = [
   'mingo',
 ];
 
+// Reanimated is mocked, so its worklets need no compiling, which is a fifth of the transform time.
+const BABEL_PRESET = ['babel-preset-expo', { worklets: false, reanimated: false }];
+
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const {
@@ -23,7 +26,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
     // Lucide's icons are .mjs files, which the preset does not transform.
     transform: {
-      '\\.m?[jt]sx?$': [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }],
+      '\\.m?[jt]sx?$': [transformer, { ...babelOptions, presets: [BABEL_PRESET] }],
       ...otherTransforms,
     },
     transformIgnorePatterns: [
@@ -35,6 +38,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  testTimeout: 60_000,
+  // With an empty cache, the first test that renders the app also transforms all of it.
+  testTimeout: 180_000,
   maxWorkers: 2,
 };
