@@ -16,41 +16,44 @@ test('concurrent runs apply each migration once', async () => {
   );
 });
 
-describe.each(['0000_initial'])('a dump of format %s', async (formatName) => {
-  const dump = await readFile(
-    new URL(`../test/database-formats/${formatName}.sql`, import.meta.url),
-    'utf8',
-  );
-  const server = await startTestServer({}, dump);
-  const migratedRows = (await readAllRows(server.databaseUrl)).split('\n');
+describe.each(['0000_initial', '0002_refresh_idempotency_key'])(
+  'a dump of format %s',
+  async (formatName) => {
+    const dump = await readFile(
+      new URL(`../test/database-formats/${formatName}.sql`, import.meta.url),
+      'utf8',
+    );
+    const server = await startTestServer({}, dump);
+    const migratedRows = (await readAllRows(server.databaseUrl)).split('\n');
 
-  test('keeps every row', () => {
-    expect(migratedRows).toHaveLength(dump.match(/^INSERT INTO public\./gm)!.length);
-  });
-
-  test('keeps the password and the profile', async () => {
-    const { user } = await server.callApi('signIn', {
-      email: 'sample@example.com',
-      password: PASSWORD,
+    test('keeps every row', () => {
+      expect(migratedRows).toHaveLength(dump.match(/^INSERT INTO public\./gm)!.length);
     });
-    expect(user).toMatchObject({
-      schoolLabel: 'École du vin',
-      examDate: '2027-06-01',
-      morningTime: '07:15',
-      aiConsent: true,
-    });
-  });
 
-  test('keeps the session', async () => {
-    expect(
-      await getOutcome(server.callApi('refreshTokens', { refreshToken: 'sample-refresh-token' })),
-    ).toBe('ok');
-  });
-
-  test('keeps the content pack', async () => {
-    expect(await server.callApi('getContentPack')).toMatchObject({
-      version: 1,
-      chapters: [{ id: 'loire' }],
+    test('keeps the password and the profile', async () => {
+      const { user } = await server.callApi('signIn', {
+        email: 'sample@example.com',
+        password: PASSWORD,
+      });
+      expect(user).toMatchObject({
+        schoolLabel: 'École du vin',
+        examDate: '2027-06-01',
+        morningTime: '07:15',
+        aiConsent: true,
+      });
     });
-  });
-});
+
+    test('keeps the session', async () => {
+      expect(
+        await getOutcome(server.callApi('refreshTokens', { refreshToken: 'sample-refresh-token' })),
+      ).toBe('ok');
+    });
+
+    test('keeps the content pack', async () => {
+      expect(await server.callApi('getContentPack')).toMatchObject({
+        version: 1,
+        chapters: [{ id: 'loire' }],
+      });
+    });
+  },
+);
