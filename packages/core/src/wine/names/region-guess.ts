@@ -9,8 +9,8 @@ export type RegionMatch = 'region' | 'country' | 'none';
 /**
  * 'region' if `guess` is the revealed place, a wine region that contains it or a place inside it.
  * 'country' if it is any other place of the wine's country, or the country alone. Names outside the
- * place list are compared as text. A `wine.region` that states only the country (Vin de France) is
- * the revealed place like any other; a blank one leaves only the country to match.
+ * place list are compared as text. If `wine.region` is blank or states only the country (Vin de
+ * France), the revealed place is the country.
  */
 export function matchRegionGuess(
   guess: string,
@@ -25,13 +25,12 @@ export function matchRegionGuess(
   const guessed = findMisspeltRegion(guess) ?? findPlace(guess, countryName) ?? findPlace(guess);
   if (!guessed) return hasSegment(guess, countryName) ? 'country' : 'none';
   if (guessed.country !== countryName) return 'none';
-  // Without a region, the revealed place is the country itself.
-  if (wine.region.trim() === '') return 'region';
   return revealed && isRegionMatch(guessed, revealed) ? 'region' : 'country';
 }
 
-/** As `findPlace`, but an unlisted region followed by its country is not the whole country. */
+/** A blank region is the whole country; an unlisted one followed by its country is not. */
 function findRevealedPlace(region: string, country: string): Place | undefined {
+  if (region.trim() === '') return findCountry(findPlace(country)?.country ?? country);
   const place = findPlace(region, country);
   if (!place || !isCountry(place)) return place;
   return splitSegments(region).every((segment) => findCountry(segment) === place)
