@@ -214,7 +214,7 @@
   stem: "Why does a VDP estate label its finest dry Riesling as Qualitätswein?"
   answer: "It keeps Prädikat terms for wines with sweetness"
   distractors: ["The grapes fall short of the Kabinett must weight", "German law forbids any Prädikatswein to be dry", "Single vineyards cannot be named on Prädikatswein"]
-  explanation: "This is the association's own rule, meant to make styles clear. The law itself allows a dry Spätlese or Auslese."
+  explanation: "The association made this rule to keep styles clear, and the law now also bars a Prädikat on any Grosses Gewächs. National law still allows other wines to be a dry Spätlese or Auslese."
 - id: germany-q32
   level: DIP
   topic: principal-grapes

@@ -85,7 +85,7 @@
 - id: south-africa-c22
   level: L3
   front: "What does \"estate wine\" mean in South Africa?"
-  back: "Grown, made and bottled on one property farmed as a unit"
+  back: "Grown, made and bottled on one farm, or on adjoining farms worked as one"
 - id: south-africa-c23
   level: L3
   front: "What does South Africa's Integrated Production of Wine scheme certify?"

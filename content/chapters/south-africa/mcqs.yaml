@@ -151,7 +151,7 @@
   stem: "A Stellenbosch farm grows and ferments its own grapes, but sends the wine to a merchant for bottling. Which term is ruled out?"
   answer: "Estate wine"
   distractors: ["Wine of Origin", "Stellenbosch", "Coastal Region"]
-  explanation: "Estate wine must be grown, made and bottled on one property. A place of origin depends only on where the grapes grew."
+  explanation: "Estate wine must be grown, made and bottled on one farm, or on adjoining farms worked as one. A place of origin depends only on where the grapes grew."
 - id: south-africa-q23
   level: L3
   topic: principal-grapes
