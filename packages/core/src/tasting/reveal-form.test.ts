@@ -64,3 +64,11 @@ test('known names typed in lower case get their spelling', () => {
 test('the start of a known name stays as typed', () => {
   expect(parseDraft({ region: 'pauil', type: 'red' }).data.region).toBe('pauil');
 });
+
+test.each(['Dry Riesling', 'Late Harvest Riesling', 'Riesling Kabinett'])(
+  'the label words of "%s" are kept for the key',
+  (grapes) => {
+    const draft = { grapes, region: 'Mosel', country: '', type: 'white' };
+    expect(parseDraft(draft).data.grapes).toEqual([grapes]);
+  },
+);

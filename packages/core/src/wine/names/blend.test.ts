@@ -16,7 +16,7 @@ describe('findGrape', () => {
     ['Xarello', 'Xarel·lo'],
     ['Sankt Laurent', 'St. Laurent'],
     ['Cab. Sauv.', 'Cabernet Sauvignon'],
-    ['old vine Zinfandel', 'Zinfandel'],
+    ['mostly Zinfandel', 'Zinfandel'],
     ['Muscat/Moscato Giallo', 'Moscato Giallo'],
   ])('reads %s as %s', (text, expected) => {
     expect(findGrape(text)?.name).toBe(expected);

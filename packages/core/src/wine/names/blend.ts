@@ -15,8 +15,12 @@ export interface BlendComponent {
 
 const DECIMAL_COMMA = /(\d),(\d{1,2}\s*%)/g;
 const CLAUSE_SEPARATOR = /[,;/&+|•\n]|\s(?:and|or|with|plus|et|und|e|y)\s/i;
-/** A number up to 100 that is not part of a longer one. The group makes `split` keep it. */
-const SHARE = /(?<!\d\.?)((?:100|\d{1,2})(?:\.\d+)?)(?!\.?\d)\s*(?:%|per\s?cent)?/i;
+/**
+ * A number up to 100 that is not part of a longer one, or of a term such as "1er Cru". The group
+ * makes `split` keep it.
+ */
+const SHARE =
+  /(?<!\d\.?)((?:100|\d{1,2})(?:\.\d+)?)(?!\.?\d|er\b|[\s-]*(?:putt|year))\s*(?:%|per\s?cent)?/i;
 const NAME_SEPARATOR = /[()[\]:]|\s[-–—]\s/;
 const EDGE_PUNCTUATION = /^[\s.?!%"–—-]+|[\s.?!%"–—-]+$/g;
 

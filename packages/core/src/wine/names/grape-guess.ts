@@ -1,7 +1,7 @@
-import { type BlendComponent, parseBlend, parseBlendEntry } from './blend';
+import { type BlendComponent, parseBlendEntry } from './blend';
 import { type Grape, isFamilyName } from './grapes';
-import { resolveMisspeltGrape } from './misspellings';
 import { toNameKey } from './normalise';
+import { resolveBlend, resolveComponent } from './resolve-blend';
 import { getShare } from './shares';
 
 const MIN_SIGNIFICANT_SHARE = 25;
@@ -11,22 +11,21 @@ const MIN_SIGNIFICANT_SHARE = 25;
  * whose stated share is under 25% counts only if no other share is larger.
  */
 export function isGrapeGuessCorrect(guess: string, revealedGrapes: readonly string[]): boolean {
-  const blend = parseBlend(revealedGrapes);
+  const blend = resolveBlend(revealedGrapes);
   const revealedKeys = blend.map(({ name }) => toNameKey(name));
-  const [guessed] = parseBlendEntry(guess, revealedKeys);
+  const [guessed] = parseBlendEntry(guess, revealedKeys).flatMap(resolveComponent);
   if (!guessed) return false;
 
   const largestShare = Math.max(...blend.map((component) => getShare(component, blend)));
   const minShare = Math.min(MIN_SIGNIFICANT_SHARE, largestShare);
   return blend
     .filter(({ share }) => share === undefined || share >= minShare)
-    .some((revealed) => isSameGrape(resolveMisspeltGrape(guessed), resolveMisspeltGrape(revealed)));
+    .some((revealed) => isSameGrape(guessed, revealed));
 }
 
 /** The first grape of `guess`; undefined if its name is unknown. */
 export function findGuessedGrape(guess: string): Grape | undefined {
-  const [component] = parseBlendEntry(guess);
-  return component && resolveMisspeltGrape(component).grape;
+  return parseBlendEntry(guess).flatMap(resolveComponent)[0]?.grape;
 }
 
 function isSameGrape(first: BlendComponent, second: BlendComponent): boolean {

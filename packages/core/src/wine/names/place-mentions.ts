@@ -66,7 +66,8 @@ export function toUnclassifiedKey(segment: string): string {
   return key;
 }
 
-function isKnownKey(key: string): boolean {
+/** True for the key of a place, a grape, a number or a word that can stand beside a place. */
+export function isKnownKey(key: string): boolean {
   return (
     getPlaceIndex().has(key) ||
     getClassificationKeys().has(key) ||

@@ -1,7 +1,7 @@
 import { sumBy } from '../../numbers';
-import { type BlendComponent, parseBlend } from './blend';
+import type { BlendComponent } from './blend';
 import type { Grape } from './grapes';
-import { resolveMisspeltGrape } from './misspellings';
+import { resolveBlend } from './resolve-blend';
 
 type StatedShare = Pick<BlendComponent, 'share'>;
 
@@ -21,6 +21,5 @@ export function sortByShare<Component extends StatedShare>(
 
 /** The grape with the largest share; undefined if its name is unknown. */
 export function findLeadGrape(grapes: readonly string[]): Grape | undefined {
-  const [component] = sortByShare(parseBlend(grapes));
-  return component && resolveMisspeltGrape(component).grape;
+  return sortByShare(resolveBlend(grapes))[0]?.grape;
 }

@@ -5,9 +5,8 @@ import {
   findPlace,
   type Grape,
   isWithinPlace,
-  parseBlend,
   type Place,
-  resolveMisspeltGrape,
+  resolveBlend,
   sortByShare,
 } from '../names';
 import type { WineType } from '../reveal';
@@ -46,12 +45,15 @@ export interface Bottle {
 
 /** `year` is the year of tasting; without it the bottle has no age. */
 export function readBottle(wine: WineDetails, year?: number): Bottle {
-  const place = readPlace(wine);
-  const title = `${wine.name ?? ''}, ${wine.region ?? ''}`;
-  const descriptionText = [wine.name, wine.region]
+  const components = resolveBlend(wine.grapes ?? []);
+  const name = [wine.name, ...components.map(({ labelledName }) => labelledName)]
+    .filter(Boolean)
+    .join(', ');
+  const place = readPlace({ ...wine, name });
+  const title = `${name}, ${wine.region ?? ''}`;
+  const descriptionText = [name, wine.region]
     .map((text) => removePlaceNames(toLabelText(text ?? ''), place))
     .join('');
-  const components = parseBlend(wine.grapes ?? []).map(resolveMisspeltGrape);
   const blend =
     components.length > 0
       ? sortByShare(components.flatMap(({ grape, share }) => (grape ? [{ grape, share }] : [])))

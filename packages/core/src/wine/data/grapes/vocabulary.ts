@@ -53,7 +53,7 @@ export const BLEND_ABBREVIATIONS: ReadonlyMap<string, readonly string[]> = new M
   ['ssb', ['Sémillon', 'Sauvignon Blanc']],
 ]);
 
-/** Words that can stand beside a grape's name without making it another grape. */
+/** Words beside a grape's name that say nothing about the wine, and so are dropped. */
 export const GRAPE_QUALIFIERS: readonly string[] = [
   'blend',
   'blend of',
@@ -69,17 +69,16 @@ export const GRAPE_QUALIFIERS: readonly string[] = [
   'grape',
   'grapes',
   'varietal',
-  'old vine',
-  'old vines',
-  'bush vine',
   'organic',
-  'oaked',
-  'unoaked',
-  'dry',
-  'late harvest',
   'probably',
   'possibly',
   'maybe',
   'perhaps',
   'I think',
 ];
+
+/** Beside a grape of the other colour, one of these makes another grape: Cabernet Blanc. */
+export const GRAPE_COLOUR_WORDS: Readonly<Record<'white' | 'black', readonly string[]>> = {
+  white: ['white', 'blanc', 'blanco', 'bianco', 'branco', 'weiss'],
+  black: ['red', 'rouge', 'tinto', 'rosso', 'negre', 'rot'],
+};

@@ -235,3 +235,16 @@ export const HIGH_VOLUME_PLACES = [
   'South Eastern Australia', 'Western Cape', 'Castilla-La Mancha', 'Delle Venezie', 'Puglia',
   'Sicily', 'Rubicone',
 ];
+
+/** Every term above that describes a wine, and the common ones that move no key. */
+// prettier-ignore
+export const LABEL_TERMS: readonly string[] = [
+  ...[
+    COLOUR_TERMS, TYPE_TERMS, TYPE_HINTS, STILL_SWEETNESS_TERMS, SPARKLING_SWEETNESS_TERMS,
+    SWEET_WINE_SWEETNESS_TERMS,
+  ].flatMap((termsByValue) => Object.values<readonly string[]>(termsByValue).flat()),
+  ...LABEL_TIERS.flatMap(({ terms }) => terms),
+  ...UNOAKED_TERMS,
+  'barrel aged', 'barrel fermented', 'bush vine', 'bush vines', 'classic', 'cuvée', 'estate',
+  'ice wine', 'oak', 'private', 'selection', 'SGN', 'special', 'TBA',
+];
