@@ -72,3 +72,17 @@ test.each(['Dry Riesling', 'Late Harvest Riesling', 'Riesling Kabinett'])(
     expect(parseDraft(draft).data.grapes).toEqual([grapes]);
   },
 );
+
+// prettier-ignore
+test.each([
+  'Bordeaux blend', 'Bordeaux-style blend', 'Red blend', 'red Rhône blend', 'field blend', 'Meritage',
+  'Super Tuscan', 'unknown', 'n/a', 'N.A.', 'not stated', "don't know", 'not on the label', 'various',
+  'mixed local varieties', '?',
+])('the placeholder "%s" takes the grapes that a blank does', (grapes) => {
+  expect(parseDraft({ grapes }).data.grapes).toEqual(parseDraft({ grapes: '' }).data.grapes);
+});
+
+test('a placeholder leaves no grape where the region implies none', () => {
+  const draft = { grapes: 'Red blend', region: 'California', country: '', type: 'red' };
+  expect(parseDraft(draft).data.grapes).toEqual([]);
+});

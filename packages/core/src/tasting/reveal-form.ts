@@ -4,6 +4,7 @@ import {
   findPlace,
   getImpliedGrapes,
   getPossibleWineTypes,
+  isGrapePlaceholder,
   MAX_GRAPE_COUNT,
   normaliseName,
   parseBlend,
@@ -51,7 +52,7 @@ const placeTextSchema = nameTextSchema.transform((text) => restoreSpelling(text,
 const grapesTextSchema = z
   .string()
   .transform((text) =>
-    parseBlend([text]).map(({ name, share }) => {
+    parseBlend(isGrapePlaceholder(text) ? [] : [text]).map(({ name, share }) => {
       const grapeName = restoreSpelling(name, suggestGrapes);
       return share === undefined ? grapeName : `${grapeName} ${share}%`;
     }),

@@ -7,6 +7,6 @@ export { type Grape, GRAPES } from './grapes';
 export { normaliseName } from './normalise';
 export { isWithinPlace, listPlaceNames, type Place, PLACES } from './places';
 export { matchRegionGuess } from './region-guess';
-export { resolveBlend } from './resolve-blend';
+export { isGrapePlaceholder, resolveBlend } from './resolve-blend';
 export { findLeadGrape, sortByShare } from './shares';
 export { suggestCountries, suggestGrapes, suggestPlaces } from './suggest';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isGrapeGuessCorrect, referenceKey } from '..';
+import { GRAPES, isGrapeGuessCorrect, isGrapePlaceholder, referenceKey } from '..';
 
 const LABELLED_GRAPES = [
   ['Riesling Kabinett', 'Riesling'],
@@ -56,4 +56,9 @@ test.each([
 ])('"%s" gives the same key in grapes as in name', (name, grape, region) => {
   const { answerKey } = referenceKey({ grapes: [grape], name, region }, 2027);
   expect(referenceKey({ grapes: [name], region }, 2027).answerKey).toEqual(answerKey);
+});
+
+test('no name of a grape is a placeholder', () => {
+  const names = GRAPES.flatMap(({ name, synonyms }) => [name, ...synonyms]);
+  expect(names.filter(isGrapePlaceholder)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { createLazyGetter } from '../../caching';
-import { GRAPE_COLOUR_WORDS } from '../data/grapes';
+import { GRAPE_COLOUR_WORDS, GRAPE_PLACEHOLDER_WORDS } from '../data/grapes';
+import { PLACE_ADJECTIVES } from '../data/places';
 import { LABEL_TERMS } from '../data/styles/label-terms';
 import { type BlendComponent, parseBlend } from './blend';
 import { getGrapeByKey } from './grapes';
@@ -17,11 +18,11 @@ const getLabelTermKeys = createLazyGetter(() => new Set(LABEL_TERMS.map(toNameKe
 
 /** True for the key of any name or term that the reference knows from labels. */
 export function isLabelKey(key: string): boolean {
-  return isKnownKey(key) || getLabelTermKeys().has(key);
+  return isKnownKey(key) || getLabelTermKeys().has(key) || PLACE_ADJECTIVES.has(key);
 }
 
 /** Separates the label terms and places in `text` from its grapes and unknown words. */
-export function splitLabelWords(text: string): { labelKeys: string[]; otherWords: string[] } {
+function splitLabelWords(text: string): { labelKeys: string[]; otherWords: string[] } {
   const words = splitWords(text);
   const labelKeys: string[] = [];
   const otherWords: string[] = [];
@@ -56,4 +57,9 @@ export function resolveComponent(component: BlendComponent): ResolvedComponent[]
 /** `parseBlend`, with each component passed through `resolveComponent`. */
 export function resolveBlend(entries: readonly string[]): ResolvedComponent[] {
   return parseBlend(entries).flatMap(resolveComponent);
+}
+
+/** True if `text` names no grape, listed or not: "Bordeaux blend", "unknown" or a blank. */
+export function isGrapePlaceholder(text: string): boolean {
+  return splitLabelWords(text).otherWords.every((word) => GRAPE_PLACEHOLDER_WORDS.includes(word));
 }

@@ -82,3 +82,13 @@ export const GRAPE_COLOUR_WORDS: Readonly<Record<'white' | 'black', readonly str
   white: ['white', 'blanc', 'blanco', 'bianco', 'branco', 'weiss'],
   black: ['red', 'rouge', 'tinto', 'rosso', 'negre', 'rot'],
 };
+
+/** The words of a placeholder such as "n/a", "not stated" or "various local varieties". */
+// prettier-ignore
+export const GRAPE_PLACEHOLDER_WORDS: readonly string[] = [
+  'n', 'na', 'a', 'no', 'none', 'not', 'unknown', 'unsure', 'unspecified', 'unstated', 'tbc', 'tbd',
+  'idk', 'don', 't', 'dont', 'know', 'known', 'idea', 'sure', 'stated', 'specified', 'listed',
+  'given', 'on', 'label', 'various', 'several', 'many', 'multiple', 'mix', 'mixed', 'blended',
+  'field', 'local', 'native', 'indigenous', 'traditional', 'proprietary', 'other', 'others', 'grape',
+  'grapes', 'variety', 'varieties', 'varietals', 'style', 'assemblage', 'meritage', 'super',
+];

@@ -209,3 +209,16 @@ export const PLACE_QUALIFIERS: readonly string[] = [
   'perhaps',
   'I think',
 ];
+
+/** The word of a place's name that each adjective stands for. Both are lower case. */
+// prettier-ignore
+export const PLACE_ADJECTIVES: ReadonlyMap<string, string> = new Map(Object.entries({
+  french: 'france', italian: 'italy', spanish: 'spain', german: 'germany', portuguese: 'portugal',
+  austrian: 'austria', hungarian: 'hungary', greek: 'greece', english: 'england', british: 'britain',
+  swiss: 'switzerland', georgian: 'georgia', lebanese: 'lebanon', australian: 'australia',
+  aussie: 'australia', chilean: 'chile', argentinian: 'argentina', argentinean: 'argentina',
+  argentine: 'argentina', uruguayan: 'uruguay', brazilian: 'brazil', african: 'africa',
+  american: 'usa', canadian: 'canada', californian: 'california', tuscan: 'tuscany',
+  sicilian: 'sicily', piedmontese: 'piedmont', alsatian: 'alsace', burgundian: 'burgundy',
+  tasmanian: 'tasmania',
+}));
