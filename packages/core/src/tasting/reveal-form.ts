@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_ABV, MAX_NAME_LENGTH, MIN_VINTAGE, WINE_COLOURS } from '../grid';
 import {
-  findPlace,
+  findTypedPlace,
   getImpliedGrapes,
   getPossibleWineTypes,
   isGrapePlaceholder,
@@ -122,7 +122,7 @@ export function createRevealFormSchema(currentYear: number) {
     .transform((wine): WineReveal => ({
       ...wine,
       grapes: wine.grapes.length > 0 ? wine.grapes : getImpliedGrapes(wine),
-      country: wine.country || (findPlace(wine.region)?.country ?? ''),
+      country: wine.country || (findTypedPlace(wine.region)?.country ?? ''),
       producer: wine.producer || null,
       name: wine.name || null,
       colour: hasSeparateColour(wine.type) ? wine.colour : null,

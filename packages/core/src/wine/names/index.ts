@@ -4,6 +4,7 @@ export { type BlendComponent, findGrape, parseBlend } from './blend';
 export { findCountry, findPlace } from './find-place';
 export { findGuessedGrape, isGrapeGuessCorrect } from './grape-guess';
 export { type Grape, GRAPES } from './grapes';
+export { findTypedPlace } from './misspellings';
 export { normaliseName } from './normalise';
 export { isWithinPlace, listPlaceNames, type Place, PLACES } from './places';
 export { matchRegionGuess } from './region-guess';

@@ -2,17 +2,18 @@ import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { createLazyGetter } from '../../caching';
 import { WELL_KNOWN_GRAPES } from '../data/grapes';
-import { WELL_KNOWN_REGIONS } from '../data/places';
+import { WELL_KNOWN_COUNTRIES, WELL_KNOWN_REGIONS } from '../data/places';
 import type { BlendComponent } from './blend';
 import { findPlace } from './find-place';
 import { getGrapeByKey } from './grapes';
-import { toNameKey } from './normalise';
+import { splitWords, toNameKey } from './normalise';
 import { splitSegments } from './place-mentions';
 import type { Place } from './places';
 
 /** Among shorter words, too many are one edit from a name by chance. */
 const MIN_KEY_LENGTH = 6;
 const MAX_EDIT_COUNT = 2;
+const MAX_PLACE_WORD_COUNT = 4;
 
 function sortLetters(key: string): string {
   return key.split('').sort().join('');
@@ -42,7 +43,7 @@ function createSpellingCorrector(names: readonly string[]) {
 
 // Only well-known names are candidates: a near miss of a rare name may be another rare name.
 const correctGrapeName = createSpellingCorrector(WELL_KNOWN_GRAPES);
-const correctRegionName = createSpellingCorrector(WELL_KNOWN_REGIONS);
+const correctPlaceName = createSpellingCorrector([...WELL_KNOWN_REGIONS, ...WELL_KNOWN_COUNTRIES]);
 
 /** Gives an unlisted name such as "Reisling" the grape that it misspells. */
 export function resolveMisspeltGrape(component: BlendComponent): BlendComponent {
@@ -50,9 +51,22 @@ export function resolveMisspeltGrape(component: BlendComponent): BlendComponent 
   return name ? { ...component, grape: getGrapeByKey(toNameKey(name)) } : component;
 }
 
-/** The region that the first name in `text` misspells, as "Malborough, NZ" does. */
-export function findMisspeltRegion(text: string): Place | undefined {
-  const [typedName = ''] = splitSegments(text);
-  const name = findPlace(typedName) ? undefined : correctRegionName(typedName);
-  return name ? findPlace(name) : undefined;
+/** Corrects one misspelt name in `segment`, if that makes the whole of it a known place. */
+export function correctPlaceSpelling(segment: string): string {
+  if (findPlace(segment)) return segment;
+  const words = splitWords(segment);
+  for (let wordCount = MAX_PLACE_WORD_COUNT; wordCount > 0; wordCount--) {
+    for (let index = 0; index + wordCount <= words.length; index++) {
+      const name = correctPlaceName(words.slice(index, index + wordCount).join(' '));
+      const text = [...words.slice(0, index), name, ...words.slice(index + wordCount)].join(' ');
+      if (name && findPlace(text)) return text;
+    }
+  }
+  return segment;
+}
+
+/** `findPlace` for text that may misspell a well-known place, as "Malborough, NZ" does. */
+export function findTypedPlace(text: string, country?: string): Place | undefined {
+  const correctedText = splitSegments(text).map(correctPlaceSpelling).join(', ');
+  return findPlace(correctedText, country) ?? findPlace(text, country);
 }

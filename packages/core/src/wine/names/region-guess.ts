@@ -1,5 +1,5 @@
 import { findCountry, findPlace } from './find-place';
-import { findMisspeltRegion } from './misspellings';
+import { findTypedPlace } from './misspellings';
 import { toNameKey } from './normalise';
 import { splitSegments, toUnclassifiedKey } from './place-mentions';
 import { isCountry, isUmbrellaZone, isWithinPlace, type Place } from './places';
@@ -18,11 +18,11 @@ export function matchRegionGuess(
 ): RegionMatch {
   const revealed = findRevealedPlace(wine.region, wine.country);
   const countryName =
-    (revealed ?? findPlace(wine.country) ?? findPlace(wine.region))?.country ?? wine.country;
+    (revealed ?? findTypedPlace(wine.country) ?? findPlace(wine.region))?.country ?? wine.country;
   if (isSameUnlistedName(guess, wine.region, countryName)) return 'region';
 
   // A homonym is read as the place in the wine's country, where it has one.
-  const guessed = findMisspeltRegion(guess) ?? findPlace(guess, countryName) ?? findPlace(guess);
+  const guessed = findTypedPlace(guess, countryName) ?? findTypedPlace(guess);
   if (!guessed) return hasSegment(guess, countryName) ? 'country' : 'none';
   if (guessed.country !== countryName) return 'none';
   return revealed && isRegionMatch(guessed, revealed) ? 'region' : 'country';
@@ -30,8 +30,8 @@ export function matchRegionGuess(
 
 /** A blank region is the whole country; an unlisted one followed by its country is not. */
 function findRevealedPlace(region: string, country: string): Place | undefined {
-  if (region.trim() === '') return findCountry(findPlace(country)?.country ?? country);
-  const place = findPlace(region, country);
+  if (region.trim() === '') return findCountry(findTypedPlace(country)?.country ?? country);
+  const place = findTypedPlace(region, country);
   if (!place || !isCountry(place)) return place;
   return splitSegments(region).every((segment) => findCountry(segment) === place)
     ? place

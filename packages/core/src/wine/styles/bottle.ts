@@ -3,6 +3,7 @@ import {
   findCountry,
   findGrape,
   findPlace,
+  findTypedPlace,
   type Grape,
   isWithinPlace,
   type Place,
@@ -88,7 +89,7 @@ export function getLeadGrape({ blend }: Bottle, colour: WineColour): Grape | und
 /** Shops often give a broad region and leave the appellation in the name. */
 function readPlace(wine: WineDetails): Place | undefined {
   const country = wine.country ?? '';
-  const statedPlace = findPlace(wine.region ?? '', country) ?? findCountry(country);
+  const statedPlace = findTypedPlace(wine.region ?? '', country) ?? findCountry(country);
   if (!statedPlace) return findPlace(wine.name ?? '');
 
   let place = statedPlace;
