@@ -15,7 +15,7 @@ const getClassificationKeys = createLazyGetter(() => new Set(CLASSIFICATION_TERM
 const getQualifierKeys = createLazyGetter(() => new Set(PLACE_QUALIFIERS.map(toNameKey)));
 
 /** The places whose name or synonym is the whole of `text`. */
-function getPlacesByName(text: string): Mention {
+export function getPlacesByName(text: string): Mention {
   return getPlaceIndex().get(toNameKey(text)) ?? [];
 }
 

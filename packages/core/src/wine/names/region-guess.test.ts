@@ -128,3 +128,52 @@ describe('matchRegionGuess', () => {
     expect(matchRegionGuess('', { region: '', country: '' })).toBe('none');
   });
 });
+
+describe('a call with other words beside its place', () => {
+  const HERMITAGE = { region: 'Hermitage', country: 'France' };
+
+  // prettier-ignore
+  test.each([
+    'N. Rhône', 'Nth Rhone', 'warm vintage Rhône', 'classic Northern Rhône Syrah', 'French, Rhône',
+    'definitely Hermitage', 'Rhône not Barossa', 'Barossa style but Rhône',
+  ])('"%s" matches the region', (guess) => {
+    expect(matchRegionGuess(guess, HERMITAGE)).toBe('region');
+  });
+
+  // prettier-ignore
+  test.each([
+    'cool climate France', 'France cool climate', 'Old World France', 'SW France', 'French',
+    'somewhere in France', 'S Rhone',
+  ])('"%s" matches the country', (guess) => {
+    expect(matchRegionGuess(guess, HERMITAGE)).toBe('country');
+  });
+
+  test.each(['Old World', 'not France', 'anywhere but France', 'Rhône-style Californian'])(
+    '"%s" matches nothing',
+    (guess) => {
+      expect(matchRegionGuess(guess, HERMITAGE)).toBe('none');
+    },
+  );
+
+  test.each([
+    ['Italian or French', 'none'],
+    ['Spanish French', 'none'],
+    ['warm Barossa, Rhône', 'none'],
+    ['either Rioja else Hermitage', 'none'],
+    ['ripe Bordeaux / N. Rhône', 'country'],
+  ])('only the first guess of "%s" counts', (guess, expected) => {
+    expect(matchRegionGuess(guess, HERMITAGE)).toBe(expected);
+  });
+
+  test.each([
+    ['South African', 'Stellenbosch', 'country'],
+    ['S. Africa', 'Stellenbosch', 'country'],
+    ['W. Australia', 'Margaret River', 'region'],
+    ['NE Italy', 'Soave', 'country'],
+    ['Californian', 'Napa Valley', 'region'],
+    ['American', 'Napa Valley', 'country'],
+    ['South American', 'Napa Valley', 'none'],
+  ])('"%s" against %s matches as %s', (guess, region, expected) => {
+    expect(matchRegionGuess(guess, { region, country: '' })).toBe(expected);
+  });
+});

@@ -1,3 +1,4 @@
+import { extractCalledPlaces } from './called-places';
 import { findCountry, findPlace } from './find-place';
 import { findTypedPlace } from './misspellings';
 import { toNameKey } from './normalise';
@@ -21,8 +22,9 @@ export function matchRegionGuess(
     (revealed ?? findTypedPlace(wine.country) ?? findPlace(wine.region))?.country ?? wine.country;
   if (isSameUnlistedName(guess, wine.region, countryName)) return 'region';
 
+  const calledPlaces = extractCalledPlaces(guess);
   // A homonym is read as the place in the wine's country, where it has one.
-  const guessed = findTypedPlace(guess, countryName) ?? findTypedPlace(guess);
+  const guessed = findPlace(calledPlaces, countryName) ?? findPlace(calledPlaces);
   if (!guessed) return hasSegment(guess, countryName) ? 'country' : 'none';
   if (guessed.country !== countryName) return 'none';
   return revealed && isRegionMatch(guessed, revealed) ? 'region' : 'country';

@@ -222,3 +222,9 @@ export const PLACE_ADJECTIVES: ReadonlyMap<string, string> = new Map(Object.entr
   sicilian: 'sicily', piedmontese: 'piedmont', alsatian: 'alsace', burgundian: 'burgundy',
   tasmanian: 'tasmania',
 }));
+
+// prettier-ignore
+export const COMPASS_ABBREVIATIONS: ReadonlyMap<string, string> = new Map(Object.entries({
+  n: 'northern', nth: 'northern', s: 'south', sth: 'south', e: 'eastern', w: 'western',
+  ne: 'north east', nw: 'north west', se: 'south east', sw: 'south west',
+}));
