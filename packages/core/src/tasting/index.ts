@@ -10,4 +10,5 @@ export * from './note';
 export * from './reveal-form';
 export * from './score';
 export * from './tasting';
+export * from './tutor-wine-type';
 export * from './wine-identity';

@@ -98,3 +98,28 @@ test('an ungraded tasting can be queued later', () => {
   const queued = requestGrading(markUngraded(buildWaitingTasting(), 'noConsent', LATER), LATER);
   expect([queued.status, queued.ungradedReason]).toEqual(['waiting', undefined]);
 });
+
+describe("correcting a wine that has a tutor's key", () => {
+  const TUTOR_KEY = { ...GRADING_REPLY, localSource: 'tutor', focusPoints: undefined };
+
+  function correctWine(details) {
+    const tasting = buildGradedTasting({}, TUTOR_KEY);
+    return requestGrading(revealWine(tasting, { ...PAUILLAC, ...details }, LATER), LATER);
+  }
+
+  test('the key is kept, and no other is requested', () => {
+    expect(correctWine({ producer: 'Château Test' })).toMatchObject({
+      status: 'graded',
+      grade: { localSource: 'tutor', totalEarned: 30 },
+    });
+  });
+
+  test('the conclusions are marked against the corrected wine', () => {
+    expect(correctWine({ vintage: 1990 }).grade.totalEarned).toBe(29);
+  });
+
+  test('tannin follows the corrected type', () => {
+    const { lines } = correctWine({ type: 'rosé' }).grade;
+    expect(lines.map(({ fieldKey }) => fieldKey)).not.toContain('tannin');
+  });
+});

@@ -8,6 +8,7 @@ import { createGrade, gradeSchema, type SourcedKey } from './grade';
 import { createNote, editNote, noteSchema, type NoteEdit } from './note';
 import { revealDraftSchema, type RevealDraft } from './reveal-form';
 import { scoreTasting, type Score } from './score';
+import { getTutorWineType } from './tutor-wine-type';
 import { isSameWine } from './wine-identity';
 
 export const tastingSchema = datedRecordSchema.extend({
@@ -76,13 +77,20 @@ export function setRevealDraft(tasting: Tasting, revealDraft: RevealDraft | unde
   return { ...tasting, revealDraft };
 }
 
-/** An unchanged wine keeps its key and grade; a changed one needs a new key. */
+/**
+ * An unchanged wine keeps its key and grade, and a changed one needs a new key. A tutor's key
+ * describes the glass and not the label, so it is kept and the calls are marked again.
+ */
 export function revealWine(tasting: Tasting, wine: WineReveal, now: Moment): Tasting {
   const { revealDraft, grade, ...rest } = tasting;
-  const keepsGrade = grade && tasting.wine && isSameWine(tasting.wine, wine);
-  return keepsGrade
-    ? setStatus({ ...rest, wine, grade }, 'graded', now)
-    : setStatus({ ...rest, wine }, 'revealed', now);
+  if (grade && tasting.wine && isSameWine(tasting.wine, wine)) {
+    return setStatus({ ...rest, wine, grade }, 'graded', now);
+  }
+  const revealed = setStatus({ ...rest, wine }, 'revealed', now);
+  if (grade?.localSource !== 'tutor') return revealed;
+  const wineType = getTutorWineType(wine, grade.answerKey) ?? grade.answerKey.wineType;
+  const answerKey = { ...grade.answerKey, wineType };
+  return gradeTasting(revealed, { ...grade, answerKey, focusPoints: undefined }, now);
 }
 
 export function requestGrading(tasting: Tasting, now: Moment): Tasting {
