@@ -29,6 +29,10 @@ export const gradeSchema = z.object({
   focusPoints: z.array(z.string()),
   /** True while `focusPoints` are the grading service's, and not written by rule. */
   hasServiceFeedback: z.boolean().optional(),
+  /** The grading service's focus points, kept while the calls differ from their `lines`. */
+  outdatedFeedback: z
+    .object({ focusPoints: z.array(z.string()), lines: scoreSchema.shape.lines })
+    .optional(),
   gradedAt: z.iso.datetime(),
 });
 export type Grade = z.infer<typeof gradeSchema>;
@@ -43,4 +47,22 @@ export function createGrade(
   const focusPoints = key.focusPoints ?? writeFocusPoints(input);
   const hasServiceFeedback = key.focusPoints !== undefined;
   return { ...key, ...scoreTasting(input), focusPoints, hasServiceFeedback, gradedAt };
+}
+
+/** Marks `calls` against the key of `grade`. The service's focus points hold only for its lines. */
+export function rescoreGrade(
+  calls: Omit<ScoringInput, 'answerKey'>,
+  grade: Grade,
+  gradedAt: string,
+): Grade {
+  const { focusPoints, lines, outdatedFeedback, ...key } = grade;
+  const rescored = createGrade(calls, key, gradedAt);
+  const feedback = grade.hasServiceFeedback ? { focusPoints, lines } : outdatedFeedback;
+  if (!feedback) return rescored;
+  const hasSameCalls = rescored.lines.every(
+    ({ userValue }, index) => userValue === feedback.lines[index]?.userValue,
+  );
+  return hasSameCalls
+    ? { ...rescored, focusPoints: feedback.focusPoints, hasServiceFeedback: true }
+    : { ...rescored, outdatedFeedback: feedback };
 }

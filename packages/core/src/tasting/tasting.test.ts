@@ -9,6 +9,7 @@ import {
   setMisheard,
   setRevealDraft,
   gradeTasting,
+  tastingSchema,
 } from '.';
 import {
   buildDraftTasting,
@@ -45,6 +46,23 @@ describe('editing calls', () => {
     expect(setBody(buildGradedTasting(), 'light').grade.focusPoints[0]).toMatch(
       /^Body: you called “light”, and the key is “full”\. Acidity makes/,
     );
+  });
+
+  test.each([
+    ['clarity', 'clear'],
+    ['colour', 'garnet'],
+    ['aromaNotes', ['cedar']],
+  ])("an edit of the unscored %s keeps the service's focus points", (field, value) => {
+    const { grade } = editTasting(buildGradedTasting(), { type: 'setField', field, value }, LATER);
+    expect(grade.focusPoints).toEqual(GRADING_REPLY.focusPoints);
+  });
+
+  test("restoring a scored call restores the service's focus points", () => {
+    const stored = tastingSchema.parse(setBody(setBody(buildGradedTasting(), 'light'), 'medium'));
+    expect(setBody(stored, 'full').grade).toEqual({
+      ...buildGradedTasting().grade,
+      gradedAt: LATER.instant,
+    });
   });
 
   test('the blind score ignores the edit', () => {

@@ -4,7 +4,7 @@ import { type UngradedReason, ungradedReasonSchema, waitingReasonSchema } from '
 import { gridValuesSchema, type GridValues, type Level } from '../grid';
 import { createRecordDates, datedRecordSchema } from '../record';
 import { wineRevealSchema, type WineReveal } from '../wine';
-import { createGrade, gradeSchema, type SourcedKey } from './grade';
+import { createGrade, gradeSchema, rescoreGrade, type SourcedKey } from './grade';
 import { createNote, editNote, noteSchema, type NoteEdit } from './note';
 import { revealDraftSchema, type RevealDraft } from './reveal-form';
 import { scoreTasting, type Score } from './score';
@@ -68,7 +68,11 @@ export function editTasting(tasting: Tasting, edit: NoteEdit, now: Moment): Tast
   edited.blindGrid = isSameGrid(blindGrid, edited.grid) ? undefined : blindGrid;
   edited.wasMisheard = undefined;
 
-  if (edited.grade) return gradeTasting(edited, { ...edited.grade, focusPoints: undefined }, now);
+  const { wine, grade } = edited;
+  if (wine && grade) {
+    edited.grade = rescoreGrade({ ...edited, wine }, grade, now.instant);
+    return setStatus(edited, 'graded', now);
+  }
   return edited.status === 'waiting' ? setStatus(edited, 'revealed', now) : edited;
 }
 
