@@ -1,10 +1,14 @@
 import { expect, test } from 'vitest';
-import { wineRevealSchema } from '../wine';
+import { referenceKey, wineRevealSchema } from '../wine';
 import { createRevealDraft, createRevealFormSchema } from '.';
 import { PAUILLAC } from './test';
 
 function parseDraft(overrides) {
   return createRevealFormSchema(2027).safeParse({ ...createRevealDraft(PAUILLAC), ...overrides });
+}
+
+function parseWine(fields) {
+  return createRevealFormSchema(2027).parse({ ...createRevealDraft(), ...fields });
 }
 
 function getInvalidFields(overrides) {
@@ -85,4 +89,47 @@ test.each([
 test('a placeholder leaves no grape where the region implies none', () => {
   const draft = { grapes: 'Red blend', region: 'California', country: '', type: 'red' };
   expect(parseDraft(draft).data.grapes).toEqual([]);
+});
+
+test.each([
+  ['sweet', { type: 'white', region: 'Sauternes' }],
+  ['sweet', { type: 'white', region: 'Barsac', grapes: 'Sémillon' }],
+  ['sweet', { type: 'white', region: 'Tokaj', name: 'Aszú 5 puttonyos' }],
+  ['sweet', { type: 'white', region: 'Tokaji Aszú' }],
+  ['sweet', { type: 'white', region: 'Niagara Peninsula', grapes: 'Vidal Icewine' }],
+  ['sweet', { type: 'white', region: 'Mosel', name: 'Riesling Trockenbeerenauslese' }],
+  ['sweet', { type: 'red', region: 'Recioto della Valpolicella' }],
+  ['sweet', { type: 'white', region: 'Tuscany', name: 'Vin Santo' }],
+  ['sweet', { type: 'white', region: 'Vouvray', name: 'Moelleux' }],
+  ['fortified', { type: 'red', region: 'Port' }],
+  ['fortified', { type: 'red', region: 'Douro', name: '10 Year Old Tawny' }],
+  ['fortified', { type: 'red', region: 'Douro', abv: '20' }],
+  ['fortified', { type: 'red', region: 'Douro', name: 'LBV Port', abv: '20' }],
+  ['fortified', { type: 'white', region: 'Porto' }],
+  ['fortified', { type: 'white', region: 'Jerez', name: 'Fino' }],
+  ['fortified', { type: 'white', region: 'Rutherglen', grapes: 'Muscat' }],
+  ['sparkling', { type: 'white', region: 'Champagne' }],
+  ['sparkling', { type: 'white', region: 'Vouvray', name: 'Brut' }],
+  ['sparkling', { type: 'rosé', region: 'Champagne' }],
+  ['sparkling', { type: 'white', region: "Moscato d'Asti" }],
+])('a stated colour is that of a %s wine in %j', (expectedType, fields) => {
+  expect(parseWine(fields)).toMatchObject({ type: expectedType, colour: fields.type });
+});
+
+test.each([
+  { type: 'white', region: 'Tokaj', grapes: 'Furmint' },
+  { type: 'white', region: 'Sauternes', name: 'Sec' },
+  { type: 'white', region: 'Jerez', grapes: 'Palomino', abv: '12' },
+  { type: 'white', region: 'Vouvray' },
+  { type: 'rosé', region: 'Kent', grapes: 'Pinot Noir' },
+  { type: 'white', region: 'Kent' },
+  { type: 'red', region: 'Douro' },
+  { type: 'red', region: 'Lodi', grapes: 'Zinfandel', abv: '17.5' },
+])('a wine that may be still keeps its stated type: %j', (fields) => {
+  expect(parseWine(fields)).toMatchObject({ type: fields.type, colour: null });
+});
+
+test('a Port revealed as red gets a key that skips tannin', () => {
+  const wine = parseWine({ type: 'red', region: 'Porto' });
+  expect(referenceKey(wine, 2027).answerKey.wineType).toBe('sweet');
 });

@@ -4,6 +4,7 @@ import {
   findTypedPlace,
   getImpliedGrapes,
   getPossibleWineTypes,
+  getSpecialTypesOfColour,
   isGrapePlaceholder,
   MAX_GRAPE_COUNT,
   normaliseName,
@@ -83,6 +84,21 @@ export function hasSeparateColour(type: WineType | null): boolean {
   return type === 'sparkling' || type === 'sweet' || type === 'fortified';
 }
 
+/** Reads "red" for a Port as fortified and red. Of several such types, the student is asked. */
+function refineStatedType(wine: WineReveal): WineReveal {
+  const [specialType, ...otherTypes] = getSpecialTypesOfColour(wine);
+  if (!specialType) return wine;
+  return {
+    ...wine,
+    colour: specialType.colour,
+    type: otherTypes.length === 0 ? specialType.type : null,
+  };
+}
+
+function fillImpliedGrapes(wine: WineReveal): WineReveal {
+  return wine.grapes.length > 0 ? wine : { ...wine, grapes: getImpliedGrapes(wine) };
+}
+
 /** The first field that must be filled before the wine can be told from others. */
 function findIdentityProblem(wine: WineReveal) {
   if (wine.grapes.length === 0 && wine.region === '') {
@@ -121,12 +137,13 @@ export function createRevealFormSchema(currentYear: number) {
     })
     .transform((wine): WineReveal => ({
       ...wine,
-      grapes: wine.grapes.length > 0 ? wine.grapes : getImpliedGrapes(wine),
       country: wine.country || (findTypedPlace(wine.region)?.country ?? ''),
       producer: wine.producer || null,
       name: wine.name || null,
       colour: hasSeparateColour(wine.type) ? wine.colour : null,
     }))
+    .transform(refineStatedType)
+    .transform(fillImpliedGrapes)
     .superRefine((wine, context) => {
       const problem = findIdentityProblem(wine);
       if (problem)

@@ -12,4 +12,4 @@ export { getStyleKey, type ReferenceKey, referenceKey } from './reference-key';
 export { listAllAromas } from './style-aromas';
 export { getTellingCalls, type TellingCall, type TellingCalls } from './telling-calls';
 export type { WineDetails, WineStyle } from './types';
-export { getPossibleWineTypes, isFortifiedWine } from './wine-types';
+export { getPossibleWineTypes, getSpecialTypesOfColour, isFortifiedWine } from './wine-types';

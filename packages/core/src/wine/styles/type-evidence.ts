@@ -58,7 +58,7 @@ export function inferSpecialType(bottle: Bottle): SpecialType | undefined {
   return hasGrape('Pinot Noir') && hasGrape('Chardonnay') ? 'sparkling' : undefined;
 }
 
-function isOnlyTypeOfOrigin(bottle: Bottle, type: SpecialType): boolean {
+export function isOnlyTypeOfOrigin(bottle: Bottle, type: SpecialType): boolean {
   const anyColourBottle = { ...bottle, colour: undefined };
   const styles = findStylesWhere(anyColourBottle, (style) =>
     isEvident(style.colour === bottle.colour ? bottle : anyColourBottle, style),

@@ -7,16 +7,20 @@ import { getKeyWineType, isStillType } from './key-wine-type';
 import { hasTerm } from './label';
 import { getFallbackStyles } from './lookup';
 import { assumeLocalGrapes } from './origin-styles';
+import { isLabelledDry } from './sweetness';
 import {
   canBeFortified,
   findStylesWhere,
   inferColours,
   inferSpecialType,
   isEvident,
+  isOnlyTypeOfOrigin,
   MIN_FORTIFIED_ABV,
   type SpecialType,
 } from './type-evidence';
 import type { WineDetails, WineStyle, WineTypeAndColour } from './types';
+
+const MIN_CERTAIN_FORTIFIED_ABV = 18;
 
 /** The types and colours that `wine` can be: none for an unknown wine, several if it is unclear. */
 export function getPossibleWineTypes(wine: WineDetails): WineTypeAndColour[] {
@@ -24,6 +28,28 @@ export function getPossibleWineTypes(wine: WineDetails): WineTypeAndColour[] {
   const hasType = (expectedType: WineType) => types.some(({ type }) => type === expectedType);
   const isColourUnknown = hasType('white') && hasType('red') && !hasType('rosé');
   return isColourUnknown ? [...types, { type: 'rosé', colour: 'rosé' }] : types;
+}
+
+/**
+ * The sweet, sparkling or fortified types of a wine whose stated type is only its colour, as
+ * "white" is of a Sauternes. Empty where it may be a still wine of that colour.
+ */
+export function getSpecialTypesOfColour(wine: WineDetails): WineTypeAndColour[] {
+  if (!isStillType(wine.type)) return [];
+  const bottle = readBottle(wine);
+  const types = getBottleTypes({ ...bottle, type: undefined });
+  const isStill = ({ type }: WineTypeAndColour) => isStillType(type);
+  if (types.some(isStill)) return [];
+
+  const isOnLabel = ({ type }: WineTypeAndColour) =>
+    !isStillType(type) &&
+    hasTerm(bottle.labelText, TYPE_TERMS[type]) &&
+    (type !== 'sweet' || !isLabelledDry(bottle));
+  const isFortified =
+    (bottle.abv ?? 0) >= MIN_CERTAIN_FORTIFIED_ABV || isOnlyTypeOfOrigin(bottle, 'fortified');
+  // A type that is merely usual for the grapes does not overrule the stated one.
+  const isCertain = types.some(isOnLabel) || isFortified || !getLikelyTypes(bottle).some(isStill);
+  return isCertain ? types : [];
 }
 
 export function isFortifiedWine(wine: WineDetails): boolean {
