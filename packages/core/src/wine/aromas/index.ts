@@ -3,3 +3,4 @@ export type { AromaCluster } from '../data/aromas';
 export * from './find-aroma';
 export * from './search-aromas';
 export * from './singular';
+export { parseTypedAromas } from './typed-aromas';

@@ -1,6 +1,5 @@
 import { AROMA_FAMILIES, type AromaCluster } from '../data/aromas';
 import { normaliseName } from '../names';
-import { findAroma } from './find-aroma';
 
 /** The families of `cluster` for a blank `query`; otherwise the matches in every cluster. */
 export function searchAromaFamilies(cluster: AromaCluster, query: string) {
@@ -10,12 +9,4 @@ export function searchAromaFamilies(cluster: AromaCluster, query: string) {
     ...family,
     aromas: family.aromas.filter((name) => normaliseName(name).includes(searchText)),
   })).filter((family) => family.aromas.length > 0);
-}
-
-/** Splits a typed list. A known aroma gets its canonical name, and any other is kept. */
-export function parseTypedAromas(text: string): string[] {
-  return text
-    .split(/[,;]/)
-    .map((name) => findAroma(name)?.name ?? name.trim().toLowerCase())
-    .filter(Boolean);
 }
