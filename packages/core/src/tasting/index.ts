@@ -8,6 +8,7 @@ export * from './format-wine';
 export * from './grade';
 export * from './note';
 export * from './reveal-form';
+export { deriveCountry } from './reveal-origin';
 export * from './score';
 export * from './tasting';
 export * from './tutor-wine-type';

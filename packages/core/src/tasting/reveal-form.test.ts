@@ -133,3 +133,24 @@ test('a Port revealed as red gets a key that skips tannin', () => {
   const wine = parseWine({ type: 'red', region: 'Porto' });
   expect(referenceKey(wine, 2027).answerKey.wineType).toBe('sweet');
 });
+
+test.each([
+  ['Rioja', 'France'],
+  ['barolo docg', 'spain'],
+  ['Rioja, Spain', 'France'],
+  ['Malborough', 'Australia'],
+])('the region "%s" is refused with the country "%s"', (region, country) => {
+  expect(getInvalidFields({ region, country })).toEqual(['country']);
+});
+
+test.each([
+  ['La Rioja', 'Argentina'],
+  ['Central Valley', 'USA'],
+  ['Central Valley', 'Chile'],
+  ['Moselle', 'Luxembourg'],
+  ['Kent', 'England'],
+  ['Napa Valley', 'California'],
+  ['Córdoba, Spain', 'Spain'],
+])('the region "%s" is accepted with the country "%s"', (region, country) => {
+  expect(parseDraft({ region, country, type: 'red' }).data).toMatchObject({ region, country });
+});

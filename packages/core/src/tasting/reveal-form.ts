@@ -15,6 +15,7 @@ import {
   type WineReveal,
   type WineType,
 } from '../wine';
+import { findOriginConflict } from './reveal-origin';
 
 /** The Reveal form as typed, valid or not. */
 export const revealDraftSchema = z.object({
@@ -105,6 +106,8 @@ function findIdentityProblem(wine: WineReveal) {
     return { field: 'grapes', message: 'Name a grape, a region or both.' };
   }
   if (wine.country === '') return { field: 'country', message: 'Name the country.' };
+  const originConflict = findOriginConflict(wine);
+  if (originConflict) return { field: 'country', message: originConflict };
   if (getPossibleWineTypes(wine).length <= 1) return undefined;
   if (!wine.type)
     return { field: 'type', message: 'This wine is made in several types. Which is yours?' };

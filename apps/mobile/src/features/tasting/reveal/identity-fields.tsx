@@ -1,4 +1,5 @@
-import { findPlace, suggestCountries, suggestGrapes, suggestPlaces } from '@coach/core/wine';
+import { deriveCountry } from '@coach/core/tasting';
+import { suggestCountries, suggestGrapes, suggestPlaces } from '@coach/core/wine';
 import { useRef } from 'react';
 import { bindTextField } from '../../../ui/form';
 import { Column } from '../../../ui/layout';
@@ -10,18 +11,16 @@ import type { RevealFormApi } from './use-reveal-form';
 const LAST_GRAPE_PATTERN = /[^\s,;/+&%][^,;/+&%]*$/;
 
 export function IdentityFields({ form }: { form: RevealFormApi }) {
-  const derivedCountry = useRef(findPlace(form.state.values.region)?.country ?? '');
+  const typedCountry = useRef('');
 
   /** A typed region fills the country, but never replaces one that the student typed. */
   function setRegion(region: string) {
-    const { country } = form.state.values;
-    const isDerived = country === '' || country === derivedCountry.current;
-    if (isDerived) setPlace({ name: region, country: findPlace(region)?.country ?? '' });
-    else form.setFieldValue('region', region);
+    const { values } = form.state;
+    const isTyped = values.country !== '' && values.country === typedCountry.current;
+    setPlace({ name: region, country: isTyped ? values.country : deriveCountry(region, values) });
   }
 
   function setPlace({ name, country }: { name: string; country: string }) {
-    derivedCountry.current = country;
     form.setFieldValue('region', name);
     form.setFieldValue('country', country);
   }
@@ -59,6 +58,10 @@ export function IdentityFields({ form }: { form: RevealFormApi }) {
           <SuggestionField
             label="Country"
             {...bindTextField(field)}
+            onChangeText={(text) => {
+              typedCountry.current = text;
+              field.handleChange(text);
+            }}
             getSuggestions={(text) => suggestCountries(text, SUGGESTION_COUNT)}
           />
         )}

@@ -1,0 +1,25 @@
+import { findCountry, findTypedPlace } from '../wine';
+
+interface Origin {
+  region: string;
+  country: string;
+}
+
+/** The country that follows when the region of `previous` is edited to `region`. */
+export function deriveCountry(region: string, previous: Origin): string {
+  const place = findTypedPlace(region);
+  if (!place) return findTypedPlace(previous.region) ? '' : previous.country;
+  // A homonym such as La Rioja stays in the country that it has.
+  return (findTypedPlace(region, previous.country) ?? place).country;
+}
+
+/**
+ * A message if `region` is known only outside `country`. The place list lacks some homonyms, so a
+ * region that names the country itself ("Córdoba, Spain") is accepted.
+ */
+export function findOriginConflict({ region, country }: Origin): string | undefined {
+  const place = findTypedPlace(region);
+  const namesCountry = region.split(',').some((name) => findCountry(name) === findCountry(country));
+  if (!place || findTypedPlace(region, country) || namesCountry) return undefined;
+  return `That region is in ${place.country}. If yours is another, type “${place.name}, ${country}” as the region.`;
+}
