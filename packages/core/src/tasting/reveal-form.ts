@@ -125,7 +125,7 @@ export function createRevealFormSchema(currentYear: number) {
     .transform((text) => (NON_VINTAGE_PATTERN.test(text) ? null : Number(text)))
     .refine(
       (year) => year === null || isValidVintage(year, currentYear),
-      `Enter a year from ${MIN_VINTAGE} to ${currentYear}, or NV.`,
+      `Enter a year from ${MIN_VINTAGE} to ${currentYear}, or leave it blank for NV.`,
     );
 
   return revealDraftSchema

@@ -39,6 +39,8 @@ export function VintageInput({ value, onChange }: VintageInputProps) {
           : undefined
       }
       inputMode="numeric"
+      // The iOS number pad has no return key: this adds a Done bar above it.
+      returnKeyType="done"
       maxLength={YEAR_LENGTH}
     />
   );

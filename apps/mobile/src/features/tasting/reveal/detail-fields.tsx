@@ -33,7 +33,12 @@ export function DetailFields({ form }: { form: RevealFormApi }) {
       </form.Field>
       <form.Field name="abv">
         {(field) => (
-          <TextField label="Alcohol (% vol)" inputMode="decimal" {...bindTextField(field)} />
+          <TextField
+            label="Alcohol (% vol)"
+            inputMode="decimal"
+            returnKeyType="done"
+            {...bindTextField(field)}
+          />
         )}
       </form.Field>
     </Section>

@@ -72,6 +72,7 @@ export function IdentityFields({ form }: { form: RevealFormApi }) {
             label="Vintage"
             hint="Leave it blank for a non-vintage wine"
             inputMode="numeric"
+            returnKeyType="done"
             {...bindTextField(field)}
           />
         )}
