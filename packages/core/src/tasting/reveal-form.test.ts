@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { referenceKey, wineRevealSchema } from '../wine';
-import { createRevealDraft, createRevealFormSchema } from '.';
+import { createRevealDraft, createRevealFormSchema, formatWineTitle } from '.';
 import { PAUILLAC } from './test';
 
 function parseDraft(overrides) {
@@ -153,4 +153,12 @@ test.each([
   ['Córdoba, Spain', 'Spain'],
 ])('the region "%s" is accepted with the country "%s"', (region, country) => {
   expect(parseDraft({ region, country, type: 'red' }).data).toMatchObject({ region, country });
+});
+
+test.each([
+  ['Barolo DOCG', { region: 'barolo docg' }],
+  ['Rioja Gran Reserva', { region: 'rioja', name: 'rioja gran reserva' }],
+  ['Penedès Jean Leon', { region: 'penedes', name: 'Jean Leon' }],
+])('the title is "%s" for %j', (expected, fields) => {
+  expect(formatWineTitle(parseWine({ ...fields, type: 'red' }))).toBe(expected);
 });

@@ -7,10 +7,8 @@ import {
   getSpecialTypesOfColour,
   isGrapePlaceholder,
   MAX_GRAPE_COUNT,
-  normaliseName,
   parseBlend,
-  suggestGrapes,
-  suggestPlaces,
+  restoreSpelling,
   WINE_TYPES,
   type WineReveal,
   type WineType,
@@ -35,27 +33,25 @@ export type RevealDraft = z.infer<typeof revealDraftSchema>;
 const NON_VINTAGE_PATTERN = /^(|n[./ ]?v\.?|non?[- ]?vintage)$/i;
 const ABV_PATTERN = /^(?:alc\.?)?\s*(\d{1,2}(?:[.,]\d{1,2})?)\s*[%°]?\s*(?:(?:by )?vol\.?|abv)?$/i;
 
-/** Gives a known name that was typed in lower case its capitals and accents. */
-function restoreSpelling(
-  text: string,
-  suggestNames: (query: string, limit: number) => { name: string }[],
-): string {
-  const [match] = text === text.toLowerCase() ? suggestNames(text, 1) : [];
-  return match && normaliseName(match.name) === normaliseName(text) ? match.name : text;
-}
-
 const nameTextSchema = z
   .string()
   .trim()
   .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
 
-const placeTextSchema = nameTextSchema.transform((text) => restoreSpelling(text, suggestPlaces));
+// The length is checked last, because a restored name can be longer: "St" becomes "Saint".
+const placeTextSchema = z.string().transform(restoreSpelling).pipe(nameTextSchema);
+
+/** A name with capitals of its own may be a brand that only resembles a place: Jean Leon. */
+const wineNameTextSchema = z
+  .string()
+  .transform((text) => (/\p{Lu}/u.test(text.slice(1)) ? text : restoreSpelling(text)))
+  .pipe(nameTextSchema);
 
 const grapesTextSchema = z
   .string()
   .transform((text) =>
     parseBlend(isGrapePlaceholder(text) ? [] : [text]).map(({ name, share }) => {
-      const grapeName = restoreSpelling(name, suggestGrapes);
+      const grapeName = restoreSpelling(name);
       return share === undefined ? grapeName : `${grapeName} ${share}%`;
     }),
   )
@@ -135,7 +131,7 @@ export function createRevealFormSchema(currentYear: number) {
       country: placeTextSchema,
       vintage: vintageTextSchema,
       producer: nameTextSchema,
-      name: nameTextSchema,
+      name: wineNameTextSchema,
       abv: abvTextSchema,
     })
     .transform((wine): WineReveal => ({

@@ -9,5 +9,6 @@ export { normaliseName } from './normalise';
 export { isWithinPlace, listPlaceNames, type Place, PLACES } from './places';
 export { matchRegionGuess } from './region-guess';
 export { isGrapePlaceholder, resolveBlend } from './resolve-blend';
+export { restoreSpelling } from './restore-spelling';
 export { findLeadGrape, sortByShare } from './shares';
 export { suggestCountries, suggestGrapes, suggestPlaces } from './suggest';

@@ -70,6 +70,30 @@ export const CLASSIFICATION_TERMS: readonly string[] = [
   'Ried',
 ];
 
+/** Words that stay in lower case inside a name. */
+export const CONNECTING_WORDS: readonly string[] = [
+  'the',
+  'of',
+  'from',
+  'in',
+  'and',
+  'de',
+  'du',
+  'des',
+  'do',
+  'dos',
+  'dei',
+  'delle',
+  'd',
+  'di',
+  'del',
+  'dell',
+  'della',
+  'da',
+  'la',
+  'le',
+];
+
 /** Words that can stand beside a place's name without making it another place. */
 export const PLACE_QUALIFIERS: readonly string[] = [
   // Colour and style
@@ -182,26 +206,7 @@ export const PLACE_QUALIFIERS: readonly string[] = [
   'product',
   'produce',
   'produit',
-  'the',
-  'of',
-  'from',
-  'in',
-  'and',
-  'de',
-  'du',
-  'des',
-  'do',
-  'dos',
-  'dei',
-  'delle',
-  'd',
-  'di',
-  'del',
-  'dell',
-  'della',
-  'da',
-  'la',
-  'le',
+  ...CONNECTING_WORDS,
   // Hedges
   'probably',
   'possibly',
