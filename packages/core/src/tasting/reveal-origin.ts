@@ -21,5 +21,5 @@ export function findOriginConflict({ region, country }: Origin): string | undefi
   const place = findTypedPlace(region);
   const namesCountry = region.split(',').some((name) => findCountry(name) === findCountry(country));
   if (!place || findTypedPlace(region, country) || namesCountry) return undefined;
-  return `That region is in ${place.country}. If yours is another, type “${place.name}, ${country}” as the region.`;
+  return `That region is in ${place.country}. Correct the country or, if yours shares its name, add “, ${country}” to the region.`;
 }
