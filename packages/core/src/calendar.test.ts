@@ -53,3 +53,14 @@ test("the system day follows a change of zone while Date's own offset is stale",
   });
   expect(createMoment(new Date('2027-01-08T20:00Z'), 'system').day).toBe('2027-01-09');
 });
+
+test.each([
+  ['d LLL yyyy', '8 Sep 2027'],
+  ['cccc d LLLL', 'Wednesday 8 September'],
+])('"%s" does not need the part types that Hermes on iOS omits', (format, expected) => {
+  const formatToParts = vi
+    .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+    .mockReturnValue([{ type: 'literal', value: 'September' }]);
+  onTestFinished(() => formatToParts.mockRestore());
+  expect(formatDay('2027-09-08', format)).toBe(expected);
+});

@@ -14,8 +14,9 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 // Day arithmetic runs in UTC, where no day has 23 or 25 hours. The fixed locale keeps the digits
-// and the calendar the same on every phone.
-const DAY_OPTIONS = { zone: 'utc', locale: 'en-GB' };
+// and the calendar the same on every phone. For "en" Luxon has its own month and weekday names; for
+// "en-GB" it reads Intl's formatToParts, where Hermes on iOS types a standalone name as `literal`.
+const DAY_OPTIONS = { zone: 'utc', locale: 'en' };
 
 function parseDay(day: Day): DateTime {
   return DateTime.fromISO(day, DAY_OPTIONS);
