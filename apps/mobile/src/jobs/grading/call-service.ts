@@ -6,6 +6,16 @@ export type GradingServices = Pick<BackendServices, 'auth' | 'grading'>;
 
 export type ServiceCall<Reply> = (grading: GradingService, signal: AbortSignal) => Promise<Reply>;
 
+/** Fetching the profile is a small request, so it tells a stalled connection from a slow model. */
+async function isServerReachable(auth: GradingServices['auth']): Promise<boolean> {
+  try {
+    await auth.pullProfile();
+    return true;
+  } catch (error) {
+    return !(error instanceof ApiError && error.code === 'service_unavailable');
+  }
+}
+
 async function attemptCall<Reply>(
   { auth, grading }: GradingServices,
   userId: string,
@@ -20,7 +30,9 @@ async function attemptCall<Reply>(
   try {
     return await callService(grading, controller.signal);
   } catch (error) {
-    throw controller.signal.aborted ? new ApiError('model_timeout', { cause: error }) : error;
+    if (!controller.signal.aborted) throw error;
+    const code = (await isServerReachable(auth)) ? 'model_timeout' : 'service_unavailable';
+    throw new ApiError(code, { cause: error });
   } finally {
     clearTimeout(timer);
   }

@@ -195,6 +195,33 @@ describe('failures', () => {
     await advanceTime(AI_TIMEOUT_MS);
     expect((await readTasting()).status).toBe('graded');
   });
+
+  test('two abandoned requests to a reachable server end as ungraded', async () => {
+    gradeTasting.mockImplementation(rejectOnAbort);
+    await enqueueTasting();
+    await advanceTime(2 * AI_TIMEOUT_MS);
+    expect((await readTasting()).status).toBe('ungraded');
+    expect(gradeTasting).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('a connection that hangs', () => {
+  beforeEach(async () => {
+    gradeTasting.mockImplementation(rejectOnAbort);
+    services.auth.pullProfile = () => Promise.reject(new ApiError('service_unavailable'));
+    await enqueueTasting();
+    await advanceTime(2 * AI_TIMEOUT_MS);
+  });
+
+  test('keeps the tasting waiting', async () => {
+    expect(await readTasting()).toMatchObject({ status: 'waiting', waitingReason: 'connection' });
+  });
+
+  test('has the tasting graded once it recovers', async () => {
+    gradeTasting.mockResolvedValue(GRADING_REPLY);
+    await advanceTime(AI_TIMEOUT_MS + RESEND_INTERVAL_MS);
+    expect((await readTasting()).status).toBe('graded');
+  });
 });
 
 describe('consent', () => {
