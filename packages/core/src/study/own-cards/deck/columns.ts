@@ -43,11 +43,32 @@ function normaliseColumnName(cell: string): string {
 }
 
 /** True for a row such as "Grape, Region", which is a header although it does not name the sides. */
-export function isTopicHeader(cells: string[]): boolean {
+function isTopicHeader(cells: string[]): boolean {
   const names = cells.filter(isFilled).slice(0, 2).map(normaliseColumnName);
   const patterns = [TOPIC_NAME_PATTERN, FRONT_NAME_PATTERN, BACK_NAME_PATTERN];
   return (
     names.length === 2 && names.every((name) => patterns.some((pattern) => pattern.test(name)))
+  );
+}
+
+/** A cell after a space is left out, because a title such as "Wine, 2027" has one column. */
+function countColumns({ cells }: Row): number {
+  return cells.filter((cell) => /^\S/.test(cell)).length;
+}
+
+/** A title has one cell, or fewer columns than each of `tableRows`. */
+function isTitle(row: Row, tableRows: Row[]): boolean {
+  return (
+    !hasTwoSides(row) || tableRows.every((tableRow) => countColumns(row) < countColumns(tableRow))
+  );
+}
+
+/** The index of a header of topics that has only titles above it; -1 if there is none. */
+export function findTopicHeaderIndex(rows: Row[]): number {
+  return rows.findIndex(
+    (row, index) =>
+      isTopicHeader(row.cells) &&
+      rows.slice(0, index).every((rowAbove) => isTitle(rowAbove, rows.slice(index, index + 2))),
   );
 }
 

@@ -224,3 +224,18 @@ describe('unfamiliar layouts', () => {
     ['a dash after a comma', 'Fino, dry – and pale', ['Fino → dry – and pale']],
   ]);
 });
+
+describe('topics as a header', () => {
+  const table = 'Wine,Style\nFino,dry\nPort,sweet';
+  const expected = [...TWO_CARDS, '1 unusable', '2 unusable'];
+  testDecks([
+    ['under a title', `My deck,\n${table}`, expected],
+    ['under a title with a comma', `Wine, 2027\n${table}`, expected],
+    [
+      'but not under a card',
+      'Fino,dry\nVariety,Grape,basics\nPort,sweet',
+      ['Fino → dry', 'Variety → Grape', 'Port → sweet', '2 partial'],
+    ],
+    ['under a title and a date', `My deck\nMay 2027\n${table}`, [...expected, '3 unusable']],
+  ]);
+});

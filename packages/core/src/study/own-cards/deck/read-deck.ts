@@ -1,7 +1,7 @@
 import { formatCount } from '../../../text';
 import { getCardKey, MAX_CARD_SIDE_LENGTH, type CardText } from '../own-card';
 import { expandCloze } from './cloze';
-import { isTopicHeader, parseHeader } from './columns';
+import { parseHeader } from './columns';
 import { findFileError } from './file-check';
 import { convertToPlainText, hasMedia } from './html';
 import { isFilled, type Row } from './rows';
@@ -9,6 +9,7 @@ import { readTable, type Table } from './table';
 
 export const MAX_DECK_CARD_COUNT = 10_000;
 const CARD_COUNT_MESSAGE = `This is over the limit of ${formatCount(MAX_DECK_CARD_COUNT, 'card')}. Split the deck into smaller files.`;
+const TOPIC_HEADER_MESSAGE = 'It seems to name the columns. If it is a card, add it by hand.';
 const MAX_EXCERPT_LENGTH = 60;
 
 /** UTF-8 that was once decoded as Windows-1252, as in "RhÃ´ne". */
@@ -52,8 +53,6 @@ function findRowError(row: Row, { front, back }: CardText, table: Table): string
   if (row.hasUnclosedQuote) return 'A quote (") is opened and never closed.';
   if (table.directives.isAnki && row.source.startsWith('#')) return 'It is a comment.';
   if (parseHeader(row.cells)) return 'It names the columns.';
-  if (row === table.rows[0] && !table.hasHeader && isTopicHeader(row.cells))
-    return 'It seems to name the columns. If it is a card, add it by hand.';
   if (MOJIBAKE_PATTERN.test(front + back)) return 'Its accents are garbled. Retype them.';
   if (Math.max(front.length, back.length) > MAX_CARD_SIDE_LENGTH)
     return `A side has over ${formatCount(MAX_CARD_SIDE_LENGTH, 'character')}.`;
@@ -91,6 +90,9 @@ export function readDeck(text: string, existingCards: CardText[] = []): DeckRead
   const problems = table.titleRows.map((row) =>
     createProblem('unusable', row, 'It comes before the column names.'),
   );
+  if (table.topicHeader) {
+    problems.push(createProblem('unusable', table.topicHeader, TOPIC_HEADER_MESSAGE));
+  }
   const duplicateMessagesByKey = new Map(
     existingCards.map((card) => [getCardKey(card), 'You already have this card.']),
   );

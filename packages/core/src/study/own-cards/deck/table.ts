@@ -1,4 +1,10 @@
-import { findColumns, HEADER_SEARCH_ROW_COUNT, parseHeader, type Columns } from './columns';
+import {
+  findColumns,
+  findTopicHeaderIndex,
+  HEADER_SEARCH_ROW_COUNT,
+  parseHeader,
+  type Columns,
+} from './columns';
 import { detectDelimiter, readSemicolonRows } from './delimiter';
 import { readDirectives, type Directives } from './directives';
 import { joinPunctuatedCells, readRows, type Row } from './rows';
@@ -6,8 +12,8 @@ import { joinPunctuatedCells, readRows, type Row } from './rows';
 export interface Table {
   directives: Directives;
   columns: Columns;
-  /** Whether a header names the front and the back. */
-  hasHeader: boolean;
+  /** A header that names topics instead of the sides, and so could also be a card. */
+  topicHeader?: Row;
   /** The rows above the header. */
   titleRows: Row[];
   rows: Row[];
@@ -26,9 +32,10 @@ export function readTable(text: string, maxRowCount: number): Table {
   const allRows =
     semicolonRows ?? readRows(bodyLines, delimiter, HEADER_SEARCH_ROW_COUNT + maxRowCount + 1);
 
-  const headerIndex = allRows
-    .slice(0, directives.isAnki ? 1 : HEADER_SEARCH_ROW_COUNT)
-    .findIndex(({ cells }) => parseHeader(cells));
+  const leadingRows = allRows.slice(0, directives.isAnki ? 1 : HEADER_SEARCH_ROW_COUNT);
+  const sideHeaderIndex = leadingRows.findIndex(({ cells }) => parseHeader(cells));
+  const headerIndex = sideHeaderIndex === -1 ? findTopicHeaderIndex(leadingRows) : sideHeaderIndex;
+  const topicHeader = sideHeaderIndex === -1 ? allRows[headerIndex] : undefined;
   const header = allRows[headerIndex]?.cells ?? directives.headerLine?.split(delimiter);
   const columnCount = header?.length ?? 2 + directives.metadataColumns.length;
   const rows = allRows
@@ -36,5 +43,5 @@ export function readTable(text: string, maxRowCount: number): Table {
     .map((row) => joinPunctuatedCells(row, delimiter, columnCount));
   const columns = findColumns(header ?? [], rows, directives);
   const titleRows = allRows.slice(0, Math.max(0, headerIndex));
-  return { directives, columns, hasHeader: headerIndex !== -1, titleRows, rows };
+  return { directives, columns, topicHeader, titleRows, rows };
 }
