@@ -1,4 +1,5 @@
 import type { Directives } from './directives';
+import { hasRowNumbers, ROW_NUMBER_PATTERN } from './row-numbers';
 import { hasTwoSides, isFilled, type Row } from './rows';
 
 /** A header may follow a title, a date and the like. */
@@ -11,7 +12,10 @@ const BACK_NAME_PATTERN =
 
 /** Words that head a spreadsheet's column without saying which side of a card it is. */
 const TOPIC_NAME_PATTERN =
-  /^(?:(?:main|key|grape|wine|tasting) )?(?:grape|variet(?:y|ies|al)|wine|name|region|appellation|country|origin|producer|style|type|colou?r|climate|soil|aroma|flavou?r|abv|alcohol|topic|concept|fact|note|description|explanation|detail|characteristic|translation|english|french|german|italian|spanish|portuguese|(?:column|field) ?[12ab])s?$/;
+  /^(?:(?:main|key|grape|wine|tasting) )?(?:grape|variet(?:y|ies|al)|wine|name|region|appellation|country|origin|producer|style|type|colou?r|climate|soil|aroma|flavou?r|vintage|year|event|rating|abv|alcohol|topic|concept|fact|note|description|explanation|detail|characteristic|translation|english|french|german|italian|spanish|portuguese|(?:column|field) ?[12ab])s?$/;
+
+const NUMBER_NAME_PATTERN =
+  /^(?:(?:card|row|item|question|q|s|sl|sr) ?)?(?:#|№|n[or°º]|num|number|id|index|rank)$|^(?:card|row|s\/n)$/;
 
 /** Brainscape splits each side into columns such as "Q. Body" and "A. Footnote". */
 const FRONT_PART_PATTERN = /^q (?:prompt|body|clarifier|footnote)$/;
@@ -51,6 +55,15 @@ function isTopicHeader(cells: string[]): boolean {
   );
 }
 
+/** True for a row such as "No., Cru, Commune" above a numbered row, whatever its other names. */
+function isNumberedHeader(cells: string[], nextCells: string[] = []): boolean {
+  const column = cells.findIndex(isFilled);
+  return (
+    NUMBER_NAME_PATTERN.test(normaliseColumnName(cells[column] ?? '')) &&
+    ROW_NUMBER_PATTERN.test(nextCells[column] ?? '')
+  );
+}
+
 /** A cell after a space is left out, because a title such as "Wine, 2027" has one column. */
 function countColumns({ cells }: Row): number {
   return cells.filter((cell) => /^\S/.test(cell)).length;
@@ -67,7 +80,7 @@ function isTitle(row: Row, tableRows: Row[]): boolean {
 export function findTopicHeaderIndex(rows: Row[]): number {
   return rows.findIndex(
     (row, index) =>
-      isTopicHeader(row.cells) &&
+      (isTopicHeader(row.cells) || isNumberedHeader(row.cells, rows[index + 1]?.cells)) &&
       rows.slice(0, index).every((rowAbove) => isTitle(rowAbove, rows.slice(index, index + 2))),
   );
 }
@@ -87,27 +100,33 @@ function listFilledColumns(rows: Row[]): number[] {
   return [...new Set(indexes)].sort((a, b) => a - b);
 }
 
-function isRowNumberColumn(rows: Row[], column: number): boolean {
-  return rows.every(
-    ({ cells }, index) => Number(cells[column]) === index + 1 && cells.filter(isFilled).length > 2,
-  );
+/** The first column's name decides whether it holds row numbers; without a name, its cells do. */
+function omitRowNumberColumn(columns: number[], header: string[], rows: Row[]): number[] {
+  const [firstColumn = 0, ...otherColumns] = columns;
+  const name = normaliseColumnName(header[firstColumn] ?? '');
+  const isNumbered = name ? NUMBER_NAME_PATTERN.test(name) : hasRowNumbers(rows, firstColumn);
+  return isNumbered && otherColumns.length >= 2 ? otherColumns : columns;
 }
 
-/** Without a header, the sides are the first two columns that hold card text. */
-function inferColumns(rows: Row[], { isAnki, metadataColumns }: Directives): Columns {
+/** Unless `header` names them, the sides are the first two columns that hold card text. */
+function inferColumns(
+  header: string[],
+  rows: Row[],
+  { isAnki, metadataColumns }: Directives,
+): Columns {
   const cardRows = rows.filter(hasTwoSides);
   const filledColumns = listFilledColumns(cardRows);
   const [front = 0, back = 1, ...surplus] = isAnki
     ? [...new Set([...LEADING_COLUMNS, ...filledColumns])].filter(
         (column) => !metadataColumns.includes(column),
       )
-    : filledColumns.filter((column, index) => index > 0 || !isRowNumberColumn(cardRows, column));
+    : omitRowNumberColumn(filledColumns, header, cardRows);
   return { front: [front], back: [back], surplus };
 }
 
 export function findColumns(header: string[], rows: Row[], directives: Directives): Columns {
   const sides = parseHeader(header);
-  if (!sides) return inferColumns(rows, directives);
+  if (!sides) return inferColumns(header, rows, directives);
   const lastSideColumn = Math.max(...sides.front, ...sides.back);
   const surplus = listFilledColumns(rows).filter(
     (column) => column > lastSideColumn && !isFilled(header[column]),

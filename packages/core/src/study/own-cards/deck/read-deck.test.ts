@@ -237,5 +237,44 @@ describe('topics as a header', () => {
       ['Fino → dry', 'Variety → Grape', 'Port → sweet', '2 partial'],
     ],
     ['under a title and a date', `My deck\nMay 2027\n${table}`, [...expected, '3 unusable']],
+    [
+      'under a title, with numbers',
+      'My deck,May,\n#,Wine,Style\n1,Fino,dry\n2,Port,sweet',
+      expected,
+    ],
   ]);
+});
+
+describe('row numbers are left out', () => {
+  test.each(['No.,Wine,Style', '#,Wine,Style', ',Wine,Style', 'Rank,Wine,Style', 'Nr,Wein,Stil'])(
+    'under the header "%s"',
+    (header) => {
+      const expected = [...TWO_CARDS, '1 unusable'];
+      expect(summariseDeck(`${header}\n1,Fino,dry\n2,Port,sweet`)).toEqual(expected);
+    },
+  );
+
+  testDecks([
+    ['with a gap', '1,Fino,dry\n4,Port,sweet', TWO_CARDS],
+    ['from the middle of a sheet', '51\tFino\tdry\n52\tPort\tsweet', TWO_CARDS],
+    ['in another order', '2,Fino,dry\n1,Port,sweet', TWO_CARDS],
+    ['with full stops', '1.;Fino;dry\n2.;Port;sweet', TWO_CARDS],
+    ['with one missing', '1,Fino,dry\n,Port,sweet', TWO_CARDS],
+    ['before dashes', '1 - Fino - dry\n2 - Port - sweet', TWO_CARDS],
+    ['with an empty back', '1,Fino,dry\n2,Cava,\n3,Port,sweet', [...TWO_CARDS, '2 unusable']],
+    ['as named ids', 'ID,Wine,Style\n2001,Fino,dry\n2040,Port,sweet', [...TWO_CARDS, '1 unusable']],
+  ]);
+});
+
+describe('numbers stay fronts', () => {
+  test.each([
+    ['vintages', '2015,warm,Rioja\n2016,cool,Rioja', ['2015', '2016']],
+    ['vintages under a header', 'Vintage,Region,Notes\n2015,Rioja,warm', ['2015']],
+    ['numbered years', '1,1855,Médoc\n2,1936,Arbois', ['1855', '1936']],
+    ['volumes', '225,barrique,oak\n300,hogshead,oak', ['225', '300']],
+    ['named quantities', 'ABV,Wine,Region\n11,Cava,Spain\n12,Gavi,Italy', ['11', '12']],
+    ['one of two columns', '1,Lafite\n2,Montrose\n3,Palmer,Margaux', ['1', '2', '3']],
+  ])('as %s', (_name, text, expected) => {
+    expect(readDeck(text).cards.map(({ front }) => front)).toEqual(expected);
+  });
 });
