@@ -1,6 +1,7 @@
 import { sumBy } from '../../../numbers';
 import { HEADER_SEARCH_ROW_COUNT, parseHeader } from './columns';
-import { hasTwoSides, readRows, type Row } from './rows';
+import { hasTwoSides, readRows, type Delimiter, type Row } from './rows';
+import { NON_RANGE_DASH, TYPED_SEPARATORS } from './typed-separators';
 
 const SAMPLE_ROW_COUNT = 200;
 
@@ -9,6 +10,12 @@ const STRUCTURAL_COMMA_PATTERN = /\D,\S|,[^\s\d]/;
 
 /** Quizlet quotes no cell, so text that has one is from elsewhere. */
 const CLOSING_QUOTE_PATTERN = /"(?:,\S|\t|$)/m;
+
+/** A dash before any comma or semicolon, or the spaced hyphen that Quizlet offers. */
+const STRUCTURAL_DASH_PATTERN = new RegExp(`(?:^[^,;]*|(?= - ))${NON_RANGE_DASH}`);
+
+/** Above a comma or semicolon before a space when structural, and otherwise just below. */
+const TYPED_WEIGHTS = { weight: 0.6, punctuationWeight: 0.39 };
 
 /**
  * What each line of a row that a delimiter splits counts for: `weight` when it matches `structuralPattern`,
@@ -25,29 +32,43 @@ const CANDIDATES = [
     punctuationWeight: 0.4,
   },
   { delimiter: '|', structuralPattern: /\|\S/, weight: 1, punctuationWeight: 0.8 },
-  { delimiter: ' - ', structuralPattern: / - /, weight: 0.6, punctuationWeight: 0 },
-  // These tie with a comma before a space, so whichever comes first in the text wins.
-  { delimiter: ' – ', structuralPattern: / – /, weight: 0.4, punctuationWeight: 0 },
-  { delimiter: ' = ', structuralPattern: / = /, weight: 0.4, punctuationWeight: 0 },
+  {
+    delimiter: TYPED_SEPARATORS.dash,
+    structuralPattern: STRUCTURAL_DASH_PATTERN,
+    ...TYPED_WEIGHTS,
+  },
+  { delimiter: TYPED_SEPARATORS.equalsSign, structuralPattern: /^[^,;]* = /, ...TYPED_WEIGHTS },
+  // A colon yields to the other two, since a front may hold one: "Rioja: grape - Tempranillo".
+  {
+    delimiter: TYPED_SEPARATORS.colon,
+    structuralPattern: /^[^,;]*: /,
+    ...TYPED_WEIGHTS,
+    weight: 0.55,
+  },
 ];
 
-function splitsHeader(lines: string[], delimiter: string): boolean {
+function findFirstIndex(text: string, delimiter: Delimiter): number {
+  if (typeof delimiter === 'string') return text.indexOf(delimiter);
+  return delimiter.map((pattern) => text.search(pattern)).find((index) => index !== -1) ?? -1;
+}
+
+function splitsHeader(lines: string[], delimiter: Delimiter): boolean {
   return readRows(lines, delimiter, HEADER_SEARCH_ROW_COUNT).some(({ cells }) =>
     parseHeader(cells),
   );
 }
 
-export function detectDelimiter(lines: string[], declaredDelimiter?: string): string {
+export function detectDelimiter(lines: string[], declaredDelimiter?: string): Delimiter {
   const text = lines.join('\n');
   // A spreadsheet saves an Anki file with its own delimiter, and keeps the old declaration.
   if (declaredDelimiter && text.includes(declaredDelimiter)) return declaredDelimiter;
   const headerCandidate = CANDIDATES.find(({ delimiter }) => splitsHeader(lines, delimiter));
   if (headerCandidate) return headerCandidate.delimiter;
 
-  const scores = CANDIDATES.filter(({ delimiter }) => text.includes(delimiter)).map(
+  const scores = CANDIDATES.filter(({ delimiter }) => findFirstIndex(text, delimiter) !== -1).map(
     ({ delimiter, structuralPattern, weight, punctuationWeight }) => ({
       delimiter,
-      firstIndex: text.indexOf(delimiter),
+      firstIndex: findFirstIndex(text, delimiter),
       score: sumBy(
         readRows(lines, delimiter, SAMPLE_ROW_COUNT).filter(hasTwoSides),
         ({ source }) =>

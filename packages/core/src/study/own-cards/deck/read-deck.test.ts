@@ -278,3 +278,32 @@ describe('numbers stay fronts', () => {
     expect(readDeck(text).cards.map(({ front }) => front)).toEqual(expected);
   });
 });
+
+describe('typed separators', () => {
+  describe.each([': ', ' : ', ' - ', ' -- ', ' – ', ' — ', '—', ' = '])('"%s"', (separator) => {
+    test.each(['red', 'Tempranillo, Garnacha', 'red; oaked', '13 - 14% abv', `red${separator}dry`])(
+      'comes before the back "%s"',
+      (back) => expect(summariseDeck(`Rioja${separator}${back}`)).toEqual([`Rioja → ${back}`]),
+    );
+  });
+
+  testDecks([
+    ['a range after a comma', 'Chablis, 12 - 13% abv', ['Chablis → 12 - 13% abv']],
+    ['a range with units', 'Fino, 6°C - 8°C', ['Fino → 6°C - 8°C']],
+    ['a range before a comma', '12% - 13%, Chablis', ['12% - 13% → Chablis']],
+    ['a range before a dash', '12 - 13% - Chablis', ['12 - 13% → Chablis']],
+    ['a number on each side', '1855 - 61 châteaux', ['1855 → 61 châteaux']],
+    ['a comma before a hyphen', 'Rioja, Spain - red', ['Rioja, Spain → red']],
+    ['a colon after a comma', 'Fino, note: dry', ['Fino → note: dry']],
+    ['numbers before spaced commas', '1, Fino, dry\n2, Port, sweet', TWO_CARDS],
+    ['mixed dashes', 'Fino - dry\nPort – sweet', TWO_CARDS],
+    ['quoted sides', '"Fino" - "dry"\n"Port" - "sweet"', TWO_CARDS],
+    ['a header', 'Term: Definition\nFino: dry\nPort: sweet', TWO_CARDS],
+    [
+      'a colon in a title',
+      'Week 3: fortified\nFino – dry\nPort – sweet',
+      [...TWO_CARDS, '1 unusable'],
+    ],
+    ['labels, which are no fronts', 'Q: Fino\nA: dry', ['1 unusable', '2 unusable']],
+  ]);
+});

@@ -1,9 +1,12 @@
 import Papa from 'papaparse';
+import { splitTypedLine, type TypedSeparator } from './typed-separators';
 
 /** Bounds the search for a closing quote. */
 const MAX_ROW_LINE_COUNT = 100;
 
 const BLANK_LINE_PATTERN = /^[\s,;]*$/;
+
+export type Delimiter = string | TypedSeparator;
 
 export interface Row {
   /** The line on which the row begins, counted from 1. */
@@ -35,14 +38,19 @@ function parseRecord(source: string, delimiter: string) {
   return { cells: data[0] ?? [], errorCode: errors[0]?.code };
 }
 
+export function splitLine(line: string, delimiter: Delimiter): string[] {
+  return typeof delimiter === 'string' ? line.split(delimiter) : splitTypedLine(line, delimiter);
+}
+
 /** Quizlet quotes nothing, so a cell may merely begin with a quotation. */
-function splitLiterally(source: string, delimiter: string): Omit<Row, 'line'> {
-  const cells = source.split(delimiter);
+function splitLiterally(source: string, delimiter: Delimiter): Omit<Row, 'line'> {
+  const cells = splitLine(source, delimiter);
   const hasUnclosedQuote = cells.some((cell) => cell.startsWith('"') && hasUnpairedQuote(cell));
   return { source, cells: hasUnclosedQuote ? [] : cells, hasUnclosedQuote };
 }
 
-function readRow(lines: string[], startIndex: number, delimiter: string): Omit<Row, 'line'> {
+function readRow(lines: string[], startIndex: number, delimiter: Delimiter): Omit<Row, 'line'> {
+  if (typeof delimiter !== 'string') return splitLiterally(lines[startIndex] ?? '', delimiter);
   const endIndex = Math.min(lines.length, startIndex + MAX_ROW_LINE_COUNT);
   for (let index = startIndex; index < endIndex; index += 1) {
     if (index > startIndex && !hasUnpairedQuote(lines[index] ?? '')) continue;
@@ -58,7 +66,7 @@ function readRow(lines: string[], startIndex: number, delimiter: string): Omit<R
  * The first `maxCount` rows that are not blank. Each is parsed alone, because in a single pass an
  * unclosed quote consumes the rows after it.
  */
-export function readRows(lines: string[], delimiter: string, maxCount: number): Row[] {
+export function readRows(lines: string[], delimiter: Delimiter, maxCount: number): Row[] {
   const rows: Row[] = [];
   for (let index = 0; index < lines.length && rows.length < maxCount; index += 1) {
     if (BLANK_LINE_PATTERN.test(lines[index] ?? '')) continue;
@@ -73,8 +81,13 @@ export function readRows(lines: string[], delimiter: string, maxCount: number): 
  * Repairs an unquoted row of more than `columnCount` cells, such as "Chablis,dry, crisp": a
  * delimiter before a space is punctuation. If all of them are, the last column takes the rest.
  */
-export function joinPunctuatedCells(row: Row, delimiter: string, columnCount: number): Row {
+export function joinPunctuatedCells(row: Row, delimiter: Delimiter, columnCount: number): Row {
   const { cells, source } = row;
+  if (typeof delimiter !== 'string') {
+    return cells.length > columnCount
+      ? { ...row, cells: splitTypedLine(source, delimiter, columnCount) }
+      : row;
+  }
   const isUnquoted = cells.join(delimiter) === source;
   if (cells.length <= columnCount || !isUnquoted || ![',', ';'].includes(delimiter)) return row;
 

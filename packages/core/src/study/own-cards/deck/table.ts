@@ -7,7 +7,8 @@ import {
 } from './columns';
 import { detectDelimiter, readSemicolonRows } from './delimiter';
 import { readDirectives, type Directives } from './directives';
-import { joinPunctuatedCells, readRows, type Row } from './rows';
+import { hasRowNumbers } from './row-numbers';
+import { joinPunctuatedCells, readRows, splitLine, type Row } from './rows';
 
 export interface Table {
   directives: Directives;
@@ -36,8 +37,13 @@ export function readTable(text: string, maxRowCount: number): Table {
   const sideHeaderIndex = leadingRows.findIndex(({ cells }) => parseHeader(cells));
   const headerIndex = sideHeaderIndex === -1 ? findTopicHeaderIndex(leadingRows) : sideHeaderIndex;
   const topicHeader = sideHeaderIndex === -1 ? allRows[headerIndex] : undefined;
-  const header = allRows[headerIndex]?.cells ?? directives.headerLine?.split(delimiter);
-  const columnCount = header?.length ?? 2 + directives.metadataColumns.length;
+  const { headerLine, metadataColumns } = directives;
+  const header =
+    allRows[headerIndex]?.cells ?? (headerLine ? splitLine(headerLine, delimiter) : undefined);
+  const isTyped =
+    typeof delimiter !== 'string' || allRows.some(({ cells }) => cells[1]?.startsWith(' '));
+  const isNumberedList = isTyped && hasRowNumbers(allRows, 0);
+  const columnCount = header?.length ?? (isNumberedList ? 3 : 2) + metadataColumns.length;
   const rows = allRows
     .slice(headerIndex + 1)
     .map((row) => joinPunctuatedCells(row, delimiter, columnCount));
