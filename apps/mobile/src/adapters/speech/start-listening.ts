@@ -55,7 +55,7 @@ export function startListening(
 
   function handleRunEnd(options: RunOptions, { hasStarted, errorCode }: RunOutcome) {
     detachRun = undefined;
-    transcript = endRun(transcript);
+    transcript = endRun(transcript, Date.now());
     const isSilence = errorCode ? SILENCE_ERROR_CODES.includes(errorCode) : hasStarted;
     const failure = errorCode && FAILURES_BY_ERROR_CODE[errorCode];
     failedRunCount = isSilence ? 0 : failedRunCount + 1;
