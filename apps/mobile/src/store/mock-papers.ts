@@ -2,7 +2,7 @@ import { getPaperStatus, summarisePaper, type MockPaper } from '@coach/core/exam
 import { createRepository } from './repository';
 import { createSummaryView } from './summary-view';
 
-const SUMMARY_VERSION = 1;
+const SUMMARY_VERSION = 2;
 
 export const mockPapers = createRepository<MockPaper>('mockPapers', (paper) => ({
   instant: paper.createdAt,

@@ -20,13 +20,8 @@ interface MockScheduleSource {
   examDate: Day;
 }
 
-/** A paper that ran out without a single answer was not sat. */
-function wasSat({ status, attempt }: PaperSummary): boolean {
-  return status === 'graded' ? attempt !== null : status !== 'running';
-}
-
 export function planMocks({ level, papers, today, examDate }: MockScheduleSource): PlannedMock[] {
-  const satPapers = papers.filter((paper) => paper.level === level && wasSat(paper));
+  const satPapers = papers.filter((paper) => paper.level === level && paper.wasSat);
   return DAYS_BEFORE_EXAM.flatMap((dayCount): PlannedMock[] => {
     const day = addDays(examDate, -dayCount);
     const firstDay = addDays(day, -EARLY_DAYS);

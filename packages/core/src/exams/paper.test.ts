@@ -10,6 +10,7 @@ import {
   summarisePaper,
   updateWrittenAnswers,
 } from '.';
+import { addMinutes } from '../calendar';
 import { applySelfMark } from '../study';
 import { LATER, NOW } from '../tasting/test';
 import { buildPaper, buildSubmittedPaper, WRITTEN_ANSWER } from './test';
@@ -167,5 +168,51 @@ describe('summarisePaper', () => {
 
   test("the history has the paper's own overall score", () => {
     expect(summarisePaper(buildMarkedPaper([0, 0], [[0]])).attempt.scorePercent).toBe(75);
+  });
+});
+
+describe('a 60-minute paper of 50 questions', () => {
+  const getMoment = (minute) => ({ ...NOW, instant: addMinutes(NOW.instant, minute) });
+
+  function buildAnsweredPaper(answerCount) {
+    const choices = Array.from({ length: 50 }, (_, index) => (index < answerCount ? 0 : null));
+    return buildPaper({ level: 'L2', choices, texts: [] });
+  }
+
+  function getHistoryScore(paper, now = NEXT_DAY) {
+    return summarisePaper(submitPaper(paper, false, now)).attempt?.scorePercent;
+  }
+
+  test.each([
+    [2, 1, undefined],
+    [20, 10, undefined],
+    [10, 59, 20],
+    [45, 20, 90],
+  ])(
+    'with %i answers, the last at minute %i, enters the history as %s',
+    (answerCount, minute, expected) => {
+      const paper = editPaper(buildAnsweredPaper(answerCount), CHOICE, getMoment(minute));
+      expect(getHistoryScore(paper)).toBe(expected);
+    },
+  );
+
+  test('is abandoned when handed in after two answers', () => {
+    expect(getHistoryScore(editPaper(buildAnsweredPaper(2), CHOICE, NOW), LATER)).toBeUndefined();
+  });
+
+  test('stays abandoned when a question is only opened near the end', () => {
+    const paper = editPaper(
+      buildAnsweredPaper(2),
+      { type: 'open', questionIndex: 3 },
+      getMoment(59),
+    );
+    expect(getHistoryScore(paper)).toBeUndefined();
+  });
+
+  test.each([
+    [2, undefined],
+    [20, 40],
+  ])('with %i answers and no lastAnsweredAt enters the history as %s', (answerCount, expected) => {
+    expect(getHistoryScore(buildAnsweredPaper(answerCount))).toBe(expected);
   });
 });

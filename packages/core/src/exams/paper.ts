@@ -23,6 +23,8 @@ export const mockPaperSchema = datedRecordSchema.extend({
   deadline: z.iso.datetime(),
   /** When it was handed in; never after `deadline`. */
   endedAt: z.iso.datetime().optional(),
+  /** When an answer last changed. Absent from a blank paper, and from one that an older build stored. */
+  lastAnsweredAt: z.iso.datetime().optional(),
   quizItems: z.array(quizItemSchema),
   writtenAnswers: z.array(markableAnswerSchema),
   /** The question on screen. */
@@ -106,19 +108,21 @@ export type PaperEdit = { questionIndex: number } & (
   | { type: 'flag'; isFlagged: boolean }
 );
 
-function getEditChanges(paper: MockPaper, edit: PaperEdit): Partial<MockPaper> {
+function getEditChanges(paper: MockPaper, edit: PaperEdit, now: Moment): Partial<MockPaper> {
   const { questionIndex } = edit;
   switch (edit.type) {
     case 'open':
       return { questionIndex };
     case 'choose':
       return {
+        lastAnsweredAt: now.instant,
         quizItems: paper.quizItems.map((item, index) =>
           index === questionIndex ? { ...item, answer: edit.optionIndex } : item,
         ),
       };
     case 'write':
       return {
+        lastAnsweredAt: now.instant,
         writtenAnswers: paper.writtenAnswers.map((item, index) =>
           paper.quizItems.length + index === questionIndex ? { ...item, answer: edit.text } : item,
         ),
@@ -133,7 +137,7 @@ function getEditChanges(paper: MockPaper, edit: PaperEdit): Partial<MockPaper> {
 /** Returns `paper` itself once it is handed in or past its deadline. */
 export function editPaper(paper: MockPaper, edit: PaperEdit, now: Moment): MockPaper {
   if (paper.endedAt !== undefined || isPastDeadline(paper, now)) return paper;
-  return { ...paper, ...getEditChanges(paper, edit), updatedAt: now.instant };
+  return { ...paper, ...getEditChanges(paper, edit, now), updatedAt: now.instant };
 }
 
 /** Ends the paper, once. A written answer that is too short to mark scores 0 and is never sent. */

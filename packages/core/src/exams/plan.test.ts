@@ -3,7 +3,7 @@ import { chooseNextStep, createStudyPlan, submitPaper, summarisePaper } from '.'
 import { addDays } from '../calendar';
 import { createSeededRandom } from '../random';
 import { buildCardQueues, drawCards } from '../study';
-import { buildPaper } from './test';
+import { buildPaper, WRITTEN_ANSWER } from './test';
 
 const MONDAY = '2027-01-04';
 const EXAM_DATE = addDays(MONDAY, 77);
@@ -158,6 +158,13 @@ describe('mocks', () => {
   test.each([
     ['done', 'a paper', { texts: [] }],
     ['due', 'a blank paper', { choices: [null], texts: [''] }],
+    ['due', 'an abandoned paper', { choices: [0, ...Array(49).fill(null)], texts: [''] }],
+    [
+      'due',
+      'one unmarked essay of six',
+      { choices: [], texts: [WRITTEN_ANSWER, ...Array(5).fill('')] },
+    ],
+    ['done', 'six unmarked essays', { choices: [], texts: Array(6).fill(WRITTEN_ANSWER) }],
     ['due', 'a paper of another level', { level: 'L2', texts: [] }],
   ])('one is %s after %s', (expected, _name, options) => {
     const papers = [buildPaperSummary(firstMockDay, options)];
