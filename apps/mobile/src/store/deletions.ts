@@ -3,9 +3,11 @@ import { getNow } from '../services/clock';
 import { eraseQuizAnswers } from './daily-goals';
 import type { CollectionName, Database } from './database';
 import type { Envelope } from './envelope';
+import { findEmptyGlassIds, flights } from './flights';
 import { executeQuery } from './queries';
 import { createRepository, isWriteConflict } from './repository';
 import { removeCachedSummaries } from './summary-view';
+import { tastings } from './tastings';
 
 export interface StoredDeletion extends Deletion {
   /** The record's collection, for as long as caches and logs may still hold copies of it. */
@@ -49,6 +51,16 @@ async function eraseDocument(
   }
 }
 
+/** A flight's empty glasses go with it, or they would remain as drafts to resume. */
+async function findDependentTargets(
+  database: Database,
+  targets: DeletionTarget[],
+): Promise<DeletionTarget[]> {
+  const flightTargets = targets.filter(({ repository }) => repository.name === flights.name);
+  const idLists = await Promise.all(flightTargets.map(({ id }) => findEmptyGlassIds(database, id)));
+  return idLists.flat().map((id) => ({ repository: tastings, id }));
+}
+
 /**
  * Deletes at once, and resolves to the function that undoes it, or to null if no target exists.
  * That function holds the only copy of the records, so killing the app makes the deletion final.
@@ -66,8 +78,9 @@ export async function deleteRecords(
     }
   }
 
+  const dependentTargets = await findDependentTargets(database, targets);
   try {
-    for (const { repository, id } of targets) {
+    for (const { repository, id } of [...dependentTargets, ...targets]) {
       const envelope = await eraseDocument(database, repository.name, id);
       if (envelope) erasedDocuments.unshift({ name: repository.name, envelope });
     }

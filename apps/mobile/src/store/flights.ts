@@ -1,4 +1,5 @@
 import type { Flight, FlightWithGlasses } from '@coach/core/flights';
+import { isEmptyNote } from '@coach/core/tasting';
 import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
 import type { Database } from './database';
 import { createRepository } from './repository';
@@ -30,4 +31,11 @@ export function observeFlightWithGlasses(
       );
     }),
   );
+}
+
+/** The ids of the flight's glasses that have neither a note nor a revealed wine. */
+export async function findEmptyGlassIds(database: Database, flightId: string): Promise<string[]> {
+  const tastingIds = (await flights.findById(database, flightId))?.tastingIds ?? [];
+  const glasses = await Promise.all(tastingIds.map((id) => tastings.findById(database, id)));
+  return glasses.flatMap((glass) => (glass && !glass.wine && isEmptyNote(glass) ? glass.id : []));
 }
