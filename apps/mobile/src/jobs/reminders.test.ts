@@ -1,11 +1,14 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestReminderService, createTestServices } from '../../test/services';
 import { observeTappedUrl, setRemindersEnabled, startReminderScheduler } from './reminders';
 
 const DEFAULT_TIMES = { morning: '08:00', evening: '19:00' };
 
-function startScheduler(reminderOptions?) {
-  const services = createTestServices({ reminders: createTestReminderService(reminderOptions) });
+function startScheduler(reminderOptions?, serviceOptions?) {
+  const services = createTestServices({
+    reminders: createTestReminderService(reminderOptions),
+    ...serviceOptions,
+  });
   const job = startReminderScheduler(services);
   onTestFinished(() => job.unsubscribe());
   return services;
@@ -40,8 +43,27 @@ test('reminders that were turned off stay off after a change of time', async () 
   expect(await getScheduledTimes(services)).toEqual({});
 });
 
-test('launching never prompts for permission', async () => {
+test('a phone that skipped onboarding prompts for permission and schedules', async () => {
   const services = startScheduler({ permission: 'undetermined' });
+  expect(await getScheduledTimes(services)).toEqual(DEFAULT_TIMES);
+});
+
+test('a refused prompt is not repeated', async () => {
+  const services = startScheduler({ permission: 'undetermined', promptAnswer: 'denied' });
+  await getScheduledTimes(services);
+  const requestPermission = vi.spyOn(services.reminders, 'requestPermission');
+
+  services.connectivity.foreground$.next();
+  await getScheduledTimes(services);
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['sign-in', { isSignedIn: false }],
+  ['the end of onboarding', { user: { isOnboarded: false } }],
+])('nothing prompts for permission before %s', async (_name, serviceOptions) => {
+  const services = startScheduler({ permission: 'undetermined' }, serviceOptions);
   await getScheduledTimes(services);
   expect(services.reminders.permission).toBe('undetermined');
 });

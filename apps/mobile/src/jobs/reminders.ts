@@ -60,24 +60,38 @@ function updateReminders(services: ReminderServices): Promise<void> {
   );
 }
 
+async function applyChoice(services: ReminderServices, userId: string, isEnabled: boolean) {
+  services.preferences.setItem(getChoiceKey(userId), isEnabled ? 'on' : 'off');
+  if (isEnabled) await services.reminders.requestPermission();
+  await updateReminders(services);
+}
+
 /** Turning reminders on prompts for the system's permission if it has not been asked for. */
 export async function setRemindersEnabled(
   services: ReminderServices,
   userId: string,
   isEnabled: boolean,
 ): Promise<ReminderStatus> {
-  services.preferences.setItem(getChoiceKey(userId), isEnabled ? 'on' : 'off');
-  if (isEnabled) await services.reminders.requestPermission();
-  await updateReminders(services);
+  await applyChoice(services, userId, isEnabled);
   return getReminderStatus(services, userId);
+}
+
+/** A second phone or a reinstall skips onboarding, which is where reminders are first turned on. */
+async function syncReminders(services: ReminderServices): Promise<void> {
+  const { auth, preferences, reminders } = services;
+  const user = auth.getSession()?.user;
+  const hasSkippedOnboarding = user?.isOnboarded && !preferences.getItem(getChoiceKey(user.id));
+  if (hasSkippedOnboarding && reminders.isSupported) {
+    await applyChoice(services, user.id, true);
+  } else {
+    await updateReminders(services);
+  }
 }
 
 /** Follows the session, and the foreground for a change of permission or time zone. */
 export function startReminderScheduler(services: ReminderServices): Subscription {
   return merge(services.auth.session$, services.connectivity.foreground$).subscribe(() => {
-    updateReminders(services).catch((error: unknown) =>
-      console.warn('updateReminders failed', error),
-    );
+    syncReminders(services).catch((error: unknown) => console.warn('syncReminders failed', error));
   });
 }
 
