@@ -3,8 +3,12 @@ import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { ListRow } from '../../ui/list-row';
 
+export function getComparisonHref(first: WineStyle, second: WineStyle): string {
+  return `/styles/compare?first=${first.id}&second=${second.id}`;
+}
+
 export function openComparison(first: WineStyle, second: WineStyle) {
-  router.navigate(`/styles/compare?first=${first.id}&second=${second.id}`);
+  router.navigate(getComparisonHref(first, second));
 }
 
 export function CompareStylesRow({ first, second }: { first: WineStyle; second: WineStyle }) {

@@ -130,6 +130,15 @@ describe('the plan', () => {
     expect(screen).toHavePathname('/settings');
   });
 
+  test('returns to the exam room that opened it', async () => {
+    await renderApp('/exams', { packCache, user: { examDate: addDays(getNow().day, 40) } });
+    await pressButton(/^Plan to exam day/);
+    await pressButton(/28 days before the exam/);
+    expect(screen).toHavePathname('/exams');
+    await pressButton('Back');
+    expect(screen).toHavePathname('/');
+  });
+
   test("counts the student's own cards with the course's", async () => {
     const card = createOwnCard(
       { id: 'card-1', userId: 'user-1', front: 'Fino', back: 'Dry' },

@@ -89,6 +89,19 @@ describe('quiz', () => {
     expect(await screen.findByText('1 of 2 right')).toBeOnTheScreen();
   });
 
+  test('rereading returns to the chapter that began it', async () => {
+    await renderCourse('/chapter/burgundy');
+    await pressButton('MCQ quiz');
+    await selectOption('Melon');
+    await pressButton('Next question');
+    await selectOption('Melon');
+    await pressButton('See my score');
+    await pressGuardedButton(/^Reread the chapter/);
+    expect(screen).toHavePathname('/chapter/burgundy');
+    await pressButton('Back');
+    expect(screen).toHavePathname('/');
+  });
+
   test('a corrected mistake leaves My mistakes', async () => {
     const attempt = buildQuizAttempt(
       { items: [{ question: PACK.mcqs[0], answer: 1 }] },

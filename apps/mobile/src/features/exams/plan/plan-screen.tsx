@@ -2,6 +2,7 @@ import { formatDay, type Day } from '@coach/core/calendar';
 import { formatCountdown } from '@coach/core/study';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useOpenScreen } from '../../../components/navigation/use-open-screen';
 import { describeNextStep } from '../../../components/study/describe-next-step';
 import { useStudyPlan } from '../../../components/study/use-study-plan';
 import { useToday } from '../../../components/time/use-today';
@@ -29,6 +30,7 @@ function describeMissingPlan(examDate: Day | null, today: Day) {
 export function PlanScreen() {
   const { examDate } = useUser();
   const today = useToday();
+  const openScreen = useOpenScreen();
   const studyPlan = useStudyPlan();
   if (!studyPlan) return <LoadingScreen title={TITLE} />;
 
@@ -46,7 +48,7 @@ export function PlanScreen() {
 
   const { label, path } = describeNextStep(nextStep);
   return (
-    <Screen title={TITLE} footer={<Button label={label} onPress={() => router.navigate(path)} />}>
+    <Screen title={TITLE} footer={<Button label={label} onPress={() => openScreen(path)} />}>
       <Column gap="xs">
         <Text variant="display" colour="accent">
           {formatCountdown(today, examDate)} to {formatDay(examDate, 'd\u00a0LLLL')}

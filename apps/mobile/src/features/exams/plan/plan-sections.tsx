@@ -6,12 +6,12 @@ import {
   type ReadingPlan,
 } from '@coach/core/exams';
 import { formatCount } from '@coach/core/text';
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
+import { useOpenScreen } from '../../../components/navigation/use-open-screen';
 import type { IconGlyph } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
@@ -27,6 +27,7 @@ interface TaskRowProps {
 }
 
 function TaskRow({ title, detail, icon, isDone, path }: TaskRowProps) {
+  const openScreen = useOpenScreen();
   return (
     <ListRow
       title={title}
@@ -40,7 +41,7 @@ function TaskRow({ title, detail, icon, isDone, path }: TaskRowProps) {
           </Text>
         )
       }
-      onPress={() => router.navigate(path)}
+      onPress={() => openScreen(path)}
     />
   );
 }

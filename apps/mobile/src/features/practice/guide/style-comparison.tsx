@@ -7,6 +7,7 @@ import {
 } from '@coach/core/practice';
 import type { WineStyle } from '@coach/core/wine';
 import { StyleSheet } from 'react-native';
+import { useOpenScreen } from '../../../components/navigation/use-open-screen';
 import { StyleRow } from '../../../components/wine-styles/style-row';
 import { useUser } from '../../../services/use-session';
 import { Column, Divider, Row } from '../../../ui/layout';
@@ -90,6 +91,8 @@ function PairLegend({ first, second }: StylePair) {
 export function StyleComparison(pair: StylePair) {
   const { first, second } = pair;
   const { level } = useUser();
+  const openScreen = useOpenScreen();
+  const openStyle = ({ id }: WineStyle) => openScreen(`/styles/${id}`);
   const comparison = compareStyles(first, second, level);
   return (
     <>
@@ -116,8 +119,8 @@ export function StyleComparison(pair: StylePair) {
           />
         </Section>
         <Section title="Each in full">
-          <StyleRow wineStyle={first} />
-          <StyleRow wineStyle={second} />
+          <StyleRow wineStyle={first} onSelect={openStyle} />
+          <StyleRow wineStyle={second} onSelect={openStyle} />
         </Section>
       </ScreenScrollView>
     </>

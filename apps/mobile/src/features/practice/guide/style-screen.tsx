@@ -4,7 +4,8 @@ import { getStyle, type WineStyle } from '@coach/core/wine';
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { FlagButton } from '../../../components/content/flag-button';
-import { openComparison } from '../../../components/wine-styles/compare-styles-row';
+import { useOpenScreen } from '../../../components/navigation/use-open-screen';
+import { getComparisonHref } from '../../../components/wine-styles/compare-styles-row';
 import { StyleChapterRow } from '../../../components/wine-styles/style-row';
 import { useUser } from '../../../services/use-session';
 import { Button } from '../../../ui/button';
@@ -41,6 +42,7 @@ function StyleCharacter({ wineStyle }: { wineStyle: WineStyle }) {
 }
 
 function LookAlikes({ wineStyle }: { wineStyle: WineStyle }) {
+  const openScreen = useOpenScreen();
   return (
     <Section title="Often mistaken for">
       {wineStyle.lookAlikes.map(({ styleId, difference }) => {
@@ -51,7 +53,7 @@ function LookAlikes({ wineStyle }: { wineStyle: WineStyle }) {
               key={styleId}
               title={lookAlike.name}
               detail={difference}
-              onPress={() => openComparison(wineStyle, lookAlike)}
+              onPress={() => openScreen(getComparisonHref(wineStyle, lookAlike))}
             />
           )
         );
