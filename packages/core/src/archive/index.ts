@@ -1,2 +1,3 @@
 export * from './deletion';
+export * from './order';
 export * from './search';

@@ -1,3 +1,4 @@
+import { buildFlight } from '@coach/core/flights/test';
 import { buildQuizAttempt } from '@coach/core/study/test';
 import { buildDraftTasting } from '@coach/core/tasting/test';
 import { firstValueFrom } from 'rxjs';
@@ -89,5 +90,19 @@ test.each(['', 'wine'])(
     await expect.poll(() => ids, { timeout: 10_000 }).not.toContain(items[30].id);
     await undoDeletion();
     await expect.poll(() => ids, { timeout: 10_000 }).toEqual(originalIds);
+  },
+);
+
+test.each(['', 'glass'])(
+  'the search "%s" lists the glasses of a flight by number',
+  async (searchText) => {
+    const expectedIds = ['glass-c', 'glass-a', 'glass-b'];
+    const { glasses } = buildFlight({ glassCount: 3 });
+    await tastings.insertRecords(
+      database,
+      glasses.map((glass, index) => ({ ...glass, id: expectedIds[index] })),
+    );
+    const { items } = await loadPages(createQuery(searchText), 1);
+    expect(items.slice(0, 3).map(({ id }) => id)).toEqual(expectedIds);
   },
 );

@@ -1,3 +1,4 @@
+import { compareArchiveItems } from '@coach/core/archive';
 import { combineLatest, map, type Observable } from 'rxjs';
 import type { Database } from '../../store/database';
 import type { ArchiveItem, ArchiveSource } from './archive-source';
@@ -18,13 +19,8 @@ export interface ArchiveListing {
   nextQuery?: ArchiveQuery;
 }
 
-function compareNewestFirst(a: ArchiveItem, b: ArchiveItem): number {
-  if (a.createdAt === b.createdAt) return a.id < b.id ? -1 : 1;
-  return a.createdAt > b.createdAt ? -1 : 1;
-}
-
 function mergeItems(lists: Observable<ArchiveItem[]>[]): Observable<ArchiveItem[]> {
-  return combineLatest(lists).pipe(map((items) => items.flat().sort(compareNewestFirst)));
+  return combineLatest(lists).pipe(map((items) => items.flat().sort(compareArchiveItems)));
 }
 
 /** Each page is a live query between two cursors, so a further page or a write rereads no other. */

@@ -1,4 +1,4 @@
-import { createSearchMatcher, createSearchText } from '@coach/core/archive';
+import { createSearchMatcher, createSearchText, type ArchiveOrderKeys } from '@coach/core/archive';
 import type { Day } from '@coach/core/calendar';
 import type { ReactNode } from 'react';
 import { map, switchMap, type Observable } from 'rxjs';
@@ -10,9 +10,7 @@ import { createSummaryView } from '../../store/summary-view';
 /** Raise it when a kind's `getTitle` or `listKeywords` changes. */
 const SEARCH_INDEX_VERSION = 1;
 
-interface ArchivedRecord {
-  id: string;
-  createdAt: string;
+interface ArchivedRecord extends ArchiveOrderKeys {
   day: Day;
 }
 
@@ -60,10 +58,11 @@ export function createArchiveSource<Entity extends ArchivedRecord>({
   const itemsByRecord = new WeakMap<Entity, ArchiveItem>();
 
   function getItem(record: Entity): ArchiveItem {
-    const { id, createdAt, day } = record;
+    const { id, createdAt, glass, day } = record;
     const item = itemsByRecord.get(record) ?? {
       id,
       createdAt,
+      glass,
       day,
       repository,
       title: getTitle(record),

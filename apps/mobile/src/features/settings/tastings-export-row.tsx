@@ -1,3 +1,4 @@
+import { compareArchiveItems } from '@coach/core/archive';
 import { formatTastingsCsv } from '@coach/core/export';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { getNow } from '../../services/clock';
@@ -14,7 +15,7 @@ export function TastingsExportRow() {
   const { files } = useServices();
 
   async function exportTastings() {
-    const records = await readAllRecords(database, tastings);
+    const records = (await readAllRecords(database, tastings)).sort(compareArchiveItems);
     if (records.length === 0) {
       showToast('No tastings to export yet. Start your first from Home.');
       return;
