@@ -3,6 +3,7 @@ import type { ObservedValueOf } from 'rxjs';
 import { AttemptRow } from '../../components/records/attempt-row';
 import { FlightRow } from '../../components/records/flight-row';
 import { MockPaperRow } from '../../components/records/mock-paper-row';
+import { PracticeRoundRow } from '../../components/records/practice-round-row';
 import { TastingRow } from '../../components/records/tasting-row';
 import { EmptyState } from '../../ui/empty-state';
 import { Section } from '../../ui/section';
@@ -12,7 +13,9 @@ type RecentWorkProps = ObservedValueOf<ReturnType<typeof observeRecentWork>>;
 
 function RecentRow({ item }: { item: RecentWorkProps['items'][number] }) {
   if ('quizItems' in item) return <MockPaperRow paper={item} />;
-  return 'kind' in item ? <AttemptRow attempt={item} /> : <TastingRow tasting={item} />;
+  if ('tastingIds' in item) return <FlightRow flight={item} />;
+  if ('grid' in item) return <TastingRow tasting={item} />;
+  return 'title' in item ? <AttemptRow attempt={item} /> : <PracticeRoundRow round={item} />;
 }
 
 export function RecentWork({ draft, flight, items, hasTastings }: RecentWorkProps) {
