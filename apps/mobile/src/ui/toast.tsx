@@ -48,6 +48,10 @@ export function showToast(message: string, action?: ToastAction) {
   announceAlert(message);
 }
 
+export function dismissToasts() {
+  toast.dismiss();
+}
+
 /** For a write that has no place on screen to show its failure: `.catch(showSaveError)`. */
 export function showSaveError() {
   showToast(SAVE_ERROR_MESSAGE);

@@ -208,6 +208,13 @@ describe('settings', () => {
     expect(databases.deleteDatabase).not.toHaveBeenCalled();
   });
 
+  test('the toast that announces a deletion outlives the session', async () => {
+    await renderApp('/delete-account');
+    await typeText('Password', SAMPLE_PASSWORD);
+    await pressButton('Delete my account');
+    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  });
+
   test('a wrong password deletes nothing', async () => {
     const { auth } = await renderApp('/delete-account');
     await typeText('Password', 'not the password');

@@ -7,11 +7,17 @@ import {
   NOW,
   PERFECT_GRID,
 } from '@coach/core/tasting/test';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BehaviorSubject, NEVER } from 'rxjs';
 import { packCache } from '../../../test/pack-cache';
-import { pressButton, renderApp, selectOption, typeText } from '../../../test/render-app';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  selectOption,
+  typeText,
+} from '../../../test/render-app';
 import { attempts } from '../../store/attempts';
 import { tastings } from '../../store/tastings';
 
@@ -55,6 +61,16 @@ describe('archive', () => {
     expect(listTitles()).toEqual(['Loire']);
     await pressButton('Undo');
     expect(listTitles()).toEqual(['Loire', 'Pauillac 2018']);
+  });
+
+  test('an Undo toast ends at sign-out', async () => {
+    const { auth } = await renderApp('/archive', { records: RECORDS });
+    await pressButton('Edit');
+    await pressButton('Delete Pauillac 2018');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    await act(() => auth.signOut());
+    await advanceTime();
+    expect(screen.queryByText(/Pauillac 2018/)).not.toBeOnTheScreen();
   });
 
   test('a failed deletion is reported and keeps the item', async () => {

@@ -3,7 +3,7 @@ import { Subscription } from 'rxjs';
 import { startJobs } from '../../jobs/start-jobs';
 import { useServices } from '../../services/context';
 import { openDatabase, type Database } from '../../store/database';
-import { showToast } from '../../ui/toast';
+import { dismissToasts, showToast } from '../../ui/toast';
 
 type DatabaseState = { status: 'opening' | 'failed' } | { status: 'open'; database: Database };
 
@@ -29,6 +29,15 @@ export function useAccountDatabase(userId: string) {
     );
     return () => subscription.unsubscribe();
   }, [services, userId, attemptNumber]);
+
+  useEffect(() => {
+    // A toast may name the account's work. Unmounting could come after the toast that announces an
+    // erasure, so the session decides.
+    const subscription = services.auth.session$.subscribe((session) => {
+      if (session?.user.id !== userId) dismissToasts();
+    });
+    return () => subscription.unsubscribe();
+  }, [services, userId]);
 
   return { state, reopenDatabase: () => setAttemptNumber(attemptNumber + 1) };
 }
