@@ -5,6 +5,8 @@ import {
   getBlindScore,
   markUngraded,
   requestGrading,
+  requestServiceKey,
+  resumeGrading,
   revealWine,
   setMisheard,
   setRevealDraft,
@@ -77,9 +79,32 @@ describe('editing calls', () => {
   test('restoring the blind calls removes the edited mark', () => {
     expect(setBody(setBody(buildGradedTasting(), 'light'), 'full').blindGrid).toBeUndefined();
   });
+});
 
-  test('an edit takes a waiting tasting out of the queue', () => {
+describe('editing a waiting tasting', () => {
+  test('an edit of a call pauses its grading', () => {
     expect(setBody(buildWaitingTasting(), 'light').status).toBe('revealed');
+  });
+
+  test('an edit of the transcript alone pauses its grading', () => {
+    const edit = { type: 'setTranscript', transcript: 'lovely', spokenGrid: {} };
+    expect(editTasting(buildWaitingTasting(), edit, LATER).status).toBe('revealed');
+  });
+
+  test('it is queued again after a run of edits', () => {
+    const stored = tastingSchema.parse(setBody(setBody(buildWaitingTasting(), 'light'), 'medium'));
+    expect(resumeGrading(stored, LATER).status).toBe('waiting');
+  });
+
+  test("a request to replace the style guide's key is queued again too", () => {
+    const graded = buildGradedTasting({}, { ...GRADING_REPLY, localSource: 'styleGuide' });
+    const edited = setBody(requestServiceKey(graded, LATER), 'light');
+    expect(resumeGrading(edited, LATER).status).toBe('waiting');
+  });
+
+  test('it is not queued once the student has saved it ungraded', () => {
+    const saved = markUngraded(setBody(buildWaitingTasting(), 'light'), 'studentChoice', LATER);
+    expect(resumeGrading(setBody(saved, 'medium'), LATER).status).toBe('ungraded');
   });
 });
 

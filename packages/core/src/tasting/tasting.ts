@@ -18,6 +18,8 @@ export const tastingSchema = datedRecordSchema.extend({
   waitingReason: waitingReasonSchema.optional(),
   /** On a graded tasting, why the grading service's key did not replace the style guide's. */
   ungradedReason: ungradedReasonSchema.optional(),
+  /** True from an edit of a waiting tasting until `resumeGrading` queues it again. */
+  isGradingPaused: z.boolean().optional(),
   revealDraft: revealDraftSchema.optional(),
   wine: wineRevealSchema.optional(),
   grade: gradeSchema.optional(),
@@ -45,7 +47,7 @@ export function createTasting(
 }
 
 function setStatus(tasting: Tasting, status: Tasting['status'], now: Moment): Tasting {
-  const { waitingReason, ungradedReason, ...rest } = tasting;
+  const { waitingReason, ungradedReason, isGradingPaused, ...rest } = tasting;
   return { ...rest, status, updatedAt: now.instant };
 }
 
@@ -59,9 +61,24 @@ function isSameGrid(first: GridValues, second: GridValues): boolean {
   return fields.every((field) => String(first[field]) === String(second[field]));
 }
 
+/** Takes a waiting tasting out of the queue, which would otherwise send a request for each edit. */
+function pauseGrading(tasting: Tasting, now: Moment): Tasting {
+  if (tasting.status !== 'waiting') return tasting;
+  const status = tasting.grade ? 'graded' : 'revealed';
+  return { ...setStatus(tasting, status, now), isGradingPaused: true };
+}
+
+/** Call it when a run of edits ends. */
+export function resumeGrading(tasting: Tasting, now: Moment): Tasting {
+  return tasting.isGradingPaused ? setStatus(tasting, 'waiting', now) : tasting;
+}
+
 /** A graded tasting is marked again at once against the key that it holds. */
 export function editTasting(tasting: Tasting, edit: NoteEdit, now: Moment): Tasting {
-  const edited: Tasting = { ...tasting, ...editNote(tasting, edit), updatedAt: now.instant };
+  const edited = pauseGrading(
+    { ...tasting, ...editNote(tasting, edit), updatedAt: now.instant },
+    now,
+  );
   if (!hasSeenWine(tasting) || isSameGrid(tasting.grid, edited.grid)) return edited;
 
   const blindGrid = tasting.blindGrid ?? tasting.grid;
@@ -69,11 +86,8 @@ export function editTasting(tasting: Tasting, edit: NoteEdit, now: Moment): Tast
   edited.wasMisheard = undefined;
 
   const { wine, grade } = edited;
-  if (wine && grade) {
-    edited.grade = rescoreGrade({ ...edited, wine }, grade, now.instant);
-    return setStatus(edited, 'graded', now);
-  }
-  return edited.status === 'waiting' ? setStatus(edited, 'revealed', now) : edited;
+  if (wine && grade) edited.grade = rescoreGrade({ ...edited, wine }, grade, now.instant);
+  return edited;
 }
 
 /** Leaves `updatedAt` alone: a form that is not submitted yet must not restart a grading request. */

@@ -1,6 +1,7 @@
-import { createTasting, editTasting, type NoteEdit } from '@coach/core/tasting';
+import { createTasting, editTasting, resumeGrading, type NoteEdit } from '@coach/core/tasting';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { describeCalledCount } from '../../components/note/called-count';
 import { NoteScreen } from '../../components/note/note-screen';
 import { SaveErrorBanner } from '../../components/records/save-error-banner';
@@ -31,6 +32,17 @@ export function CaptureScreen() {
     },
     [applyChange],
   );
+
+  // Result resumes a paused grading, but a student who leaves the app here may never return to it.
+  const isGradingPaused = tasting?.isGradingPaused;
+  useEffect(() => {
+    if (!isGradingPaused) return;
+    const subscription = AppState.addEventListener('change', (state) => {
+      const now = getNow();
+      if (state !== 'active') void applyChange((current) => resumeGrading(current, now));
+    });
+    return () => subscription.remove();
+  }, [isGradingPaused, applyChange]);
 
   if (!tasting) return <LoadingScreen title="Tasting" />;
   if (deletion && tasting === blankTasting) return <MissingTastingScreen />;

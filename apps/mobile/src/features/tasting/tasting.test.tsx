@@ -227,6 +227,25 @@ describe('result', () => {
     expect(screen.getByText('28 of 30 points')).toBeOnTheScreen();
     expect(screen.getByText(/blind calls, which scored 100\.0%/)).toBeOnTheScreen();
   });
+
+  test.each([
+    ['returning to Result', () => pressButton('Back')],
+    ['leaving the app', () => emitAppState('background')],
+  ])('edits of a waiting tasting are sent once, on %s', async (_, endEdits) => {
+    const gradeTasting = jest.fn(async () => GRADING_REPLY);
+    gradeTasting.mockReturnValueOnce(new Promise(() => undefined));
+    AppState.addEventListener.mockClear();
+    const options = { grading: { gradeTasting }, user: { aiConsent: true } };
+    await renderTasting('/result', buildWaitingTasting(), options);
+    await pressButton('Edit my calls');
+    await pressElement(getStep('Body', 'medium'));
+    await pressElement(getStep('Body', 'light'));
+
+    await endEdits();
+    await advanceTime();
+
+    expect(gradeTasting.mock.calls.map(([{ grid }]) => grid.body)).toEqual(['full', 'light']);
+  });
 });
 
 describe('marking without AI', () => {

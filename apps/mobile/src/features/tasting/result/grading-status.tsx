@@ -71,7 +71,7 @@ function UngradedStatus({ tasting }: { tasting: Tasting }) {
 
 /** The state of a tasting without a grade, and what the student can do about it. */
 export function GradingStatus({ tasting }: { tasting: Tasting }) {
-  return tasting.status === 'waiting' ? (
+  return tasting.status === 'waiting' || tasting.isGradingPaused ? (
     <WaitingStatus tasting={tasting} />
   ) : (
     <UngradedStatus tasting={tasting} />

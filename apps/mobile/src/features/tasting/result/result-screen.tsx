@@ -18,10 +18,12 @@ import { GradingStatus } from './grading-status';
 import { LocalMarking, TutorKeyRow } from './local-marking';
 import { ShareButton } from './share-button';
 import { StudyLinks } from './study-links';
+import { useResumeGrading } from './use-resume-grading';
 
 export function ResultScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const tasting = useLiveQuery(tastings.observeById, id);
+  useResumeGrading(id, tasting?.isGradingPaused);
   if (tasting === undefined) return <LoadingScreen title="Result" />;
   if (tasting === null) return <MissingTastingScreen />;
   const { wine, grade } = tasting;
