@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
 import { ANSWER_KEY, FOCUS_POINTS, LABEL_FIELDS } from './samples';
 
 const VALID_OUTPUTS = {
@@ -58,10 +57,12 @@ export async function startModelMock(latencyMs = 0) {
   }
 
   const server = createServer((request, response) => {
-    json(request).then(
-      (body) => handleRequest(body as CompletionRequest, response),
-      () => response.destroy(),
-    );
+    // Plain events, because a benchmark counts the mock's own CPU time against the server.
+    let body = '';
+    request
+      .setEncoding('utf8')
+      .on('data', (chunk: string) => (body += chunk))
+      .on('end', () => handleRequest(JSON.parse(body) as CompletionRequest, response));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

@@ -1,6 +1,7 @@
 import { ApiError, type User } from '@coach/core/api';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { createBatchedQuery } from '../database/batching';
 import type { Database } from '../database/connection';
 import { sessions, tokenPairs, users } from '../database/schema';
 import { NOW } from '../database/time';
@@ -19,16 +20,21 @@ declare module 'fastify' {
  * request, so a sign-out, reset or deletion ends them at once in every server process.
  */
 export function addAuthentication(app: FastifyInstance, database: Database): void {
-  const userByTokenQuery = database
+  const usersByTokenQuery = database
     .select({
+      tokenHash: tokenPairs.accessTokenHash,
       user: USER_AS_JSON,
       isExpired: lte(tokenPairs.accessTokenExpiresAt, NOW).mapWith(Boolean),
     })
     .from(tokenPairs)
     .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(tokenPairs.accessTokenHash, sql.placeholder('tokenHash')))
-    .prepare('user_by_access_token');
+    .where(eq(tokenPairs.accessTokenHash, sql`any(${sql.placeholder('tokenHashes')})`))
+    .prepare('users_by_access_token');
+  const findTokenRow = createBatchedQuery(async (tokenHashes: readonly string[]) => {
+    const rows = await usersByTokenQuery.execute({ tokenHashes });
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+  });
 
   app.decorateRequest('user');
   app.addHook('onRequest', async (request) => {
@@ -36,7 +42,7 @@ export function addAuthentication(app: FastifyInstance, database: Database): voi
 
     const accessToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     if (!accessToken) throw new ApiError('session_ended');
-    const [row] = await userByTokenQuery.execute({ tokenHash: computeSha256(accessToken) });
+    const row = await findTokenRow(computeSha256(accessToken));
     if (!row) throw new ApiError('session_ended');
     if (row.isExpired) throw new ApiError('access_token_expired');
     request.user = row.user;

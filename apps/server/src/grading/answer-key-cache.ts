@@ -1,9 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError } from '@coach/core/api';
-import { and, eq, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection';
-import { answerKeys } from '../database/schema';
-import { addToNow, NOW } from '../database/time';
+import { prepareAnswerKeyQueries } from './answer-key-rows';
 import type { CompleteAnswerKey } from './examiner';
 
 const POLL_INTERVAL_MS = 100;
@@ -29,40 +27,15 @@ export interface AnswerKeyCache {
  */
 export function createAnswerKeyCache(database: Database, timeoutMs: number): AnswerKeyCache {
   const pendingKeys = new Map<string, Promise<ResolvedKey>>();
-  const id = sql.placeholder('keyId');
-  const leaseExpiresAt = addToNow({ milliseconds: timeoutMs + LEASE_MARGIN_MS });
-
-  const selectKeyQuery = database
-    .select({ answerKey: answerKeys.answerKey })
-    .from(answerKeys)
-    .where(eq(answerKeys.id, id))
-    .prepare('select_answer_key');
-  const acquireLeaseQuery = database
-    .insert(answerKeys)
-    .values({ id, leaseExpiresAt })
-    .onConflictDoUpdate({
-      target: answerKeys.id,
-      set: { leaseExpiresAt },
-      setWhere: lt(answerKeys.leaseExpiresAt, NOW),
-    })
-    .prepare('acquire_answer_key_lease');
-  const releaseLeaseQuery = database
-    .delete(answerKeys)
-    .where(and(eq(answerKeys.id, id), isNull(answerKeys.answerKey)))
-    .prepare('release_answer_key_lease');
-  const storeKeyQuery = database
-    .update(answerKeys)
-    .set({ answerKey: sql`${sql.placeholder('answerKey')}`, leaseExpiresAt: null })
-    .where(and(eq(answerKeys.id, id), isNull(answerKeys.answerKey)))
-    .prepare('store_answer_key');
+  const queries = prepareAnswerKeyQueries(database, timeoutMs + LEASE_MARGIN_MS);
 
   async function createAndStoreKey(keyId: string, createKey: CreateKey): Promise<ResolvedKey> {
     async function releaseLeaseAndThrow(error: unknown): Promise<never> {
-      await releaseLeaseQuery.execute({ keyId });
+      await queries.releaseLease(keyId);
       throw error;
     }
     const answerKey = await createKey().catch(releaseLeaseAndThrow);
-    const pendingWrite = storeKeyQuery.execute({ keyId, answerKey }).catch(releaseLeaseAndThrow);
+    const pendingWrite = queries.storeKey({ id: keyId, answerKey }).catch(releaseLeaseAndThrow);
     return { answerKey, pendingWrite };
   }
 
@@ -72,10 +45,9 @@ export function createAnswerKeyCache(database: Database, timeoutMs: number): Ans
     signal: AbortSignal,
   ): Promise<ResolvedKey> {
     while (!signal.aborted) {
-      const { rowCount } = await acquireLeaseQuery.execute({ keyId });
-      if (rowCount === 1) return createAndStoreKey(keyId, createKey);
-      const [row] = await selectKeyQuery.execute({ keyId });
-      if (row?.answerKey) return { answerKey: row.answerKey };
+      if (await queries.acquireLease(keyId)) return createAndStoreKey(keyId, createKey);
+      const answerKey = await queries.findKey(keyId);
+      if (answerKey) return { answerKey };
       await sleep(POLL_INTERVAL_MS);
     }
     throw new ApiError('model_timeout');
@@ -93,12 +65,4 @@ export function createAnswerKeyCache(database: Database, timeoutMs: number): Ans
       return pendingKey;
     },
   };
-}
-
-/** Returns false if no key is cached under `keyId`. */
-export async function dropAnswerKey(database: Database, keyId: string): Promise<boolean> {
-  const { rowCount } = await database
-    .delete(answerKeys)
-    .where(and(eq(answerKeys.id, keyId), isNotNull(answerKeys.answerKey)));
-  return rowCount === 1;
 }

@@ -20,8 +20,8 @@ function createAnswerKeyInput(reveal: WineReveal): AnswerKeyInput {
 
 /** Hashes all that the model is shown, so a new year, model, style or prompt gives new keys. */
 function computeKeyId(modelVersion: string, input: AnswerKeyInput): string {
-  const { systemMessage, userMessage } = buildAnswerKeyPrompt(input);
-  return computeSha256(JSON.stringify([modelVersion, systemMessage, userMessage]));
+  const { systemMessageHash, userMessage } = buildAnswerKeyPrompt(input);
+  return computeSha256(JSON.stringify([modelVersion, systemMessageHash, userMessage]));
 }
 
 export async function gradeTasting(

@@ -5,6 +5,7 @@ import {
   MAX_PHOTO_MEGABYTES,
 } from '@coach/core/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { defineRoute, type App } from '../http/define-route';
 import { createAnswerKeyCache } from './answer-key-cache';
@@ -23,11 +24,13 @@ export function addGradingRoutes(
   { config, database, examiner, rateLimits }: Context,
 ): void {
   const keyCache = createAnswerKeyCache(database, config.AI_TIMEOUT_MS);
+  // Leaves half of the pool to admitted requests, which would otherwise queue behind a whole burst.
+  const limitAdmissions = pLimit(Math.ceil(config.DATABASE_POOL_SIZE / 2));
 
   /** Runs before the body is read, so a refusal is quick and nothing is parsed without consent. */
   async function authoriseAiRequest({ user }: FastifyRequest): Promise<void> {
     if (!user.aiConsent) throw new ApiError('consent_required');
-    await rateLimits.aiRequestsByUser.consume(user.id);
+    await limitAdmissions(() => rateLimits.aiRequestsByUser.consume(user.id));
   }
 
   /** One deadline, counted from the request's arrival, covers all of its model calls. */

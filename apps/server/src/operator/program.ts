@@ -15,7 +15,7 @@ import { databaseConfigSchema, parseConfig, type Environment } from '../config';
 import { publishPack } from '../content/packs';
 import { closeDatabase, openDatabase, type Database } from '../database/connection';
 import { listFlags } from '../flags/flags';
-import { dropAnswerKey } from '../grading/answer-key-cache';
+import { dropAnswerKey } from '../grading/answer-key-rows';
 import { migrateDatabase } from '../migrate';
 
 const CODE_COLUMNS = ['code', 'level', 'schoolLabel', 'uses', 'maxUses', 'expiresAt', 'revokedAt'];

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { computeSha256 } from '../../secrets';
 
 export interface Prompt<Output> {
   name: string;
   /** Instructions only. Nothing from a student goes here. */
   systemMessage: string;
+  systemMessageHash: string;
   /** Data only, as JSON, so that no text can break out of its field. */
   userMessage: string;
   jpeg?: Buffer;
@@ -31,10 +33,12 @@ export function definePrompt<Output>(
     'Reply with one JSON object that fits this schema, and nothing else:',
     JSON.stringify(outputJsonSchema),
   ].join('\n\n');
+  const systemMessageHash = computeSha256(systemMessage);
 
   return (data: object, jpeg?: Buffer): Prompt<Output> => ({
     name,
     systemMessage,
+    systemMessageHash,
     userMessage: JSON.stringify(data),
     jpeg,
     outputSchema,
