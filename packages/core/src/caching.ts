@@ -15,3 +15,19 @@ export function memoiseByKey<Key, Value>(create: (key: Key) => Value): (key: Key
     return value;
   };
 }
+
+const MAX_CACHED_TEXT_LENGTH = 80;
+const MAX_CACHED_TEXT_COUNT = 500;
+
+/** Bounded in the number and length of its keys, so it is safe for user input. */
+export function memoiseShortText<Value>(create: (text: string) => Value): (text: string) => Value {
+  const cache = new Map<string, Value>();
+  return (text) => {
+    const cachedValue = cache.get(text);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = create(text);
+    if (cache.size >= MAX_CACHED_TEXT_COUNT) cache.clear();
+    if (text.length <= MAX_CACHED_TEXT_LENGTH) cache.set(text, value);
+    return value;
+  };
+}

@@ -3,7 +3,7 @@ import type { Tasting } from '@coach/core/tasting';
 import { createRepository } from './repository';
 import { createSummaryView } from './summary-view';
 
-const SUMMARY_VERSION = 1;
+const SUMMARY_VERSION = 2;
 
 export const tastings = createRepository<Tasting>('tastings', (tasting) => ({
   instant: tasting.createdAt,

@@ -1,21 +1,18 @@
 import type { Moment } from '../../calendar';
 import {
   getAlcoholStep,
-  getColourScale,
   getFields,
   isBlankValue,
   isDescriptorField,
   isScaleField,
   pickFields,
-  WINE_COLOURS,
-  type AnswerKey,
   type FieldKey,
-  type GridValues,
   type Level,
 } from '../../grid';
 import {
   createNote,
   editNote,
+  getTutorWineType,
   gradeTasting,
   isScoredField,
   type Note,
@@ -23,20 +20,7 @@ import {
   type SourcedKey,
   type Tasting,
 } from '../../tasting';
-import { getPossibleWineTypes, isFortifiedWine, isSweetStep, type WineReveal } from '../../wine';
-
-/** From the reveal where it tells, and otherwise from the tutor's sweetness and colour. */
-function getWineType(wine: WineReveal, tutorGrid: GridValues): AnswerKey['wineType'] | undefined {
-  const possibleTypes = getPossibleWineTypes(wine);
-  const impliedType = possibleTypes.length === 1 ? possibleTypes[0] : undefined;
-  const type = wine.type ?? impliedType?.type;
-  if (type && type !== 'sparkling' && type !== 'fortified') return type;
-  if (isSweetStep(tutorGrid.sweetness)) return 'sweet';
-  const calledColour = WINE_COLOURS.find((colour) =>
-    getColourScale(colour, 'L3').some((hue) => hue === tutorGrid.colour),
-  );
-  return wine.colour ?? impliedType?.colour ?? calledColour;
-}
+import { isFortifiedWine } from '../../wine';
 
 /** Grape, region and vintage are marked against the reveal, so a key has none. */
 export function getTutorKeyFields(level: Level): FieldKey[] {
@@ -56,7 +40,7 @@ export function editTutorNote(tasting: Tasting, edit: NoteEdit): Tasting {
 export function getMissingTutorFields(tasting: Tasting): FieldKey[] {
   const { wine, level } = tasting;
   const { grid } = getTutorNote(tasting);
-  const wineType = wine && getWineType(wine, grid);
+  const wineType = wine && getTutorWineType(wine, grid);
 
   function isRequired(field: FieldKey): boolean {
     if (field === 'colour') return wineType === undefined;
@@ -71,7 +55,7 @@ export function getMissingTutorFields(tasting: Tasting): FieldKey[] {
 export function gradeWithTutorKey(tasting: Tasting, now: Moment): Tasting {
   const { wine, level } = tasting;
   const { abvGuess, ...values } = pickFields(getTutorNote(tasting).grid, getTutorKeyFields(level));
-  const wineType = wine && getWineType(wine, values);
+  const wineType = wine && getTutorWineType(wine, values);
   if (!wineType || getMissingTutorFields(tasting).length > 0) return tasting;
   if (abvGuess !== undefined) values.alcohol = getAlcoholStep(abvGuess, isFortifiedWine(wine));
   const key: SourcedKey = {

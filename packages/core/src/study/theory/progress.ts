@@ -15,11 +15,12 @@ export type LatestResults = ReadonlyMap<string, LatestResult>;
 /** `summaries` must be sorted oldest first. */
 export function collectLatestResults(summaries: AttemptSummary[]): LatestResults {
   const latestResults = new Map<string, LatestResult>();
-  summaries.forEach(({ results }, attemptIndex) => {
-    for (const [questionId, , score] of results) {
-      latestResults.set(questionId, { score, attemptIndex });
+  // From the newest, because most results of a long history have been superseded.
+  for (let attemptIndex = summaries.length - 1; attemptIndex >= 0; attemptIndex -= 1) {
+    for (const [questionId, , score] of summaries[attemptIndex]?.results ?? []) {
+      if (!latestResults.has(questionId)) latestResults.set(questionId, { score, attemptIndex });
     }
-  });
+  }
   return latestResults;
 }
 

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../../caching';
+import { createLazyGetter, memoiseShortText } from '../../caching';
 import { BLEND_ABBREVIATIONS, GRAPE_QUALIFIERS } from '../data/grapes';
 import { getGrapeByKey, type Grape, isFamilyName } from './grapes';
 import { matchLongestName } from './name-index';
@@ -29,10 +29,12 @@ const getQualifierKeys = createLazyGetter(() => new Set(GRAPE_QUALIFIERS.map(toN
 /** A name, or a share in percent. */
 type Token = string | number;
 
+const parseListedGrapes = memoiseShortText((entry) => parseBlendEntry(entry));
+
 /** Reads the grapes of a wine, in the order typed. Two names of one grape give one component. */
 export function parseBlend(entries: readonly string[]): BlendComponent[] {
   const components = new Map<Grape | string, BlendComponent>();
-  for (const component of entries.flatMap((entry) => parseBlendEntry(entry))) {
+  for (const component of entries.flatMap(parseListedGrapes)) {
     const identity = component.grape ?? toNameKey(component.name);
     components.set(identity, { ...component, ...components.get(identity) });
   }

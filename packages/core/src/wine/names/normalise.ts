@@ -1,3 +1,4 @@
+import { memoiseShortText } from '../../caching';
 import { foldText } from '../../text';
 
 const WORD_EQUIVALENTS = new Map([
@@ -16,15 +17,15 @@ export function normaliseName(text: string): string {
   return splitWords(text).join(' ');
 }
 
-/** The words of `normaliseName(text)`. */
-export function splitWords(text: string): string[] {
-  return foldText(text)
+/** The words of `normaliseName(text)`. Cached, because one reveal reads its names dozens of times. */
+export const splitWords = memoiseShortText((text): readonly string[] =>
+  foldText(text)
     .replace(/([aou])e+/g, '$1')
     .replace(/['’‘`´]s\b/g, 's')
     .split(/[^\p{L}\p{N}]+/u)
     .filter((word) => word !== '')
-    .map((word) => WORD_EQUIVALENTS.get(word) ?? word);
-}
+    .map((word) => WORD_EQUIVALENTS.get(word) ?? word),
+);
 
 /** An index key. It ignores spacing too, so that "Mc Laren Vale" equals "McLaren Vale". */
 export function toNameKey(text: string): string {

@@ -10,10 +10,13 @@ const getTermText = memoiseByKey(toLabelText);
 
 /** The length of the longest of `terms` in `labelText`, or 0 if there is none. */
 export function getMatchLength(labelText: string, terms: readonly string[]): number {
-  const matches = terms.filter((term) => labelText.includes(getTermText(term)));
-  return Math.max(0, ...matches.map((term) => term.length));
+  let maxLength = 0;
+  for (const term of terms) {
+    if (term.length > maxLength && labelText.includes(getTermText(term))) maxLength = term.length;
+  }
+  return maxLength;
 }
 
 export function hasTerm(labelText: string, terms: readonly string[]): boolean {
-  return getMatchLength(labelText, terms) > 0;
+  return terms.some((term) => labelText.includes(getTermText(term)));
 }
