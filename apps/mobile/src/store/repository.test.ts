@@ -66,3 +66,18 @@ test.each([
 
   expect(await readRecords()).toHaveLength(3);
 });
+
+test.each(['new', 'absent'])(
+  'observeById emits a write to "%s" before findById resolves',
+  async (id) => {
+    const onRecord = vi.fn();
+    const subscription = tastings.observeById(database, id).subscribe(onRecord);
+    const record = buildDraftTasting({ id, transcript: 'high acidity' });
+
+    await tastings.upsertRecord(database, id, () => record);
+    await tastings.findById(database, id);
+
+    expect(onRecord).toHaveBeenLastCalledWith(record);
+    subscription.unsubscribe();
+  },
+);

@@ -1,6 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
-import type { Observable } from 'rxjs';
+import { useNavigation } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+import { EMPTY, switchMap, type Observable } from 'rxjs';
+import { observeScreenFocus } from '../services/screen-focus';
 import { useDatabase } from './context';
 import type { Database } from './database';
 
@@ -30,21 +31,22 @@ export function useRetainedLiveQuery<Result, Argument>(
   argument: Argument,
 ) {
   const database = useDatabase();
+  const navigation = useNavigation();
   const query = useMemo(
     () => observeResult(database, argument),
     [observeResult, database, argument],
   );
   const [latest, setLatest] = useState<{ query: unknown; result?: Result; error?: unknown }>();
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = query.subscribe({
+  useEffect(() => {
+    const subscription = observeScreenFocus(navigation)
+      .pipe(switchMap((isFocused) => (isFocused ? query : EMPTY)))
+      .subscribe({
         next: (result) => setLatest({ query, result }),
         error: (error: unknown) => setLatest({ query, error }),
       });
-      return () => subscription.unsubscribe();
-    }, [query]),
-  );
+    return () => subscription.unsubscribe();
+  }, [navigation, query]);
 
   const isStale = latest?.query !== query;
   if (!isStale && latest.error) throw new Error('a live query failed', { cause: latest.error });

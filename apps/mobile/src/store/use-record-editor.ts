@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useDatabase } from './context';
 import type { Repository } from './repository';
 import { useLiveQuery } from './use-live-query';
@@ -23,14 +23,16 @@ export function useRecordEditor<Entity extends { id: string }>(
 ) {
   const database = useDatabase();
   const storedRecord = useLiveQuery(repository.observeById, id);
-  const writeChanges = useCallback(
-    (changes: RecordChange<Entity>[]) =>
-      repository.upsertRecord(database, id, (current) => {
-        const record = current ?? initialRecord;
-        return record && applyChanges(record, changes);
-      }),
-    [repository, database, id, initialRecord],
-  );
+
+  async function writeChanges(changes: RecordChange<Entity>[]) {
+    await repository.upsertRecord(database, id, (current) => {
+      const record = current ?? initialRecord;
+      return record && applyChanges(record, changes);
+    });
+    // Waits for `storedRecord`'s query, or the changes would leave the screen until it emitted.
+    await repository.findById(database, id);
+  }
+
   const { unsavedChanges, applyChange, saveChanges, hasSaveFailed } = useWriteQueue(writeChanges);
 
   const record = useMemo(() => {

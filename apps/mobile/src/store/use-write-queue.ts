@@ -1,42 +1,20 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { createWriteQueue, type ChangeWriter } from './write-queue';
 
 /**
- * Passes changes to `writeChanges` in order, one call at a time. The changes of a failed call stay
- * queued and are passed again with the next, so writing them must be idempotent.
+ * The state and actions of the component's write queue. React renders an external store
+ * synchronously, so a change is drawn before its write starts, even when no tap caused it.
  */
-export function useWriteQueue<Change>(writeChanges: (changes: Change[]) => Promise<unknown>) {
-  const [unsavedChanges, setUnsavedChanges] = useState<Change[]>([]);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const changeQueue = useRef(unsavedChanges);
-  const lastWrite = useRef(Promise.resolve(true));
-
-  /** Resolves to whether every change so far is stored. */
-  const saveChanges = useCallback((): Promise<boolean> => {
-    lastWrite.current = lastWrite.current.then(async () => {
-      const changes = changeQueue.current;
-      if (changes.length === 0) return true;
-      try {
-        await writeChanges(changes);
-      } catch {
-        setHasSaveFailed(true);
-        return false;
-      }
-      changeQueue.current = changeQueue.current.slice(changes.length);
-      setUnsavedChanges(changeQueue.current);
-      setHasSaveFailed(false);
-      return true;
-    });
-    return lastWrite.current;
-  }, [writeChanges]);
-
-  const applyChange = useCallback(
-    (change: Change): Promise<boolean> => {
-      changeQueue.current = [...changeQueue.current, change];
-      setUnsavedChanges(changeQueue.current);
-      return saveChanges();
+export function useWriteQueue<Change>(writeChanges: ChangeWriter<Change>) {
+  const writeLatestChanges = useLatestCallback(writeChanges);
+  const [{ state$, ...actions }] = useState(() => createWriteQueue(writeLatestChanges));
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const subscription = state$.subscribe(onChange);
+      return () => subscription.unsubscribe();
     },
-    [saveChanges],
+    [state$],
   );
-
-  return { unsavedChanges, applyChange, saveChanges, hasSaveFailed };
+  return { ...useSyncExternalStore(subscribe, () => state$.value), ...actions };
 }
