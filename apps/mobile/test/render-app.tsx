@@ -1,20 +1,21 @@
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { toast } from 'sonner-native';
-import { phoneSpeechService } from '../src/adapters/phone/speech';
+import { createPhoneSpeechService } from '../src/adapters/phone/speech';
 import { AppFrame } from '../src/features/shell/app-frame';
 import { ServicesContext } from '../src/services/context';
 import { openDatabase } from '../src/store/database';
 import { DOUBLE_TAP_MS } from '../src/ui/double-tap-guard';
 import { fakeRecogniser } from './fake-recogniser';
-import { createTestServices } from './services';
+import { createMemoryStore, createTestServices } from './services';
 
 /**
  * Renders the app's real routes at `url`, with Jest's fake timers. `records` is a list of
  * [repository, records] pairs to store first; the other options go to createTestServices.
  */
 export async function renderApp(url, { records = [], ...options } = {}) {
-  const services = createTestServices({ speech: phoneSpeechService, ...options });
+  const speech = createPhoneSpeechService(createMemoryStore());
+  const services = createTestServices({ speech, ...options });
   if (records.length > 0) {
     jest.useRealTimers();
     const database = await openDatabase(services.databases, services.auth.getSession().user.id);

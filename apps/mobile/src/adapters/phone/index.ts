@@ -7,12 +7,13 @@ import { createPhoneFileService } from './files';
 import { PhotoCapture } from './photo-capture';
 import { createPhonePreferences } from './preferences';
 import { createPhoneReminderService } from './reminders';
-import { phoneSpeechService } from './speech';
+import { createPhoneSpeechService } from './speech';
 import { secureTokenStore } from './token-store';
 
 const PACK_KEY = 'contentPack';
 
 export function createDeviceServices(): DeviceServices {
+  const preferences = createPhonePreferences();
   return {
     camera: { PhotoCapture },
     connectivity: connectivityService,
@@ -22,9 +23,9 @@ export function createDeviceServices(): DeviceServices {
       readPack: () => Storage.getItemAsync(PACK_KEY),
       writePack: (json) => Storage.setItemAsync(PACK_KEY, json),
     },
-    preferences: createPhonePreferences(),
+    preferences,
     reminders: createPhoneReminderService(),
-    speech: phoneSpeechService,
+    speech: createPhoneSpeechService(preferences),
     tabs: createSingleTabService(),
     tokenStore: secureTokenStore,
   };

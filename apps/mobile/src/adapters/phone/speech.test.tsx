@@ -1,9 +1,12 @@
 import { Platform } from 'react-native';
 import { fakeRecogniser as recogniser } from '../../../test/fake-recogniser';
+import { createMemoryStore } from '../../../test/services';
 import { CONTEXTUAL_STRINGS } from '../speech/contextual-strings';
-import { phoneSpeechService } from './speech';
+import { createPhoneSpeechService } from './speech';
 
 const PAUSE_MS = 2000;
+
+const phoneSpeechService = createPhoneSpeechService(createMemoryStore());
 
 async function startSession({ isRemoteAllowed = false } = {}) {
   const heard = { transcript: '', volume: 0 };
@@ -202,6 +205,17 @@ describe('privacy and permission', () => {
     recogniser.requestPermissionsAsync.mockResolvedValue({ granted: false });
     const { onEnd } = await startSession();
     expect(onEnd).toHaveBeenCalledWith('denied');
+  });
+
+  test.each([
+    { name: 'an expired one-time grant', granted: true, canAskAgain: true, expected: undefined },
+    { name: 'one refusal', granted: false, canAskAgain: true, expected: 'denied' },
+    { name: 'a grant revoked for good', granted: true, canAskAgain: false, expected: 'denied' },
+  ])('after $name, the known failure is $expected', async ({ granted, canAskAgain, expected }) => {
+    recogniser.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
+    recogniser.requestPermissionsAsync.mockResolvedValue({ granted });
+    await startSession();
+    expect(await phoneSpeechService.getKnownFailure()).toBe(expected);
   });
 
   test('a granted permission is not requested again', async () => {
