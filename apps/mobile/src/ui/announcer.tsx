@@ -11,7 +11,7 @@ export function announceMessage(message: string) {
   else AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Does on a phone what `role="alert"` does in a browser: VoiceOver and TalkBack announce no role. */
+/** Does on a phone what a live region does in a browser: VoiceOver and TalkBack announce no role. */
 export function announceAlert(message: string) {
   if (Platform.OS === 'web') return;
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });

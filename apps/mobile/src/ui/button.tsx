@@ -1,5 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
+import { memoiseControl } from './memoise-control';
+import { getStaticStyle } from './static-style';
 import { Text } from './text';
 import { CONTROL_HEIGHT, RADIUS, SPACE, usePalette, type ColourRole } from './theme';
 import { Touchable } from './touchable';
@@ -29,7 +31,7 @@ interface ButtonProps {
   fills?: boolean;
 }
 
-export function Button({
+export const Button = memoiseControl(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -51,8 +53,8 @@ export function Button({
       style={[
         styles.button,
         fills && fillStyle,
-        colours.border && [styles.bordered, { borderColor: palette[colours.border] }],
-        colours.fill && { backgroundColor: palette[colours.fill] },
+        colours.border && [styles.bordered, getStaticStyle('borderColor', palette[colours.border])],
+        colours.fill && getStaticStyle('backgroundColor', palette[colours.fill]),
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[colours.label]} />}
@@ -62,7 +64,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps {
   label: string;
@@ -72,13 +74,19 @@ interface IconButtonProps {
   size?: number;
 }
 
-export function IconButton({ label, icon, onPress, colour, size }: IconButtonProps) {
+export const IconButton = memoiseControl(function IconButton({
+  label,
+  icon,
+  onPress,
+  colour,
+  size,
+}: IconButtonProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon glyph={icon} colour={colour} size={size} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import { Column } from './layout';
+import { memoiseControl } from './memoise-control';
 import { Text } from './text';
 import { RADIUS, SPACE, usePalette } from './theme';
 import { Touchable } from './touchable';
@@ -15,7 +16,13 @@ interface ChipProps {
   onPress: () => void;
 }
 
-export function Chip({ label, detail, icon, isSelected, onPress }: ChipProps) {
+export const Chip = memoiseControl(function Chip({
+  label,
+  detail,
+  icon,
+  isSelected,
+  onPress,
+}: ChipProps) {
   const palette = usePalette();
   const glyph = isSelected ? Check : icon;
   return (
@@ -38,7 +45,7 @@ export function Chip({ label, detail, icon, isSelected, onPress }: ChipProps) {
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -20,8 +20,9 @@ export function DoubleTapGuard({ contentKey = '', children }: DoubleTapGuardProp
     const timer = setTimeout(() => setEnabledKey(contentKey), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [contentKey]);
+  // Android would flatten the view once it stops blocking, and crash if its screen were closing.
   return (
-    <Column gap="sm" style={enabledKey !== contentKey && styles.blocked}>
+    <Column gap="sm" collapsable={false} style={enabledKey !== contentKey && styles.blocked}>
       {children}
     </Column>
   );

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { announceAlert } from './announcer';
 import { Icon, type IconGlyph } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
@@ -15,6 +16,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const palette = usePalette();
+  useEffect(() => announceAlert(title), [title]);
   return (
     <Column gap="lg" justify="center" style={styles.container}>
       <Column gap="sm" aria-live="polite">

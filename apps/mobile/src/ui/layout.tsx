@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { getStaticStyle } from './static-style';
 import { RADIUS, SPACE, usePalette } from './theme';
 
 interface LayoutProps extends ViewProps {
@@ -10,8 +12,18 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap, align, justify, fills, style, ...props }: LayoutProps) {
-  const flexStyle = { gap: gap && SPACE[gap], alignItems: align, justifyContent: justify };
-  return <View style={[flexStyle, fills && styles.fill, style]} {...props} />;
+  return (
+    <View
+      style={[
+        gap && getStaticStyle('gap', SPACE[gap]),
+        align && getStaticStyle('alignItems', align),
+        justify && getStaticStyle('justifyContent', justify),
+        fills && styles.fill,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 export function Row({
@@ -35,13 +47,14 @@ export function Panel({ gap = 'md', style, ...props }: LayoutProps) {
   );
 }
 
-export function Divider() {
+export const Divider = memo(function Divider() {
   const palette = usePalette();
-  return <View style={{ height: 1, backgroundColor: palette.divider }} />;
-}
+  return <View style={[styles.divider, getStaticStyle('backgroundColor', palette.divider)]} />;
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  divider: { height: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   panel: { padding: SPACE.lg, borderRadius: RADIUS },

@@ -7,8 +7,11 @@ import { FullWindowOverlay, ScreenStackItem } from 'react-native-screens';
 import { toast } from 'sonner-native';
 import { AppFrame } from '../features/shell/app-frame';
 import { Banner } from './banner';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
 import { ModalLayer } from './modal-layer';
 import { Screen } from './screen';
+import { SwitchRow } from './switch-row';
 import { FieldError } from './text-field';
 import { showToast, ToastHost } from './toast';
 
@@ -38,10 +41,32 @@ test('the splash screen stays until a screen is laid out', () => {
   expect(SplashScreen.hide).toHaveBeenCalled();
 });
 
+describe('a button', () => {
+  test('tells the native view when it is enabled again', () => {
+    render(<Button label="Next" isDisabled onPress={jest.fn()} />);
+    screen.rerender(<Button label="Next" isDisabled={false} onPress={jest.fn()} />);
+    expect(screen.getByRole('button').props.accessibilityState.disabled).toBe(false);
+  });
+
+  test('calls the handler of the latest render', () => {
+    const onPress = jest.fn();
+    render(<Button label="Next" onPress={jest.fn()} />);
+    screen.rerender(<Button label="Next" onPress={onPress} />);
+    fireEvent.press(screen.getByRole('button'));
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('a screen reader', () => {
+  test('gets the label of a switch', () => {
+    render(<SwitchRow label="Reminders" value onChange={jest.fn()} />);
+    expect(screen.getByLabelText('Reminders').props.accessibilityLabel).toBe('Reminders');
+  });
+
   test.each([
     ['a field error', <FieldError message="Not saved" />],
     ['an error banner', <Banner tone="error" message="Not saved" />],
+    ['an empty state', <EmptyState icon={() => null} title="Not saved" />],
   ])('reads out %s', (_name, element) => {
     render(element);
     expect(announceWithOptions.mock.calls).toEqual([['Not saved', { queue: true }]]);

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCROLL_FOCUS_PROPS } from './browser-keyboard';
 import { IconButton } from './button';
 import { FocusFallback } from './focus-fallback';
-import { Column, Divider, Row } from './layout';
+import { Column, Row } from './layout';
+import { Spinner } from './spinner';
 import { SystemBackOverride } from './system-back-override';
 import { Text } from './text';
 import { CONTROL_HEIGHT, GUTTER, SPACE, usePalette } from './theme';
@@ -27,6 +28,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the children bring their own list or ScreenScrollView. */
   isScrollable?: boolean;
+  /** False makes the screen faster to mount, because it does not track the keyboard. */
+  hasTextInput?: boolean;
   children?: ReactNode;
 }
 
@@ -36,6 +39,24 @@ export function navigateBack() {
   else router.replace('/');
 }
 
+/** Memoised, because a screen renders on every tap and its title seldom changes. */
+const ScreenTitle = memo(function ScreenTitle({
+  title,
+  kind,
+  onBack,
+}: Pick<ScreenProps, 'title' | 'kind' | 'onBack'>) {
+  return (
+    <>
+      {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
+      <FocusFallback style={styles.title}>
+        <Text variant={kind === 'tab' ? 'display' : 'title'} headingLevel={1}>
+          {title}
+        </Text>
+      </FocusFallback>
+    </>
+  );
+});
+
 export function Screen({
   title,
   kind = 'stack',
@@ -43,11 +64,16 @@ export function Screen({
   headerAction,
   footer,
   isScrollable = true,
+  hasTextInput = true,
   children,
 }: ScreenProps) {
-  const backgroundColor = usePalette().background;
+  const { background: backgroundColor, divider } = usePalette();
   const insets = useSafeAreaInsets();
   const bottomInset = kind === 'tab' ? 0 : insets.bottom;
+  const BodyScrollView = hasTextInput ? ScreenScrollView : PlainScrollView;
+  const footerBar = footer && (
+    <View style={[styles.footer, { backgroundColor, borderColor: divider }]}>{footer}</View>
+  );
   return (
     <Column
       fills
@@ -57,24 +83,18 @@ export function Screen({
     >
       {onBack && onBack !== navigateBack && <SystemBackOverride onBack={onBack} />}
       <Row style={[styles.header, kind === 'tab' && styles.tabHeader, onBack && styles.backHeader]}>
-        {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
-        <FocusFallback style={styles.title}>
-          <Text variant={kind === 'tab' ? 'display' : 'title'} headingLevel={1}>
-            {title}
-          </Text>
-        </FocusFallback>
+        <ScreenTitle title={title} kind={kind} onBack={onBack} />
         {headerAction}
       </Row>
       {isScrollable ? (
-        <ScreenScrollView>{children}</ScreenScrollView>
+        <BodyScrollView>{children}</BodyScrollView>
       ) : (
         <Column fills>{children}</Column>
       )}
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }} style={{ backgroundColor }}>
-          <Divider />
-          <View style={styles.footer}>{footer}</View>
-        </KeyboardStickyView>
+      {footerBar && hasTextInput ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
+      ) : (
+        footerBar
       )}
     </Column>
   );
@@ -92,8 +112,7 @@ export function PlainScrollView(props: React.ComponentPropsWithRef<typeof Scroll
 }
 
 export function LoadingIndicator() {
-  const palette = usePalette();
-  return <ActivityIndicator aria-label="Loading" color={palette.muted} style={styles.spinner} />;
+  return <Spinner label="Loading" style={styles.spinner} />;
 }
 
 export function LoadingScreen({ title, kind }: Pick<ScreenProps, 'title' | 'kind'>) {
@@ -111,7 +130,12 @@ const styles = StyleSheet.create({
   // Newsreader sits high in its line box; the padding centres it on the icons beside it.
   title: { flex: 1, paddingTop: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.xl, padding: GUTTER, paddingBottom: SPACE.xxl },
-  footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+  },
   spinner: { flex: 1 },
 });
 

@@ -1,10 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
+import { Spinner } from './spinner';
 import { TextField, type TextFieldProps } from './text-field';
-import { MIN_TARGET_SIZE, SPACE, usePalette } from './theme';
+import { MIN_TARGET_SIZE, SPACE } from './theme';
 import { useIsLargeText } from './use-is-large-text';
 
 interface SearchFieldProps extends Pick<
@@ -17,7 +18,6 @@ interface SearchFieldProps extends Pick<
 }
 
 export function SearchField({ isBusy, ...props }: SearchFieldProps) {
-  const palette = usePalette();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
@@ -31,11 +31,7 @@ export function SearchField({ isBusy, ...props }: SearchFieldProps) {
         style={[styles.input, props.value !== '' && { paddingRight: MIN_TARGET_SIZE }]}
       />
       <View style={styles.icon}>
-        {isBusy ? (
-          <ActivityIndicator aria-label="Searching" color={palette.muted} />
-        ) : (
-          <Icon glyph={Search} colour="muted" size={20} />
-        )}
+        {isBusy ? <Spinner label="Searching" /> : <Icon glyph={Search} colour="muted" size={20} />}
       </View>
       {props.value !== '' && (
         <View style={styles.clearButton}>

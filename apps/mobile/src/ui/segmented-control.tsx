@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { memoiseControl } from './memoise-control';
 import { estimateSegmentWidth, splitIntoRows } from './segment-rows';
 import { Text } from './text';
 import { CONTROL_HEIGHT, RADIUS, SPACE, useLayoutMetrics, usePalette } from './theme';
@@ -23,6 +24,46 @@ function isGrouped<Option>(options: readonly Option[] | Option[][]): options is 
   return Array.isArray(options[0]);
 }
 
+interface SegmentProps extends Omit<SegmentOption<unknown>, 'value'> {
+  isSelected: boolean;
+  minWidth: number;
+  onPress: () => void;
+}
+
+const Segment = memoiseControl(function Segment({
+  label,
+  swatch,
+  isSelected,
+  minWidth,
+  onPress,
+}: SegmentProps) {
+  const palette = usePalette();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.segment,
+        { minWidth, backgroundColor: isSelected ? palette.accent : palette.background },
+      ]}
+    >
+      {swatch && (
+        <View
+          style={[
+            styles.swatch,
+            { backgroundColor: swatch },
+            { borderColor: isSelected ? palette.onAccent : palette.outline },
+          ]}
+        />
+      )}
+      <Text variant="caption" colour={isSelected ? 'onAccent' : 'text'} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** A radio group of joined segments across the content width, in more rows when labels need them. */
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -43,35 +84,16 @@ export function SegmentedControl<Value extends string | number>({
     >
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {row.map((option) => {
-            const isSelected = option.value === value;
-            return (
-              <Touchable
-                key={option.value}
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => onSelect(option.value)}
-                style={[
-                  styles.segment,
-                  { minWidth: estimateSegmentWidth(option.label, fontScale) },
-                  { backgroundColor: isSelected ? palette.accent : palette.background },
-                ]}
-              >
-                {option.swatch && (
-                  <View
-                    style={[
-                      styles.swatch,
-                      { backgroundColor: option.swatch },
-                      { borderColor: isSelected ? palette.onAccent : palette.outline },
-                    ]}
-                  />
-                )}
-                <Text variant="caption" colour={isSelected ? 'onAccent' : 'text'} align="center">
-                  {option.label}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {row.map((option) => (
+            <Segment
+              key={option.value}
+              label={option.label}
+              swatch={option.swatch}
+              isSelected={option.value === value}
+              minWidth={estimateSegmentWidth(option.label, fontScale)}
+              onPress={() => onSelect(option.value)}
+            />
+          ))}
         </View>
       ))}
     </View>

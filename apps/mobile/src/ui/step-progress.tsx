@@ -14,7 +14,7 @@ interface StepProgressProps {
 export function StepProgress({ noun, index, count }: StepProgressProps) {
   return (
     <Column gap="sm">
-      <FocusFallback>
+      <FocusFallback key={index}>
         <Text variant="detail" colour="muted">
           {noun} {index + 1} of {count}
         </Text>

@@ -23,11 +23,14 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
         ) : null}
       </Column>
       <Switch
-        aria-label={label}
+        // On a phone, a Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: palette.outline, true: palette.accent }}
         thumbColor="#FFFFFF"
+        // On iOS, a Switch aligns itself to the top.
+        style={{ alignSelf: 'center' }}
         {...(Platform.OS === 'web' && { activeThumbColor: '#FFFFFF', style: { height: 28 } })}
       />
     </Row>

@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { getStaticStyle } from './static-style';
 import {
   MAX_DISPLAY_FONT_SCALE,
   MAX_HEADING_FONT_SCALE,
@@ -37,7 +38,12 @@ export function Text({
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[TYPOGRAPHY[variant], { color: palette[colour], textAlign: align }, style]}
+      style={[
+        TYPOGRAPHY[variant],
+        getStaticStyle('color', palette[colour]),
+        align && getStaticStyle('textAlign', align),
+        style,
+      ]}
       {...props}
     />
   );

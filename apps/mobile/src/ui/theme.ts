@@ -62,7 +62,8 @@ export const MAX_HEADING_FONT_SCALE = 1.7;
 
 export const TYPOGRAPHY = StyleSheet.create({
   figure: { ...createTypeSize(60, 68, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
-  display: { ...createTypeSize(34, 40, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
+  // A phone clips text at its line box, which must leave room for the accent of É.
+  display: { ...createTypeSize(34, 44, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
   title: { ...createTypeSize(25, 32, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
   heading: { ...createTypeSize(20, 26, MAX_HEADING_FONT_SCALE), fontFamily: SERIF_FONT },
   quote: { ...createTypeSize(19, 26), fontFamily: SERIF_ITALIC_FONT },

@@ -17,7 +17,8 @@ export function Touchable({ role = 'button', disabled, style, onPress, ...props 
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      // Android enables a view again only for an explicit false.
+      disabled={disabled ?? false}
       onPress={(event) => {
         if (role === 'button') blockRepeatTap(event);
         onPress?.(event);

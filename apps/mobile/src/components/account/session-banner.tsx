@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useSession } from '../../services/use-session';
+import { AlertText } from '../../ui/alert-text';
 import { Button } from '../../ui/button';
 import { Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -14,9 +15,7 @@ export function SessionBanner() {
   if (!session?.isExpired) return null;
   return (
     <Panel gap="xs" style={{ paddingBottom: SPACE.xs }}>
-      <Text variant="heading" role="alert">
-        Your sign-in has ended
-      </Text>
+      <AlertText variant="heading" message="Your sign-in has ended" />
       <Text variant="detail" colour="muted">
         You can keep studying, but marking waits until you sign in. If you deleted your account, you
         can erase what this phone still holds.

@@ -9,6 +9,7 @@ import {
 } from '@coach/core/grid';
 import type { FieldSource, NoteEdit } from '@coach/core/tasting';
 import { suggestGrapes, suggestPlaces } from '@coach/core/wine';
+import isEqual from 'fast-deep-equal';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import { memo } from 'react';
@@ -23,7 +24,7 @@ import { AromaInput } from './aroma-input';
 import { ScaleInput } from './scale-input';
 import { VintageInput } from './vintage-input';
 
-interface FieldRowProps {
+export interface FieldRowProps {
   field: FieldKey;
   level: Level;
   value: GridValues[FieldKey];
@@ -59,16 +60,7 @@ function FieldInput({ field, level, value, onEdit }: FieldRowProps) {
   );
 }
 
-/** Compares `value` by content, because each reading and each write makes new aroma lists. */
-function arePropsEqual(previous: FieldRowProps, next: FieldRowProps): boolean {
-  return (Object.keys(next) as (keyof FieldRowProps)[]).every((name) =>
-    name === 'value'
-      ? JSON.stringify(previous.value) === JSON.stringify(next.value)
-      : previous[name] === next[name],
-  );
-}
-
-/** Memoised, so that a recognised phrase renders only the rows that it changes. */
+/** Memoised by content, because each reading and each write makes new aroma lists. */
 export const FieldRow = memo(function FieldRow(props: FieldRowProps) {
   const { field, source, onEdit, registerField } = props;
   const label = FIELD_LABELS[field];
@@ -96,7 +88,7 @@ export const FieldRow = memo(function FieldRow(props: FieldRowProps) {
       <FieldInput {...props} />
     </View>
   );
-}, arePropsEqual);
+}, isEqual);
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TARGET_SIZE, marginRight: -SPACE.md, marginBottom: -SPACE.xs },

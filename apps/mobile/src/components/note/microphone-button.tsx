@@ -4,6 +4,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../ui/icon';
+import { memoiseControl } from '../../ui/memoise-control';
 import { usePalette } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
@@ -33,7 +34,7 @@ function ListeningRing({ volume }: Pick<MicrophoneButtonProps, 'volume'>) {
   );
 }
 
-export function MicrophoneButton({
+export const MicrophoneButton = memoiseControl(function MicrophoneButton({
   isListening,
   isBlocked,
   volume,
@@ -62,7 +63,7 @@ export function MicrophoneButton({
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { width: BUTTON_SIZE, height: BUTTON_SIZE, borderRadius: BUTTON_SIZE / 2 },

@@ -1,8 +1,8 @@
 import { MAX_NOTE_LENGTH, type NoteSpan } from '@coach/core/notes';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, Text as InlineText } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { FocusFallback } from '../../ui/focus-fallback';
 import { Icon } from '../../ui/icon';
@@ -11,6 +11,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { RADIUS, SPACE, useLayoutMetrics, usePalette } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { UnderlinedTranscript } from './underlined-transcript';
 
 /** The height is fixed, so that the grid never moves under a thumb. */
 const PANEL_HEIGHT = 96;
@@ -28,27 +29,6 @@ interface TranscriptPanelProps {
   onEditingChange: (isEditing: boolean) => void;
   onChange: (transcript: string) => void;
 }
-
-/** Memoised, because a long note has about sixty and a new word changes at most one. */
-const Underline = memo(function Underline({ text }: { text: string }) {
-  const palette = usePalette();
-  return <InlineText style={[styles.underline, { color: palette.accent }]}>{text}</InlineText>;
-});
-
-const UnderlinedTranscript = memo(function UnderlinedTranscript({
-  transcript,
-  spans,
-}: Pick<TranscriptPanelProps, 'transcript' | 'spans'>) {
-  return (
-    <Text>
-      {spans.flatMap(({ start, end }, index) => [
-        transcript.slice(spans[index - 1]?.end ?? 0, start),
-        <Underline key={start} text={transcript.slice(start, end)} />,
-      ])}
-      {transcript.slice(spans.at(-1)?.end ?? 0)}
-    </Text>
-  );
-});
 
 function getPrompt({ isListening, isBlankPage }: TranscriptPanelProps, isBrief: boolean): string {
   if (!isListening)
@@ -111,14 +91,10 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
   const sizeStyle = isBlankPage
     ? styles.page
     : { height: lineCount * LINE_HEIGHT * fontScale + 2 * PANEL_PADDING };
-  const justify = isBlankPage ? 'flex-start' : 'center';
   const fillStyle = { backgroundColor: palette.surface, borderRadius: RADIUS };
   if (transcript === '') {
     return (
-      <Touchable
-        onPress={() => onEditingChange(true)}
-        style={[sizeStyle, fillStyle, { justifyContent: justify }]}
-      >
+      <Touchable onPress={() => onEditingChange(true)} style={[sizeStyle, fillStyle]}>
         <Row gap="md" style={styles.content}>
           <Text variant="quote" colour="muted" style={styles.prompt}>
             {getPrompt(props, !isBlankPage && lineCount < PANEL_LINE_COUNT)}
@@ -139,7 +115,7 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
       >
         <UnderlinedTranscript transcript={transcript} spans={spans} />
       </ScrollView>
-      <FocusFallback style={{ justifyContent: justify }}>
+      <FocusFallback style={!isBlankPage && styles.centred}>
         <IconButton
           label="Edit the note"
           icon={Pencil}
@@ -153,9 +129,9 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
+  page: { flex: 1, justifyContent: 'flex-start' },
+  centred: { justifyContent: 'center' },
   content: { padding: PANEL_PADDING },
   besideButton: { paddingRight: 0 },
   prompt: { flex: 1 },
-  underline: { textDecorationLine: 'underline' },
 });

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
@@ -14,6 +14,7 @@ const VOLUME_DECAY_MS = 500;
 /** Listens until stopped, or until the student leaves the screen or the app. */
 export function useDictation() {
   const { speech, preferences } = useServices();
+  const navigation = useNavigation();
   const remoteAllowedKey = `remoteSpeechAllowed.${useUser().id}`;
   const [isListening, setIsListening] = useState(false);
   const [failure, setFailure] = useState<SpeechFailure>();
@@ -65,7 +66,8 @@ export function useDictation() {
     }
   }
 
-  useFocusEffect(useCallback(() => stopListening, [stopListening]));
+  useEffect(() => navigation.addListener('blur', stopListening), [navigation, stopListening]);
+  useEffect(() => stopListening, [stopListening]);
 
   useEffect(() => {
     // The check that follows a permission prompt must not close the question that follows it too.

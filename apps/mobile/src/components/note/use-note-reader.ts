@@ -1,13 +1,12 @@
 import { pickFields, type FieldKey, type Level } from '@coach/core/grid';
 import { readNote, type NoteReading } from '@coach/core/notes';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { getCurrentYear } from '../../services/clock';
+import { useWarmUp } from '../../ui/use-warm-up';
 
 /** The misspelt names make the reader build its spelling and sound indexes too. */
 const WARM_UP_NOTE = 'Pale lemon, green apple, high acidity. I think a Reesling from the Mozel.';
-
-/** Long enough for the screen's entry transition to end. */
-const WARM_UP_DELAY_MS = 400;
+const WARM_UP_TASKS = [() => readNote(WARM_UP_NOTE, 'L3')];
 
 /** Caches the last reading, which both the edit and the render that follows it need. */
 function createNoteReader(level: Level, fields: readonly FieldKey[]) {
@@ -28,9 +27,6 @@ function createNoteReader(level: Level, fields: readonly FieldKey[]) {
 
 /** Reads transcripts into `fields`. The reader's indexes are built before the first phrase. */
 export function useNoteReader(level: Level, fields: readonly FieldKey[]) {
-  useEffect(() => {
-    const timer = setTimeout(() => readNote(WARM_UP_NOTE, level), WARM_UP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [level]);
+  useWarmUp(WARM_UP_TASKS);
   return useMemo(() => createNoteReader(level, fields), [level, fields]);
 }

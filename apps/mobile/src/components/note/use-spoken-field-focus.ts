@@ -37,9 +37,9 @@ export function useSpokenFieldFocus(note: Note) {
       });
   }, [note]);
 
-  function measureViewport(event: LayoutChangeEvent) {
+  const measureViewport = useCallback((event: LayoutChangeEvent) => {
     viewportHeight.current = event.nativeEvent.layout.height;
-  }
+  }, []);
 
   const registerField = useCallback((field: FieldKey, view: View | null) => {
     fieldViews.current.set(field, view);

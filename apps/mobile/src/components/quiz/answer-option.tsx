@@ -1,20 +1,21 @@
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
+import { getStaticStyle } from '../../ui/static-style';
 import { Text } from '../../ui/text';
 import { CONTROL_HEIGHT, RADIUS, SPACE, usePalette } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
+// An empty ring is a bordered view, which mounts several times faster than an icon.
 const APPEARANCES = {
-  idle: { glyph: Circle, colour: 'outline' },
+  idle: { glyph: null, colour: 'outline' },
   selected: { glyph: CircleDot, colour: 'accent' },
   correct: { glyph: CircleCheck, colour: 'exact' },
   incorrect: { glyph: CircleX, colour: 'miss' },
-  unused: { glyph: Circle, colour: 'divider' },
+  unused: { glyph: null, colour: 'divider' },
 } as const;
 
 interface AnswerOptionProps {
@@ -35,10 +36,11 @@ export function AnswerOption(props: AnswerOptionProps) {
   const { label, isSelected, isCorrect, onPress } = props;
   const { glyph, colour } = getAppearance(props);
   const palette = usePalette();
-  const style = [styles.option, { borderColor: palette[colour] }];
+  const borderStyle = getStaticStyle('borderColor', palette[colour]);
+  const style = [styles.option, borderStyle];
   const content = (
     <>
-      <Icon glyph={glyph} colour={colour} />
+      {glyph ? <Icon glyph={glyph} colour={colour} /> : <View style={[styles.ring, borderStyle]} />}
       <Text style={styles.label}>{label}</Text>
     </>
   );
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
+  ring: { width: 20, height: 20, margin: 1, borderWidth: 1.5, borderRadius: 10 },
   label: { flex: 1 },
 });

@@ -1,11 +1,11 @@
 import { isAnswerCorrect, type QuizItem } from '@coach/core/study';
 import { useRef, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
 import { announceMessage } from '../../ui/announcer';
 import { Button } from '../../ui/button';
 import { PlainScrollView, Screen } from '../../ui/screen';
 import { StepProgress } from '../../ui/step-progress';
 import { SPACE } from '../../ui/theme';
+import { useScrollReset } from '../../ui/use-scroll-reset';
 import { QuizQuestion } from './quiz-question';
 
 interface QuizStepScreenProps {
@@ -31,7 +31,7 @@ export function QuizStepScreen({
   onAnswer,
   onNext,
 }: QuizStepScreenProps) {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useScrollReset(index);
   const questionHeight = useRef(0);
   const isAnswered = item.answer !== null;
   const nextLabel = index === itemCount - 1 ? finishLabel : 'Next question';
@@ -50,10 +50,11 @@ export function QuizStepScreen({
   return (
     <Screen
       title={title}
+      hasTextInput={false}
       isScrollable={false}
       footer={<Button label={nextLabel} isDisabled={!isAnswered} onPress={onNext} />}
     >
-      <PlainScrollView key={index} ref={scrollRef} onContentSizeChange={scrollToExplanation}>
+      <PlainScrollView ref={scrollRef} onContentSizeChange={scrollToExplanation}>
         {banner}
         <StepProgress noun="Question" index={index} count={itemCount} />
         <QuizQuestion item={item} isRevealed={isAnswered} onAnswer={submitAnswer} />

@@ -1,7 +1,7 @@
 import { formatCount } from '@coach/core/text';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Timer from 'lucide-react-native/icons/timer';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { announceMessage } from '../../ui/announcer';
 import { Icon } from '../../ui/icon';
@@ -13,7 +13,7 @@ import { useSecondsLeft } from './use-deadline';
 const WARNING_MINUTES = 5;
 
 /** The time left until `deadline`, for a screen's header. */
-export function DeadlineClock({ deadline }: { deadline: string }) {
+export const DeadlineClock = memo(function DeadlineClock({ deadline }: { deadline: string }) {
   const secondsLeft = useSecondsLeft(deadline);
   const minutesLeft = Math.ceil(secondsLeft / 60);
   const label = `${formatCount(minutesLeft, 'minute')} left`;
@@ -32,7 +32,7 @@ export function DeadlineClock({ deadline }: { deadline: string }) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   clock: { paddingHorizontal: SPACE.md },

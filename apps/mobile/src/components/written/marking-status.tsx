@@ -10,11 +10,10 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
-import { usePalette } from '../../ui/theme';
+import { Spinner } from '../../ui/spinner';
 import { showSaveError } from '../../ui/toast';
 import { AiGradingButton } from '../grading/ai-grading-button';
 import { getWaitingTitle, UNGRADED_MESSAGES, WAITING_MESSAGES } from '../grading/grading-messages';
@@ -65,7 +64,6 @@ export function MarkingStatus<Answer extends MarkableAnswer>({
   answer,
   onUpdate,
 }: MarkingStatusProps<Answer>) {
-  const palette = usePalette();
   const [isSelfMarkOpen, setIsSelfMarkOpen] = useState(false);
   const { status, waitingReason } = answer;
 
@@ -82,7 +80,7 @@ export function MarkingStatus<Answer extends MarkableAnswer>({
   return (
     <EmptyState {...describeStatus(answer)}>
       {status === 'waiting' && !waitingReason ? (
-        <ActivityIndicator aria-label="Marking" color={palette.accent} />
+        <Spinner label="Marking" colour="accent" />
       ) : (
         <Column gap="sm">
           <MarkingButton waitingReason={waitingReason} onStart={startMarking} />

@@ -4,6 +4,7 @@ import { formatCount } from '@coach/core/text';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
+import { AlertText } from '../../ui/alert-text';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Panel, Row } from '../../ui/layout';
@@ -68,9 +69,12 @@ export function SelfMarkSheet({ question, answer, onSave, onClose }: SelfMarkShe
       footer={
         <>
           <FieldError message={error} />
-          <Text variant="detail" colour="muted" align="center" aria-live="polite">
-            {sumMadeMarks(question.points, madeIndexes)} of {question.maxScore} marks
-          </Text>
+          <AlertText
+            isPolite
+            colour="muted"
+            align="center"
+            message={`${sumMadeMarks(question.points, madeIndexes)} of ${question.maxScore} marks`}
+          />
           <Button label="Save my mark" onPress={saveMark} />
         </>
       }

@@ -9,7 +9,7 @@ import { tastingSummaries } from '../../store/tastings';
 import { useLiveQuery } from '../../store/use-live-query';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { LoadingIndicator, LoadingScreen, Screen, ScreenScrollView } from '../../ui/screen';
+import { LoadingIndicator, LoadingScreen, PlainScrollView, Screen } from '../../ui/screen';
 import { ViewSwitcher } from '../../ui/view-switcher';
 import { PalateView } from './palate-view';
 import { TastingView } from './tasting-view';
@@ -70,12 +70,12 @@ export function AnalyticsScreen() {
         value={viewName}
         onSelect={setSelectedViewName}
       />
-      <ScreenScrollView key={viewName}>
+      <PlainScrollView key={viewName}>
         {viewName === 'Tastings' && <TastingView tastings={tastings} />}
         {viewName === 'Palate' && <PalateView tastings={tastings} />}
         {viewName === 'Theory' &&
           (attempts ? <TheoryView attempts={attempts} topics={topics} /> : <LoadingIndicator />)}
-      </ScreenScrollView>
+      </PlainScrollView>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { FIELD_LABELS } from '@coach/core/grid';
 import { formatCount } from '@coach/core/text';
 import Wine from 'lucide-react-native/icons/wine';
 import { useMemo } from 'react';
+import { Deferred } from '../../ui/deferred';
 import { EmptyState } from '../../ui/empty-state';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -34,15 +35,17 @@ export function TastingView({ tastings }: { tastings: TastingSummary[] }) {
           The share of the marks that your blind calls earned in{' '}
           {formatCount(tastings.length, 'tasting')}, weakest first.
         </Text>
-        {fields.map(({ field, percent, blankCount }, index) => (
-          <PercentBar
-            key={field}
-            label={FIELD_LABELS[field]}
-            note={blankCount > 0 ? `${blankCount} left blank` : undefined}
-            percent={percent}
-            isEmphasised={index < EMPHASISED_FIELD_COUNT}
-          />
-        ))}
+        <Deferred>
+          {fields.map(({ field, percent, blankCount }, index) => (
+            <PercentBar
+              key={field}
+              label={FIELD_LABELS[field]}
+              note={blankCount > 0 ? `${blankCount} left blank` : undefined}
+              percent={percent}
+              isEmphasised={index < EMPHASISED_FIELD_COUNT}
+            />
+          ))}
+        </Deferred>
       </Section>
     </>
   );

@@ -9,9 +9,10 @@ import { PASS_PERCENT } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../components/time/use-today';
+import { announceAlert } from '../../ui/announcer';
 import { Icon, type IconGlyph } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -73,6 +74,7 @@ export function WeeklyTrend({ title, scores, noun }: WeeklyTrendProps) {
   const [pageIndex, setPageIndex] = useState(0);
   const page = useMemo(() => getWeeklyPage(scores, today, pageIndex), [scores, today, pageIndex]);
   const { figure, headline, detail } = describeTrend(getWeeklyTrend(page.weeks), noun, today);
+  useEffect(() => announceAlert(`${figure}. ${headline}. ${detail}`), [figure, headline, detail]);
   return (
     <Column>
       <Row wraps aria-live="polite" style={styles.summary}>

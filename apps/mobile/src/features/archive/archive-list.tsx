@@ -86,6 +86,7 @@ export function ArchiveList({
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
     />
   );

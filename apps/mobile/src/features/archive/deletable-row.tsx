@@ -6,6 +6,7 @@ import ReanimatedSwipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useUndoableDeletion } from '../../components/records/use-undoable-deletion';
 import { IconButton } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { IsSwipingContext } from '../../ui/list-row';
@@ -26,10 +27,12 @@ function DeleteBackdrop() {
       justify="flex-end"
       style={[styles.backdrop, { backgroundColor: palette.miss }]}
     >
-      <Icon glyph={Trash} colour="onAccent" />
-      <Text variant="strong" colour="onAccent">
-        Delete
-      </Text>
+      <Deferred>
+        <Icon glyph={Trash} colour="onAccent" />
+        <Text variant="strong" colour="onAccent">
+          Delete
+        </Text>
+      </Deferred>
     </Row>
   );
 }

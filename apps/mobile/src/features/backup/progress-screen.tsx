@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { AlertText } from '../../ui/alert-text';
 import { Column } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
 import { Screen } from '../../ui/screen';
@@ -17,9 +18,7 @@ export function ProgressScreen({ title, label, percent }: TaskProgress & { title
           <Text variant="figure" colour="accent">
             {percent}%
           </Text>
-          <Text variant="heading" align="center" role="alert">
-            {label}
-          </Text>
+          <AlertText variant="heading" align="center" message={label} />
         </Column>
         <PercentTrack label={label} percent={percent} />
         <Text variant="detail" colour="muted" align="center">

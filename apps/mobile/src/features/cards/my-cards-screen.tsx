@@ -72,6 +72,7 @@ const CardList = memo(function CardList({ cards, query }: CardListProps) {
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.inset}
     />
   );

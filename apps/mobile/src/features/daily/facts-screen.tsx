@@ -6,6 +6,7 @@ import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { PlainScrollView, Screen } from '../../ui/screen';
 import { StepProgress } from '../../ui/step-progress';
 import { Text } from '../../ui/text';
+import { useScrollReset } from '../../ui/use-scroll-reset';
 import { CardFace } from './card-face';
 import type { StepFrame } from './step-frame';
 import type { GoalChange } from './use-goal-editor';
@@ -27,6 +28,7 @@ export function FactsScreen({
   const { items, readCount } = facts;
   // A finished step can be read again from its first fact.
   const [index, setIndex] = useState(readCount < items.length ? readCount : 0);
+  const scrollRef = useScrollReset(index);
   const fact = items[index];
   const nextFact = items[index + 1];
 
@@ -43,6 +45,7 @@ export function FactsScreen({
   return (
     <Screen
       title={title}
+      hasTextInput={false}
       isScrollable={false}
       footer={
         <DoubleTapGuard contentKey={index}>
@@ -50,7 +53,7 @@ export function FactsScreen({
         </DoubleTapGuard>
       }
     >
-      <PlainScrollView key={index}>
+      <PlainScrollView ref={scrollRef}>
         {banner}
         {fact && (
           <>

@@ -39,6 +39,7 @@ export function HomeScreen() {
     <Screen
       kind="tab"
       title="Today"
+      hasTextInput={false}
       headerAction={
         <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
       }

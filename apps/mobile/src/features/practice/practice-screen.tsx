@@ -41,7 +41,7 @@ function RecentRounds() {
 
 export function PracticeScreen() {
   return (
-    <Screen kind="tab" title="Practice">
+    <Screen kind="tab" title="Practice" hasTextInput={false}>
       <Section title="Without a bottle">
         <DrillRow kind="naming" detail="Read a note, a section at a time" />
         <DrillRow kind="structure" detail="Say how a named wine should taste" />

@@ -16,6 +16,7 @@ import { LoadingScreen, PlainScrollView, Screen } from '../../../ui/screen';
 import { StepProgress } from '../../../ui/step-progress';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { useScrollReset } from '../../../ui/use-scroll-reset';
 import { RecapScreen } from '../recap-screen';
 import type { StepFrame } from '../step-frame';
 import { FlashCard } from './flash-card';
@@ -36,6 +37,7 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
   // Only the last answer can be undone, so a double tap on Undo goes back one card.
   const [undoneIndex, setUndoneIndex] = useState<number>();
   const cards = useRoundCards(items, onChange);
+  const scrollRef = useScrollReset(index);
   if (!cards) return <LoadingScreen title={frame.title} />;
 
   function undoAnswer() {
@@ -88,6 +90,7 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
   return (
     <Screen
       title={frame.title}
+      hasTextInput={false}
       isScrollable={false}
       headerAction={
         <>
@@ -114,10 +117,15 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
         </Row>
       }
     >
-      <PlainScrollView key={item.reviewId}>
+      <PlainScrollView ref={scrollRef}>
         {frame.banner}
         <StepProgress noun="Card" index={index} count={items.length} />
-        <FlashCard card={card} isRevealed={isRevealed} onReveal={() => setRevealedIndex(index)} />
+        <FlashCard
+          key={item.reviewId}
+          card={card}
+          isRevealed={isRevealed}
+          onReveal={() => setRevealedIndex(index)}
+        />
       </PlainScrollView>
     </Screen>
   );

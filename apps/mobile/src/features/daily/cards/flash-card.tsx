@@ -1,6 +1,6 @@
 import { splitCardSide, type DeckCard } from '@coach/core/study';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -20,15 +20,21 @@ const FRONT_DEGREES = 0;
 const BACK_DEGREES = 180;
 const MAX_TITLE_LENGTH = 240;
 
-/** The style of the face that looks at the student when `rotation` equals `faceDegrees`. */
-function useFaceStyle(rotation: SharedValue<number>, faceDegrees: number) {
-  return useAnimatedStyle(() => {
+interface RotatingFaceProps extends Pick<ViewProps, 'aria-hidden' | 'style' | 'children'> {
+  rotation: SharedValue<number>;
+  /** The value of `rotation` at which this face looks at the student. */
+  faceDegrees: number;
+}
+
+function RotatingFace({ rotation, faceDegrees, style, ...props }: RotatingFaceProps) {
+  const rotationStyle = useAnimatedStyle(() => {
     const degrees = rotation.get() - faceDegrees;
     return {
       opacity: Math.abs(degrees) < 90 ? 1 : 0,
       transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees}deg` }],
     };
   });
+  return <Animated.View style={[styles.face, style, rotationStyle]} {...props} />;
 }
 
 function CardSide({ text }: { text: string }) {
@@ -53,8 +59,6 @@ interface FlashCardProps {
 export function FlashCard({ card, isRevealed, onReveal }: FlashCardProps) {
   const [isFlipped, setIsFlipped] = useState(isRevealed);
   const rotation = useSharedValue<number>(isFlipped ? BACK_DEGREES : FRONT_DEGREES);
-  const frontStyle = useFaceStyle(rotation, FRONT_DEGREES);
-  const backStyle = useFaceStyle(rotation, BACK_DEGREES);
   const flippedAtMs = useRef(-Infinity);
 
   function flipCard() {
@@ -68,22 +72,27 @@ export function FlashCard({ card, isRevealed, onReveal }: FlashCardProps) {
 
   return (
     <Touchable onPress={flipCard} style={styles.card}>
-      <Animated.View aria-hidden={isFlipped} style={[styles.face, frontStyle]}>
+      <RotatingFace rotation={rotation} faceDegrees={FRONT_DEGREES} aria-hidden={isFlipped}>
         {/* The chapter's title would give some answers away. */}
         <CardFace hint="Tap to see the answer">
           <CardSide text={card.front} />
         </CardFace>
-      </Animated.View>
-      <Animated.View aria-hidden={!isFlipped} style={[styles.face, styles.back, backStyle]}>
-        {isRevealed && (
+      </RotatingFace>
+      {isRevealed && (
+        <RotatingFace
+          rotation={rotation}
+          faceDegrees={BACK_DEGREES}
+          aria-hidden={!isFlipped}
+          style={styles.back}
+        >
           <CardFace chapterId={card.chapterId} background="accentTint" hint="Did you know it?">
             <Text colour="muted" align="center">
               {splitCardSide(card.front).lead}
             </Text>
             <CardSide text={card.back} />
           </CardFace>
-        )}
-      </Animated.View>
+        </RotatingFace>
+      )}
     </Touchable>
   );
 }

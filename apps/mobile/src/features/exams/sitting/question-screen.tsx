@@ -14,7 +14,24 @@ import { Row } from '../../../ui/layout';
 import { PlainScrollView, Screen, ScreenScrollView } from '../../../ui/screen';
 import { StepProgress } from '../../../ui/step-progress';
 import { SPACE } from '../../../ui/theme';
+import { useScrollReset } from '../../../ui/use-scroll-reset';
 import { OverviewSheet } from './overview-sheet';
+
+interface QuestionScrollViewProps {
+  questionIndex: number;
+  hasTextInput: boolean;
+  children: ReactNode;
+}
+
+/** Multiple-choice questions reuse their views. A text input must not keep another's undo history. */
+function QuestionScrollView({ questionIndex, hasTextInput, children }: QuestionScrollViewProps) {
+  const scrollRef = useScrollReset(questionIndex);
+  return hasTextInput ? (
+    <ScreenScrollView key={questionIndex}>{children}</ScreenScrollView>
+  ) : (
+    <PlainScrollView ref={scrollRef}>{children}</PlainScrollView>
+  );
+}
 
 interface QuestionScreenProps {
   paper: MockPaper;
@@ -29,9 +46,9 @@ export function QuestionScreen({ paper, banner, onEdit, onSubmit }: QuestionScre
   const questionCount = countQuestions(paper);
   const quizItem = quizItems[questionIndex];
   const writtenAnswer = writtenAnswers[questionIndex - quizItems.length];
+  const hasTextInput = writtenAnswer !== undefined;
   const isFlagged = paper.flaggedIndexes.includes(questionIndex);
   const isLastQuestion = questionIndex === questionCount - 1;
-  const QuestionScrollView = writtenAnswer ? ScreenScrollView : PlainScrollView;
 
   function openQuestion(index: number) {
     setIsOverviewOpen(false);
@@ -48,6 +65,7 @@ export function QuestionScreen({ paper, banner, onEdit, onSubmit }: QuestionScre
     <Screen
       title={getPaperTitle(paper)}
       isScrollable={false}
+      hasTextInput={hasTextInput}
       headerAction={<DeadlineClock deadline={paper.deadline} />}
       footer={
         <>
@@ -69,7 +87,7 @@ export function QuestionScreen({ paper, banner, onEdit, onSubmit }: QuestionScre
         </>
       }
     >
-      <QuestionScrollView key={questionIndex}>
+      <QuestionScrollView questionIndex={questionIndex} hasTextInput={hasTextInput}>
         {banner}
         <StepProgress noun="Question" index={questionIndex} count={questionCount} />
         {quizItem && (

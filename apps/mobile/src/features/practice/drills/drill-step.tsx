@@ -24,6 +24,7 @@ export function MarkedStep(props: DrillStepProps & { children: ReactNode }) {
   return (
     <Screen
       title={DRILL_TITLES[kind]}
+      hasTextInput={false}
       headerAction={<FlagButton isIconOnly kind="answer-key" itemId={wineStyle.id} />}
       footer={
         <DoubleTapGuard>

@@ -38,6 +38,7 @@ function NamingQuestion({ round, item, wineStyle, banner, onChange }: DrillStepP
   return (
     <Screen
       title={DRILL_TITLES.naming}
+      hasTextInput={false}
       footer={
         nextSection && (
           <DoubleTapGuard contentKey={nextSection}>

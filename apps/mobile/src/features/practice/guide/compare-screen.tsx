@@ -2,9 +2,9 @@ import { getStyle } from '@coach/core/wine';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AlertText } from '../../../ui/alert-text';
 import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
-import { Text } from '../../../ui/text';
 import { GUTTER, SPACE } from '../../../ui/theme';
 import { StyleBrowser } from './style-browser';
 import { StyleComparison } from './style-comparison';
@@ -41,9 +41,12 @@ export function CompareScreen() {
       isScrollable={false}
       onBack={isChangingSecond ? () => setIsChangingSecond(false) : undefined}
     >
-      <Text variant="detail" colour="muted" aria-live="polite" style={styles.prompt}>
-        {first ? `Choose a wine to set beside ${first.name}.` : 'Choose the first wine.'}
-      </Text>
+      <AlertText
+        isPolite
+        colour="muted"
+        style={styles.prompt}
+        message={first ? `Choose a wine to set beside ${first.name}.` : 'Choose the first wine.'}
+      />
       <StyleBrowser
         key={first?.id}
         excludedStyle={first}

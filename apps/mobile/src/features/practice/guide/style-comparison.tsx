@@ -11,7 +11,7 @@ import { useOpenScreen } from '../../../components/navigation/use-open-screen';
 import { StyleRow } from '../../../components/wine-styles/style-row';
 import { useUser } from '../../../services/use-session';
 import { Column, Divider, Row } from '../../../ui/layout';
-import { ScreenScrollView } from '../../../ui/screen';
+import { PlainScrollView } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { StepMarker, StepTrack } from '../../../ui/step-track';
 import { Text } from '../../../ui/text';
@@ -98,7 +98,7 @@ export function StyleComparison(pair: StylePair) {
     <>
       <PairLegend {...pair} />
       <Divider />
-      <ScreenScrollView>
+      <PlainScrollView>
         <Section title="How to tell them apart" gap="md">
           {comparison.tips.map((tip) => (
             <Text key={tip}>{tip}</Text>
@@ -122,7 +122,7 @@ export function StyleComparison(pair: StylePair) {
           <StyleRow wineStyle={first} onSelect={openStyle} />
           <StyleRow wineStyle={second} onSelect={openStyle} />
         </Section>
-      </ScreenScrollView>
+      </PlainScrollView>
     </>
   );
 }

@@ -76,6 +76,7 @@ export function StyleScreen() {
   return (
     <Screen
       title={TITLE}
+      hasTextInput={false}
       headerAction={<FlagButton isIconOnly kind="answer-key" itemId={id} />}
       footer={
         <Button

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { ActivityIndicator } from 'react-native';
 import { AiGradingButton } from '../../../components/grading/ai-grading-button';
 import {
   getWaitingTitle,
@@ -13,11 +12,10 @@ import {
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Column } from '../../../ui/layout';
-import { usePalette } from '../../../ui/theme';
+import { Spinner } from '../../../ui/spinner';
 import { useTastingUpdate } from './use-tasting-update';
 
 function WaitingStatus({ tasting: { id, waitingReason } }: { tasting: Tasting }) {
-  const palette = usePalette();
   const updateTasting = useTastingUpdate(id);
   const title = getWaitingTitle(waitingReason);
 
@@ -28,7 +26,7 @@ function WaitingStatus({ tasting: { id, waitingReason } }: { tasting: Tasting })
         title={title}
         message="You can leave this screen. The result will be kept."
       >
-        <ActivityIndicator aria-label={title} color={palette.accent} />
+        <Spinner label={title} colour="accent" />
       </EmptyState>
     );
   }

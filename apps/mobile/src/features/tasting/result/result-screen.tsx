@@ -7,6 +7,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { tastings } from '../../../store/tastings';
 import { useLiveQuery } from '../../../store/use-live-query';
 import { Button } from '../../../ui/button';
+import { Deferred } from '../../../ui/deferred';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { LoadingScreen, navigateBack, Screen } from '../../../ui/screen';
@@ -34,6 +35,7 @@ export function ResultScreen() {
     <Screen
       key={grade?.sourceLabel}
       title="Result"
+      hasTextInput={false}
       headerAction={<ShareButton tasting={tasting} />}
       footer={<Button label="Done" onPress={navigateBack} />}
     >
@@ -56,20 +58,22 @@ export function ResultScreen() {
           <LocalMarking tasting={tasting} />
         </>
       )}
-      <StudyLinks tasting={tasting} />
-      <Section title="Make a change">
-        {grade && <TutorKeyRow tasting={tasting} />}
-        <ListRow
-          title="Edit my calls"
-          icon={Pencil}
-          onPress={() => router.navigate(`/tasting/${id}`)}
-        />
-        <ListRow
-          title="Correct the wine"
-          icon={Tag}
-          onPress={() => router.navigate(`/tasting/${id}/reveal`)}
-        />
-      </Section>
+      <Deferred>
+        <StudyLinks tasting={tasting} />
+        <Section title="Make a change">
+          {grade && <TutorKeyRow tasting={tasting} />}
+          <ListRow
+            title="Edit my calls"
+            icon={Pencil}
+            onPress={() => router.navigate(`/tasting/${id}`)}
+          />
+          <ListRow
+            title="Correct the wine"
+            icon={Tag}
+            onPress={() => router.navigate(`/tasting/${id}/reveal`)}
+          />
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

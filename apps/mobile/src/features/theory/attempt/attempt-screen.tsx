@@ -6,7 +6,7 @@ import { useLiveQuery } from '../../../store/use-live-query';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { EmptyScreen } from '../../../ui/empty-screen';
-import { LoadingScreen, navigateBack, Screen, ScreenScrollView } from '../../../ui/screen';
+import { LoadingScreen, navigateBack, PlainScrollView, Screen } from '../../../ui/screen';
 import { QuizResult } from './quiz-result';
 import { WrittenResult } from './written-result';
 
@@ -41,9 +41,9 @@ export function AttemptScreen() {
       }
     >
       {/* A mark that arrives is read from the top. */}
-      <ScreenScrollView key={attempt.scorePercent}>
+      <PlainScrollView key={attempt.scorePercent}>
         {isWritten ? <WrittenResult attempt={attempt} /> : <QuizResult attempt={attempt} />}
-      </ScreenScrollView>
+      </PlainScrollView>
     </Screen>
   );
 }

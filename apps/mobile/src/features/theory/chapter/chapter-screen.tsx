@@ -5,9 +5,10 @@ import { getNow } from '../../../services/clock';
 import { recordChapterRead } from '../../../store/chapter-reads';
 import { useDatabase } from '../../../store/context';
 import { Button } from '../../../ui/button';
+import { Deferred } from '../../../ui/deferred';
 import { Column, Divider, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
-import { Screen, ScreenScrollView } from '../../../ui/screen';
+import { PlainScrollView, Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { showSaveError } from '../../../ui/toast';
 import { ChapterRoute, type ChapterProps } from '../chapter-route';
@@ -50,21 +51,24 @@ function NextChapterRow({ chapter, course }: ChapterProps) {
   );
 }
 
-function ChapterReader({ chapter, course }: ChapterProps) {
+function ChapterReadRecorder({ chapterId }: { chapterId: string }) {
   const database = useDatabase();
-  const { scrollRef, target } = useSearchTarget();
-
   useEffect(() => {
-    recordChapterRead(database, chapter.id, getNow()).catch(showSaveError);
-  }, [database, chapter.id]);
+    recordChapterRead(database, chapterId, getNow()).catch(showSaveError);
+  }, [database, chapterId]);
+  return null;
+}
 
+function ChapterReader({ chapter, course }: ChapterProps) {
+  const { scrollRef, target } = useSearchTarget();
   return (
     <Screen
       title={chapter.title}
+      hasTextInput={false}
       isScrollable={false}
       footer={<PracticeButtons chapter={chapter} course={course} />}
     >
-      <ScreenScrollView ref={scrollRef}>
+      <PlainScrollView ref={scrollRef}>
         <Column gap="xs">
           <Text variant="detail" colour="muted">
             {chapter.part} · Chapter {course.chapters.indexOf(chapter) + 1}
@@ -72,8 +76,11 @@ function ChapterReader({ chapter, course }: ChapterProps) {
           <Text variant="quote">{chapter.summary}</Text>
         </Column>
         <ChapterSections markdown={chapter.markdown} target={target} />
-        <NextChapterRow chapter={chapter} course={course} />
-      </ScreenScrollView>
+        <Deferred>
+          <NextChapterRow chapter={chapter} course={course} />
+          <ChapterReadRecorder chapterId={chapter.id} />
+        </Deferred>
+      </PlainScrollView>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { isSectionAboveLevel, splitSections } from '@coach/core/study';
+import { isSectionAboveLevel, splitSections, type ChapterSection } from '@coach/core/study';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useUser } from '../../../services/use-session';
@@ -7,7 +7,18 @@ import { SearchTermsContext } from '../markdown/inline-tokens';
 import { Markdown } from '../markdown/markdown';
 import { SectionHeading } from './section-heading';
 
-const FIRST_RENDER_SECTION_COUNT = 2;
+/** The characters of Markdown that fill a tall phone's screen. */
+const SCREENFUL_LENGTH = 900;
+
+/** The number of sections up to the end of a screenful that begins at `startIndex`. */
+function countInitialSections(sections: ChapterSection[], startIndex: number): number {
+  let length = 0;
+  for (const { index, markdown } of sections.slice(startIndex)) {
+    length += markdown.length;
+    if (length >= SCREENFUL_LENGTH) return index + 1;
+  }
+  return sections.length;
+}
 
 /** The section that a search result opens. */
 export interface SearchTarget {
@@ -27,7 +38,7 @@ export function ChapterSections({ markdown, target }: { markdown: string; target
   // The sections below the first screenful render after it has been painted.
   const renderedCount = useDeferredValue(
     sections.length,
-    (target?.sectionIndex ?? 0) + FIRST_RENDER_SECTION_COUNT,
+    countInitialSections(sections, target?.sectionIndex ?? 0),
   );
 
   function toggleSection(index: number) {

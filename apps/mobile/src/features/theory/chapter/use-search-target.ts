@@ -1,13 +1,12 @@
 import { parseSearchTerms } from '@coach/core/study';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useRef, type ComponentRef } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-import type { ScreenScrollView } from '../../../ui/screen';
+import { useMemo, useRef } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 /** Reads the route's `section` and `query`, and scrolls to that section once it is laid out. */
 export function useSearchTarget() {
   const { section, query = '' } = useLocalSearchParams<{ section?: string; query?: string }>();
-  const scrollRef = useRef<ComponentRef<typeof ScreenScrollView>>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
   const terms = useMemo(() => parseSearchTerms(query), [query]);
 

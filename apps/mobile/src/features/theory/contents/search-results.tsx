@@ -13,6 +13,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { useUser } from '../../../services/use-session';
+import { AlertText } from '../../../ui/alert-text';
 import { EmptyState } from '../../../ui/empty-state';
 import { Column, Divider } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -74,9 +75,11 @@ export const SearchResults = memo(function SearchResults({ chapters, query }: Se
       renderItem={({ item }) => <ResultRow {...item} query={query} />}
       ListHeaderComponent={
         results.length > 0 ? (
-          <Text variant="detail" colour="muted" aria-live="polite">
-            Found in {formatCount(results.length, 'section')}
-          </Text>
+          <AlertText
+            isPolite
+            colour="muted"
+            message={`Found in ${formatCount(results.length, 'section')}`}
+          />
         ) : null
       }
       ListEmptyComponent={
@@ -89,6 +92,7 @@ export const SearchResults = memo(function SearchResults({ chapters, query }: Se
       initialNumToRender={FIRST_RENDER_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
     />

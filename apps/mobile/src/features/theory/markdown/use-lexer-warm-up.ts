@@ -1,22 +1,19 @@
 import { Lexer } from 'marked';
-import { useEffect } from 'react';
+import { useWarmUp } from '../../../ui/use-warm-up';
 
-const WARM_UP_DELAY_MS = 400;
 // An engine compiles a pattern on repeated use, and separately for Latin-1 and for wider text.
-const SAMPLES = ['a', '–'].map((text) =>
-  `${text} **b**, *c*.\n\n- ${text}\n\n1. ${text}\n\n| ${text} |\n| - |\n| b |\n\n`.repeat(3),
-);
+// The emphasis patterns see only the text that follows their opening mark.
+const SAMPLES = ['a', '–']
+  .map((character) => character.repeat(20))
+  .map((text) =>
+    `${text} **b** ${text} *c* ${text}\n\n- ${text}\n\n1. ${text}\n\n| ${text} |\n| - |\n| b |\n\n`.repeat(
+      3,
+    ),
+  );
 
-/**
- * Compiles marked's regular expressions soon after the caller has been painted. Otherwise that
- * takes longer than everything else in opening the first chapter.
- */
+const WARM_UP_TASKS = SAMPLES.map((sample) => () => Lexer.lex(sample));
+
+/** Compiles marked's patterns, which otherwise takes longer than the rest of opening a chapter. */
 export function useLexerWarmUp() {
-  useEffect(() => {
-    const timer = setTimeout(
-      () => SAMPLES.forEach((sample) => Lexer.lex(sample)),
-      WARM_UP_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
+  useWarmUp(WARM_UP_TASKS);
 }
