@@ -11,7 +11,16 @@ import {
 } from '../study';
 import { buildGoal, buildMoment } from '../study/daily/test';
 import { buildWrittenAttempt, MARKING_REPLY } from '../study/test';
-import { buildDraftTasting, buildWaitingTasting, LATER, NOW } from '../tasting/test';
+import { editTasting, gradeTasting, markUngraded, revealWine } from '../tasting';
+import {
+  buildDraftTasting,
+  buildGradedTasting,
+  buildWaitingTasting,
+  GRADING_REPLY,
+  LATER,
+  NOW,
+  PAUILLAC,
+} from '../tasting/test';
 
 function mergeBothWays(name, first, second) {
   const merged = mergeRestoredRecord(name, first, second, 'sample');
@@ -22,6 +31,52 @@ function mergeBothWays(name, first, second) {
 test('the newer version of a tasting is kept, even if it holds less', () => {
   const newer = buildDraftTasting({ grid: {}, updatedAt: LATER.instant });
   expect(mergeBothWays('tastings', buildDraftTasting(), newer)).toEqual(newer);
+});
+
+describe('a graded tasting', () => {
+  const graded = buildGradedTasting();
+  const ungraded = markUngraded(buildWaitingTasting(), 'noConsent', LATER);
+
+  test('keeps its grade over a copy that was later saved as ungraded', () => {
+    expect(mergeBothWays('tastings', graded, ungraded)).toEqual({
+      ...graded,
+      updatedAt: LATER.instant,
+    });
+  });
+
+  test('is kept over a later draft', () => {
+    const draft = buildDraftTasting({ grid: {}, updatedAt: LATER.instant });
+    expect(mergeBothWays('tastings', graded, draft)).toEqual(graded);
+  });
+
+  test("marks a later copy's edited calls against its key", () => {
+    const edited = editTasting(
+      ungraded,
+      { type: 'setField', field: 'body', value: 'light' },
+      LATER,
+    );
+    expect(mergeBothWays('tastings', graded, edited)).toMatchObject({
+      grid: { body: 'light' },
+      grade: { totalEarned: 28, totalPossible: 30 },
+    });
+  });
+
+  test('gives way to a later correction of the wine', () => {
+    const corrected = revealWine(graded, { ...PAUILLAC, region: 'Pomerol' }, LATER);
+    expect(mergeBothWays('tastings', graded, corrected)).toEqual(corrected);
+  });
+
+  test("keeps the AI's key over a later one from the style guide", () => {
+    const later = gradeTasting(ungraded, { ...GRADING_REPLY, localSource: 'styleGuide' }, LATER);
+    expect(mergeBothWays('tastings', graded, later).grade).toEqual(graded.grade);
+  });
+
+  test('gets the same grade from two files in either order', () => {
+    const tutored = buildGradedTasting({}, { ...GRADING_REPLY, localSource: 'tutor' });
+    const restoreAll = (copies) =>
+      copies.reduce((stored, copy) => mergeBothWays('tastings', stored, copy), ungraded);
+    expect(restoreAll([graded, tutored])).toEqual(restoreAll([tutored, graded]));
+  });
 });
 
 test('a mark is kept over a later failure to get one', () => {

@@ -8,10 +8,11 @@ import {
   type DailyGoal,
   type GoalStep,
 } from '../study';
-import type { Tasting } from '../tasting';
+import { copyGrade, isSameWine, type Tasting } from '../tasting';
 import { toCanonicalJson } from './canonical-json';
 
 // Every rule is commutative, associative and idempotent, so the order of restores does not matter.
+// The one exception is the grade of a tasting whose copies name different wines.
 
 interface Timestamps {
   createdAt: string;
@@ -56,14 +57,28 @@ export function selectNewerRecord<Stored extends Timestamps>(
   return selectByRank(first, second, ({ updatedAt }) => [Date.parse(updatedAt)]);
 }
 
+/** Each source's key replaces the keys of those before it. */
+const KEY_SOURCES = ['styleGuide', 'service', 'tutor'];
+
+function getGradeRank({ grade }: Tasting): Rank {
+  if (!grade) return [-1];
+  return [KEY_SOURCES.indexOf(grade.localSource ?? 'service'), Date.parse(grade.gradedAt)];
+}
+
 // In the next three rules, a record that waits on this phone outranks its own restored copy,
 // whose request was cancelled.
 
+/** The newer calls are kept with the higher-ranked key, unless that key is of another wine. */
 export function mergeTastings(first: Tasting, second: Tasting): Tasting {
-  return selectByRank(first, second, ({ updatedAt, status }) => [
-    Date.parse(updatedAt),
-    status === 'waiting',
+  const selected = selectByRank(first, second, (tasting) => [
+    tasting.wine !== undefined,
+    Date.parse(tasting.updatedAt),
+    tasting.status === 'waiting',
   ]);
+  const other = selected === first ? second : first;
+  if (compareRanks(getGradeRank(selected), getGradeRank(other)) >= 0) return selected;
+  const hasSameWine = selected.wine && other.wine && isSameWine(selected.wine, other.wine);
+  return hasSameWine ? copyGrade(selected, other) : selected;
 }
 
 /** A mark is final, so a later failure to get one on another phone does not remove it. */

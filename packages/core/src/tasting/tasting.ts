@@ -134,6 +134,19 @@ export function gradeTasting(tasting: Tasting, key: SourcedKey, now: Moment): Ta
   return { ...setStatus(tasting, 'graded', now), grade };
 }
 
+/** Marks `tasting` against the key of `source`, a copy of it with the same wine. No time changes. */
+export function copyGrade(tasting: Tasting, source: Tasting): Tasting {
+  const { wine, grade, tutorNote } = source;
+  if (!wine || !grade) return tasting;
+  return {
+    ...setStatus(tasting, 'graded', { instant: tasting.updatedAt, day: tasting.day }),
+    ...(grade.localSource === 'tutor' && { tutorNote }),
+    grade: isSameGrid(tasting.grid, source.grid)
+      ? grade
+      : rescoreGrade({ ...tasting, wine }, grade, grade.gradedAt),
+  };
+}
+
 export function setMisheard(tasting: Tasting, wasMisheard: boolean, now: Moment): Tasting {
   return { ...tasting, wasMisheard, updatedAt: now.instant };
 }
