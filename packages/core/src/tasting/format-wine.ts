@@ -1,6 +1,6 @@
 import { normaliseName, type WineReveal } from '../wine';
 
-function containsWords(text: string, words: string): boolean {
+export function containsWords(text: string, words: string): boolean {
   return ` ${normaliseName(text)} `.includes(` ${normaliseName(words)} `);
 }
 

@@ -162,3 +162,47 @@ test.each([
 ])('the title is "%s" for %j', (expected, fields) => {
   expect(formatWineTitle(parseWine({ ...fields, type: 'red' }))).toBe(expected);
 });
+
+test.each([
+  ['Blanc de Blancs', 'Champagne', 'Chardonnay'],
+  ['Barolo', 'Piedmont', 'Nebbiolo'],
+  ['chablis', 'Burgundy', 'Chardonnay'],
+])('"%s" typed as the grapes of %s implies only %s', (grapes, region, expected) => {
+  expect(parseWine({ grapes, region }).grapes).toEqual([expected]);
+});
+
+test.each([
+  ['Amarone', 'Veneto'],
+  ['Sancerre', 'Loire'],
+  ['Tawny Port', 'Douro'],
+  ['Gran Reserva', 'Rioja'],
+])('"%s" typed as the grapes of %s is read as the name', (text, region) => {
+  const draft = { ...createRevealDraft(), region };
+  expect(parseDraft({ ...draft, grapes: text })).toEqual(parseDraft({ ...draft, name: text }));
+});
+
+test.each(['Cannubi', 'Barolo Cannubi'])(
+  'a name in the grapes joins the name "%s" once',
+  (name) => {
+    expect(parseWine({ grapes: 'Barolo', region: 'Piedmont', name }).name).toBe('Barolo Cannubi');
+  },
+);
+
+test.each([
+  ['white blend', 'Côtes du Rhône', 'white'],
+  ['White Rhône blend', 'Châteauneuf-du-Pape', 'white'],
+  ['Rosé', 'Champagne', 'rosé'],
+])('"%s" typed as the grapes of %s states the type %s', (grapes, region, type) => {
+  expect(parseWine({ grapes, region })).toEqual(parseWine({ region, type }));
+});
+
+test('a colour in the grapes does not overrule the chosen type', () => {
+  expect(parseWine({ grapes: 'red blend', region: 'Provence', type: 'rosé' }).type).toBe('rosé');
+});
+
+test.each(['Bordeaux blend', 'Rhône-style', 'not on the label', 'do not know', 'n/a', '100%'])(
+  'the placeholder "%s" is no name',
+  (grapes) => {
+    expect(parseDraft({ grapes }).data.name).toBeNull();
+  },
+);

@@ -8,11 +8,13 @@ import {
   isGrapePlaceholder,
   MAX_GRAPE_COUNT,
   parseBlend,
+  readPlaceholderLabel,
   restoreSpelling,
   WINE_TYPES,
   type WineReveal,
   type WineType,
 } from '../wine';
+import { containsWords } from './format-wine';
 import { findOriginConflict } from './reveal-origin';
 
 /** The Reveal form as typed, valid or not. */
@@ -81,6 +83,15 @@ export function hasSeparateColour(type: WineType | null): boolean {
   return type === 'sparkling' || type === 'sweet' || type === 'fortified';
 }
 
+/** Moves a name or a colour that was typed in `grapes` to its own field: "Barolo", "white blend". */
+function moveLabelWords(draft: RevealDraft): RevealDraft {
+  if (!isGrapePlaceholder(draft.grapes)) return draft;
+  const { name, colour } = readPlaceholderLabel(draft.grapes);
+  if (colour) return { ...draft, type: draft.type ?? colour, colour: draft.colour ?? colour };
+  if (!name || containsWords(`${draft.region} ${draft.name}`, name)) return draft;
+  return { ...draft, name: `${name} ${draft.name}`.trim() };
+}
+
 /** Reads "red" for a Port as fortified and red. Of several such types, the student is asked. */
 function refineStatedType(wine: WineReveal): WineReveal {
   const [specialType, ...otherTypes] = getSpecialTypesOfColour(wine);
@@ -124,7 +135,7 @@ export function createRevealFormSchema(currentYear: number) {
       `Enter a year from ${MIN_VINTAGE} to ${currentYear}, or leave it blank for NV.`,
     );
 
-  return revealDraftSchema
+  const wineSchema = revealDraftSchema
     .extend({
       grapes: grapesTextSchema,
       region: placeTextSchema,
@@ -148,6 +159,7 @@ export function createRevealFormSchema(currentYear: number) {
       if (problem)
         context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
     });
+  return revealDraftSchema.transform(moveLabelWords).pipe(wineSchema);
 }
 
 export function createRevealDraft(wine?: Partial<WineReveal>): RevealDraft {

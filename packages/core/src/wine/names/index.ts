@@ -6,6 +6,7 @@ export { findGuessedGrape, isGrapeGuessCorrect } from './grape-guess';
 export { type Grape, GRAPES } from './grapes';
 export { findTypedPlace } from './misspellings';
 export { normaliseName } from './normalise';
+export { readPlaceholderLabel } from './placeholder-label';
 export { isWithinPlace, listPlaceNames, type Place, PLACES } from './places';
 export { matchRegionGuess } from './region-guess';
 export { isGrapePlaceholder, resolveBlend } from './resolve-blend';

@@ -22,7 +22,7 @@ export function isLabelKey(key: string): boolean {
 }
 
 /** Separates the label terms and places in `text` from its grapes and unknown words. */
-function splitLabelWords(text: string): { labelKeys: string[]; otherWords: string[] } {
+export function splitLabelWords(text: string): { labelKeys: string[]; otherWords: string[] } {
   const words = splitWords(text);
   const labelKeys: string[] = [];
   const otherWords: string[] = [];
