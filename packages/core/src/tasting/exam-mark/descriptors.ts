@@ -38,6 +38,13 @@ function listCandidates(called: Descriptor[], target: Descriptor): Descriptor[] 
   return [...called.filter(({ name }) => name === target.name), ...kin];
 }
 
+/** 0 if `target` was called by name, 1 if by kin of its own cluster, and otherwise 2. */
+function getCallDistance(called: Descriptor[], target: Descriptor): number {
+  const candidates = listCandidates(called, target);
+  if (candidates.some(({ name }) => name === target.name)) return 0;
+  return candidates.some(({ cluster }) => cluster === target.cluster) ? 1 : 2;
+}
+
 /**
  * Maps as many called descriptors as possible each to its own expected one, which is the same or
  * near kin. This is a maximum bipartite matching, so the order of `called` changes no mark.
@@ -60,6 +67,10 @@ export function matchDescriptors(
     return false;
   }
 
-  for (const target of expected) assignCall(target, new Set());
+  // A target stays matched once it is, so the closest go first and their clusters are credited.
+  const targets = expected
+    .map((target) => ({ target, distance: getCallDistance(called, target) }))
+    .sort((first, second) => first.distance - second.distance);
+  for (const { target } of targets) assignCall(target, new Set());
   return expectedByCalled;
 }

@@ -23,13 +23,18 @@ function buildMiddleGrid(style, level, roundIndex) {
   return Object.fromEntries(entries);
 }
 
+/** Five of `names`, among them the first of each cluster. */
+function selectAcrossClusters(names) {
+  const clusterLeads = AROMA_CLUSTERS.flatMap(
+    (cluster) => names.find((name) => findAroma(name).cluster === cluster) ?? [],
+  );
+  return [...new Set([...clusterLeads, ...names])].slice(0, 5);
+}
+
 /** Five of the key's descriptors across its clusters, and five from other wines of its colour. */
 function drawSensibleDescriptors(style, random) {
   const keyAromas = shuffleItems(getStyleKey(style).aromaNotes, random);
-  const clusterLeads = AROMA_CLUSTERS.flatMap(
-    (cluster) => keyAromas.find((name) => findAroma(name).cluster === cluster) ?? [],
-  );
-  const matching = [...new Set([...clusterLeads, ...keyAromas])].slice(0, 5);
+  const matching = selectAcrossClusters(keyAromas);
   const others = STYLES.filter(({ colour }) => colour === style.colour)
     .flatMap(({ aromas }) => aromas.primary)
     .filter((name) => !keyAromas.includes(name));
@@ -80,6 +85,20 @@ describe.each(['L3', 'DIP'])('over every style at %s', (level) => {
     expect(
       listStyleIds((style) => markList(style, drawSensibleDescriptors(style, random)) !== 8),
     ).toEqual([]);
+  });
+
+  test("any five of the key's own descriptors across its clusters earn full marks", () => {
+    const imperfectIds = listStyleIds((style) => {
+      const { aromaNotes } = getStyleKey(style);
+      return aromaNotes.some((name) => {
+        // `name` is the only descriptor of its cluster, where the others make up five.
+        const others = aromaNotes.filter(
+          (other) => findAroma(other).cluster !== findAroma(name).cluster,
+        );
+        return markList(style, selectAcrossClusters([name, ...others, ...aromaNotes])) !== 8;
+      });
+    });
+    expect(imperfectIds).toEqual([]);
   });
 
   test('the order of a list changes no mark', () => {
