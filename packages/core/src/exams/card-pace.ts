@@ -84,14 +84,14 @@ export function planCardPace({ cards, reviews, today, examDate }: CardPaceSource
   const earlierReviews = reviews.filter(({ day }) => day < today);
   const progressByCardId = getProgressByCardId(earlierReviews);
   const seenCards = cards.flatMap(({ id }) => progressByCardId.get(id) ?? []);
-  const scheduledCards = seenCards.map(({ box, lastReview }) => ({
-    boxIndex: box - 1,
-    dueOffset: Math.max(0, INTERVAL_DAYS_BY_BOX[box] - countDaysBetween(lastReview.day, today)),
-  }));
-  const unseenCount = cards.length - seenCards.length;
   // Every card falls due on the exam's eve, which leaves that day no room for new ones.
-  const daysBeforeEve = Math.max(1, countDaysBetween(today, examDate) - 1);
-  const dayCount = Math.min(daysBeforeEve, MAX_FORECAST_DAYS);
+  const eveOffset = countDaysBetween(today, examDate) - 1;
+  const scheduledCards = seenCards.map(({ box, lastReview }) => {
+    const daysLeft = INTERVAL_DAYS_BY_BOX[box] - countDaysBetween(lastReview.day, today);
+    return { boxIndex: box - 1, dueOffset: Math.max(0, Math.min(daysLeft, eveOffset)) };
+  });
+  const unseenCount = cards.length - seenCards.length;
+  const dayCount = Math.min(Math.max(1, eveOffset), MAX_FORECAST_DAYS);
   const requiredCount = findRequiredCount({ scheduledCards, unseenCount, dayCount });
   return {
     requiredCount,

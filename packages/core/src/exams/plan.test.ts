@@ -124,6 +124,14 @@ describe('cards', () => {
     expect(getPlan({ reviews }).cards).toEqual({ ...getPlan().cards, reviewedTodayCount: 200 });
   });
 
+  test("every card that was seen is due on the exam's eve", () => {
+    const reviews = buildReviews(CARDS, addDays(MONDAY, -1));
+    expect(getPlan({ reviews, examDate: addDays(MONDAY, 1) }).cards).toMatchObject({
+      dueCount: 400,
+      requiredCount: 400,
+    });
+  });
+
   test('a very distant exam is paced over two years', () => {
     const expected = getPlan({ examDate: addDays(MONDAY, 731) }).cards;
     expect(getPlan({ examDate: '9999-01-01' }).cards).toEqual(expected);
