@@ -7,7 +7,7 @@ import {
   buildWaitingTasting,
   GRADING_REPLY,
 } from '../../tasting/test';
-import { drawStyleNote, getStyle, getStyleKey, isStyleAtLevel } from '../../wine';
+import { drawStyleNote, getStyle, getStyleKey, isStyleAtLevel, referenceKey } from '../../wine';
 
 const CHABLIS = {
   grapes: ['Chardonnay'],
@@ -135,4 +135,27 @@ test('the finish alone does not fault a conclusion', () => {
 test('a misspelt grape call is diagnosed as that grape', () => {
   const diagnoseGuess = (grapeGuess) => diagnoseChablis({ ...CHABLIS_NOTE, grapeGuess });
   expect(diagnoseGuess('Voignier')).toEqual(diagnoseGuess('Viognier'));
+});
+
+test.each([
+  ['Syrah', 'Châteauneuf-du-Pape', 'closeCall', ['Grenache 80%', 'Syrah 20%']],
+  ['Merlot', 'Pauillac', 'closeCall', ['Cabernet Sauvignon']],
+  ['Bordeaux blend', 'Pauillac', 'noConclusion', ['Cabernet Sauvignon', 'Merlot']],
+  ['Touriga Nacional', 'Douro', 'sound', []],
+])('an exact note that concludes %s from %s is %s', (grapeGuess, region, expected, grapes) => {
+  const wine = { grapes, region, country: '', type: 'red' };
+  const grid = { ...referenceKey(wine, 2027).answerKey, grapeGuess, regionGuess: region };
+  expect(diagnoseNote(buildWaitingTasting({ wine, grid })).assessment.verdict).toBe(expected);
+});
+
+test.each([
+  ['no idea', 'noConclusion'],
+  ["I don't know", 'noConclusion'],
+  ['?', 'noConclusion'],
+  ['Zorblat', 'described'],
+  ['Gewürztraminer', 'reasoningError'],
+  ['Nebbiolo', 'reasoningError'],
+])('the grape call "%s" for a Chablis, with the right region, is %s', (grapeGuess, expected) => {
+  const grid = { ...CHABLIS_NOTE, grapeGuess, regionGuess: 'Chablis' };
+  expect(diagnoseChablis(grid).assessment.verdict).toBe(expected);
 });

@@ -6,6 +6,7 @@ import {
   findGuessedGrape,
   getTellingCalls,
   isGrapeGuessCorrect,
+  isGrapePlaceholder,
   isStyleAtLevel,
   matchRegionGuess,
   rankStyles,
@@ -27,7 +28,7 @@ const MIN_EVIDENCE_COUNT = 8;
 export type Verdict =
   /** The note fits the wine, and grape and region were right. */
   | 'sound'
-  /** The note fits the wine, and no identification was asked for. */
+  /** The note fits the wine. No identification was asked for, or the guide cannot judge it. */
   | 'described'
   /** Wrong calls led to another wine, and no identification was asked for. */
   | 'misdescribed'
@@ -106,14 +107,28 @@ function findTellingCalls(
 function findGuessedStyle({ day }: Tasting, grid: GridValues, { type, colour }: WineStyle) {
   const grape = findGuessedGrape(grid.grapeGuess ?? '');
   if (!grape) return undefined;
-  const guessedWine = { grapes: [grape.name], region: grid.regionGuess, type, colour };
-  const reference = referenceKey(guessedWine, getYear(day));
-  return reference?.isApproximate ? undefined : reference?.style;
+  const findStyle = (region?: string) => {
+    const reference = referenceKey({ grapes: [grape.name], region, type, colour }, getYear(day));
+    return reference?.isApproximate ? undefined : reference?.style;
+  };
+  return findStyle(grid.regionGuess) ?? findStyle();
 }
 
 /** One aroma alone is too slight to fault a conclusion. */
 function isDecisive({ calls, aromas }: Clues): boolean {
   return calls.length > 0 || aromas.length > 1;
+}
+
+/** The verdict on a wrong grape after a note that fits the wine. Blame needs evidence. */
+function judgeWrongGrape(
+  grapeGuess: string,
+  { trueStyle, guess }: Pick<Assessment, 'trueStyle' | 'guess'>,
+): Verdict {
+  if (guess) return isDecisive(guess.clues) ? 'reasoningError' : 'closeCall';
+  if (isGrapeGuessCorrect(grapeGuess, trueStyle.grapes)) return 'closeCall';
+  const grape = findGuessedGrape(grapeGuess);
+  const hasWrongColour = grape && trueStyle.type === (grape.colour === 'white' ? 'red' : 'white');
+  return hasWrongColour ? 'reasoningError' : 'described';
 }
 
 function decideVerdict(
@@ -124,15 +139,16 @@ function decideVerdict(
 ): Verdict {
   const trueIndex = bestFits.indexOf(trueStyle);
   const betterFits = trueIndex === -1 ? bestFits : bestFits.slice(0, trueIndex);
-  const isGrapeRight = isGrapeGuessCorrect(grapeGuess, wine.grapes);
+  const trueGrapes = wine.grapes.every(isGrapePlaceholder) ? trueStyle.grapes : wine.grapes;
+  const isGrapeRight = isGrapeGuessCorrect(grapeGuess, trueGrapes);
   const followsNote = betterFits.some(({ grapes }) => isGrapeGuessCorrect(grapeGuess, grapes));
 
   if (trueIndex !== -1) {
     if (skipsIdentification) return 'described';
     const isRegionRight = matchRegionGuess(regionGuess, wine) === 'region';
     if (isGrapeRight) return isRegionRight ? 'sound' : 'originMissed';
-    if (grapeGuess.trim() === '') return 'noConclusion';
-    return followsNote || (guess && !isDecisive(guess.clues)) ? 'closeCall' : 'reasoningError';
+    if (isGrapePlaceholder(grapeGuess)) return 'noConclusion';
+    return followsNote ? 'closeCall' : judgeWrongGrape(grapeGuess, { trueStyle, guess });
   }
   if (isGrapeRight) return 'unsupportedAnswer';
   const hasWrongCall =

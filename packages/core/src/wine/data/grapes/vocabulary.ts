@@ -91,4 +91,5 @@ export const GRAPE_PLACEHOLDER_WORDS: readonly string[] = [
   'given', 'on', 'label', 'various', 'several', 'many', 'multiple', 'mix', 'mixed', 'blended',
   'field', 'local', 'native', 'indigenous', 'traditional', 'proprietary', 'other', 'others', 'grape',
   'grapes', 'variety', 'varieties', 'varietals', 'style', 'assemblage', 'meritage', 'super',
+  'i', 'dunno', 'clue',
 ];
