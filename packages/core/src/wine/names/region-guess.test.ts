@@ -155,6 +155,23 @@ describe('a call with other words beside its place', () => {
     },
   );
 
+  // prettier-ignore
+  test.each([
+    'Non-vintage Champagne', 'Brut non vintage Champagne', 'not sure maybe Champagne',
+    'not 100% sure Champagne', 'more than likely Champagne', 'not Cava but Champagne',
+    'Champagne style', 'Champagne-like', 'Champagne style, France',
+  ])('"%s" does not deny Champagne', (guess) => {
+    expect(matchRegionGuess(guess, { region: 'Champagne', country: 'France' })).toBe('region');
+  });
+
+  // prettier-ignore
+  test.each([
+    'non-Champagne', 'non-French', 'not sure but not Champagne', 'warmer than Champagne',
+    'New World Champagne style', 'Champagne style, England', 'Champagne style but not French',
+  ])('"%s" does not call Champagne', (guess) => {
+    expect(matchRegionGuess(guess, { region: 'Champagne', country: 'France' })).toBe('none');
+  });
+
   test.each([
     ['Italian or French', 'none'],
     ['Spanish French', 'none'],
@@ -172,6 +189,9 @@ describe('a call with other words beside its place', () => {
     ['NE Italy', 'Soave', 'country'],
     ['Californian', 'Napa Valley', 'region'],
     ['American', 'Napa Valley', 'country'],
+    ['American oak, Rioja', 'Rioja', 'region'],
+    ['French oak', 'Pauillac', 'none'],
+    ['cool German Switzerland', 'German Switzerland', 'region'],
     ['South American', 'Napa Valley', 'none'],
   ])('"%s" against %s matches as %s', (guess, region, expected) => {
     expect(matchRegionGuess(guess, { region, country: '' })).toBe(expected);
