@@ -26,7 +26,7 @@ function getAnsweredRatio({ quizItems, writtenAnswers }: MockPaper): number {
 }
 
 /** A slow student is still answering in the second half of the time; one who left is not. */
-function wasPaperSat(paper: MockPaper): boolean {
+export function wasPaperSat(paper: MockPaper): boolean {
   const { createdAt, lastAnsweredAt, deadline, endedAt } = paper;
   const answeredRatio = getAnsweredRatio(paper);
   if (endedAt === undefined || answeredRatio === 0) return false;

@@ -182,12 +182,18 @@ describe('mocks', () => {
 
 describe('the next step', () => {
   const unmarkedPapers = [buildPaperSummary(MONDAY, {})];
+  const abandonedPaper = buildPaperSummary(MONDAY, {
+    choices: [],
+    texts: [WRITTEN_ANSWER, ...Array(5).fill('')],
+  });
   const dueReviews = buildReviews(CARDS.slice(0, 3), '2026-12-01');
 
   test.each([
     ['resumeMock', 'a paper is running', { papers: [summarisePaper(buildPaper())] }],
     ['markMock', 'the last paper is unmarked', { papers: unmarkedPapers }],
     ['read', 'the unmarked paper is old', { papers: unmarkedPapers, today: addDays(MONDAY, 3) }],
+    ['read', 'the unmarked paper was abandoned', { papers: [abandonedPaper] }],
+    ['markMock', 'a later paper was abandoned', { papers: [...unmarkedPapers, abandonedPaper] }],
     ['sitMock', 'a mock is due', { today: addDays(EXAM_DATE, -7) }],
     ['read', 'nothing was read today', {}],
     ['cards', 'a chapter was read today', { firstReadDays: buildReadDays(1) }],

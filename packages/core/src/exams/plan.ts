@@ -63,8 +63,9 @@ function findNextChapter(source: PlanSource, plan: StudyPlan | null) {
 export function chooseNextStep(source: PlanSource, plan: StudyPlan | null): NextStep {
   const lastPaper = source.papers.at(-1);
   if (lastPaper?.status === 'running') return { kind: 'resumeMock', paperId: lastPaper.id };
-  if (lastPaper?.status === 'ungraded' && source.today <= addDays(lastPaper.day, MARKING_DAYS)) {
-    return { kind: 'markMock', paperId: lastPaper.id };
+  const satPaper = source.papers.filter(({ wasSat }) => wasSat).at(-1);
+  if (satPaper?.status === 'ungraded' && source.today <= addDays(satPaper.day, MARKING_DAYS)) {
+    return { kind: 'markMock', paperId: satPaper.id };
   }
   if (plan?.mocks.some(({ status }) => status === 'due')) return { kind: 'sitMock' };
 

@@ -116,6 +116,12 @@ describe('the result', () => {
     expect(screen.getByText(/^Each part must reach 55%/)).toBeOnTheScreen();
   });
 
+  test('says that an abandoned paper does not count', async () => {
+    const paper = submitPaper(buildPaper({ choices: [null, null], texts: [''] }), false, LATER);
+    await renderApp('/exams/paper-1', { records: [[mockPapers, [paper]]] });
+    expect(await screen.findByText(/left out of Analytics/)).toBeOnTheScreen();
+  });
+
   test.each(['/', '/archive'])('opens from its one row at %s', async (url) => {
     await renderUnmarkedPaper(url);
     await pressButton(/^Level 3 mock/);

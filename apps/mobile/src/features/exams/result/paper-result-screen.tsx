@@ -1,9 +1,10 @@
 import { formatDay } from '@coach/core/calendar';
-import { getPaperTitle, scoreSections, type MockPaper } from '@coach/core/exams';
+import { getPaperTitle, scoreSections, wasPaperSat, type MockPaper } from '@coach/core/exams';
 import { getMinutesTaken } from '@coach/core/flights';
 import { formatCount } from '@coach/core/text';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { Column } from '../../../ui/layout';
@@ -55,6 +56,9 @@ export function PaperResultScreen({ paper }: { paper: MockPaper }) {
           {getPaperTitle(paper)}
         </Text>
       </Column>
+      {!wasPaperSat(paper) && (
+        <Banner message="You stopped early, so this paper is left out of Analytics, readiness and your plan." />
+      )}
       <PaperScore paper={paper} />
       {paper.writtenAnswers.length > 0 && <WrittenPart paper={paper} />}
       {paper.quizItems.length > 0 && <MultipleChoicePart paper={paper} />}
