@@ -1,23 +1,23 @@
+import type { Day } from '@coach/core/calendar';
 import { getStepProgress } from '@coach/core/study';
 import { useEffect, useState } from 'react';
 import { useCourse } from '../../components/content/course';
 import { GOAL_STEP_LABELS } from '../../components/study/goal-steps';
-import { getNow } from '../../services/clock';
 import { useDatabase } from '../../store/context';
 import { dailyGoals } from '../../store/daily-goals';
 import { LoadingScreen, navigateBack } from '../../ui/screen';
 import { ExtraRoundScreen } from './cards/extra-round-screen';
 import { GoalStepScreen } from './goal-step-screen';
 import { useErrorBoundary } from './use-error-boundary';
+import { useGoalPosition } from './use-goal-position';
 
 const GOAL_ROUND_INDEX = 0;
 
 /** Round after round of cards. The daily goal's five come first if they are not done yet. */
-export function CardsScreen() {
+function CardRounds({ day }: { day: Day }) {
   const database = useDatabase();
   const course = useCourse();
   const throwError = useErrorBoundary();
-  const [day] = useState(() => getNow().day);
   const [roundIndex, setRoundIndex] = useState<number>();
 
   useEffect(() => {
@@ -36,4 +36,11 @@ export function CardsScreen() {
   ) : (
     <ExtraRoundScreen key={roundIndex} course={course} onKeepGoing={startNextRound} />
   );
+}
+
+/** The rounds start again with the new day's goal once yesterday's has closed. */
+export function CardsScreen() {
+  const position = useGoalPosition('cards');
+  if (!position) return <LoadingScreen title={GOAL_STEP_LABELS.cards.title} />;
+  return <CardRounds key={position.day} day={position.day} />;
 }

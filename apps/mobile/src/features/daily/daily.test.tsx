@@ -177,6 +177,16 @@ describe('flash cards', () => {
     expect(await screen.findByText('Card 1 of 10')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['goes on just after midnight', AFTER_MIDNIGHT, 'Card 2 of 5'],
+    ["gives way to the next morning's", buildMoment('2027-01-09', '08:00'), 'Card 1 of 5'],
+  ])("the goal's round %s", async (_name, now, expected) => {
+    const services = await renderCourse('/cards');
+    await answerCard('Knew');
+    await returnToForeground(services, now);
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
   test('a card can be flagged', async () => {
     const sendFlag = jest.fn(async () => undefined);
     await renderGoal('/daily?step=cards', [], { flags: { sendFlag } });
