@@ -42,6 +42,12 @@ function getWeeklyShare(unreadCount: number, day: Day, examDate: Day): number {
   );
 }
 
+/** The chapters that the days after this week have no room for. */
+function countOverflow(unreadCount: number, weekStart: Day, examDate: Day): number {
+  const laterDayCount = Math.max(0, countDaysBetween(weekStart, examDate) - DAYS_PER_WEEK);
+  return Math.max(0, unreadCount - MAX_DAILY_CHAPTERS * laterDayCount);
+}
+
 export function planReading({
   chapters,
   firstReadDays,
@@ -53,14 +59,21 @@ export function planReading({
   const readThisWeek = chapters.filter(({ id }) => (firstReadDays.get(id) ?? '') >= weekStart);
   // Monday's share lets the week be finished; today's share spreads missed days over later weeks.
   const mondayShare = getWeeklyShare(unread.length + readThisWeek.length, weekStart, examDate);
-  const toReadCount = Math.min(
+  const pacedCount = Math.min(
     Math.max(0, mondayShare - readThisWeek.length),
     getWeeklyShare(unread.length, today, examDate),
   );
+  const readTodayCount = readThisWeek.filter(({ id }) => firstReadDays.get(id) === today).length;
+  const capacity =
+    MAX_DAILY_CHAPTERS * countDaysBetween(today, examDate) -
+    Math.min(readTodayCount, MAX_DAILY_CHAPTERS);
+  const canFinish = unread.length <= capacity;
+  // Finishing the course comes before the days kept for revision.
+  const minCount = canFinish ? countOverflow(unread.length, weekStart, examDate) : 0;
   return {
     readThisWeek,
-    toRead: unread.slice(0, toReadCount),
+    toRead: unread.slice(0, Math.max(pacedCount, minCount)),
     unreadCount: unread.length,
-    canFinish: unread.length <= MAX_DAILY_CHAPTERS * countDaysBetween(today, examDate),
+    canFinish,
   };
 }
