@@ -36,6 +36,21 @@ describe('tastings as CSV', () => {
     });
   });
 
+  test('an alcohol figure is exported on the bands that scored it', () => {
+    const wine = {
+      grapes: ['Palomino'],
+      region: 'Jerez',
+      country: 'Spain',
+      type: 'fortified',
+      abv: 17.5,
+    };
+    const tasting = buildGradedTasting({ wine, grid: { alcohol: 'high', abvGuess: 17 } });
+    expect(exportRow(tasting)).toMatchObject({
+      'Alcohol (call)': 'medium',
+      'Alcohol (key)': 'medium',
+    });
+  });
+
   test("the key is on the scales of the tasting's level", () => {
     expect(exportRow(buildGradedTasting({ level: 'L2', grid: {} }))).toMatchObject({
       'Acidity (key)': 'medium',

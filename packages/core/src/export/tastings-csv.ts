@@ -7,7 +7,7 @@ import {
   pickFields,
   type GridValues,
 } from '../grid';
-import { getExpectedValues, getNoteFields, type Tasting } from '../tasting';
+import { getCalledValues, getExpectedValues, getNoteFields, type Tasting } from '../tasting';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -68,7 +68,8 @@ function formatCell(value: CellValue): string {
 export function formatTastingsCsv(tastings: Tasting[]): string {
   const rows = tastings.map((tasting) => {
     const key = getKeyValues(tasting);
-    return COLUMNS.map(([, getValue]) => formatCell(getValue(tasting, key)));
+    const scoredTasting = { ...tasting, grid: getCalledValues(tasting) };
+    return COLUMNS.map(([, getValue]) => formatCell(getValue(scoredTasting, key)));
   });
   const titles = COLUMNS.map(([title]) => title);
   const csv = Papa.unparse([titles, ...rows], { escapeFormulae: FORMULA_PATTERN });

@@ -106,7 +106,11 @@ export function getExpectedValues({ level, wine, answerKey }: MarkingInput): Gri
 }
 
 /** The student's calls, with an alcohol figure put on the bands of the revealed wine. */
-export function getCalledValues({ level, grid, wine }: MarkingInput): GridValues {
+export function getCalledValues({
+  level,
+  grid,
+  wine,
+}: Omit<MarkingInput, 'answerKey'>): GridValues {
   const alcohol =
     grid.abvGuess == null || !wine
       ? grid.alcohol
