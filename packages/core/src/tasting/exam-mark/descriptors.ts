@@ -1,4 +1,4 @@
-import { findAroma, toSingular, type Aroma } from '../../wine';
+import { findAroma, removeDeniedAromas, toSingular, type Aroma } from '../../wine';
 import { GENERIC_DESCRIPTORS, KIN_GROUPS } from './kin-groups';
 
 /** A descriptor outside the lexicon has only a name. */
@@ -6,10 +6,9 @@ export type Descriptor = Pick<Aroma, 'name'> & Partial<Aroma>;
 
 /** Takes the longest run of words that the lexicon knows, the last first: "ripe black cherry". */
 function parseDescriptor(text: string): Descriptor {
-  const words = text
-    .trim()
-    .toLowerCase()
-    .split(/[\s-]+/);
+  const words = removeDeniedAromas(text)
+    .split(/[\s,-]+/)
+    .filter(Boolean);
   for (let length = words.length; length > 0; length -= 1) {
     for (let start = words.length - length; start >= 0; start -= 1) {
       const aroma = findAroma(words.slice(start, start + length).join(' '));
@@ -19,7 +18,7 @@ function parseDescriptor(text: string): Descriptor {
   return { name: words.map(toSingular).join(' ') };
 }
 
-/** Drops blanks and repeats, synonyms among them. */
+/** Drops blanks, denials and repeats, synonyms among them. */
 export function parseDescriptors(texts: readonly string[] = []): Descriptor[] {
   const descriptors = texts.map(parseDescriptor).filter(({ name }) => name !== '');
   return [...new Map(descriptors.map((descriptor) => [descriptor.name, descriptor])).values()];

@@ -162,3 +162,14 @@ describe('null descriptors', () => {
     });
   });
 });
+
+test.each(['no cedar', 'Not much cedar', 'without cedar', 'lacks black cherry', 'cedar absent'])(
+  'the denial "%s" earns no mark',
+  (text) => {
+    expect(markAromas([text])).toBe(0);
+  },
+);
+
+test('a descriptor before a denial earns its mark', () => {
+  expect(markAromas(['cedar not vanilla'])).toBe(1);
+});

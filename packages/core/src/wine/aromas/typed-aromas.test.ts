@@ -38,3 +38,16 @@ test('no name of an aroma is split', () => {
   );
   expect(splitNames).toEqual([]);
 });
+
+test.each([
+  'lemon, no vanilla, not butter',
+  'No vanilla or toast, lemon',
+  'lemon but no vanilla/toast',
+  'lemon without any hint of vanilla',
+  'no vanilla just lemon',
+  'lack of vanilla; lemon',
+  'neither vanilla nor toast but lemon',
+  'lemon and vanilla-free',
+])('the denied aromas of "%s" are dropped', (text) => {
+  expect(parseTypedAromas(text)).toEqual(['lemon']);
+});

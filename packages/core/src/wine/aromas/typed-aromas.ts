@@ -1,14 +1,14 @@
 import { matchLongestName } from '../names/name-index';
+import { removeDeniedAromas } from './denied-aromas';
 import { findAroma } from './find-aroma';
 
 const LIST_SEPARATOR = /[,;:./\\|&+•()\n]|\s[-–—]\s|(?:^|\s)(?:and|or|with|plus|then)(?=\s|$)/;
 const FILLER_WORDS =
   /\b(?:(?:an? )?(?:hint|touch|note|aroma|flavou?r|bit|lot)(?:e?s)?(?: of)?|some)\b/g;
 
-/** Splits a typed list. A known aroma gets its canonical name, and any other is kept. */
+/** Splits a typed list. A known aroma gets its canonical name, and only a denied one is dropped. */
 export function parseTypedAromas(text: string): string[] {
-  const items = text
-    .toLowerCase()
+  const items = removeDeniedAromas(text)
     .replace(FILLER_WORDS, '')
     .split(LIST_SEPARATOR)
     .map((item) => item.trim())
