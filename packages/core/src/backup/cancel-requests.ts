@@ -1,7 +1,7 @@
 import type { Moment } from '../calendar';
 import type { MockPaper } from '../exams';
 import { setAnswerUngraded, type Attempt, type MarkableAnswer } from '../study';
-import { markUngraded, type Tasting } from '../tasting';
+import { markUngraded, resumeGrading, type Tasting } from '../tasting';
 
 // A restored record never waits for the grading service, since the phone that saved it may have
 // had it marked. `updatedAt` stays as it is, so that a later backup's marked version still wins.
@@ -16,8 +16,11 @@ function cancelAnswerRequest<Answer extends MarkableAnswer>(answer: Answer, day:
 }
 
 export function cancelTastingRequest(tasting: Tasting): Tasting {
-  if (tasting.status !== 'waiting') return tasting;
-  return markUngraded(tasting, 'studentChoice', getLastUpdate(tasting, tasting.day));
+  const lastUpdate = getLastUpdate(tasting, tasting.day);
+  const resumed = resumeGrading(tasting, lastUpdate);
+  return resumed.status === 'waiting'
+    ? markUngraded(resumed, 'studentChoice', lastUpdate)
+    : tasting;
 }
 
 export function cancelAttemptRequest(attempt: Attempt): Attempt {

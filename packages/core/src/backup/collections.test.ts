@@ -134,3 +134,21 @@ describe.each([
     expect(mergeRestoredRecord(name, record, record, 'sample')).toBe(record);
   });
 });
+
+describe('a tasting whose grading is paused', () => {
+  const edit = { type: 'setField', field: 'body', value: 'light' };
+  const paused = editTasting(buildWaitingTasting(), edit, LATER);
+
+  test('is restored ungraded', () => {
+    expect(mergeRestoredRecord('tastings', null, paused, 'sample')).toEqual({
+      ...paused,
+      status: 'ungraded',
+      ungradedReason: 'studentChoice',
+      isGradingPaused: undefined,
+    });
+  });
+
+  test('stays paused on the phone that saved it', () => {
+    expect(mergeRestoredRecord('tastings', paused, paused, 'sample')).toBe(paused);
+  });
+});

@@ -73,7 +73,7 @@ export function mergeTastings(first: Tasting, second: Tasting): Tasting {
   const selected = selectByRank(first, second, (tasting) => [
     tasting.wine !== undefined,
     Date.parse(tasting.updatedAt),
-    tasting.status === 'waiting',
+    tasting.status === 'waiting' || tasting.isGradingPaused === true,
   ]);
   const other = selected === first ? second : first;
   if (compareRanks(getGradeRank(selected), getGradeRank(other)) >= 0) return selected;
