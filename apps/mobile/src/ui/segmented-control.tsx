@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { memoiseControl } from './memoise-control';
-import { estimateSegmentWidth, splitIntoRows } from './segment-rows';
+import { layOutSegments, SEGMENT_RULE_WIDTH } from './segment-rows';
 import { Text } from './text';
 import { CONTROL_HEIGHT, RADIUS, SPACE, useLayoutMetrics, usePalette } from './theme';
 import { Touchable } from './touchable';
@@ -27,6 +27,7 @@ function isGrouped<Option>(options: readonly Option[] | Option[][]): options is 
 interface SegmentProps extends Omit<SegmentOption<unknown>, 'value'> {
   isSelected: boolean;
   minWidth: number;
+  paddingHorizontal: number;
   onPress: () => void;
 }
 
@@ -35,6 +36,7 @@ const Segment = memoiseControl(function Segment({
   swatch,
   isSelected,
   minWidth,
+  paddingHorizontal,
   onPress,
 }: SegmentProps) {
   const palette = usePalette();
@@ -45,7 +47,12 @@ const Segment = memoiseControl(function Segment({
       onPress={onPress}
       style={[
         styles.segment,
-        { minWidth, backgroundColor: isSelected ? palette.accent : palette.background },
+        swatch !== undefined && styles.swatchSegment,
+        {
+          minWidth,
+          paddingHorizontal,
+          backgroundColor: isSelected ? palette.accent : palette.background,
+        },
       ]}
     >
       {swatch && (
@@ -74,7 +81,7 @@ export function SegmentedControl<Value extends string | number>({
   const palette = usePalette();
   const { contentWidth, fontScale } = useLayoutMetrics();
   const groups = isGrouped(options) ? options : [options];
-  const rows = groups.flatMap((group) => splitIntoRows(group, contentWidth, fontScale));
+  const rows = groups.flatMap((group) => layOutSegments(group, contentWidth, fontScale));
 
   return (
     <View
@@ -84,13 +91,14 @@ export function SegmentedControl<Value extends string | number>({
     >
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {row.map((option) => (
+          {row.map(({ option, minWidth, paddingHorizontal }) => (
             <Segment
               key={option.value}
               label={option.label}
               swatch={option.swatch}
               isSelected={option.value === value}
-              minWidth={estimateSegmentWidth(option.label, fontScale)}
+              minWidth={minWidth}
+              paddingHorizontal={paddingHorizontal}
               onPress={() => onSelect(option.value)}
             />
           ))}
@@ -101,16 +109,23 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: 1, borderWidth: 1, borderRadius: RADIUS, overflow: 'hidden' },
-  row: { flexDirection: 'row', gap: 1 },
+  frame: {
+    gap: SEGMENT_RULE_WIDTH,
+    borderWidth: SEGMENT_RULE_WIDTH,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
+  row: { flexDirection: 'row', gap: SEGMENT_RULE_WIDTH },
   segment: {
     flex: 1,
     alignItems: 'center',
     gap: SPACE.xs,
     minHeight: CONTROL_HEIGHT,
-    padding: SPACE.xs,
+    paddingVertical: SPACE.xs,
     // The frame clips a focus ring that is drawn outside the segment.
     outlineOffset: -3,
   },
+  // Keeps a row's swatches level when one label wraps.
+  swatchSegment: { justifyContent: 'flex-start', paddingVertical: SPACE.sm },
   swatch: { width: 18, height: 18, borderRadius: 9, borderWidth: 1 },
 });
