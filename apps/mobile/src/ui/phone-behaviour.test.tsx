@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { AccessibilityInfo, BackHandler, Modal, Platform } from 'react-native';
 import { FullWindowOverlay, ScreenStackItem } from 'react-native-screens';
 import { toast } from 'sonner-native';
+import { SaveErrorBanner } from '../components/records/save-error-banner';
 import { AppFrame } from '../features/shell/app-frame';
 import { Banner } from './banner';
 import { Button } from './button';
@@ -13,7 +14,7 @@ import { ModalLayer } from './modal-layer';
 import { Screen } from './screen';
 import { SwitchRow } from './switch-row';
 import { FieldError } from './text-field';
-import { showToast, ToastHost } from './toast';
+import { showBackgroundToast, showToast, ToastHost } from './toast';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
@@ -75,6 +76,37 @@ describe('a screen reader', () => {
   test('reads out a toast', () => {
     showToast('Deleted');
     expect(announceWithOptions.mock.calls).toEqual([['Deleted', { queue: true }]]);
+  });
+});
+
+describe('a background toast', () => {
+  function Page({ hasSaveFailed }) {
+    return (
+      <>
+        <ToastHost />
+        {hasSaveFailed && <SaveErrorBanner onRetry={jest.fn()} />}
+      </>
+    );
+  }
+
+  test('is dismissed when a save fails', () => {
+    render(<Page />, { wrapper: AppFrame });
+    act(() => showBackgroundToast('Graded'));
+    screen.rerender(<Page hasSaveFailed />);
+    expect(screen.queryByText('Graded')).toBeNull();
+  });
+
+  test('is dropped while a save error shows', () => {
+    render(<Page hasSaveFailed />, { wrapper: AppFrame });
+    act(() => showBackgroundToast('Graded'));
+    expect(screen.queryByText('Graded')).toBeNull();
+  });
+
+  test('shows once the save error has gone', () => {
+    render(<Page hasSaveFailed />, { wrapper: AppFrame });
+    screen.rerender(<Page />);
+    act(() => showBackgroundToast('Graded'));
+    expect(screen.getByText('Graded')).toBeOnTheScreen();
   });
 });
 

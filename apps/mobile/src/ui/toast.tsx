@@ -1,4 +1,5 @@
-import { use, type ReactNode } from 'react';
+import { clamp } from '@coach/core/numbers';
+import { use, useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -6,7 +7,15 @@ import { toast, Toaster } from 'sonner-native';
 import { announceAlert } from './announcer';
 import { Row } from './layout';
 import { Text } from './text';
-import { CONTROL_HEIGHT, GUTTER, RADIUS, SPACE, usePalette } from './theme';
+import {
+  CONTROL_HEIGHT,
+  GUTTER,
+  MAX_DISPLAY_FONT_SCALE,
+  RADIUS,
+  SPACE,
+  useLayoutMetrics,
+  usePalette,
+} from './theme';
 import { Touchable } from './touchable';
 
 const TOAST_DURATION_MS = 6000;
@@ -52,6 +61,24 @@ export function dismissToasts() {
   toast.dismiss();
 }
 
+let urgentMessageCount = 0;
+
+/** For a message that a toast must not cover: dismisses the toasts, and drops background ones. */
+export function useToastSuppression() {
+  useEffect(() => {
+    dismissToasts();
+    urgentMessageCount += 1;
+    return () => {
+      urgentMessageCount -= 1;
+    };
+  }, []);
+}
+
+/** For news from a job, which is not the answer to a tap. */
+export function showBackgroundToast(message: string) {
+  if (urgentMessageCount === 0) showToast(message);
+}
+
 /** For a write that has no place on screen to show its failure: `.catch(showSaveError)`. */
 export function showSaveError() {
   showToast(SAVE_ERROR_MESSAGE);
@@ -68,11 +95,12 @@ function NonModalOverlay({ children }: { children: ReactNode }) {
 
 export function ToastHost() {
   const topInset = use(SafeAreaInsetsContext)?.top ?? 0;
+  const titleScale = clamp(useLayoutMetrics().fontScale, 1, MAX_DISPLAY_FONT_SCALE);
   return (
     <Toaster
       position="top-center"
       // Below the header, so that Back stays within reach.
-      offset={topInset + CONTROL_HEIGHT + SPACE.md}
+      offset={topInset + (CONTROL_HEIGHT + SPACE.md) * titleScale}
       duration={TOAST_DURATION_MS}
       ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
     />

@@ -1,6 +1,8 @@
 import { Banner } from '../../ui/banner';
+import { useToastSuppression } from '../../ui/toast';
 
 export function SaveErrorBanner({ onRetry }: { onRetry: () => unknown }) {
+  useToastSuppression();
   return (
     <Banner
       tone="error"

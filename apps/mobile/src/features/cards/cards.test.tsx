@@ -104,6 +104,18 @@ describe('importing', () => {
     expect(await screen.findByDisplayValue('Fino,Dry')).toBeOnTheScreen();
   });
 
+  test("the import's toast does not follow the student to another screen", async () => {
+    const { files } = await renderApp('/my-cards/import', { records });
+    files.fileToPick = { text: 'Fino,Dry\nPort,Sweet' };
+    await pressButton('Choose a file');
+    await pressGuardedButton('Add 2 cards');
+    await screen.findByText('3 cards');
+    expect(screen.getByText('Added 2 cards')).toBeOnTheScreen();
+    await pressButton(/^Fino/);
+    await screen.findByText('Save card');
+    expect(screen.queryByText('Added 2 cards')).toBeNull();
+  });
+
   test('Undo removes the imported cards, and no others', async () => {
     const { files } = await renderApp('/my-cards/import', { records });
     files.fileToPick = { text: 'Fino,Dry\nPort,Sweet' };

@@ -9,9 +9,11 @@ import { DatabaseErrorScreen } from './database-error-screen';
 import { ErrorScreen } from './error-screen';
 import { ReminderLinks } from './reminder-links';
 import { useAccountDatabase } from './use-account-database';
+import { useToastDismissal } from './use-toast-dismissal';
 
 function AccountScope({ user }: { user: User }) {
   const { state, reopenDatabase } = useAccountDatabase(user.id);
+  const dismissToastsOnPush = useToastDismissal();
   if (state.status === 'failed') {
     return (
       <UserContext value={user}>
@@ -26,6 +28,7 @@ function AccountScope({ user }: { user: User }) {
         <CourseProvider>
           <Stack
             screenOptions={{ headerShown: false }}
+            screenListeners={{ state: dismissToastsOnPush }}
             unstable_screenErrorBoundary={ErrorScreen}
           />
           <ReminderLinks />

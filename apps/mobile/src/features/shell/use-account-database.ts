@@ -3,7 +3,7 @@ import { Subscription } from 'rxjs';
 import { startJobs } from '../../jobs/start-jobs';
 import { useServices } from '../../services/context';
 import { openDatabase, type Database } from '../../store/database';
-import { dismissToasts, showToast } from '../../ui/toast';
+import { dismissToasts, showBackgroundToast } from '../../ui/toast';
 
 type DatabaseState = { status: 'opening' | 'failed' } | { status: 'open'; database: Database };
 
@@ -18,7 +18,7 @@ export function useAccountDatabase(userId: string) {
     const subscription = new Subscription();
     openDatabase(services.databases, userId).then(
       (database) => {
-        subscription.add(startJobs(services, database, showToast));
+        subscription.add(startJobs(services, database, showBackgroundToast));
         subscription.add(() => void database.close());
         if (!subscription.closed) setState({ status: 'open', database });
       },
