@@ -36,7 +36,7 @@ export async function startListening(page: Page) {
 }
 
 export async function pasteNote(page: Page, text: string) {
-  await getButton(page, /^Speak your note/).click();
+  await getButton(page, /^Speak your /).click();
   await getTextbox(page, 'Tasting note').fill(text);
   await getButton(page, 'Finish typing').click();
 }

@@ -20,6 +20,8 @@ import { useNoteReader } from './use-note-reader';
 interface NoteScreenProps {
   title: string;
   note: Note;
+  /** What the empty transcript asks for; by default, "your note". */
+  subject?: string;
   /** Must keep its identity between renders, or every row renders on every phrase. */
   onEdit: (edit: NoteEdit) => void;
   /** The fields to show and to take calls for; by default, the note's. Must keep its identity. */
@@ -147,6 +149,7 @@ export function NoteScreen(props: NoteScreenProps) {
         {isPinned && banners}
         <TranscriptPanel
           transcript={transcript}
+          subject={props.subject ?? 'your note'}
           spans={isBlankPage ? [] : spans}
           isBlankPage={isBlankPage}
           isListening={dictation.isListening}

@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH, type NoteSpan } from '@coach/core/notes';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { FocusFallback } from '../../ui/focus-fallback';
 import { Icon } from '../../ui/icon';
@@ -18,10 +18,14 @@ const PANEL_HEIGHT = 96;
 const PANEL_LINE_COUNT = 3;
 const PANEL_PADDING = SPACE.md;
 const LINE_HEIGHT = (PANEL_HEIGHT - 2 * PANEL_PADDING) / PANEL_LINE_COUNT;
+/** Large text gets a second line only where the panel stays within this share of the window. */
+const MAX_WINDOW_SHARE = 0.2;
 
 interface TranscriptPanelProps {
   transcript: string;
   spans: NoteSpan[];
+  /** What the prompt asks for, such as "your note". */
+  subject: string;
   /** Fills the screen, and suggests no wording. */
   isBlankPage: boolean;
   isListening: boolean;
@@ -30,9 +34,21 @@ interface TranscriptPanelProps {
   onChange: (transcript: string) => void;
 }
 
-function getPrompt({ isListening, isBlankPage }: TranscriptPanelProps, isBrief: boolean): string {
+function getPanelHeight(lineCount: number, fontScale: number): number {
+  return lineCount * LINE_HEIGHT * fontScale + 2 * PANEL_PADDING;
+}
+
+function getLineCount(fontScale: number, windowHeight: number): number {
+  const minLineCount = getPanelHeight(2, fontScale) <= windowHeight * MAX_WINDOW_SHARE ? 2 : 1;
+  return Math.max(minLineCount, Math.floor(PANEL_LINE_COUNT / fontScale));
+}
+
+function getPrompt(
+  { subject, isListening, isBlankPage }: TranscriptPanelProps,
+  isBrief: boolean,
+): string {
   if (!isListening)
-    return isBrief ? 'Speak or type' : 'Speak your note, or tap here to type or paste it.';
+    return isBrief ? 'Speak or type' : `Speak ${subject}, or tap here to type or paste it.`;
   return isBrief || isBlankPage
     ? 'Listening.'
     : 'Listening. Try “pale lemon, medium plus acidity”.';
@@ -84,13 +100,11 @@ export function TranscriptPanel(props: TranscriptPanelProps) {
   const { transcript, spans, isBlankPage, isEditing, onEditingChange } = props;
   const palette = usePalette();
   const { fontScale } = useLayoutMetrics();
-  const lineCount = Math.max(1, Math.floor(PANEL_LINE_COUNT / fontScale));
+  const lineCount = getLineCount(fontScale, useWindowDimensions().height);
   const scrollRef = useRef<ScrollView>(null);
   if (isEditing) return <TranscriptEditor {...props} />;
 
-  const sizeStyle = isBlankPage
-    ? styles.page
-    : { height: lineCount * LINE_HEIGHT * fontScale + 2 * PANEL_PADDING };
+  const sizeStyle = isBlankPage ? styles.page : { height: getPanelHeight(lineCount, fontScale) };
   const fillStyle = { backgroundColor: palette.surface, borderRadius: RADIUS };
   if (transcript === '') {
     return (

@@ -284,9 +284,8 @@ describe('marking without AI', () => {
     await pressElement(getStep('Colour intensity', 'deep'));
     await pressButton('Back');
     await pressButton(/^Enter my tutor's key/);
-    expect(
-      screen.getByText('Still missing: nose intensity, sweetness and 8 more'),
-    ).toBeOnTheScreen();
+    // Jest's window has a fontScale of 2, at which one field is named.
+    expect(screen.getByText('Still missing: nose intensity and 9 more')).toBeOnTheScreen();
   });
 
   test("a spoken tutor's key replaces the AI's", async () => {

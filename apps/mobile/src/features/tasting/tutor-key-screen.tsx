@@ -16,16 +16,15 @@ import { tastings } from '../../store/tastings';
 import { useRecordEditor } from '../../store/use-record-editor';
 import { Button } from '../../ui/button';
 import { LoadingScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { MissingTastingScreen } from './missing-tasting-screen';
 
 const TITLE = "Tutor's key";
-const MAX_NAMED_FIELD_COUNT = 2;
 
-function describeMissingFields(fields: FieldKey[]): string {
+function describeMissingFields(fields: FieldKey[], maxNamedCount: number): string {
   if (fields.length === 0) return 'The key is complete';
-  const names = fields
-    .slice(0, MAX_NAMED_FIELD_COUNT)
-    .map((field) => FIELD_LABELS[field].toLowerCase());
+  const names = fields.slice(0, maxNamedCount).map((field) => FIELD_LABELS[field].toLowerCase());
   const unnamedCount = fields.length - names.length;
   return `Still missing: ${names.join(', ')}${unnamedCount > 0 ? ` and ${unnamedCount} more` : ''}`;
 }
@@ -34,6 +33,7 @@ export function TutorKeyScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const editor = useRecordEditor(tastings, id);
   const { record: tasting, applyChange } = editor;
+  const isLargeText = useIsLargeText();
   const level = tasting?.level;
   const fields = useMemo(() => level && getTutorKeyFields(level), [level]);
   const applyEdit = useCallback(
@@ -45,6 +45,8 @@ export function TutorKeyScreen() {
   if (tasting === null) return <MissingTastingScreen />;
   if (!tasting.wine) return <Redirect href={`/tasting/${id}`} />;
   const missingFields = getMissingTutorFields(tasting);
+  const isIncomplete = missingFields.length > 0;
+  const status = describeMissingFields(missingFields, isLargeText ? 1 : 2);
 
   async function applyKey() {
     const now = getNow();
@@ -56,16 +58,24 @@ export function TutorKeyScreen() {
     <NoteScreen
       title={TITLE}
       note={getTutorNote(tasting)}
+      subject="your tutor's key"
       fields={fields}
       onEdit={applyEdit}
       banner={editor.hasSaveFailed && <SaveErrorBanner onRetry={editor.saveChanges} />}
-      status={describeMissingFields(missingFields)}
+      status={isLargeText ? undefined : status}
       action={
-        <Button
-          label="Mark with this key"
-          isDisabled={missingFields.length > 0}
-          onPress={() => void applyKey()}
-        />
+        // In large text the footer has room for the disabled button or its reason, not both.
+        isLargeText && isIncomplete ? (
+          <Text variant="caption" colour="muted">
+            {status}
+          </Text>
+        ) : (
+          <Button
+            label="Mark with this key"
+            isDisabled={isIncomplete}
+            onPress={() => void applyKey()}
+          />
+        )
       }
     />
   );
