@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a drawing keeps its size in a smaller parent. */
+      svg {
+        flex-shrink: 0;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #141112;

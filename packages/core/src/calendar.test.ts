@@ -1,5 +1,12 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { addDays, countDaysBetween, createMoment, formatDay, getWeekStart } from './calendar';
+import {
+  addDays,
+  countDaysBetween,
+  createMoment,
+  formatDay,
+  formatDayRange,
+  getWeekStart,
+} from './calendar';
 
 test.each([
   ['Europe/London', '2027-01-08'],
@@ -63,4 +70,11 @@ test.each([
     .mockReturnValue([{ type: 'literal', value: 'September' }]);
   onTestFinished(() => formatToParts.mockRestore());
   expect(formatDay('2027-09-08', format)).toBe(expected);
+});
+
+test.each([
+  ['2026-11-02', '2026-12-27', '2 Nov – 27 Dec 2026'],
+  ['2026-11-16', '2027-01-10', '16 Nov 2026 – 10 Jan 2027'],
+])('the range from %s to %s is formatted as %s', (firstDay, lastDay, expected) => {
+  expect(formatDayRange(firstDay, lastDay).replaceAll('\u00a0', ' ')).toBe(expected);
 });

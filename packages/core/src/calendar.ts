@@ -64,6 +64,14 @@ export function formatDay(day: Day, format = 'd LLL yyyy'): string {
   return parseDay(day).toFormat(format);
 }
 
+/** For example "2 Nov – 27 Dec 2026". The first day has its year only when the years differ. */
+export function formatDayRange(firstDay: Day, lastDay: Day): string {
+  const isSameYear = parseDay(firstDay).year === parseDay(lastDay).year;
+  const labels = [formatDay(firstDay, isSameYear ? 'd LLL' : undefined), formatDay(lastDay)];
+  // No-break spaces keep each date on one line.
+  return labels.map((label) => label.replaceAll(' ', '\u00a0')).join(' – ');
+}
+
 /** Both `instant` and the result are UTC ISO strings. */
 export function addMinutes(instant: string, minuteCount: number): string {
   return new Date(Date.parse(instant) + minuteCount * MINUTE_MS).toISOString();

@@ -47,8 +47,12 @@ function MediumUseSection({ tastings }: PalateProps) {
           {advice}
         </Text>
       </Column>
-      <PercentBar label="Medium in your calls" percent={mediumUse.callPercent} isEmphasised />
-      <PercentBar label="Medium in the keys" percent={mediumUse.keyPercent} isEmphasised={false} />
+      <PercentBar
+        label="Medium in your calls"
+        percent={mediumUse.callPercent}
+        hasPassMark={false}
+      />
+      <PercentBar label="Medium in the keys" percent={mediumUse.keyPercent} hasPassMark={false} />
     </Section>
   );
 }

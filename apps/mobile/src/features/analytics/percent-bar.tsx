@@ -1,4 +1,5 @@
 import { toWholePercent } from '@coach/core/analytics';
+import { meetsPassMark } from '@coach/core/tasting';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
@@ -14,8 +15,8 @@ interface PercentBarProps {
   note?: string;
   /** Null when there is nothing to measure yet. */
   percent: number | null;
-  /** Draws the bar in the accent colour instead of grey. */
-  isEmphasised: boolean;
+  /** False for a share that is not a score. */
+  hasPassMark?: boolean;
 }
 
 function formatValue(percent: number | null): string {
@@ -26,8 +27,9 @@ export function describeBar({ label, note, percent }: PercentBarProps): string {
   return [label, note, formatValue(percent)].filter(Boolean).join(', ');
 }
 
+/** A bar below the pass mark has the accent colour. */
 export function PercentBar(props: PercentBarProps) {
-  const { label, note, percent, isEmphasised } = props;
+  const { label, note, percent, hasPassMark = true } = props;
   const isMeasured = percent !== null;
   return (
     <Column accessible role="img" aria-label={describeBar(props)} gap="sm">
@@ -49,7 +51,7 @@ export function PercentBar(props: PercentBarProps) {
           <PercentTrack
             label={label}
             percent={percent}
-            colour={isEmphasised ? 'accent' : 'outline'}
+            colour={hasPassMark && !meetsPassMark(percent) ? 'accent' : 'outline'}
           />
         </View>
       )}

@@ -10,8 +10,6 @@ import { Text } from '../../ui/text';
 import { PercentBar } from './percent-bar';
 import { WeeklyTrend } from './weekly-trend';
 
-const EMPHASISED_FIELD_COUNT = 3;
-
 export function TastingView({ tastings }: { tastings: TastingSummary[] }) {
   const fields = useMemo(() => listFieldAccuracy(tastings), [tastings]);
   if (tastings.length === 0) {
@@ -36,13 +34,12 @@ export function TastingView({ tastings }: { tastings: TastingSummary[] }) {
           {formatCount(tastings.length, 'tasting')}, weakest first.
         </Text>
         <Deferred>
-          {fields.map(({ field, percent, blankCount }, index) => (
+          {fields.map(({ field, percent, blankCount }) => (
             <PercentBar
               key={field}
               label={FIELD_LABELS[field]}
               note={blankCount > 0 ? `${blankCount} left blank` : undefined}
               percent={percent}
-              isEmphasised={index < EMPHASISED_FIELD_COUNT}
             />
           ))}
         </Deferred>

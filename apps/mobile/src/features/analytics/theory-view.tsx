@@ -1,5 +1,4 @@
 import { type AttemptSummary, listTopicScores, type TopicScore } from '@coach/core/study';
-import { PASS_PERCENT } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -38,7 +37,6 @@ function TopicRow({ topic }: { topic: TopicScore }) {
   const { title, percent, answerCount } = topic;
   const bar = {
     label: title,
-    isEmphasised: percent !== null && percent < PASS_PERCENT,
     percent,
     note: answerCount > 0 ? formatCount(answerCount, 'answer') : undefined,
   };

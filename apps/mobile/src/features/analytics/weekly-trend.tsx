@@ -4,7 +4,7 @@ import {
   type DatedScore,
   type WeeklyTrend as Trend,
 } from '@coach/core/analytics';
-import { formatDay, getWeekStart, type Day } from '@coach/core/calendar';
+import { formatDay, formatDayRange, getWeekStart, type Day } from '@coach/core/calendar';
 import { PASS_PERCENT } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -98,7 +98,7 @@ export function WeeklyTrend({ title, scores, noun }: WeeklyTrendProps) {
         />
         <Column fills>
           <Text variant="detail" align="center">
-            {formatDay(page.firstDay, SHORT_DAY_FORMAT)} – {formatDay(page.lastDay)}
+            {formatDayRange(page.firstDay, page.lastDay)}
           </Text>
           <Text variant="caption" colour="muted" align="center">
             Weekly average · dashed: {PASS_PERCENT}% pass mark
