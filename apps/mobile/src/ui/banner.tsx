@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { AlertText } from './alert-text';
 import { Button } from './button';
-import { Icon, type IconGlyph } from './icon';
+import { LeadingIcon, type IconGlyph } from './icon';
 import { Column, Panel, Row } from './layout';
 import { Text } from './text';
 import { SPACE } from './theme';
@@ -21,7 +21,12 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps) {
   return (
     <Panel style={{ padding: SPACE.md, paddingBottom: action ? 0 : SPACE.md }}>
       <Row gap="md" align="flex-start">
-        <Icon glyph={icon ?? (isInfo ? Info : CircleAlert)} colour={ICON_COLOURS[tone]} size={20} />
+        <LeadingIcon
+          textVariant="detail"
+          glyph={icon ?? (isInfo ? Info : CircleAlert)}
+          colour={ICON_COLOURS[tone]}
+          size={20}
+        />
         <Column fills align="flex-start">
           {isInfo ? <Text variant="detail">{message}</Text> : <AlertText message={message} />}
           {action && <Button variant="text" {...action} />}

@@ -23,6 +23,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: MAX_DISPLAY_FONT_SCALE,
   title: MAX_DISPLAY_FONT_SCALE,
   heading: MAX_HEADING_FONT_SCALE,
+  quote: MAX_HEADING_FONT_SCALE,
 };
 
 export function Text({

@@ -57,7 +57,7 @@ function createTypeSize(fontSize: number, lineHeight: number, maxScale = Infinit
 
 /** Large type grows less than body text, so that a long word still fits on a line. */
 export const MAX_DISPLAY_FONT_SCALE = 1.4;
-/** Keeps a heading smaller than the title above it. */
+/** Keeps a heading or a quote smaller than the title above it. */
 export const MAX_HEADING_FONT_SCALE = 1.7;
 
 export const TYPOGRAPHY = StyleSheet.create({
@@ -66,7 +66,7 @@ export const TYPOGRAPHY = StyleSheet.create({
   display: { ...createTypeSize(34, 44, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
   title: { ...createTypeSize(25, 32, MAX_DISPLAY_FONT_SCALE), fontFamily: SERIF_FONT },
   heading: { ...createTypeSize(20, 26, MAX_HEADING_FONT_SCALE), fontFamily: SERIF_FONT },
-  quote: { ...createTypeSize(19, 26), fontFamily: SERIF_ITALIC_FONT },
+  quote: { ...createTypeSize(19, 26, MAX_HEADING_FONT_SCALE), fontFamily: SERIF_ITALIC_FONT },
   body: createTypeSize(17, 24),
   strong: { ...createTypeSize(17, 24), fontWeight: '600' },
   detail: createTypeSize(15, 21),

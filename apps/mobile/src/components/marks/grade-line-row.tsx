@@ -2,6 +2,7 @@ import { FIELD_LABELS, formatValue, getScale, isScaleField, type Level } from '@
 import { formatRange, type LevelRange } from '@coach/core/practice';
 import { describeLine, getLineOutcome, type GradeLine } from '@coach/core/tasting';
 import { Column, Row } from '../../ui/layout';
+import { StackingRow } from '../../ui/stacking-row';
 import { StepTrack } from '../../ui/step-track';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/use-is-large-text';
@@ -45,17 +46,17 @@ export function GradeLineRow({ line, level, range }: GradeLineRowProps) {
   const steps = scale.filter((step) => step !== 'faulty');
   return (
     <Column gap="xs" role="group" aria-label={FIELD_LABELS[fieldKey]}>
-      <Row gap="sm" align="baseline" wraps>
-        <Text variant="strong" style={{ flexGrow: 1 }}>
-          {FIELD_LABELS[fieldKey]}
-        </Text>
-        <Text variant="detail" colour={outcome}>
-          {range && outcome === 'exact' ? 'in range' : describeLine(line, level)}
-        </Text>
-        <Text variant="strong" colour={outcome}>
-          {earned} / {possible}
-        </Text>
-      </Row>
+      <StackingRow>
+        <Text variant="strong">{FIELD_LABELS[fieldKey]}</Text>
+        <Row gap="sm" align="baseline" justify="space-between">
+          <Text variant="detail" colour={outcome} style={{ flexShrink: 1 }}>
+            {range && outcome === 'exact' ? 'in range' : describeLine(line, level)}
+          </Text>
+          <Text variant="strong" colour={outcome}>
+            {earned} / {possible}
+          </Text>
+        </Row>
+      </StackingRow>
       {steps.length > 0 && (
         <StepTrack
           stepCount={steps.length}

@@ -1,10 +1,9 @@
 import { meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
-import Check from 'lucide-react-native/icons/check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
+import { StackingRow } from '../../ui/stacking-row';
 import { Text } from '../../ui/text';
+import { VerdictBadge } from './verdict-badge';
 
 export function formatPercent(percent: number): string {
   return `${percent.toFixed(1)}%`;
@@ -26,29 +25,26 @@ export function ScoreSummary({
   isPass = meetsPassMark(percent),
   verdictLabel,
 }: ScoreSummaryProps) {
-  const verdict = isPass
-    ? ({ label: 'Pass', colour: 'exact', icon: Check } as const)
-    : ({ label: 'Not yet', colour: 'near', icon: Hourglass } as const);
   return (
     <Column gap="md">
       <Row gap="sm" justify="space-between" wraps>
         <Text variant="figure">{formatPercent(percent)}</Text>
-        <Badge {...verdict} label={verdictLabel ?? verdict.label} />
+        <VerdictBadge isPass={isPass} label={verdictLabel} />
       </Row>
       <PercentTrack
         label="Score"
         percent={percent}
         tickPercent={PASS_PERCENT}
-        colour={verdict.colour}
+        colour={isPass ? 'exact' : 'near'}
       />
-      <Row gap="sm" justify="space-between" wraps>
+      <StackingRow>
         <Text variant="detail" colour="muted">
           {detail}
         </Text>
         <Text variant="detail" colour="muted">
           Pass mark {PASS_PERCENT}%
         </Text>
-      </Row>
+      </StackingRow>
     </Column>
   );
 }

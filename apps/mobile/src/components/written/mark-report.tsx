@@ -4,13 +4,14 @@ import { calculatePercent, meetsPassMark, PASS_PERCENT } from '@coach/core/tasti
 import { formatCount } from '@coach/core/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { Icon } from '../../ui/icon';
+import { LeadingIcon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { FlagButton } from '../content/flag-button';
 import { AI_DISCLAIMER } from '../grading/grading-messages';
+import { VerdictBadge } from '../marks/verdict-badge';
 import { AnswerSection } from './answer-section';
 
 const OUTCOMES = {
@@ -32,7 +33,7 @@ function PointList({
       <Column gap="lg" role="list" aria-label={title}>
         {points.map(({ text, marks }) => (
           <Row key={text} gap="md" align="flex-start" role="listitem">
-            <Icon glyph={glyph} colour={colour} />
+            <LeadingIcon textVariant="body" glyph={glyph} colour={colour} />
             <Column fills>
               <Text>{text}</Text>
               <Text variant="detail" colour="muted">
@@ -62,6 +63,7 @@ function formatFlaggedFeedback({ question, answer, mark }: MarkReportProps): str
 export function MarkReport(props: MarkReportProps) {
   const { question, answer, mark } = props;
   const percent = calculatePercent(mark.score, question.maxScore);
+  const isPass = meetsPassMark(percent);
   const madePoints = question.points.filter((_point, index) =>
     mark.madePointIndexes.includes(index),
   );
@@ -69,14 +71,17 @@ export function MarkReport(props: MarkReportProps) {
   return (
     <>
       <Column gap="md">
-        <Text variant="figure">
-          {mark.score} / {question.maxScore}
-        </Text>
+        <Row gap="sm" justify="space-between" wraps>
+          <Text variant="figure">
+            {mark.score} / {question.maxScore}
+          </Text>
+          <VerdictBadge isPass={isPass} />
+        </Row>
         <PercentTrack
           label="Score"
           percent={percent}
           tickPercent={PASS_PERCENT}
-          colour={meetsPassMark(percent) ? 'exact' : 'near'}
+          colour={isPass ? 'exact' : 'near'}
         />
         <Text variant="detail" colour="muted">
           {mark.source ? `Marked by ${mark.source.sourceLabel}.` : 'Self-marked.'} The pass mark is{' '}

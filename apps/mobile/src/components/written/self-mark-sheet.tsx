@@ -6,7 +6,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { AlertText } from '../../ui/alert-text';
 import { Button } from '../../ui/button';
-import { Icon } from '../../ui/icon';
+import { LeadingIcon } from '../../ui/icon';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -24,7 +24,8 @@ function PointCheckbox({ point, isChecked, onPress }: PointCheckboxProps) {
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <Icon
+        <LeadingIcon
+          textVariant="body"
           glyph={isChecked ? SquareCheck : Square}
           colour={isChecked ? 'accent' : 'outline'}
           size={24}

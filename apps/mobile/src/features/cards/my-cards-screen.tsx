@@ -115,7 +115,7 @@ export function MyCardsScreen() {
         </Column>
       }
       footer={
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" align="stretch" wraps>
           <Button fills variant="secondary" label="Add a card" onPress={openNewCard} />
           <Button fills label="Study" onPress={() => router.navigate('/my-cards/study')} />
         </Row>

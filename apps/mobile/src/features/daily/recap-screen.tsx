@@ -3,7 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { DoubleTapGuard } from '../../ui/double-tap-guard';
-import { Icon } from '../../ui/icon';
+import { LeadingIcon } from '../../ui/icon';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -30,7 +30,11 @@ function RecapRow({ question, answer, isCorrect }: RecapLine) {
       <Divider />
       <Row accessible gap="md" align="flex-start">
         <Column role="img" aria-label={isCorrect ? 'Right' : 'Missed'}>
-          <Icon glyph={isCorrect ? CircleCheck : CircleX} colour={isCorrect ? 'exact' : 'miss'} />
+          <LeadingIcon
+            textVariant="detail"
+            glyph={isCorrect ? CircleCheck : CircleX}
+            colour={isCorrect ? 'exact' : 'miss'}
+          />
         </Column>
         <Column fills>
           <Text variant="detail" colour="muted">

@@ -1,6 +1,7 @@
 import { meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { PercentTrack } from '../../ui/percent-track';
+import { StackingRow } from '../../ui/stacking-row';
 import { Text } from '../../ui/text';
 
 interface ScoreBarProps {
@@ -14,7 +15,7 @@ interface ScoreBarProps {
 export function ScoreBar({ label, value, percent }: ScoreBarProps) {
   return (
     <Column gap="sm">
-      <Row accessible gap="sm" justify="space-between" align="baseline" wraps>
+      <StackingRow accessible>
         <Text>{label}</Text>
         <Text
           variant={percent === null ? 'detail' : 'strong'}
@@ -22,7 +23,7 @@ export function ScoreBar({ label, value, percent }: ScoreBarProps) {
         >
           {value}
         </Text>
-      </Row>
+      </StackingRow>
       {percent !== null && (
         <PercentTrack
           label={label}

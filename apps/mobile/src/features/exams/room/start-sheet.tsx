@@ -23,7 +23,7 @@ import { useDatabase } from '../../../store/context';
 import { mockPapers, mockPaperSummaries } from '../../../store/mock-papers';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
-import { Icon, type IconGlyph } from '../../../ui/icon';
+import { LeadingIcon, type IconGlyph } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
@@ -41,7 +41,7 @@ function describeFormat({ sections, writtenQuestionCount, durationMinutes }: Pap
 function PaperRule({ icon, text }: { icon: IconGlyph; text: string }) {
   return (
     <Row gap="md" align="flex-start">
-      <Icon glyph={icon} colour="accent" />
+      <LeadingIcon textVariant="body" glyph={icon} colour="accent" />
       <Text style={{ flex: 1 }}>{text}</Text>
     </Row>
   );

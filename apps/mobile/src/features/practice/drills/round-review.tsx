@@ -21,6 +21,7 @@ import { Column, Divider, Row } from '../../../ui/layout';
 import { PercentTrack } from '../../../ui/percent-track';
 import { navigateBack, Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
+import { StackingRow } from '../../../ui/stacking-row';
 import { Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
@@ -38,10 +39,12 @@ function ItemReview({ item, level }: { item: NamingItem | StructureItem; level: 
     <Column>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <Row gap="md" style={styles.itemHeader}>
-          <Text style={styles.itemName}>{wineStyle.name}</Text>
-          <Text variant="strong" colour={earned === 0 ? 'miss' : 'text'}>
-            {earned} / {possible}
-          </Text>
+          <StackingRow style={styles.itemSummary}>
+            <Text style={styles.itemName}>{wineStyle.name}</Text>
+            <Text variant="strong" colour={earned === 0 ? 'miss' : 'text'}>
+              {earned} / {possible}
+            </Text>
+          </StackingRow>
           <Icon glyph={isExpanded ? ChevronUp : ChevronDown} colour="outline" size={18} />
         </Row>
       </Touchable>
@@ -73,7 +76,7 @@ export function RoundReview({ round, banner }: RoundReviewProps) {
       title={DRILL_TITLES[round.kind]}
       footer={
         <DoubleTapGuard>
-          <Row gap="sm" align="stretch">
+          <Row gap="sm" align="stretch" wraps>
             <Button fills label="Done" variant="secondary" onPress={navigateBack} />
             <Button fills label="New round" onPress={() => router.replace(nextRoundPath)} />
           </Row>
@@ -108,5 +111,6 @@ export function RoundReview({ round, banner }: RoundReviewProps) {
 
 const styles = StyleSheet.create({
   itemHeader: { paddingVertical: SPACE.lg },
-  itemName: { flex: 1 },
+  itemSummary: { flex: 1, flexWrap: 'nowrap' },
+  itemName: { flexShrink: 1 },
 });

@@ -2,8 +2,9 @@ import { FIELD_LABELS, formatValue, getScale, LEVEL_LABELS, type Level } from '@
 import { formatRange, getLevelRanges, type LevelRange } from '@coach/core/practice';
 import type { WineStyle } from '@coach/core/wine';
 import { useUser } from '../../../services/use-session';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
+import { StackingRow } from '../../../ui/stacking-row';
 import { StepTrack } from '../../../ui/step-track';
 import { Text } from '../../../ui/text';
 
@@ -23,10 +24,10 @@ function RangeRow({
       role="group"
       aria-label={`${label}: ${formatRange(accepted)}, typically ${formatValue(typical)}`}
     >
-      <Row gap="sm" align="baseline" justify="space-between" wraps>
+      <StackingRow>
         <Text variant="label">{label}</Text>
         <Text variant="detail">{formatRange(accepted)}</Text>
-      </Row>
+      </StackingRow>
       <StepTrack
         stepCount={steps.length}
         dotIndex={steps.indexOf(typical)}
