@@ -32,9 +32,9 @@ function CardRounds({ day }: { day: Day }) {
     return <LoadingScreen title={GOAL_STEP_LABELS.cards.title} />;
   const startNextRound = () => setRoundIndex(roundIndex + 1);
   return roundIndex === GOAL_ROUND_INDEX ? (
-    <GoalStepScreen day={day} step="cards" onFinish={navigateBack} onKeepGoing={startNextRound} />
+    <GoalStepScreen day={day} step="cards" onFinish={navigateBack} onMoreCards={startNextRound} />
   ) : (
-    <ExtraRoundScreen key={roundIndex} course={course} onKeepGoing={startNextRound} />
+    <ExtraRoundScreen key={roundIndex} course={course} onMoreCards={startNextRound} />
   );
 }
 

@@ -23,7 +23,7 @@ export function DailyScreen() {
       step={step}
       onSelectStep={openStep}
       onFinish={openStep}
-      onKeepGoing={() => router.navigate('/cards')}
+      onMoreCards={() => router.navigate('/cards')}
     />
   );
 }

@@ -170,10 +170,10 @@ describe('flash cards', () => {
     expect(await readRecords(services, cardReviews)).toMatchObject([{ result: 'knew' }]);
   });
 
-  test("Keep going follows the goal's five cards with a new round", async () => {
+  test("More flash cards follows the goal's five cards with a new round", async () => {
     await renderCourse('/cards');
     for (let index = 0; index < 5; index += 1) await answerCard('Knew');
-    await pressGuardedButton('Keep going');
+    await pressGuardedButton('More flash cards');
     expect(await screen.findByText('Card 1 of 10')).toBeOnTheScreen();
   });
 

@@ -19,7 +19,7 @@ interface GoalStepScreenProps {
   onSelectStep?: (step: GoalStep) => void;
   /** `nextStep` is undefined when no other step is left. */
   onFinish: (nextStep: GoalStep | undefined) => void;
-  onKeepGoing: () => void;
+  onMoreCards: () => void;
 }
 
 export function GoalStepScreen({
@@ -27,7 +27,7 @@ export function GoalStepScreen({
   step,
   onSelectStep,
   onFinish,
-  onKeepGoing,
+  onMoreCards,
 }: GoalStepScreenProps) {
   const today = useToday();
   const { goal, changeGoal, changeCard, saveChanges, hasSaveFailed } = useGoalEditor(day, step);
@@ -64,7 +64,7 @@ export function GoalStepScreen({
         {...frame}
         items={goal.cards.items}
         onChange={changeCard}
-        onKeepGoing={() => void runOnceSaved(onKeepGoing)}
+        onMoreCards={() => void runOnceSaved(onMoreCards)}
       />
     );
   }

@@ -13,7 +13,7 @@ export function OwnCardsStudyScreen() {
       key={roundIndex}
       course={course}
       isOwnCardsOnly
-      onKeepGoing={() => setRoundIndex(roundIndex + 1)}
+      onMoreCards={() => setRoundIndex(roundIndex + 1)}
     />
   );
 }

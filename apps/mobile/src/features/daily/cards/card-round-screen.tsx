@@ -26,10 +26,10 @@ interface CardRoundScreenProps extends StepFrame {
   items: CardItem[];
   /** Receives an item with its new result, which is null for an undo. */
   onChange: (item: CardItem) => void;
-  onKeepGoing: () => void;
+  onMoreCards: () => void;
 }
 
-export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: CardRoundScreenProps) {
+export function CardRoundScreen({ items, onChange, onMoreCards, ...frame }: CardRoundScreenProps) {
   const [revealedIndex, setRevealedIndex] = useState<number>();
   const index = countAnsweredCards(items);
   const item = items[index];
@@ -75,7 +75,7 @@ export function CardRoundScreen({ items, onChange, onKeepGoing, ...frame }: Card
         {...frame}
         lines={lines}
         headerAction={undoButton}
-        otherAction={{ label: 'Keep going', onPress: onKeepGoing }}
+        otherAction={{ label: 'More flash cards', onPress: onMoreCards }}
       >
         <Text variant="display" headingLevel={2}>
           You knew {lines.filter(({ isCorrect }) => isCorrect).length} of {lines.length}

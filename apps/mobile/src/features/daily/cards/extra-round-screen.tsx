@@ -18,11 +18,11 @@ const ROUND_CARD_COUNT = 10;
 interface ExtraRoundScreenProps {
   course: ContentPack;
   isOwnCardsOnly?: boolean;
-  onKeepGoing: () => void;
+  onMoreCards: () => void;
 }
 
 /** One round of cards beyond the daily goal. Only its reviews are stored. */
-export function ExtraRoundScreen({ course, isOwnCardsOnly, onKeepGoing }: ExtraRoundScreenProps) {
+export function ExtraRoundScreen({ course, isOwnCardsOnly, onMoreCards }: ExtraRoundScreenProps) {
   const database = useDatabase();
   const { examDate } = useUser();
   const throwError = useErrorBoundary();
@@ -62,7 +62,7 @@ export function ExtraRoundScreen({ course, isOwnCardsOnly, onKeepGoing }: ExtraR
       }
       finishAction={{ label: 'Done', onPress: () => void runOnceSaved(navigateBack) }}
       onChange={changeCard}
-      onKeepGoing={() => void runOnceSaved(onKeepGoing)}
+      onMoreCards={() => void runOnceSaved(onMoreCards)}
     />
   );
 }
