@@ -44,7 +44,8 @@ function RangeBand({ indexes, stepCount }: { indexes: number[]; stepCount: numbe
           {
             left: `${Math.min(...indexes) * stepPercent}%`,
             right: `${100 - Math.max(...indexes) * stepPercent}%`,
-            backgroundColor: palette.accent,
+            backgroundColor: palette.accentTint,
+            borderColor: palette.outline,
           },
         ]}
       />
@@ -103,8 +104,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     height: RING_SIZE,
     marginHorizontal: -RING_SIZE / 2,
-    borderRadius: RING_SIZE / 2,
-    opacity: 0.18,
+    borderWidth: 1,
+    // Nearly square, so that a band of one step is not taken for the ring.
+    borderRadius: 4,
   },
   marker: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { borderWidth: 2, borderRadius: RING_SIZE / 2 },

@@ -1,10 +1,5 @@
-import { FIELD_LABELS, getScale, type Level } from '@coach/core/grid';
-import {
-  compareStyles,
-  formatRange,
-  type ComparedField,
-  type LevelRange,
-} from '@coach/core/practice';
+import { FIELD_LABELS, formatValue, getScale, type Level } from '@coach/core/grid';
+import { compareStyles, type ComparedField, type LevelRange } from '@coach/core/practice';
 import type { WineStyle } from '@coach/core/wine';
 import { StyleSheet } from 'react-native';
 import { useOpenScreen } from '../../../components/navigation/use-open-screen';
@@ -23,9 +18,15 @@ interface StylePair {
   second: WineStyle;
 }
 
+/** Starts with the typical step, which is where the marker is. */
 function describeRange({ abv }: WineStyle, range?: LevelRange): string {
   if (!range) return 'none';
-  return formatRange(range.accepted) + (range.field === 'alcohol' ? `, ${abv}%` : '');
+  const { field, typical, accepted } = range;
+  const otherSteps = accepted.filter((step) => step !== typical).map((step) => formatValue(step));
+  const typicalText = formatValue(typical) + (field === 'alcohol' ? ` at ${abv}%` : '');
+  return otherSteps.length > 0
+    ? `${typicalText}, sometimes ${otherSteps.join(' or ')}`
+    : typicalText;
 }
 
 interface ComparedFieldRowProps {
@@ -50,20 +51,16 @@ function ComparedFieldRow({
       aria-label={`${FIELD_LABELS[field]}. ${pair.first.name}: ${firstText}. ${pair.second.name}: ${secondText}`}
     >
       <Text variant="label">{FIELD_LABELS[field]}</Text>
+      <Text variant="caption" colour="accent">
+        ○ {firstText}
+      </Text>
+      <Text variant="caption">● {secondText}</Text>
       <StepTrack
         stepCount={steps.length}
         ringIndex={steps.indexOf(first?.typical)}
         dotIndex={steps.indexOf(second?.typical)}
         ringColour="accent"
       />
-      <Row gap="lg" align="flex-start">
-        <Text variant="caption" colour="accent" style={styles.fill}>
-          ○ {firstText}
-        </Text>
-        <Text variant="caption" style={styles.fill}>
-          ● {secondText}
-        </Text>
-      </Row>
     </Column>
   );
 }
