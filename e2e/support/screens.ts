@@ -233,7 +233,7 @@ export const SCREEN_GROUPS = {
     defineScreen('Tasting, unsaved', '/tasting/[id]', 'Save again', '/', 'New tasting', failWrites, selectOption('clear')),
     defineScreen('Theory, loading', '/theory', 'Theory', withholdCourse),
     defineScreen('Home, session ended', '/', 'Your sign-in has ended', endSession),
-    defineScreen('Erase sheet', '/', 'Erase for good', 'Erase this copy'),
+    defineScreen('Erase sheet', '/', 'Erase for good', 'Erase my work'),
     defineScreen('Database error', '/', "Your work couldn't be opened", failDatabase),
   ],
 } satisfies Record<string, ScreenEntry[]>;

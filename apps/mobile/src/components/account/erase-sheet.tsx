@@ -3,10 +3,10 @@ import { Text } from '../../ui/text';
 import { useAccountErasure } from './use-account-erasure';
 
 export function EraseSheet({ onClose }: { onClose: () => void }) {
-  const eraseCopy = useAccountErasure("This phone's copy has been erased.");
+  const eraseCopy = useAccountErasure('Your work on this phone has been erased.');
   return (
     <ConfirmationSheet
-      title="Erase this phone's copy?"
+      title="Erase your work?"
       confirmLabel="Erase for good"
       declineLabel="Keep it"
       isDestructive

@@ -20,9 +20,13 @@ export function SessionBanner() {
         You can keep studying, but marking waits until you sign in. If you deleted your account, you
         can erase what this phone still holds.
       </Text>
-      <Row wraps style={{ columnGap: SPACE.xl }}>
+      <Row wraps justify="space-between" style={{ columnGap: SPACE.xl }}>
         <Button label="Sign in" variant="text" onPress={() => router.navigate('/sign-in')} />
-        <Button label="Erase this copy" variant="text" onPress={() => setIsEraseOpen(true)} />
+        <Button
+          label="Erase my work"
+          variant="destructiveText"
+          onPress={() => setIsEraseOpen(true)}
+        />
       </Row>
       {isEraseOpen && <EraseSheet onClose={() => setIsEraseOpen(false)} />}
     </Panel>

@@ -3,7 +3,7 @@ import { useServices } from '../../services/context';
 import { useUser } from '../../services/use-session';
 import { showToast } from '../../ui/toast';
 
-const FAILURE_MESSAGE = "This phone's copy isn't fully erased yet. Restart the app to finish.";
+const FAILURE_MESSAGE = "Your work isn't fully erased yet. Restart the app to finish.";
 
 /** Erasing signs out and so closes the screen, which is why the outcome is a toast. */
 export function useAccountErasure(successMessage: string): () => Promise<void> {

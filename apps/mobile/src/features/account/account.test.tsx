@@ -148,7 +148,7 @@ describe('an ended session', () => {
 
   test("the student can erase this phone's copy", async () => {
     await renderWithEndedSession();
-    await pressButton('Erase this copy');
+    await pressButton('Erase my work');
     await pressButton('Erase for good');
     await signIn();
     expect(await screen.findByText(/No tastings yet/)).toBeOnTheScreen();
@@ -204,7 +204,7 @@ describe('settings', () => {
     databases.deleteDatabase = jest.fn();
     await typeText('Password', SAMPLE_PASSWORD);
     await pressButton('Delete my account');
-    expect(screen.getByText(/We can't be reached/)).toBeOnTheScreen();
+    expect(screen.getByText(/Our server can't be reached/)).toBeOnTheScreen();
     expect(databases.deleteDatabase).not.toHaveBeenCalled();
   });
 

@@ -187,7 +187,7 @@ describe("a database that won't open", () => {
 
   test('is erased only once the student confirms', async () => {
     const { deleteDatabase } = await renderWithFailedOpening();
-    await pressButton('Erase this copy');
+    await pressButton('Erase my work');
     expect(deleteDatabase).not.toHaveBeenCalled();
     await pressButton('Erase for good');
     expect(deleteDatabase).toHaveBeenCalledTimes(1);

@@ -4,11 +4,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useServices } from '../../services/context';
-import { Button } from '../../ui/button';
+import { ConfirmationSheet } from '../../ui/confirmation-sheet';
 import { Column, Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { showSaveError } from '../../ui/toast';
@@ -33,18 +32,18 @@ export function AccountSection({ user }: { user: User }) {
         onPress={() => router.navigate('/delete-account')}
       />
       {isSignOutOpen && (
-        <Sheet
+        <ConfirmationSheet
           title="Sign out?"
+          confirmLabel="Sign out now"
+          declineLabel="Stay signed in"
+          onConfirm={() => void auth.signOut().catch(showSaveError)}
           onClose={() => setIsSignOutOpen(false)}
-          footer={
-            <Button label="Sign out now" onPress={() => void auth.signOut().catch(showSaveError)} />
-          }
         >
           <Text>
             Your tastings and progress stay on this phone, and reminders stop. You will need a
             connection to sign in again.
           </Text>
-        </Sheet>
+        </ConfirmationSheet>
       )}
     </Section>
   );

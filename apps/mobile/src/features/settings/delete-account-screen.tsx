@@ -18,7 +18,7 @@ export function DeleteAccountScreen() {
     schema: deleteAccountRequestSchema,
     defaultValues: { password: '' },
     unreachableMessage:
-      "We can't be reached, so nothing on this phone was erased. Check your connection, then try again.",
+      "Our server can't be reached, so nothing on this phone was erased. Check your connection, then try again.",
     async sendRequest({ password }) {
       await auth.deleteAccount(password);
       await eraseCopy();

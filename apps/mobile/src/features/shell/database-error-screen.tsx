@@ -19,13 +19,17 @@ export function DatabaseErrorScreen({ onRetry }: { onRetry: () => void }) {
         title="Your work couldn't be opened"
         message="Nothing has been erased. Free some storage, update the app or close it wherever else it is open, then try again."
       >
-        <Column>
+        <Column gap="lg">
           <Button
             label="Sign out"
             variant="text"
             onPress={() => void auth.signOut().catch(showSaveError)}
           />
-          <Button label="Erase this copy" variant="text" onPress={() => setIsEraseOpen(true)} />
+          <Button
+            label="Erase my work"
+            variant="destructiveText"
+            onPress={() => setIsEraseOpen(true)}
+          />
         </Column>
       </EmptyState>
       {isEraseOpen && <EraseSheet onClose={() => setIsEraseOpen(false)} />}
