@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   useEffect(() => announceAlert(title), [title]);
   return (
     <Column gap="lg" justify="center" style={styles.container}>
-      <Column gap="sm" aria-live="polite">
+      <Column gap="sm" aria-live="polite" style={styles.summary}>
         <Column style={[styles.medallion, { backgroundColor: palette.accentTint }]}>
           <Icon glyph={icon} colour="accent" size={28} />
         </Column>
@@ -38,6 +38,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingVertical: SPACE.xl, paddingHorizontal: SPACE.lg },
+  container: { flexGrow: 1, paddingVertical: SPACE.xl },
+  summary: { paddingHorizontal: SPACE.lg },
   medallion: { alignSelf: 'center', padding: SPACE.lg, marginBottom: SPACE.sm, borderRadius: 999 },
 });

@@ -1,5 +1,5 @@
 import { cardTextSchema, editOwnCard, type OwnCard } from '@coach/core/study';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -69,7 +69,7 @@ export function EditCardScreen() {
       screenTitle={TITLE}
       icon={SearchX}
       title="This card has been deleted"
-      message="Go back to see your other cards."
+      action={{ label: 'See my cards', onPress: () => router.dismissTo('/my-cards') }}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
-import { Button } from '../../ui/button';
 import { EmptyScreen } from '../../ui/empty-screen';
 
 export function MissingPaperScreen() {
@@ -10,12 +9,8 @@ export function MissingPaperScreen() {
       icon={FileX}
       title="There is nothing to show here"
       message="This mock was deleted, is still running, or was sat on another phone."
-    >
-      <Button
-        label="Go to the exam room"
-        variant="secondary"
-        onPress={() => router.dismissTo('/exams')}
-      />
-    </EmptyScreen>
+
+      action={{ label: 'Go to the exam room', onPress: () => router.dismissTo('/exams') }}
+    />
   );
 }

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import WineOff from 'lucide-react-native/icons/wine-off';
 import { observeFlightWithGlasses } from '../../store/flights';
 import { useLiveQuery } from '../../store/use-live-query';
-import { Button } from '../../ui/button';
 import { EmptyScreen } from '../../ui/empty-screen';
 import { LoadingScreen } from '../../ui/screen';
 import { FlightResultScreen } from './result/flight-result-screen';
@@ -20,13 +19,9 @@ export function FlightScreen() {
         icon={WineOff}
         title="This flight isn't here"
         message="Its wines were deleted, or it was made on another phone."
-      >
-        <Button
-          label="New flight"
-          variant="secondary"
-          onPress={() => router.replace('/flight/new')}
-        />
-      </EmptyScreen>
+
+        action={{ label: 'New flight', onPress: () => router.replace('/flight/new') }}
+      />
     );
   }
   return stored.flight.endedAt ? <FlightResultScreen {...stored} /> : <RunningFlight {...stored} />;

@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
+import { EmptyScreen } from '../../ui/empty-screen';
 
 export function NotFoundScreen() {
   return (
-    <Screen
-      title="Not found"
-      footer={<Button label="Go to Home" onPress={() => router.replace('/')} />}
-    >
-      <EmptyState icon={Signpost} title="That link leads nowhere" />
-    </Screen>
+    <EmptyScreen
+      screenTitle="Not found"
+      icon={Signpost}
+      title="That link leads nowhere"
+      action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
+    />
   );
 }

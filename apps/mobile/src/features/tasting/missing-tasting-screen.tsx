@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import WineOff from 'lucide-react-native/icons/wine-off';
 import { EmptyScreen } from '../../ui/empty-screen';
 
@@ -7,7 +8,8 @@ export function MissingTastingScreen() {
       screenTitle="Tasting"
       icon={WineOff}
       title="This tasting isn't here"
-      message="It was deleted, or made on another phone. Go back to start a new one."
+      message="It was deleted, or made on another phone. Start a new one from Home."
+      action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import BookX from 'lucide-react-native/icons/book-x';
-import { Button } from '../../ui/button';
 import { EmptyScreen } from '../../ui/empty-screen';
 
 export function MissingContentScreen({ noun }: { noun: 'chapter' | 'quiz' | 'question' }) {
@@ -10,8 +9,8 @@ export function MissingContentScreen({ noun }: { noun: 'chapter' | 'quiz' | 'que
       icon={BookX}
       title={`This ${noun} isn't in your course`}
       message="It belongs to a higher level, or has been withdrawn. You can change your level in Settings."
-    >
-      <Button label="See my chapters" onPress={() => router.dismissTo('/theory')} />
-    </EmptyScreen>
+
+      action={{ label: 'See my chapters', onPress: () => router.dismissTo('/theory') }}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { DRILL_TITLES } from '@coach/core/practice';
 import { getStyle } from '@coach/core/wine';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import WineOff from 'lucide-react-native/icons/wine-off';
 import { SaveErrorBanner } from '../../../components/records/save-error-banner';
 import { EmptyScreen } from '../../../ui/empty-screen';
@@ -24,6 +24,7 @@ export function DrillScreen() {
         icon={WineOff}
         title="This round isn't here"
         message="It was deleted, or played on another phone. Start a new one from Practice."
+        action={{ label: 'Go to Practice', onPress: () => router.dismissTo('/practice') }}
       />
     );
   }

@@ -67,9 +67,12 @@ export function StyleScreen() {
   const wineStyle = getStyle(id);
   if (!wineStyle) {
     return (
-      <EmptyScreen screenTitle={TITLE} icon={SearchX} title="This style isn't in the guide">
-        <Button label="Browse the styles" onPress={() => router.replace('/styles')} />
-      </EmptyScreen>
+      <EmptyScreen
+        screenTitle={TITLE}
+        icon={SearchX}
+        title="This style isn't in the guide"
+        action={{ label: 'Browse the styles', onPress: () => router.replace('/styles') }}
+      />
     );
   }
 
@@ -90,12 +93,12 @@ export function StyleScreen() {
       <StyleStructure wineStyle={wineStyle} />
       <StyleCharacter wineStyle={wineStyle} />
       <LookAlikes wineStyle={wineStyle} />
-      <Section title="Where it comes from" gap="md">
+      <Section title="Grapes and places" gap="md">
         <FactList
           facts={[
             ['Grapes', wineStyle.grapes],
             ['Blended with', wineStyle.blendingGrapes ?? []],
-            ['Places', wineStyle.places],
+            ['Places that make this style', wineStyle.places],
           ]}
         />
         <StyleChapterRow wineStyle={wineStyle} />

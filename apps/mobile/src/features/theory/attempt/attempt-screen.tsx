@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { FlagButton } from '../../../components/content/flag-button';
 import { attempts } from '../../../store/attempts';
@@ -20,7 +20,8 @@ export function AttemptScreen() {
         screenTitle="Result"
         icon={FileX}
         title="This result isn't here"
-        message="It was deleted, or belongs to another phone. Go back to take a new quiz."
+        message="It was deleted, or belongs to another phone."
+        action={{ label: 'See my chapters', onPress: () => router.dismissTo('/theory') }}
       />
     );
   }
