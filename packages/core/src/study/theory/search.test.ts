@@ -51,6 +51,14 @@ describe('createSnippet', () => {
     expect(createSnippet('| --- | --- |\n| Fino | Dry |', ['fino'])).toBe('Fino · Dry');
   });
 
+  test('prefers prose to a table row with as many terms', () => {
+    expect(createSnippet('| Fino | Dry |\n\nFino is pale.', ['fino'])).toBe('Fino is pale.');
+  });
+
+  test('prefers a table row with more terms to prose', () => {
+    expect(createSnippet('Fino is pale.\n\n| Fino | Dry |', ['fino', 'dry'])).toBe('Fino · Dry');
+  });
+
   test('cuts a long paragraph around the match', () => {
     const filler = 'word '.repeat(40);
     expect(createSnippet(`${filler}flor ${filler}`, ['flor'])).toMatch(
@@ -68,5 +76,13 @@ test('a highlighted word keeps its own spelling', () => {
     { text: 'In Saint-', isMatch: false },
     { text: 'Émilion', isMatch: true },
     { text: '.', isMatch: false },
+  ]);
+});
+
+test('adjacent matches are one run, with the space between them', () => {
+  expect(splitAtMatches('by noble rot alone', ['noble', 'rot'])).toEqual([
+    { text: 'by ', isMatch: false },
+    { text: 'noble rot', isMatch: true },
+    { text: ' alone', isMatch: false },
   ]);
 });

@@ -15,11 +15,14 @@ function countMatchedTerms(text: string, terms: string[]): number {
   return terms.filter((term) => findTerm(foldedText, term) >= 0).length;
 }
 
-/** Splits `text` into the words that match one of `terms` and the runs between them. */
+/** Splits `text` into runs of words that match one of `terms`, and the runs between them. */
 export function splitAtMatches(text: string, terms: string[]): TextRun[] {
   const runs: TextRun[] = [];
-  for (const part of text.split(WORD_PATTERN).filter(Boolean)) {
-    const isMatch = countMatchedTerms(part, terms) > 0;
+  const parts = text.split(WORD_PATTERN).filter(Boolean);
+  const matches = parts.map((part) => countMatchedTerms(part, terms) > 0);
+  for (const [index, part] of parts.entries()) {
+    const joinsMatches = part === ' ' && matches[index - 1] && matches[index + 1];
+    const isMatch = Boolean(matches[index]) || Boolean(joinsMatches);
     const lastRun = runs.at(-1);
     if (lastRun?.isMatch === isMatch) lastRun.text += part;
     else runs.push({ text: part, isMatch });
@@ -37,9 +40,20 @@ function removeMarkup(line: string): string {
     .join(' · ');
 }
 
+function isTableRow(line: string): boolean {
+  return line.trimStart().startsWith('|');
+}
+
 /** A few words of plain text around the first match in the line that has most of `terms`. */
 export function createSnippet(markdown: string, terms: string[]): string {
-  const lines = markdown.split('\n').map(removeMarkup).filter(Boolean);
+  const sourceLines = markdown.split('\n');
+  // Prose comes first and so wins a tie: a table row makes little sense without its headers.
+  const lines = [
+    ...sourceLines.filter((line) => !isTableRow(line)),
+    ...sourceLines.filter(isTableRow),
+  ]
+    .map(removeMarkup)
+    .filter(Boolean);
   const matchCounts = lines.map((line) => countMatchedTerms(line, terms));
   const words = lines[matchCounts.indexOf(Math.max(...matchCounts))]?.split(' ') ?? [];
 
