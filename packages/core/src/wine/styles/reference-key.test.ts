@@ -197,3 +197,12 @@ describe('referenceKey', () => {
     );
   });
 });
+
+test.each([
+  [3, 'youthful', false],
+  [4, 'developing', true],
+])('a Chablis of %i years is %s (honey: %s)', (age, development, hasHoney) => {
+  const answerKey = getAnswerKey({ region: 'Chablis', vintage: YEAR - age });
+  expect(answerKey.development).toBe(development);
+  expect(answerKey.aromaNotes?.includes('honey')).toBe(hasHoney);
+});

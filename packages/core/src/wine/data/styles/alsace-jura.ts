@@ -33,7 +33,7 @@ export const ALSACE_JURA_STYLES: readonly WineStyle[] = [
     ageing: {
       years: { typicalAge: 3, developing: 3, mature: 10, tired: 20 },
       description:
-        'Petrol and honey come through from about four years, and grands crus last twenty.',
+        'Petrol and honey come through within about four years, and grands crus last twenty.',
     },
     explanation:
       'The Vosges keep off the rain, so a long, sunny autumn ripens Riesling enough to be fermented dry with real weight.',

@@ -436,7 +436,7 @@ export const AUSTRALIA_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 2, developing: 4, mature: 10, tired: 20 },
-      description: 'Lime turns to toast, honey and petrol from five years.',
+      description: 'Lime turns to toast, honey and petrol from four or five years.',
     },
     explanation:
       'Bright days and cold upland nights allow early picking, and the wine is fermented bone dry in steel.',

@@ -232,7 +232,7 @@ export const BORDEAUX_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 6, developing: 4, mature: 12, tired: 24 },
-      description: 'Plum turns to dried fruit, tobacco and leather from about eight years.',
+      description: 'Plum turns to dried fruit, tobacco and leather over about eight years.',
     },
     explanation:
       'Cool clay and limestone suit early-ripening Merlot, which brings flesh and alcohol; Cabernet Franc adds scent and freshness.',

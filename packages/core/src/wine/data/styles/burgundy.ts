@@ -31,7 +31,7 @@ export const BURGUNDY_STYLES: readonly WineStyle[] = [
       tertiary: ['honey'],
     },
     ageing: {
-      years: { typicalAge: 2, developing: 3, mature: 6, tired: 10 },
+      years: { typicalAge: 2, developing: 4, mature: 6, tired: 10 },
       description: 'Gains a touch of honey after four or five years without losing its edge.',
     },
     explanation:
@@ -259,7 +259,7 @@ export const BURGUNDY_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 3, developing: 4, mature: 7, tired: 12 },
-      description: 'Turns golden and nutty after five years or so.',
+      description: 'Turns golden and nutty after four or five years.',
     },
     explanation:
       'Limestone amphitheatres trap the sun, giving fruit ripe enough to carry a spell in barrel.',
@@ -394,7 +394,8 @@ export const BURGUNDY_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 6, developing: 5, mature: 13, tired: 27 },
-      description: 'Undergrowth, game and truffle build from about eight years.',
+      description:
+        'Undergrowth, game and truffle start at about five years and build for a decade.',
     },
     explanation:
       'East-facing limestone slopes ripen small crops slowly, giving Pinot its deepest perfume and enough structure for new oak.',

@@ -76,7 +76,7 @@ export const CENTRAL_ITALY_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 4, developing: 3, mature: 9, tired: 17 },
-      description: 'Leather and tea leaf appear from five years; Riserva lasts fifteen.',
+      description: 'Leather and tea leaf appear within five years; Riserva lasts fifteen.',
     },
     explanation:
       "Altitude slows Sangiovese's ripening, preserving acidity and herbal scent, and a year or more in wood rounds it.",

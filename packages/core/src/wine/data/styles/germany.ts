@@ -32,7 +32,7 @@ export const GERMANY_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 2, developing: 4, mature: 10, tired: 22 },
-      description: 'Tastes drier after ten years, as petrol and honey appear.',
+      description: 'Gathers petrol and honey, and tastes drier after ten years.',
     },
     explanation:
       'Steep slate in a cool valley gives flavour at low sugar levels, and fermentation is stopped early to balance the acidity.',

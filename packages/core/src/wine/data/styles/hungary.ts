@@ -115,7 +115,7 @@ export const HUNGARY_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 3, developing: 4, mature: 7, tired: 13 },
-      description: 'Becomes waxy and nutty after five years.',
+      description: 'Becomes waxy and nutty after four or five years.',
     },
     explanation:
       'Healthy bunches from volcanic slopes are picked before rot arrives, and often fermented in local oak.',

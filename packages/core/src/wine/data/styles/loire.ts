@@ -240,7 +240,7 @@ export const LOIRE_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 5, developing: 4, mature: 11, tired: 22 },
-      description: 'Austere when young, and waxy and nutty from about six years.',
+      description: 'Austere when young, and waxy and nutty by about six years.',
     },
     explanation:
       'Warm schist slopes and late picking give a concentrated Chenin that is fermented fully dry.',

@@ -318,7 +318,7 @@ export const SOUTH_AFRICA_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 3, developing: 4, mature: 8, tired: 13 },
-      description: 'Turns savoury from five years.',
+      description: 'Turns savoury from four or five years.',
     },
     explanation: 'Clay soils close to a cold ocean give structured, rather Burgundian Pinot.',
     lookAlikes: [

@@ -34,7 +34,7 @@ export const UNITED_STATES_STYLES: readonly WineStyle[] = [
     },
     ageing: {
       years: { typicalAge: 4, developing: 5, mature: 13, tired: 30 },
-      description: 'Approachable early, with tobacco and dried fruit after ten years.',
+      description: 'Approachable early, gaining tobacco and dried fruit over ten years.',
     },
     explanation:
       'Dry, sunny summers and late picking ripen the tannins completely, fog preserves some freshness, and new French oak is lavish.',
