@@ -9,7 +9,7 @@ export const CALIBRATION_EXERCISES = {
     high: 'By a window, over white paper, pour 50 ml of a Malbec into one glass. Fill a second to the same level with half wine and half water, and a third with a quarter wine. Tilt all three: only the first holds its colour to the rim, and only that is deep.',
   },
   noseIntensity: {
-    low: 'Let a Pinot Grigio and a Marlborough Sauvignon Blanc stand out of the fridge for 20 minutes. Raise each slowly from your chest without swirling, and note where you first smell it. At your chin is pronounced; inside the glass only is light.',
+    low: 'Let a Pinot Grigio and a Marlborough Sauvignon Blanc stand out of the fridge for 20 minutes. Raise each slowly from your chest without swirling, and note where you first smell it. If you smell it at your chin, it is pronounced. If your nose must be in the glass, it is light.',
     high: 'Keep a glass of Gewürztraminer beside your next three wines, and smell it after each of them. Call a wine pronounced only if it reaches you from as far away, without a swirl.',
   },
   sweetness: {
@@ -17,7 +17,7 @@ export const CALIBRATION_EXERCISES = {
     high: 'Pour two 100 ml glasses of a ripe, dry Viognier, and stir a quarter of a teaspoon of sugar into one. Taste both with your nose pinched. The plain glass loses its sweetness, because that was only fruit; the other is off-dry.',
   },
   acidity: {
-    low: 'Pour three 100 ml glasses of a soft white, such as Viognier. Add two teaspoons of lemon juice to two of them, and a teaspoon of sugar to one of those. Spit, tip your head forward and count how long your mouth waters. The sweetened glass seems softer, but waters for as long.',
+    low: 'Pour three 100 ml glasses of a soft white, such as Viognier. Add two teaspoons of lemon juice to two of them, and a teaspoon of sugar to one of those. Spit, tip your head forward and count how long your mouth waters. The sweetened glass seems softer, but makes your mouth water for just as long as the sour one.',
     high: 'Taste a Gewürztraminer, a Mâcon and a dry Riesling in that order, with water between them. After each, count the seconds for which your mouth waters. Keep “high” for wines that match the Riesling, however lemony they taste.',
   },
   tannin: {

@@ -40,7 +40,7 @@ function FlagSheet({
   const [id] = useState(randomUUID);
   const [comment, setComment] = useState('');
   const [error, setError] = useState<string>();
-  const sentParts = [itemId && "the item's id", feedback && feedbackDescription];
+  const sentParts = [itemId && 'a reference to what you flagged', feedback && feedbackDescription];
 
   async function saveFlag() {
     const flag: Flag = {

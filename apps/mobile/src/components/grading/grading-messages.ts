@@ -31,7 +31,7 @@ export const MARKING_HINT = 'Open to have it marked';
 export const RESUME_HINT = 'Open to carry on';
 
 export const WAITING_MESSAGES: Record<WaitingReason, string> = {
-  connection: "It's saved, and will be marked as soon as we can be reached.",
+  connection: "It's saved, and will be marked as soon as the connection is back.",
   signIn: "It's saved, and will be marked once you sign in again.",
 };
 

@@ -20,7 +20,7 @@ const SECTIONS = [
   {
     title: 'Only with AI marking on',
     paragraphs: [
-      'Grade sends your grid, its level and the wine. Scanning a label sends the photo. Mark sends the question and your written answer.',
+      'Grading a tasting sends your grid, its level and the wine. Scanning a label sends the photo. Marking a written answer sends the question and your answer.',
       'Our server passes these to an AI model without your name or address, and stores none of them. It keeps only the answer key, with no link to you.',
     ],
   },
@@ -33,7 +33,7 @@ const SECTIONS = [
   {
     title: 'Leaving',
     paragraphs: [
-      'Signing out erases nothing. Deleting your account, in Settings, removes it from our server and erases its work on this phone. Backups made before then hold it until they are deleted.',
+      'Signing out erases nothing. Deleting your account, in Settings, removes it from our server and erases its work on this phone. Earlier backups, ours or your own, keep their copy until they are deleted.',
     ],
   },
 ];

@@ -104,7 +104,7 @@ describe('answering Name the wine', () => {
   test('a wrong answer is explained from the note', () => {
     const grid = { acidity: 'high', flavourNotes: ['oyster shell'] };
     expect(explainWrongAnswer({ styleId: 'chablis', answerId: 'condrieu', grid }, 'L3')).toBe(
-      'Against Condrieu: high acidity and oyster shell.',
+      "You wouldn't expect high acidity and oyster shell from Condrieu.",
     );
   });
 });

@@ -90,5 +90,7 @@ export function explainWrongAnswer(item: NamingItem, level: Level): string | und
   if (!style || !answer || style === answer) return undefined;
   const clues = formatClues(findClues(item.grid, level, style, answer));
   const [tip] = getLookAlikeTips(style, answer);
-  return [clues && `Against ${answer.name}: ${clues}.`, tip].filter(Boolean).join(' ');
+  return [clues && `You wouldn't expect ${clues} from ${answer.name}.`, tip]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -31,12 +31,12 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 
   return (
     <Screen
-      title="Check your e-mail"
+      title="Check your inbox"
       onBack={onBack}
       footer={<SubmitButton form={form} label="Sign in" />}
     >
       <Text variant="quote" colour="muted">
-        If {email} has an account, we have sent it a code of {SIGN_IN_CODE_LENGTH} digits.
+        If {email} has an account, we have sent it a {SIGN_IN_CODE_LENGTH}-digit code.
       </Text>
       <RequestField
         form={form}

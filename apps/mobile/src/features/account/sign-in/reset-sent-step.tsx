@@ -12,7 +12,7 @@ export function ResetSentStep({ email, onBack }: { email: string; onBack: () => 
     >
       <EmptyState
         icon={MailCheck}
-        title="Check your e-mail"
+        title="Check your inbox"
         message={`If ${email} has an account, we have sent it a link. Choose a new password there, then sign in here.`}
       />
     </Screen>

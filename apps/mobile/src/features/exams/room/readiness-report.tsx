@@ -80,7 +80,7 @@ export function ReadinessByTopic({ readiness: { sections, written } }: { readine
       ))}
       {written && (
         <EstimateBar
-          label={`Written: ${formatCount(written.answeredCount, 'first answer')}`}
+          label={`Written, from ${formatCount(written.answeredCount, 'question')}`}
           percent={written.percent}
         />
       )}
