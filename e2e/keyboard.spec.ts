@@ -55,6 +55,8 @@ test('Escape closes a sheet, and returns the focus to its button', async ({ page
 
 for (const key of ['Space', 'Enter']) {
   test(`${key} presses a tab, a checkbox and a radio`, async ({ page }) => {
+    // In a narrower window the style guide's filters are a menu.
+    await page.setViewportSize({ width: 600, height: 844 });
     await page.goto('/');
     await activateByKeyboard(page.getByRole('tab', { name: 'Practice' }), key);
     await activateByKeyboard(getButton(page, /^Style guide/), key);

@@ -4,12 +4,15 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import { Column, Divider } from './layout';
 import { Text } from './text';
-import { CONTROL_HEIGHT, SPACE, type ColourRole } from './theme';
+import { CONTROL_HEIGHT, MIN_TARGET_SIZE, SPACE, type ColourRole } from './theme';
 import { Touchable } from './touchable';
 import { useIsLargeText } from './use-is-large-text';
 
 /** Set by a swipeable parent, because the release of a mouse drag also presses the row. */
 export const IsSwipingContext = createContext<RefObject<boolean>>({ current: false });
+
+/** Set by a parent that lays a button over the row's end, in place of the chevron. */
+export const HasEndButtonContext = createContext(false);
 
 interface ListRowProps {
   title: string;
@@ -33,6 +36,7 @@ export function ListRow({
 }: ListRowProps) {
   const isStacked = useIsLargeText();
   const isSwiping = use(IsSwipingContext);
+  const hasEndButton = use(HasEndButtonContext);
 
   function handlePress() {
     if (!isSwiping.current) onPress();
@@ -40,7 +44,7 @@ export function ListRow({
 
   return (
     <Column>
-      <Touchable onPress={handlePress} style={styles.row}>
+      <Touchable onPress={handlePress} style={[styles.row, hasEndButton && styles.besideButton]}>
         {icon && !isStacked && <Icon glyph={icon} colour={iconColour} />}
         <Column fills>
           <Text>{title}</Text>
@@ -53,7 +57,7 @@ export function ListRow({
           {isStacked && <Column align="flex-start">{trailing}</Column>}
         </Column>
         {!isStacked && trailing}
-        <Icon glyph={ChevronRight} colour="outline" size={18} />
+        {!hasEndButton && <Icon glyph={ChevronRight} colour="outline" size={18} />}
       </Touchable>
       <Divider />
     </Column>
@@ -68,4 +72,5 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     paddingVertical: SPACE.md,
   },
+  besideButton: { marginRight: MIN_TARGET_SIZE },
 });

@@ -9,6 +9,9 @@ import { Text } from './text';
 import { GUTTER, SPACE, useLayoutMetrics, usePalette } from './theme';
 import { Touchable } from './touchable';
 
+/** Labels that are closer than this read as one phrase. */
+const MIN_LABEL_GAP = SPACE.md;
+
 interface ViewSwitcherProps<Option> {
   label: string;
   options: readonly Option[];
@@ -127,11 +130,11 @@ export function ViewSwitcher<Option extends string>(props: ViewSwitcherProps<Opt
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: MIN_LABEL_GAP / 2,
     borderBottomWidth: 2,
     outlineOffset: -3,
   },

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/button';
 import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { IsSwipingContext } from '../../ui/list-row';
+import { HasEndButtonContext, IsSwipingContext } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { GUTTER, SPACE, usePalette } from '../../ui/theme';
 import type { ArchiveItem } from './archive-source';
@@ -65,31 +65,27 @@ export const DeletableRow = memo(function DeletableRow({
       onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={() => void deleteItem()}
     >
-      <Row
-        style={[
-          styles.row,
-          hasDeleteButton && styles.rowWithButton,
-          { backgroundColor: palette.background },
-        ]}
-      >
-        <Column fills>
+      <Column style={[styles.row, { backgroundColor: palette.background }]}>
+        <HasEndButtonContext value={hasDeleteButton}>
           <IsSwipingContext value={isSwipingRef}>{item.renderRow()}</IsSwipingContext>
-        </Column>
+        </HasEndButtonContext>
         {hasDeleteButton && (
-          <IconButton
-            label={`Delete ${item.title}`}
-            icon={Trash}
-            colour="miss"
-            onPress={() => void deleteItem()}
-          />
+          <Column justify="center" style={styles.deleteButton}>
+            <IconButton
+              label={`Delete ${item.title}`}
+              icon={Trash}
+              colour="miss"
+              onPress={() => void deleteItem()}
+            />
+          </Column>
         )}
-      </Row>
+      </Column>
     </ReanimatedSwipeable>
   );
 });
 
 const styles = StyleSheet.create({
   backdrop: { paddingHorizontal: SPACE.xl },
-  row: { paddingLeft: GUTTER, paddingRight: GUTTER },
-  rowWithButton: { paddingRight: SPACE.xs },
+  row: { paddingHorizontal: GUTTER },
+  deleteButton: { position: 'absolute', top: 0, bottom: 0, right: SPACE.sm },
 });

@@ -33,7 +33,7 @@ export function describeRecords(keys: RecordKey[]): string {
     .join(', ');
 }
 
-export function RecordCounts({ keys, emptyText }: { keys: RecordKey[]; emptyText: string }) {
+export function RecordCounts({ keys, emptyText }: { keys: RecordKey[]; emptyText?: string }) {
   const kinds = countByKind(keys);
   return (
     <Column role="group" aria-label="Counts">

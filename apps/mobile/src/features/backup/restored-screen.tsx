@@ -8,6 +8,11 @@ import { describeRecords, RecordCounts } from './record-counts';
 import type { RestoreResult } from './restore-backup';
 
 export function RestoredScreen({ written, deleted }: RestoreResult) {
+  const hasAdditions = describeRecords(written) !== '';
+  const sentences = [
+    !hasAdditions && 'There was nothing new to add.',
+    deleted.length > 0 && `Deleted as you asked: ${describeRecords(deleted)}.`,
+  ];
   return (
     <Screen
       title="Restore"
@@ -20,11 +25,13 @@ export function RestoredScreen({ written, deleted }: RestoreResult) {
       <EmptyState
         icon={CircleCheck}
         title="Backup restored"
-        message={deleted.length > 0 ? `Deleted as you asked: ${describeRecords(deleted)}.` : ''}
+        message={sentences.filter(Boolean).join(' ')}
       />
-      <Section title="Added or updated">
-        <RecordCounts keys={written} emptyText="There was nothing new to add." />
-      </Section>
+      {hasAdditions && (
+        <Section title="Added or updated">
+          <RecordCounts keys={written} />
+        </Section>
+      )}
     </Screen>
   );
 }

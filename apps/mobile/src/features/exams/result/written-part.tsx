@@ -20,6 +20,7 @@ import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
+import { SPACE } from '../../../ui/theme';
 import { showSaveError } from '../../../ui/toast';
 
 function describeMarking(answer: MarkableAnswer): string {
@@ -58,7 +59,7 @@ function MarkAllButton({ paperId }: { paperId: string }) {
   }
 
   return (
-    <>
+    <Column gap="sm" style={{ paddingBottom: SPACE.lg }}>
       <AiGradingButton
         label="Mark with AI"
         variant="secondary"
@@ -68,7 +69,7 @@ function MarkAllButton({ paperId }: { paperId: string }) {
       <Text variant="detail" colour="muted" align="center">
         Or open an answer and mark it yourself.
       </Text>
-    </>
+    </Column>
   );
 }
 
