@@ -18,6 +18,7 @@ const VARIANTS = {
   secondary: { label: 'accent', border: 'outline' },
   destructive: { label: 'miss', border: 'miss' },
   text: { label: 'accent' },
+  destructiveText: { label: 'miss' },
 } satisfies Record<string, ButtonColours>;
 
 interface ButtonProps {
