@@ -1,5 +1,5 @@
 # Written by `npm run content -- --release`. Do not edit.
-version: 1
+version: 2
 ids:
   - advanced-production
   - advanced-production-c01
