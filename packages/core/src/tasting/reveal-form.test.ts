@@ -206,3 +206,25 @@ test.each(['Bordeaux blend', 'Rhône-style', 'not on the label', 'do not know', 
     expect(parseDraft({ grapes }).data.name).toBeNull();
   },
 );
+
+test.each([
+  [{ grapes: 'barolo' }, 'Barolo', 'Italy'],
+  [{ grapes: 'Chianti Classico', country: 'Italy' }, 'Chianti Classico', 'Italy'],
+  [{ grapes: 'Rioja Reserva', country: 'Spain', type: 'red' }, 'Rioja', 'Spain'],
+  [{ grapes: 'Chablis' }, 'Chablis', 'France'],
+  [{ grapes: 'Marlborough Sauvignon Blanc' }, 'Marlborough', 'New Zealand'],
+  [{ grapes: 'NZ Sauvignon Blanc' }, '', 'New Zealand'],
+  [{ grapes: 'Argentinian Malbec' }, '', 'Argentina'],
+  [{ grapes: 'Nebbiolo', name: 'Barolo Riserva' }, 'Barolo', 'Italy'],
+])('%j has the region "%s" in %s', (fields, region, country) => {
+  expect(parseWine(fields)).toMatchObject({ region, country });
+});
+
+test.each([
+  { grapes: 'Montepulciano', country: 'Italy' },
+  { grapes: 'Merlot (Bordeaux blend)', country: 'France' },
+  { grapes: 'Syrah', name: 'Hermitage', country: 'Australia' },
+  { grapes: 'Merlot', name: 'Jean Leon', country: 'Spain' },
+])('%j has no region', (fields) => {
+  expect(parseWine({ ...fields, type: 'red' }).region).toBe('');
+});

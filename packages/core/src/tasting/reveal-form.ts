@@ -15,7 +15,7 @@ import {
   type WineType,
 } from '../wine';
 import { containsWords } from './format-wine';
-import { findOriginConflict } from './reveal-origin';
+import { fillBlankOrigin, findOriginConflict } from './reveal-origin';
 
 /** The Reveal form as typed, valid or not. */
 export const revealDraftSchema = z.object({
@@ -159,7 +159,7 @@ export function createRevealFormSchema(currentYear: number) {
       if (problem)
         context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
     });
-  return revealDraftSchema.transform(moveLabelWords).pipe(wineSchema);
+  return revealDraftSchema.transform(fillBlankOrigin).transform(moveLabelWords).pipe(wineSchema);
 }
 
 export function createRevealDraft(wine?: Partial<WineReveal>): RevealDraft {

@@ -1,4 +1,12 @@
-import { findCountry, findTypedPlace } from '../wine';
+import {
+  extractCalledPlaces,
+  findCountry,
+  findPlace,
+  findTypedPlace,
+  isGrapePlaceholder,
+  readPlaceholderLabel,
+  resolveBlend,
+} from '../wine';
 
 interface Origin {
   region: string;
@@ -11,6 +19,31 @@ export function deriveCountry(region: string, previous: Origin): string {
   if (!place) return findTypedPlace(previous.region) ? '' : previous.country;
   // A homonym such as La Rioja stays in the country that it has.
   return (findTypedPlace(region, previous.country) ?? place).country;
+}
+
+/** The label words in `grapes`. Neither "Montepulciano" nor "Bordeaux blend" has any. */
+function readGrapeLabel(grapes: string): string {
+  if (isGrapePlaceholder(grapes)) return readPlaceholderLabel(grapes).name ?? '';
+  return resolveBlend([grapes])
+    .flatMap(({ labelledName }) => labelledName ?? [])
+    .join(', ');
+}
+
+/** Fills a blank region from a place in the grapes or the name: "Barolo", "Marlborough Riesling". */
+export function fillBlankOrigin<Fields extends Origin & { grapes: string; name: string }>(
+  fields: Fields,
+): Fields {
+  const { grapes, name, region, country } = fields;
+  if (region.trim() !== '') return fields;
+  const place =
+    findPlace(extractCalledPlaces(readGrapeLabel(grapes)), country) ?? findPlace(name, country);
+  if (!place) return fields;
+  const isCountry = place.name === place.country;
+  return {
+    ...fields,
+    region: isCountry ? '' : place.name,
+    country: country.trim() || place.country,
+  };
 }
 
 /**

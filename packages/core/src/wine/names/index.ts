@@ -1,6 +1,7 @@
 export { WELL_KNOWN_GRAPES } from '../data/grapes';
 export { WELL_KNOWN_COUNTRIES, WELL_KNOWN_REGIONS } from '../data/places';
 export { type BlendComponent, findGrape, parseBlend } from './blend';
+export { extractCalledPlaces } from './called-places';
 export { findCountry, findPlace } from './find-place';
 export { findGuessedGrape, isGrapeGuessCorrect } from './grape-guess';
 export { type Grape, GRAPES } from './grapes';
