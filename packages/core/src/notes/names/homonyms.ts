@@ -50,10 +50,20 @@ function resolveKind(term: Term): void {
   if (entry) setMeaning(term, { kind: entry.kind, value: entry.value });
 }
 
+/** "A kiwi Pinot" names an origin. At the end of a list of aromas, it is the fruit. */
+function isKiwiOrigin(term: Term): boolean {
+  return (
+    term.text === 'kiwi' &&
+    getJoinedNext(term)?.kind === 'grape' &&
+    !isKind(term.previous, ['aroma', 'and'])
+  );
+}
+
 /** Decides from its neighbours whether a word such as "Orange" or "Muscadet" is a name, and of what. */
 export function resolveHomonyms(terms: Term[]): void {
   for (const term of terms) {
-    if (isName(term) && !isUsedAsName(term))
+    if (isKiwiOrigin(term)) setMeaning(term, { kind: 'place', value: 'New Zealand' });
+    else if (isName(term) && !isUsedAsName(term))
       setMeaning(term, { kind: 'adjective', value: undefined });
     else if (isName(term) || AMBIGUOUS_NAMES.has(term.text)) resolveKind(term);
   }

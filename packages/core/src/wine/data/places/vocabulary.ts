@@ -225,7 +225,7 @@ export const PLACE_ADJECTIVES: ReadonlyMap<string, string> = new Map(Object.entr
   argentine: 'argentina', uruguayan: 'uruguay', brazilian: 'brazil', african: 'africa',
   american: 'usa', canadian: 'canada', californian: 'california', tuscan: 'tuscany',
   sicilian: 'sicily', piedmontese: 'piedmont', alsatian: 'alsace', burgundian: 'burgundy',
-  tasmanian: 'tasmania',
+  tasmanian: 'tasmania', kiwi: 'nz',
 }));
 
 // prettier-ignore
