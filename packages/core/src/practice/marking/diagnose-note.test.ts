@@ -159,3 +159,8 @@ test.each([
   const grid = { ...CHABLIS_NOTE, grapeGuess, regionGuess: 'Chablis' };
   expect(diagnoseChablis(grid).assessment.verdict).toBe(expected);
 });
+
+test('the right grape without a region is not compared with its own general style', () => {
+  const { assessment } = diagnoseChablis({ ...CHABLIS_NOTE, grapeGuess: 'Chardonnay' });
+  expect(assessment.guess).toBeUndefined();
+});

@@ -104,13 +104,16 @@ function findTellingCalls(
   };
 }
 
-function findGuessedStyle({ day }: Tasting, grid: GridValues, { type, colour }: WineStyle) {
+function findGuessedStyle({ day }: Tasting, grid: GridValues, { type, colour, grapes }: WineStyle) {
   const grape = findGuessedGrape(grid.grapeGuess ?? '');
   if (!grape) return undefined;
   const findStyle = (region?: string) => {
     const reference = referenceKey({ grapes: [grape.name], region, type, colour }, getYear(day));
     return reference?.isApproximate ? undefined : reference?.style;
   };
+  const isRightGrape = isGrapeGuessCorrect(grape.name, grapes);
+  // The right grape without an origin has no rival: its general style includes the true one.
+  if (isRightGrape && !grid.regionGuess) return undefined;
   return findStyle(grid.regionGuess) ?? findStyle();
 }
 
