@@ -45,6 +45,7 @@ function ToastContent({ message, action }: { message: string; action?: ToastActi
   );
 }
 
+/** A message without an action replaces a toast that already says the same. */
 export function showToast(message: string, action?: ToastAction) {
   const dismissingAction = action && {
     label: action.label,
@@ -53,7 +54,9 @@ export function showToast(message: string, action?: ToastAction) {
       action.onPress();
     },
   };
-  const toastId = toast.custom(<ToastContent message={message} action={dismissingAction} />);
+  const toastId = toast.custom(<ToastContent message={message} action={dismissingAction} />, {
+    id: action ? undefined : message,
+  });
   announceAlert(message);
 }
 

@@ -1,6 +1,9 @@
 import type { NoteSpan } from '@coach/core/notes';
 
 const PARAGRAPH_LENGTH = 240;
+/** How far a paragraph may run over while it waits for the end of a sentence. */
+const MAX_OVERRUN_LENGTH = 120;
+const SENTENCE_END = /[.;!?\n]/;
 
 export interface TranscriptParagraph {
   text: string;
@@ -8,15 +11,19 @@ export interface TranscriptParagraph {
   ranges: Pick<NoteSpan, 'start' | 'end'>[];
 }
 
-/** The index of the word that follows `index`, if only punctuation and white space lie between. */
-function findNextWordIndex(text: string, index: number): number | undefined {
-  const gap = /^[.,;!?)]*\s+(?=\S)/.exec(text.slice(index));
-  return gap ? index + gap[0].length : undefined;
+/** Where the next paragraph starts, if the one from `startIndex` ends with the span at `endIndex`. */
+function findBreakIndex(text: string, startIndex: number, endIndex: number): number | undefined {
+  const overrunLength =
+    endIndex - (Math.floor(startIndex / PARAGRAPH_LENGTH) + 1) * PARAGRAPH_LENGTH;
+  if (overrunLength < 0) return undefined;
+  const [gap] = /^[.,;!?)]*\s+(?=\S)/.exec(text.slice(endIndex)) ?? [];
+  const isBreak = gap && (SENTENCE_END.test(gap) || overrunLength >= MAX_OVERRUN_LENGTH);
+  return isBreak ? endIndex + gap.length : undefined;
 }
 
 /**
  * Splits a transcript so that a new word lays out one paragraph, not the whole note. A paragraph
- * ends with the first span past a multiple of PARAGRAPH_LENGTH, so one break never moves another.
+ * ends with a span just past a multiple of PARAGRAPH_LENGTH, so one break never moves another.
  */
 export function splitIntoParagraphs(transcript: string, spans: NoteSpan[]): TranscriptParagraph[] {
   const paragraphs: TranscriptParagraph[] = [];
@@ -25,8 +32,7 @@ export function splitIntoParagraphs(transcript: string, spans: NoteSpan[]): Tran
 
   for (const { start, end } of spans) {
     ranges.push({ start: start - startIndex, end: end - startIndex });
-    const isFull = Math.floor(end / PARAGRAPH_LENGTH) > Math.floor(startIndex / PARAGRAPH_LENGTH);
-    const nextStartIndex = isFull ? findNextWordIndex(transcript, end) : undefined;
+    const nextStartIndex = findBreakIndex(transcript, startIndex, end);
     if (nextStartIndex === undefined) continue;
     // The break replaces a typed one.
     const text = transcript.slice(startIndex, nextStartIndex).replace(/\r?\n$/, '');

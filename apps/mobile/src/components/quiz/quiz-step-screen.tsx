@@ -32,7 +32,8 @@ export function QuizStepScreen({
   onNext,
 }: QuizStepScreenProps) {
   const scrollRef = useScrollReset(index);
-  const questionHeight = useRef(0);
+  // Unknown for a question that was already answered when the screen opened.
+  const questionHeight = useRef<number>(undefined);
   const isAnswered = item.answer !== null;
   const nextLabel = index === itemCount - 1 ? finishLabel : 'Next question';
 
@@ -43,7 +44,7 @@ export function QuizStepScreen({
 
   /** Stops at the explanation's first line, if the whole of it does not fit. */
   function scrollToExplanation(_width: number, contentHeight: number) {
-    if (isAnswered) scrollRef.current?.scrollTo({ y: questionHeight.current });
+    if (isAnswered) scrollRef.current?.scrollTo({ y: questionHeight.current ?? contentHeight });
     else questionHeight.current = contentHeight - SPACE.xxl;
   }
 

@@ -1,4 +1,10 @@
-import { BAND_LABELS, getPaperResult, getPaperTitle, type MockPaper } from '@coach/core/exams';
+import {
+  BAND_LABELS,
+  getPaperResult,
+  getPaperTitle,
+  wasPaperSat,
+  type MockPaper,
+} from '@coach/core/exams';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import { Text } from '../../ui/text';
 import {
@@ -10,9 +16,12 @@ import {
 import { formatPercent } from '../marks/score-summary';
 import { WorkRow } from './work-row';
 
-function describeUnmarkedPaper({ endedAt, writtenAnswers }: MockPaper): WorkStatus {
-  if (endedAt === undefined) return { label: 'In progress', hint: RESUME_HINT };
-  const waitingAnswer = writtenAnswers.find(({ status }) => status === 'waiting');
+function describeStatus(paper: MockPaper): WorkStatus {
+  if (paper.endedAt === undefined) return { label: 'In progress', hint: RESUME_HINT };
+  if (!wasPaperSat(paper)) return { label: 'Stopped early' };
+  const result = getPaperResult(paper);
+  if (result) return { label: BAND_LABELS[result.band] };
+  const waitingAnswer = paper.writtenAnswers.find(({ status }) => status === 'waiting');
   return waitingAnswer
     ? getWaitingStatus(waitingAnswer.waitingReason)
     : { label: 'Answers to mark', hint: MARKING_HINT };
@@ -21,13 +30,12 @@ function describeUnmarkedPaper({ endedAt, writtenAnswers }: MockPaper): WorkStat
 /** Opens the paper while it runs, and its result afterwards. */
 export function MockPaperRow({ paper }: { paper: MockPaper }) {
   const result = getPaperResult(paper);
-  const status = result ? { label: BAND_LABELS[result.band] } : describeUnmarkedPaper(paper);
   return (
     <WorkRow
       icon={FileClock}
       title={getPaperTitle(paper)}
       day={paper.day}
-      status={status}
+      status={describeStatus(paper)}
       score={
         result && (
           <Text variant="strong" colour={result.band === 'fail' ? 'near' : 'exact'}>

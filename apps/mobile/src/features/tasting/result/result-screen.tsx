@@ -30,10 +30,10 @@ export function ResultScreen() {
   const { wine, grade } = tasting;
   if (!wine) return <Redirect href={`/tasting/${id}`} />;
 
-  // A key from another source remounts the screen, so that its score is read from the top.
+  // A new grade remounts the screen, so that its score is read from the top.
   return (
     <Screen
-      key={grade?.sourceLabel}
+      key={grade?.gradedAt}
       title="Result"
       hasTextInput={false}
       headerAction={<ShareButton tasting={tasting} />}
