@@ -1,5 +1,6 @@
 import { useCallback, useState, useSyncExternalStore } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { waitForNextTask } from './wait-for-next-task';
 import { createWriteQueue, type ChangeWriter } from './write-queue';
 
 /**
@@ -7,8 +8,12 @@ import { createWriteQueue, type ChangeWriter } from './write-queue';
  * synchronously, so a change is drawn before its write starts, even when no tap caused it.
  */
 export function useWriteQueue<Change>(writeChanges: ChangeWriter<Change>) {
-  const writeLatestChanges = useLatestCallback(writeChanges);
-  const [{ state$, ...actions }] = useState(() => createWriteQueue(writeLatestChanges));
+  const writeAfterDrawing = useLatestCallback(async (changes: Change[]) => {
+    // Views are updated only when a task ends, and the phone's storage blocks the thread.
+    await waitForNextTask();
+    return writeChanges(changes);
+  });
+  const [{ state$, ...actions }] = useState(() => createWriteQueue(writeAfterDrawing));
   const subscribe = useCallback(
     (onChange: () => void) => {
       const subscription = state$.subscribe(onChange);
