@@ -66,7 +66,7 @@ export function formatDay(day: Day, format = 'd LLL yyyy'): string {
 
 /** For example "2 Nov – 27 Dec 2026". The first day has its year only when the years differ. */
 export function formatDayRange(firstDay: Day, lastDay: Day): string {
-  const isSameYear = parseDay(firstDay).year === parseDay(lastDay).year;
+  const isSameYear = getYear(firstDay) === getYear(lastDay);
   const labels = [formatDay(firstDay, isSameYear ? 'd LLL' : undefined), formatDay(lastDay)];
   // No-break spaces keep each date on one line.
   return labels.map((label) => label.replaceAll(' ', '\u00a0')).join(' – ');

@@ -1,18 +1,12 @@
 import type { User } from '@coach/core/api';
-import { createContext, use, useCallback, useSyncExternalStore } from 'react';
+import { createContext, use } from 'react';
 import type { Session } from './auth';
 import { useServices } from './context';
+import { useObservedValue } from './use-observed-value';
 
 export function useSession(): Session | null {
   const { auth } = useServices();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const subscription = auth.session$.subscribe(onChange);
-      return () => subscription.unsubscribe();
-    },
-    [auth],
-  );
-  return useSyncExternalStore(subscribe, auth.getSession);
+  return useObservedValue(auth.session$, auth.getSession);
 }
 
 export const UserContext = createContext<User | null>(null);

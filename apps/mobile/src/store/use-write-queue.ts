@@ -1,5 +1,6 @@
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { useObservedValue } from '../services/use-observed-value';
 import { waitForNextTask } from './wait-for-next-task';
 import { createWriteQueue, type ChangeWriter } from './write-queue';
 
@@ -14,12 +15,5 @@ export function useWriteQueue<Change>(writeChanges: ChangeWriter<Change>) {
     return writeChanges(changes);
   });
   const [{ state$, ...actions }] = useState(() => createWriteQueue(writeAfterDrawing));
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const subscription = state$.subscribe(onChange);
-      return () => subscription.unsubscribe();
-    },
-    [state$],
-  );
-  return { ...useSyncExternalStore(subscribe, () => state$.value), ...actions };
+  return { ...useObservedValue(state$, () => state$.value), ...actions };
 }

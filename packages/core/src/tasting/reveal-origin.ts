@@ -3,6 +3,7 @@ import {
   findCountry,
   findPlace,
   findTypedPlace,
+  isCountry,
   isGrapePlaceholder,
   readPlaceholderLabel,
   resolveBlend,
@@ -38,10 +39,9 @@ export function fillBlankOrigin<Fields extends Origin & { grapes: string; name: 
   const place =
     findPlace(extractCalledPlaces(readGrapeLabel(grapes)), country) ?? findPlace(name, country);
   if (!place) return fields;
-  const isCountry = place.name === place.country;
   return {
     ...fields,
-    region: isCountry ? '' : place.name,
+    region: isCountry(place) ? '' : place.name,
     country: country.trim() || place.country,
   };
 }

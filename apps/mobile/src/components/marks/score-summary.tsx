@@ -1,42 +1,20 @@
-import { meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
-import { Column, Row } from '../../ui/layout';
-import { PercentTrack } from '../../ui/percent-track';
+import { PASS_PERCENT } from '@coach/core/tasting';
 import { StackingRow } from '../../ui/stacking-row';
 import { Text } from '../../ui/text';
-import { VerdictBadge } from './verdict-badge';
+import { ScoreVerdict, type VerdictProps } from './score-verdict';
 
 export function formatPercent(percent: number): string {
   return `${percent.toFixed(1)}%`;
 }
 
-interface ScoreSummaryProps {
-  percent: number;
+interface ScoreSummaryProps extends VerdictProps {
   /** The score as a fraction, such as "11 of 20 points". */
   detail: string;
-  /** For a score that takes more than `percent` to pass. */
-  isPass?: boolean;
-  /** Replaces the badge's "Pass" or "Not yet". */
-  verdictLabel?: string;
 }
 
-export function ScoreSummary({
-  percent,
-  detail,
-  isPass = meetsPassMark(percent),
-  verdictLabel,
-}: ScoreSummaryProps) {
+export function ScoreSummary({ detail, ...verdictProps }: ScoreSummaryProps) {
   return (
-    <Column gap="md">
-      <Row gap="sm" justify="space-between" wraps>
-        <Text variant="figure">{formatPercent(percent)}</Text>
-        <VerdictBadge isPass={isPass} label={verdictLabel} />
-      </Row>
-      <PercentTrack
-        label="Score"
-        percent={percent}
-        tickPercent={PASS_PERCENT}
-        colour={isPass ? 'exact' : 'near'}
-      />
+    <ScoreVerdict figure={formatPercent(verdictProps.percent)} {...verdictProps}>
       <StackingRow>
         <Text variant="detail" colour="muted">
           {detail}
@@ -45,6 +23,6 @@ export function ScoreSummary({
           Pass mark {PASS_PERCENT}%
         </Text>
       </StackingRow>
-    </Column>
+    </ScoreVerdict>
   );
 }

@@ -16,10 +16,9 @@ import {
 import { formatPercent } from '../marks/score-summary';
 import { WorkRow } from './work-row';
 
-function describeStatus(paper: MockPaper): WorkStatus {
+function describeStatus(paper: MockPaper, result: ReturnType<typeof getPaperResult>): WorkStatus {
   if (paper.endedAt === undefined) return { label: 'In progress', hint: RESUME_HINT };
   if (!wasPaperSat(paper)) return { label: 'Stopped early' };
-  const result = getPaperResult(paper);
   if (result) return { label: BAND_LABELS[result.band] };
   const waitingAnswer = paper.writtenAnswers.find(({ status }) => status === 'waiting');
   return waitingAnswer
@@ -35,7 +34,7 @@ export function MockPaperRow({ paper }: { paper: MockPaper }) {
       icon={FileClock}
       title={getPaperTitle(paper)}
       day={paper.day}
-      status={describeStatus(paper)}
+      status={describeStatus(paper, result)}
       score={
         result && (
           <Text variant="strong" colour={result.band === 'fail' ? 'near' : 'exact'}>

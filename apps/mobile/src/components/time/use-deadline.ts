@@ -1,6 +1,7 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { EMPTY, interval, merge } from 'rxjs';
 import { useServices } from '../../services/context';
+import { useObservedValue } from '../../services/use-observed-value';
 
 /** Shorter than a second, so that timer drift never makes the clock skip a figure. */
 const TICK_MS = 250;
@@ -15,15 +16,11 @@ function useClockValue<Value extends number | boolean>(
   isTicking = true,
 ): Value {
   const { foreground$ } = useServices().connectivity;
-  const subscribe = useCallback(
-    (onTick: () => void) => {
-      const tick$ = isTicking ? interval(TICK_MS) : EMPTY;
-      const subscription = merge(tick$, foreground$).subscribe(onTick);
-      return () => subscription.unsubscribe();
-    },
+  const change$ = useMemo(
+    () => merge(isTicking ? interval(TICK_MS) : EMPTY, foreground$),
     [foreground$, isTicking],
   );
-  return useSyncExternalStore(subscribe, getValue);
+  return useObservedValue(change$, getValue);
 }
 
 export function useSecondsLeft(deadline: string): number {

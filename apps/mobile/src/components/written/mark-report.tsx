@@ -1,17 +1,16 @@
 import type { MarkingPoint, WrittenQuestion } from '@coach/core/content';
 import type { WrittenMark } from '@coach/core/study';
-import { calculatePercent, meetsPassMark, PASS_PERCENT } from '@coach/core/tasting';
+import { calculatePercent, PASS_PERCENT } from '@coach/core/tasting';
 import { formatCount } from '@coach/core/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { LeadingIcon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { PercentTrack } from '../../ui/percent-track';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { FlagButton } from '../content/flag-button';
 import { AI_DISCLAIMER } from '../grading/grading-messages';
-import { VerdictBadge } from '../marks/verdict-badge';
+import { ScoreVerdict } from '../marks/score-verdict';
 import { AnswerSection } from './answer-section';
 
 const OUTCOMES = {
@@ -63,31 +62,18 @@ function formatFlaggedFeedback({ question, answer, mark }: MarkReportProps): str
 export function MarkReport(props: MarkReportProps) {
   const { question, answer, mark } = props;
   const percent = calculatePercent(mark.score, question.maxScore);
-  const isPass = meetsPassMark(percent);
   const madePoints = question.points.filter((_point, index) =>
     mark.madePointIndexes.includes(index),
   );
   const missedPoints = question.points.filter((point) => !madePoints.includes(point));
   return (
     <>
-      <Column gap="md">
-        <Row gap="sm" justify="space-between" wraps>
-          <Text variant="figure">
-            {mark.score} / {question.maxScore}
-          </Text>
-          <VerdictBadge isPass={isPass} />
-        </Row>
-        <PercentTrack
-          label="Score"
-          percent={percent}
-          tickPercent={PASS_PERCENT}
-          colour={isPass ? 'exact' : 'near'}
-        />
+      <ScoreVerdict figure={`${mark.score} / ${question.maxScore}`} percent={percent}>
         <Text variant="detail" colour="muted">
           {mark.source ? `Marked by ${mark.source.sourceLabel}.` : 'Self-marked.'} The pass mark is{' '}
           {PASS_PERCENT}%.
         </Text>
-      </Column>
+      </ScoreVerdict>
       <PointList outcome="missed" points={missedPoints} />
       <PointList outcome="made" points={madePoints} />
       <AnswerSection title="Your answer" answer={answer} />

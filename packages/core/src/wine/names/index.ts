@@ -8,7 +8,7 @@ export { type Grape, GRAPES } from './grapes';
 export { findTypedPlace } from './misspellings';
 export { normaliseName } from './normalise';
 export { readPlaceholderLabel } from './placeholder-label';
-export { isWithinPlace, listPlaceNames, type Place, PLACES } from './places';
+export { isCountry, isWithinPlace, listPlaceNames, type Place, PLACES } from './places';
 export { matchRegionGuess } from './region-guess';
 export { isGrapePlaceholder, resolveBlend } from './resolve-blend';
 export { restoreSpelling } from './restore-spelling';
